@@ -1,0 +1,30 @@
+import { useFonts } from 'expo-font';
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './components/Toast';
+import { darkTheme, lightTheme, ThemeContext } from './theme';
+import { fontFiles } from './tokens/typography';
+
+/** Sheets render here, so any context that their content needs must wrap this provider. */
+export function DesignProvider({ children }) {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.page }]}>
+      <SafeAreaProvider>
+        <ThemeContext.Provider value={theme}>
+          <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+          <PaperProvider theme={theme.paper}>
+            {fontsLoaded || fontError ? children : null}
+          </PaperProvider>
+          <ToastHost />
+        </ThemeContext.Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

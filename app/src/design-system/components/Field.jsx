@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
+import { radius, size, space } from '../tokens/metrics';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+/** The label above any input, and its error or hint beneath. */
+export function Field({ id, label, error, hint, highlighted, style, children }) {
+  return (
+    <Stack gap="xs" style={style}>
+      <Row wrap style={styles.labels}>
+        <Text variant="label" color={error ? 'danger' : 'muted'}>
+          {label}
+        </Text>
+        {highlighted ? (
+          <Row gap="xs">
+            <Icon name="line-scan" size={14} color="brand" />
+            <Text id={id && `${id}-scanned`} variant="tag" color="brand">
+              Scanned
+            </Text>
+          </Row>
+        ) : null}
+      </Row>
+      {children}
+      {error || hint ? (
+        <Text
+          id={id && `${id}-note`}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          color={error ? 'danger' : 'muted'}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+/** The outlined box around an input. */
+export function FieldBox({ error, focused, highlighted, style, children }) {
+  const { colors, tones } = useTheme();
+  const restingColor = focused || highlighted ? tones.brand.text : colors.outline;
+  const borderColor = error ? tones.danger.text : restingColor;
+  const surface = {
+    borderColor,
+    backgroundColor: highlighted ? tones.brand.tint : colors.card,
+    boxShadow: focused ? `0 0 0 1px ${borderColor}` : undefined,
+  };
+  return <View style={[styles.box, surface, style]}>{children}</View>;
+}
+
+export function FieldIcon({ name }) {
+  return name ? <Icon name={name} style={styles.icon} /> : null;
+}
+
+const styles = StyleSheet.create({
+  labels: { justifyContent: 'space-between' },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.control,
+    borderWidth: 1,
+    borderRadius: radius.md,
+  },
+  icon: { marginLeft: space.md },
+});

@@ -1,0 +1,40 @@
+import { useController } from 'react-hook-form';
+import { ChoiceField, DateField, SelectField } from './PickerFields';
+import { TextField } from './TextField';
+
+/** Binds a field to react-hook-form, and still tells the caller's own listener of each change. */
+function useBinding(control, name, listener) {
+  const { field, fieldState } = useController({ control, name });
+  function change(value) {
+    field.onChange(value);
+    listener?.(value);
+  }
+  return { field, change, error: fieldState.error?.message };
+}
+
+export function FormTextField({ control, name, onChangeText, onBlur, ...props }) {
+  const { field, change, error } = useBinding(control, name, onChangeText);
+  function blur(event) {
+    field.onBlur();
+    onBlur?.(event);
+  }
+  return (
+    <TextField
+      error={error}
+      {...props}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={change}
+      onBlur={blur}
+    />
+  );
+}
+
+function FormPicker({ as: Picker, control, name, onChange, ...props }) {
+  const { field, change, error } = useBinding(control, name, onChange);
+  return <Picker error={error} {...props} value={field.value} onChange={change} />;
+}
+
+export const FormSelectField = (props) => <FormPicker as={SelectField} {...props} />;
+export const FormDateField = (props) => <FormPicker as={DateField} {...props} />;
+export const FormChoiceField = (props) => <FormPicker as={ChoiceField} {...props} />;

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { MenuRow } from './Rows';
+import { SearchBar } from './SearchBar';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const SEARCHABLE_FROM = 9;
+
+const fold = (text) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+
+function radioProps(checked) {
+  const mark = (
+    <Icon
+      name={checked ? 'radiobox-marked' : 'radiobox-blank'}
+      size={22}
+      color={checked ? 'brand' : 'outline'}
+    />
+  );
+  return { role: 'radio', 'aria-checked': checked, trailing: mark };
+}
+
+/** A choice of one when `value` is given (null for none), and otherwise a menu of actions. */
+export function OptionSheet({ options, value, onSelect, onClose, ...sheet }) {
+  const [search, setSearch] = useState('');
+  const isChoice = value !== undefined;
+  const matches = options.filter((option) => fold(option.label).includes(fold(search)));
+
+  function close() {
+    setSearch('');
+    onClose();
+  }
+
+  function select(option) {
+    close();
+    onSelect(option.value);
+  }
+
+  const searchBar = <SearchBar label="Search options" value={search} onChangeText={setSearch} />;
+
+  return (
+    <Sheet onClose={close} header={options.length >= SEARCHABLE_FROM ? searchBar : null} {...sheet}>
+      {matches.length === 0 ? (
+        <Text color="muted">
+          {search ? 'No matches. Try another spelling.' : 'Nothing to choose from yet.'}
+        </Text>
+      ) : (
+        <View role={isChoice ? 'radiogroup' : undefined}>
+          {matches.map((option) => (
+            <MenuRow
+              key={String(option.value)}
+              icon={option.icon}
+              tone={option.tone}
+              title={option.label}
+              subtitle={option.description}
+              onPress={() => select(option)}
+              {...(isChoice && radioProps(option.value === value))}
+            />
+          ))}
+        </View>
+      )}
+    </Sheet>
+  );
+}

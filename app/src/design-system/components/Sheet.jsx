@@ -1,0 +1,124 @@
+import { memo, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useTheme } from '../theme';
+import { column, radius, space } from '../tokens/metrics';
+import { useBottomInset } from '../useBottomInset';
+import { Button, IconButton } from './Button';
+import { Row } from './Layout';
+import { ScrollArea } from './ScrollArea';
+import { Text } from './Text';
+import { useToastClearance } from './Toast';
+
+function Panel({ visible, title, subtitle, header, footer, onClose, children }) {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(visible ? bottomInset + footerHeight : 0);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.panel, { backgroundColor: colors.raised, paddingBottom: bottomInset }]}
+    >
+      <Row style={styles.heading}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
+      </Row>
+      {header ? <View style={styles.header}>{header}</View> : null}
+      <ScrollArea style={styles.scroll} contentContainerStyle={styles.body}>
+        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        {children}
+      </ScrollArea>
+      {footer ? (
+        <View
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+// A closing sheet keeps what it last showed, even if its owner has already dropped that data.
+const SteadyPanel = memo(Panel, (previous, next) => !next.visible);
+
+/** Renders outside the navigator: call navigation hooks in the owner, not in the sheet's content. */
+export function Sheet(props) {
+  const { visible, onClose } = props;
+
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
+  return (
+    <Portal>
+      <Modal
+        visible={visible}
+        onDismiss={onClose}
+        overlayAccessibilityLabel="Dismiss"
+        style={styles.window}
+        contentContainerStyle={[column, styles.surface]}
+      >
+        <SteadyPanel {...props} />
+      </Modal>
+    </Portal>
+  );
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  busy,
+  onConfirm,
+  ...sheet
+}) {
+  const footer = (
+    <>
+      <Button
+        variant={danger ? 'danger' : 'primary'}
+        label={confirmLabel}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button variant="quiet" label={cancelLabel} onPress={sheet.onClose} />
+    </>
+  );
+  return <Sheet subtitle={message} footer={footer} {...sheet} />;
+}
+
+const styles = StyleSheet.create({
+  window: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xxl },
+  surface: { flexShrink: 1, maxHeight: '100%' },
+  panel: { flexShrink: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  heading: { paddingLeft: space.xl, paddingRight: space.sm, paddingTop: space.md },
+  title: { flex: 1 },
+  header: { paddingHorizontal: space.xl, paddingVertical: space.xs },
+  scroll: { flexGrow: 0 },
+  body: {
+    paddingHorizontal: space.xl,
+    paddingTop: space.xs,
+    paddingBottom: space.lg,
+    gap: space.lg,
+  },
+  footer: {
+    paddingHorizontal: space.xl,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,58 @@
+import { useId, useState } from 'react';
+import { BareInput } from './BareInput';
+import { IconButton } from './Button';
+import { Field, FieldBox, FieldIcon } from './Field';
+
+export function TextField({
+  label,
+  icon,
+  error,
+  hint,
+  highlighted,
+  password,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const id = useId();
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const describedBy = [highlighted && `${id}-scanned`, (error || hint) && `${id}-note`];
+  const passwordProps = { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false };
+
+  return (
+    <Field {...{ id, label, error, hint, highlighted, style }}>
+      <FieldBox error={error} focused={focused} highlighted={highlighted}>
+        {input.multiline ? null : <FieldIcon name={icon} />}
+        <BareInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          aria-describedby={describedBy.filter(Boolean).join(' ') || undefined}
+          accessibilityHint={error || hint}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...(password && passwordProps)}
+          {...input}
+        />
+        {password ? (
+          <IconButton
+            variant="plain"
+            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+            label={revealed ? 'Hide characters' : 'Show characters'}
+            onPress={() => setRevealed(!revealed)}
+          />
+        ) : (
+          trailing
+        )}
+      </FieldBox>
+    </Field>
+  );
+}

@@ -1,0 +1,115 @@
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+import { useTheme } from '../theme';
+import { column, radius, shadow, size, space } from '../tokens/metrics';
+import { useBottomInset } from '../useBottomInset';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' };
+const BRIEF_MS = 3000;
+const LONG_MS = 7000;
+
+const useClearances = create(() => ({}));
+
+/** Keeps toasts at least `height` above the window's bottom edge, clear of a pinned bar. */
+export function useToastClearance(height) {
+  const id = useId();
+  useEffect(() => {
+    if (height === 0) return undefined;
+    useClearances.setState({ [id]: height });
+    return () => {
+      const others = { ...useClearances.getState() };
+      delete others[id];
+      useClearances.setState(others, true);
+    };
+  }, [id, height]);
+}
+
+export function showToast(message, { type = 'success', action } = {}) {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type,
+    text1: message,
+    props: { action },
+    visibilityTime: action || type === 'error' ? LONG_MS : BRIEF_MS,
+  });
+}
+
+function ToastCard({ type, text1: message, isVisible, hide, props: { action } }) {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const clearance = useClearances((heights) => Math.max(bottomInset, ...Object.values(heights)));
+  if (!isVisible) return null;
+
+  function runAction() {
+    hide();
+    action.onPress();
+  }
+
+  return (
+    <View style={[column, styles.frame, { paddingBottom: clearance + space.xxl }]}>
+      <View
+        role="alert"
+        style={[
+          styles.card,
+          { backgroundColor: type === 'error' ? colors.destructive : colors.toast },
+        ]}
+      >
+        <View style={styles.content}>
+          <Icon name={ICONS[type]} color="onFill" />
+          <Text color="onFill" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+        {action ? (
+          <Touchable label={action.label} onPress={runAction} style={styles.action}>
+            <Text variant="strong" color={type === 'error' ? 'onFill' : 'toastAction'}>
+              {action.label}
+            </Text>
+          </Touchable>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const renderCard = (toast) => <ToastCard {...toast} />;
+const renderers = { success: renderCard, error: renderCard, info: renderCard };
+
+export function ToastHost() {
+  return (
+    <Toast
+      config={renderers}
+      position="bottom"
+      bottomOffset={0}
+      avoidKeyboard={false}
+      swipeable={false}
+    />
+  );
+}
+
+// Taps pass through a toast to whatever lies beneath, except on its action.
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: space.lg, pointerEvents: 'box-none' },
+  card: {
+    flexDirection: 'row',
+    minHeight: size.control,
+    borderRadius: radius.md,
+    boxShadow: shadow.raised,
+    pointerEvents: 'box-none',
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+  action: { justifyContent: 'center', paddingHorizontal: space.lg },
+});

@@ -1,0 +1,35 @@
+export { DesignProvider } from './DesignProvider';
+export { useTheme } from './theme';
+export { column, radius, shadow, size, space } from './tokens/metrics';
+
+export { Avatar } from './components/Avatar';
+export { ActionSquare, Button, IconButton } from './components/Button';
+export { Card, Section } from './components/Card';
+export { Chip, ChipGroup } from './components/Chip';
+export { Field } from './components/Field';
+export { ProgressBar, StatTile } from './components/Figures';
+export {
+  FormChoiceField,
+  FormDateField,
+  FormSelectField,
+  FormTextField,
+} from './components/FormFields';
+export { GradientHero } from './components/GradientHero';
+export { Icon, IconTile } from './components/Icon';
+export { Row, Stack } from './components/Layout';
+export { Notice } from './components/Notice';
+export { OptionSheet } from './components/OptionSheet';
+export { ChoiceField, DateField, SelectField } from './components/PickerFields';
+export { Pill } from './components/Pill';
+export { EmptyState, QueryView } from './components/QueryView';
+export { DetailRow, MenuRow } from './components/Rows';
+export { Screen } from './components/Screen';
+export { SearchBar } from './components/SearchBar';
+export { Segmented } from './components/Segmented';
+export { ConfirmSheet, Sheet } from './components/Sheet';
+export { SwipeRow } from './components/SwipeRow';
+export { Text } from './components/Text';
+export { TextField } from './components/TextField';
+export { TimelineItem } from './components/TimelineItem';
+export { showToast } from './components/Toast';
+export { Touchable } from './components/Touchable';
