@@ -1,0 +1,20 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#6D29D9" />
+    <title>Lead Capture</title>
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="stylesheet" href="/page.css" />
+    <script src="/register-service-worker.js" defer></script>
+  </head>
+  <body>
+    <noscript>Lead Capture needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,26 @@
+/** A 2D context kept in main memory, where reading pixels back is quick. */
+export function createContext(width, height) {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  return canvas.getContext('2d', { willReadFrequently: true });
+}
+
+/** Draws an image or a video's current frame, reduced to `maxSide` if it is larger. */
+export function drawWithin(source, maxSide) {
+  const width = source.videoWidth ?? source.width;
+  const height = source.videoHeight ?? source.height;
+  const scale = Math.min(1, maxSide / Math.max(width, height));
+  const context = createContext(Math.round(width * scale), Math.round(height * scale));
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(source, 0, 0, context.canvas.width, context.canvas.height);
+  return context;
+}
+
+export function pixelsOf(context) {
+  return context.getImageData(0, 0, context.canvas.width, context.canvas.height);
+}
+
+export async function loadPixels(uri) {
+  const image = Object.assign(new Image(), { src: uri });
+  await image.decode();
+  return pixelsOf(drawWithin(image, Infinity));
+}

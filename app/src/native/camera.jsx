@@ -1,0 +1,154 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
+import { AppState, Linking, Platform, StyleSheet, View } from 'react-native';
+import {
+  Camera,
+  CommonResolutions,
+  useCameraDevice,
+  useCameraPermission,
+  useFrameOutput,
+  usePhotoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
+import { useTextRecognition } from 'react-native-vision-camera-ocr-plus';
+import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+
+// Just above the stored size: more pixels would only slow the shutter and the compression.
+const PHOTO = { containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3 };
+// The plugin reads every 12th frame, off the camera's thread, and repeats its answer in between.
+const LIVE_READING = { language: 'latin', frameSkipThreshold: 12 };
+const MIN_CHARACTERS_IN_VIEW = 8;
+
+const openSettings = () => Linking.openSettings();
+
+export function useCameraAccess() {
+  // This hook reads the permission again whenever the app comes back to the front.
+  const { hasPermission, requestPermission } = useCameraPermission();
+  const [hasCamera, setHasCamera] = useState(null);
+
+  useEffect(() => {
+    async function ask() {
+      const { cameraDevices } = await VisionCamera.createDeviceFactory();
+      const found = cameraDevices.some((device) => device.position === 'back');
+      if (found && VisionCamera.cameraPermissionStatus === 'not-determined') {
+        await requestPermission();
+      }
+      return found;
+    }
+    ask().then(setHasCamera, () => setHasCamera(false));
+  }, [requestPermission]);
+
+  if (hasCamera === false) return { status: 'unavailable', openSettings };
+  if (hasPermission) return { status: 'granted', openSettings };
+  return { status: hasCamera ? 'denied' : 'asking', openSettings };
+}
+
+function useInForeground() {
+  const [state, setState] = useState(AppState.currentState);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setState);
+    return () => subscription.remove();
+  }, []);
+  return state !== 'background';
+}
+
+/** Tells `listener` about `value` at first and whenever it changes. */
+function useReport(value, listener) {
+  const report = useEffectEvent(() => listener?.(value));
+  useEffect(() => {
+    report();
+  }, [value]);
+}
+
+/** A camera output that watches for text, and whether it sees any. */
+function useTextWatcher() {
+  const { scanText } = useTextRecognition(LIVE_READING);
+  const [inView, setInView] = useState(false);
+
+  const onFrame = useMemo(() => {
+    const reported = createSynchronizable(false);
+    return (frame) => {
+      'worklet';
+      try {
+        // Frames have no native buffer before Android 9, and the plugin needs one.
+        if (!frame.hasNativeBuffer) return;
+        const now = scanText(frame).resultText.length >= MIN_CHARACTERS_IN_VIEW;
+        if (now === reported.getDirty()) return;
+        reported.setBlocking(now);
+        scheduleOnRN(setInView, now);
+      } finally {
+        frame.dispose();
+      }
+    };
+  }, [scanText]);
+
+  const output = useFrameOutput({
+    // On Android the plugin copies the buffer as RGBA.
+    pixelFormat: Platform.OS === 'android' ? 'rgb' : 'yuv',
+    onFrame,
+    // Dropping frames is how this output keeps up; the default is a warning for each.
+    onFrameDropped: () => {},
+  });
+  return { output, inView };
+}
+
+export function CardCamera({
+  ref,
+  style,
+  active = true,
+  torch = false,
+  onTorchAvailable,
+  onTextInView,
+  onReady,
+  onError,
+}) {
+  const device = useCameraDevice('back');
+  const inForeground = useInForeground();
+  const [started, setStarted] = useState(false);
+  const photoOutput = usePhotoOutput(PHOTO);
+  const text = useTextWatcher();
+  const outputs = useMemo(() => [photoOutput, text.output], [photoOutput, text.output]);
+
+  const wanted = active && inForeground;
+  const running = wanted && started;
+  const hasTorch = Boolean(device?.hasTorch);
+  useReport(hasTorch, onTorchAvailable);
+  useReport(running && text.inView, onTextInView);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      async takePhoto() {
+        const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
+        return { uri: `file://${filePath}` };
+      },
+    }),
+    [photoOutput],
+  );
+
+  function handleStarted() {
+    setStarted(true);
+    onReady?.();
+  }
+
+  const torchMode = torch ? 'on' : 'off';
+  return (
+    <View style={style}>
+      {device && (
+        <Camera
+          style={StyleSheet.absoluteFill}
+          device={device}
+          outputs={outputs}
+          isActive={wanted}
+          // Setting the torch, even to off, is an error unless the camera is running and has one.
+          torchMode={running && hasTorch ? torchMode : undefined}
+          // A phone held flat over a table cannot tell which way it is turned.
+          orientationSource="interface"
+          enableNativeTapToFocusGesture
+          onStarted={handleStarted}
+          onStopped={() => setStarted(false)}
+          onError={onError}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function discardPhoto(uri) {
+  URL.revokeObjectURL(uri);
+}

@@ -1,0 +1,53 @@
+import { createWorker, OEM, PSM } from 'tesseract.js';
+import { loadPixels } from './browser/canvas';
+import { toLines } from './browser/lines';
+import { cleanPage } from './browser/print';
+
+// The web build puts the engine here. Left to itself, Tesseract would fetch it from a CDN.
+const ENGINE_FILES = {
+  workerPath: '/recognition/worker.min.js',
+  corePath: '/recognition/tesseract-core-simd-lstm.js',
+  langPath: '/recognition',
+  workerBlobURL: false,
+  cacheMethod: 'none',
+};
+
+// The page is already black on white, and a card is scattered lines rather than paragraphs.
+const SETTINGS = {
+  tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+  tessedit_do_invert: '0',
+  user_defined_dpi: '300',
+};
+
+let engine = null;
+
+async function startEngine() {
+  // createWorker reports a file that fails to load only to its error handler.
+  const worker = await new Promise((resolve, reject) => {
+    const options = { ...ENGINE_FILES, errorHandler: reject };
+    createWorker('eng', OEM.LSTM_ONLY, options).then(resolve, reject);
+  });
+  await worker.setParameters(SETTINGS);
+  return worker;
+}
+
+export function prepareRecognition() {
+  engine ??= startEngine().catch((error) => {
+    engine = null;
+    throw error;
+  });
+  return engine;
+}
+
+/** The lines of an image whose text is upright, and none if it lies another way. */
+export async function recognise({ uri }) {
+  const page = cleanPage(await loadPixels(uri));
+  if (!page) return [];
+  const worker = await prepareRecognition();
+  const { data } = await worker.recognize(
+    page.canvas.toDataURL(),
+    {},
+    { blocks: true, text: false },
+  );
+  return toLines(data.blocks ?? [], page);
+}

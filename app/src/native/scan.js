@@ -1,0 +1,42 @@
+import { fitPhoto, turnImage } from './cardImage';
+import { readCodes } from './codes';
+import { discardPhoto } from './photoFiles';
+import { prepareRecognition, recognise } from './recognise';
+
+// Clockwise degrees, likeliest first. The camera cannot know which way the card lies.
+const TURNS = [0, 90, 270, 180];
+// About a name and a phone number: a card read the wrong way up gives less.
+const CONVINCING_CHARACTERS = 20;
+
+const characterCount = (lines) => lines.reduce((sum, line) => sum + line.text.length, 0);
+
+async function readUpright(taken) {
+  let best = { image: taken.base64, lines: [] };
+  for (const degrees of TURNS) {
+    const image = degrees === 0 ? taken : await turnImage(taken, degrees);
+    const lines = await recognise(image).finally(() => image !== taken && discardPhoto(image.uri));
+    if (characterCount(lines) > characterCount(best.lines)) best = { image: image.base64, lines };
+    if (characterCount(lines) >= CONVINCING_CHARACTERS) break;
+  }
+  return best;
+}
+
+/** Loads the recognition engine, so that the first card is read as quickly as the rest. */
+export function prepareScanning() {
+  // The scan itself tries again.
+  return prepareRecognition().catch(() => {});
+}
+
+/**
+ * Turns a photo into `{image, lines, codes}` and removes its file. `image` is an upright base64
+ * JPEG within the size limits, and is returned even when nothing could be read.
+ */
+export async function scanPhoto({ uri }) {
+  const taken = await fitPhoto(uri).finally(() => discardPhoto(uri));
+  const [reading, codes] = await Promise.all([
+    readUpright(taken).catch(() => ({ image: taken.base64, lines: [] })),
+    readCodes(taken).catch(() => []),
+  ]);
+  discardPhoto(taken.uri);
+  return { ...reading, codes };
+}

@@ -1,0 +1,1 @@
+export const defaultServerAddress = window.location.origin;

@@ -1,0 +1,33 @@
+// Long enough for the page that a reload replaces to let go.
+const LOCK_WAIT_MS = 3000;
+
+const OTHER_TAB = 'Lead Capture is already open in another tab. Close that tab, then try again.';
+const INSECURE =
+  'This browser stores records only on a secure address. Open the app with https://.';
+
+let claim = null;
+
+function holdLockUntilPageCloses() {
+  return new Promise((resolve, reject) => {
+    const hold = () => new Promise(() => resolve());
+    navigator.locks
+      .request('lead-capture-store', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold)
+      .catch(() => reject(new Error(OTHER_TAB)));
+  });
+}
+
+async function takeStorage() {
+  if (!window.isSecureContext) throw new Error(INSECURE);
+  await holdLockUntilPageCloses();
+  // Asks the browser not to evict unsent leads when the disk fills.
+  navigator.storage.persist();
+}
+
+/** SQLite's files can be open in one tab only, and its worker does not recover from a refusal. */
+export function claimStorage() {
+  claim ??= takeStorage().catch((error) => {
+    claim = null;
+    throw error;
+  });
+  return claim;
+}
