@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { findProgram, skipUnless } from './programs.js';
+
+const NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+  'Chromium',
+  'Google Chrome',
+];
+
+const USUAL_FOLDERS = [
+  '/usr/bin',
+  '/snap/bin',
+  '/opt/google/chrome',
+  '/Applications/Chromium.app/Contents/MacOS',
+  '/Applications/Google Chrome.app/Contents/MacOS',
+  ...[process.env.PROGRAMFILES, process.env.LOCALAPPDATA]
+    .filter(Boolean)
+    .map((folder) => path.join(folder, 'Google', 'Chrome', 'Application')),
+];
+
+const NO_BACKGROUND_NETWORK = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-quic',
+  '--disable-sync',
+  '--no-first-run',
+];
+
+const executablePath = process.env.CHROMIUM_PATH || findProgram(NAMES, USUAL_FOLDERS);
+
+export const chromiumSkip = skipUnless(
+  executablePath,
+  'Chromium was not found; install it or Google Chrome, or set CHROMIUM_PATH',
+);
+
+export async function launchChromium(extraArgs = []) {
+  const { chromium } = await import('playwright-core');
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', ...NO_BACKGROUND_NETWORK, ...extraArgs],
+  });
+}
