@@ -31,9 +31,9 @@ const SERVICE_WORKER = 'service-worker.js';
 // Published last and in this order, so that nothing served names a file that is not there yet.
 const ENTRY_FILES = ['index.html', SERVICE_WORKER, MANIFEST];
 
-function hashInputs(inputs) {
+function hashInputs() {
   const hash = createHash('sha256');
-  for (const input of inputs.filter((candidate) => fs.existsSync(candidate))) {
+  for (const input of INPUTS.filter((candidate) => fs.existsSync(candidate))) {
     const names = fs.statSync(input).isDirectory() ? listFiles(input) : [''];
     for (const name of names) hash.update(name).update(fs.readFileSync(path.join(input, name)));
   }
@@ -74,24 +74,17 @@ function publish(builtDir, outDir) {
   for (const file of stale) fs.rmSync(path.join(outDir, file), { force: true });
 }
 
-/** Builds the Expo project in `projectDir` for the browser, unless `outDir` already holds that build. */
-async function buildWeb({
-  outDir = path.join(APP_DIR, 'dist'),
-  projectDir = APP_DIR,
-  inputs = INPUTS,
-} = {}) {
-  const id = hashInputs(inputs);
+/** Builds the app for the browser, unless `outDir` already holds the build of these sources. */
+async function buildWeb(outDir) {
+  const id = hashInputs();
   if (readManifest(outDir).id === id) {
     console.log('The browser app is up to date.');
     return;
   }
 
   console.log('Building the browser app. The first build takes about a minute.');
-  await withScratchDir(projectDir, async (dir) => {
-    await runExpo(['export', '--platform', 'web', '--output-dir', dir], {
-      cwd: projectDir,
-      show: true,
-    });
+  await withScratchDir(async (dir) => {
+    await runExpo(['export', '--platform', 'web', '--output-dir', dir], { show: true });
     addRecognitionFiles(dir);
     addManifest(dir, id);
     publish(dir, outDir);
@@ -99,8 +92,4 @@ async function buildWeb({
   console.log(`Built the browser app in ${outDir}`);
 }
 
-if (require.main === module) {
-  buildWeb({ outDir: process.argv[2] && path.resolve(process.argv[2]) }).catch(failLoudly);
-}
-
-module.exports = { buildWeb };
+buildWeb(path.resolve(process.argv[2] ?? path.join(APP_DIR, 'dist'))).catch(failLoudly);

@@ -5,11 +5,11 @@ const path = require('node:path');
 const APP_DIR = path.resolve(__dirname, '..');
 
 /** Runs a script with this Node. Resolves to what it printed, unless `show` sends that to the terminal. */
-function runScript(script, args, { cwd = APP_DIR, env, show = false } = {}) {
+function runScript(script, args, { show = false } = {}) {
   return new Promise((resolve, reject) => {
     const child = spawn(process.execPath, [script, ...args], {
-      cwd,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+      cwd: APP_DIR,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       stdio: ['ignore', show ? 'inherit' : 'pipe', 'inherit'],
     });
     let output = '';
@@ -25,8 +25,8 @@ function runScript(script, args, { cwd = APP_DIR, env, show = false } = {}) {
 const runExpo = (args, options) => runScript(require.resolve('expo/bin/cli'), args, options);
 
 /** Lends `work` a folder of its own inside the project, which is where Expo insists on exporting. */
-async function withScratchDir(projectDir, work) {
-  const parent = path.join(projectDir, '.expo');
+async function withScratchDir(work) {
+  const parent = path.join(APP_DIR, '.expo');
   fs.mkdirSync(parent, { recursive: true });
   const dir = fs.mkdtempSync(path.join(parent, 'export-'));
   try {
