@@ -1,0 +1,67 @@
+import { isClosed } from '../leads/status.js';
+import { attempt, noAccess, staleVersion } from '../refusal.js';
+import * as field from '../schemas/fields.js';
+import { distinctFrom, KINDS, readPerson } from '../schemas/person.js';
+import { checkAssignment, wasRemoved, withDealCurrency } from './leadRules.js';
+import { mergeInto } from './merge.js';
+import { newPerson, notAfter } from './records.js';
+
+const captureFields = {
+  id: field.required(field.id('id'), 'id is missing.'),
+  kind: field.required(field.oneOf('The kind', KINDS), 'Choose lead or contact.'),
+  source: field.oneOf('The source', ['scan', 'manual']),
+  created_at: field.instant('The time of capture'),
+  contact_id: field.id('The contact'),
+  distinct_from: distinctFrom,
+  merge_into_id: field.id('The record to merge into'),
+};
+
+// A capture outlives whatever it pointed to while it waited in the outbox.
+function asLead(rows, person, contactId, context) {
+  const assigneeId = wasRemoved(rows, person.assignee_id) ? null : person.assignee_id;
+  if (assigneeId) checkAssignment(rows, assigneeId, context.actor);
+  const contact = rows.findLive(contactId);
+  const lead = {
+    ...person,
+    status: person.status ?? 'new',
+    assignee_id: assigneeId,
+    event_id: rows.liveEvent(person.event_id)?.id ?? null,
+    contact_id: contact?.kind === 'contact' ? contact.id : null,
+  };
+  return withDealCurrency(rows, lead, context);
+}
+
+// When the chosen merge no longer holds, the capture stays a record of its own and gets flagged.
+function mergeAsChosen(rows, person, targetId, statusSeen, context) {
+  const target = rows.findLive(targetId);
+  if (!target || (isClosed(target) && target.status !== statusSeen)) return undefined;
+  return attempt(() => mergeInto(rows, target, person, context)).value;
+}
+
+export function capture(rows, payload, context) {
+  const meta = field.readFields(captureFields, payload);
+  if (rows.people.has(meta.id)) throw rows.canSee(meta.id) ? staleVersion() : noAccess(meta.id);
+
+  const { kind } = meta;
+  const values = readPerson(payload, { current: { kind }, country: context.organisation.country });
+  const record = newPerson(
+    {
+      ...values,
+      id: meta.id,
+      kind,
+      source: meta.source ?? 'manual',
+      distinct_from: meta.distinct_from,
+      created_at: notAfter(context.now, meta.created_at),
+    },
+    context,
+  );
+  const person = kind === 'lead' ? asLead(rows, record, meta.contact_id, context) : record;
+  const merged = mergeAsChosen(
+    rows,
+    person,
+    meta.merge_into_id,
+    payload.merge_into_status,
+    context,
+  );
+  return merged ?? { people: [person], duplicateChecks: [person.id] };
+}

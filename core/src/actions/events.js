@@ -1,0 +1,52 @@
+import { brokenRule, staleVersion } from '../refusal.js';
+import { eventFields, readEvent } from '../schemas/event.js';
+import { isOrganiser } from '../team/roles.js';
+import { editedNames, mergeSetEdit, readId, revise } from './records.js';
+
+function checkOrganiser({ actor }) {
+  if (!isOrganiser(actor))
+    throw brokenRule('organiser_only', 'Only an organiser can change events.');
+}
+
+const activeAmong = (rows, ids) =>
+  [...new Set(ids)].filter((id) =>
+    rows.members.some((member) => member.id === id && member.active),
+  );
+
+export function createEvent(rows, payload, context) {
+  checkOrganiser(context);
+  const id = readId(payload);
+  if (rows.events.has(id)) throw staleVersion();
+  const { actor, organisation, now } = context;
+  const values = readEvent({ ...payload, currency: payload.currency ?? organisation.currency });
+  const event = {
+    id,
+    org_id: organisation.id,
+    ...values,
+    member_ids: activeAmong(rows, [actor.id, ...values.member_ids]),
+    created_by: actor.id,
+    updated_at: now,
+    deleted_at: null,
+    version: 1,
+  };
+  return { events: [event] };
+}
+
+export function editEvent(rows, payload, context) {
+  checkOrganiser(context);
+  const event = rows.liveEvent(readId(payload));
+  if (!event) throw brokenRule('deleted', 'This event was deleted meanwhile.');
+  const names = editedNames(payload, event, eventFields);
+  const values = readEvent(payload.changes, { current: event, names });
+  if (values.member_ids) {
+    const merged = mergeSetEdit(event.member_ids, payload.base?.member_ids, values.member_ids);
+    values.member_ids = activeAmong(rows, merged);
+  }
+  return { events: [revise(event, values, context)] };
+}
+
+export function deleteEvent(rows, payload, context) {
+  checkOrganiser(context);
+  const event = rows.liveEvent(readId(payload));
+  return event ? { events: [revise(event, { deleted_at: context.now }, context)] } : {};
+}

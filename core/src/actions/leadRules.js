@@ -1,0 +1,24 @@
+import { brokenRule } from '../refusal.js';
+import { assignableMembers, canManage } from '../team/roles.js';
+
+export const wasRemoved = (rows, memberId) =>
+  rows.members.some(({ id, active }) => id === memberId && !active);
+
+export function checkAssignment(rows, assigneeId, actor) {
+  if (!canManage(actor)) throw brokenRule('assign', 'Only a manager can assign a lead.');
+  if (assigneeId && !assignableMembers(actor, rows.members).some(({ id }) => id === assigneeId)) {
+    throw brokenRule('assign', 'You can assign a lead only to an active member of your team.');
+  }
+}
+
+/** The currency of the lead's value: the one it was entered in, its event's or the organisation's. */
+export const dealCurrency = (lead, event, organisation) =>
+  lead.deal_currency ?? event?.currency ?? organisation.currency;
+
+export function withDealCurrency(rows, lead, { organisation }) {
+  const deal_currency =
+    lead.deal_value_cents == null
+      ? null
+      : dealCurrency(lead, rows.liveEvent(lead.event_id), organisation);
+  return deal_currency === lead.deal_currency ? lead : { ...lead, deal_currency };
+}

@@ -1,0 +1,44 @@
+import { byCapture, linksInstead, planMerge } from '../duplicates/mergePlan.js';
+import { brokenRule } from '../refusal.js';
+import { fullName } from '../schemas/text.js';
+import { changesIdentity, pipelineEntries, readId, revise, timelineEntry } from './records.js';
+
+function relinkedLeads(rows, kept, other, context) {
+  if (other.kind !== 'contact') return [];
+  return rows
+    .leadsLinkedTo(other.id)
+    .filter((lead) => lead.id !== kept.id)
+    .map((lead) => revise(lead, { contact_id: kept.kind === 'contact' ? kept.id : null }, context));
+}
+
+export function mergeInto(rows, kept, other, context) {
+  if (linksInstead(kept, other))
+    return { people: [revise(other, { contact_id: kept.id }, context)] };
+
+  const { record, displaced } = planMerge(kept, other, context.actor);
+  const merged = revise(kept, { ...record, possible_duplicate: false }, context);
+  const tombstone = revise(other, { merged_into: kept.id, deleted_at: context.now }, context);
+  const detail = { name: fullName(other), kind: other.kind, values: displaced };
+  const needsCheck =
+    kept.possible_duplicate || other.possible_duplicate || changesIdentity(kept, merged);
+  return {
+    people: [merged, tombstone, ...relinkedLeads(rows, kept, other, context)],
+    timeline_entries: [
+      timelineEntry(merged, 'merge', detail, context),
+      ...pipelineEntries(kept, merged, context),
+    ],
+    move: { from: other.id, to: kept.id },
+    duplicateChecks: needsCheck ? [kept.id] : [],
+  };
+}
+
+export function merge(rows, payload, context) {
+  const ids = [readId(payload), readId(payload, 'other_id')];
+  if (ids[0] === ids[1]) throw brokenRule('merge', 'A record cannot be merged with itself.');
+  const [first, second] = ids.map((id) => rows.reachLive(id));
+  if (first.id === second.id) return {};
+  if (!rows.canSee(first.id) || !rows.canSee(second.id)) {
+    throw brokenRule('merge', "One of the two was merged into a colleague's record meanwhile.");
+  }
+  return mergeInto(rows, ...byCapture(first, second), context);
+}

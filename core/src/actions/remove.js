@@ -1,0 +1,18 @@
+import { brokenRule } from '../refusal.js';
+import { readId, revise } from './records.js';
+
+export function remove(rows, payload, context) {
+  const id = readId(payload);
+  const person = rows.reach(id);
+  // Deleting one of two duplicates must not take the record that it was merged into meanwhile.
+  if (person.id !== id || person.deleted_at) return {};
+  return { people: [revise(person, { deleted_at: context.now }, context)] };
+}
+
+export function restore(rows, payload, context) {
+  const id = readId(payload);
+  const person = rows.reach(id);
+  if (person.id !== id || !person.deleted_at) return {};
+  if (person.merged_into) throw brokenRule('merged', 'A merged record cannot be restored.');
+  return { people: [revise(person, { deleted_at: null }, context)], duplicateChecks: [id] };
+}

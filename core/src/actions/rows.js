@@ -1,0 +1,90 @@
+import { brokenRule, noAccess } from '../refusal.js';
+
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+/**
+ * The records that a run of actions reads, with each action's changes laid over them. The server
+ * fills it from PostgreSQL and the phone from SQLite; both then store what `changes()` gives.
+ */
+export class Rows {
+  constructor({ people = [], follow_ups = [], events = [], members = [], hiddenIds = [] }) {
+    this.people = byId(people);
+    this.follow_ups = byId(follow_ups);
+    this.events = byId(events);
+    this.timeline_entries = new Map();
+    this.members = members;
+    this.hiddenIds = new Set(hiddenIds);
+    this.changedIds = {
+      people: new Set(),
+      follow_ups: new Set(),
+      events: new Set(),
+      timeline_entries: new Set(),
+    };
+    this.moves = [];
+    this.duplicateChecks = new Set();
+  }
+
+  canSee(id) {
+    return this.people.has(id) && !this.hiddenIds.has(id);
+  }
+
+  /** The record that `id` now lives in, after any merges. It may be deleted or out of sight. */
+  keptRecord(id) {
+    let person = this.people.get(id);
+    while (person?.merged_into && this.people.has(person.merged_into)) {
+      person = this.people.get(person.merged_into);
+    }
+    return person;
+  }
+
+  /** As `keptRecord`, for an actor who sees the record that they named. */
+  reach(id) {
+    if (!this.canSee(id)) throw noAccess(id);
+    return this.keptRecord(id);
+  }
+
+  reachLive(id) {
+    const person = this.reach(id);
+    if (person.deleted_at) throw brokenRule('deleted', 'This record was deleted meanwhile.');
+    return person;
+  }
+
+  /** A live record in sight, or undefined: for references that may have gone meanwhile. */
+  findLive(id) {
+    const person = this.keptRecord(id);
+    return person && !person.deleted_at && this.canSee(person.id) ? person : undefined;
+  }
+
+  liveEvent(id) {
+    const event = this.events.get(id);
+    return event?.deleted_at ? undefined : event;
+  }
+
+  followUpsOf(personId) {
+    return [...this.follow_ups.values()].filter((followUp) => followUp.person_id === personId);
+  }
+
+  leadsLinkedTo(contactId) {
+    return [...this.people.values()].filter((person) => person.contact_id === contactId);
+  }
+
+  apply(changes) {
+    for (const [table, ids] of Object.entries(this.changedIds)) {
+      for (const record of changes[table] ?? []) {
+        this[table].set(record.id, record);
+        ids.add(record.id);
+      }
+    }
+    for (const id of changes.duplicateChecks ?? []) this.duplicateChecks.add(id);
+    if (changes.move) {
+      this.moves.push(changes.move);
+      for (const followUp of this.followUpsOf(changes.move.from)) {
+        this.follow_ups.set(followUp.id, { ...followUp, person_id: changes.move.to });
+      }
+    }
+  }
+
+  changes(table) {
+    return [...this.changedIds[table]].map((id) => this[table].get(id));
+  }
+}

@@ -1,0 +1,48 @@
+import { normaliseEmail } from '../schemas/email.js';
+import { normalisePhone } from '../schemas/phone.js';
+import { isKnownPair, MATCH_REASONS, matchKeys } from './match.js';
+import { isSameNumberAbroad, looseNameKey, misreadings, namesDiffer } from './similar.js';
+
+const REASONS_BY_STRENGTH = [...MATCH_REASONS, 'similar_email', 'similar_phone', 'similar_name'];
+
+export const withNorms = (person, country) => ({
+  ...person,
+  email_norm: person.email === undefined ? person.email_norm || null : normaliseEmail(person.email),
+  phone_norm: person.phone_norm || normalisePhone(person.phone, country),
+});
+
+/** The live `records` that may be `person`, as `{record, tier, reason}`, the strongest first. */
+export function findDuplicates(person, records, { country } = {}) {
+  const subject = withNorms(person, country);
+  const keys = matchKeys(subject);
+  const looseName = looseNameKey(subject);
+  let misreadEmails;
+
+  function isMisreadEmail({ email_norm }) {
+    if (!keys.email || !email_norm) return false;
+    misreadEmails ??= misreadings(keys.email);
+    return misreadEmails.has(email_norm);
+  }
+
+  function reasonFor(other) {
+    const otherKeys = matchKeys(other);
+    const match = MATCH_REASONS.find(
+      (reason) => keys[reason] && keys[reason] === otherKeys[reason],
+    );
+    if (match) return match;
+    if (isMisreadEmail(other) && !namesDiffer(subject, other)) return 'similar_email';
+    if (isSameNumberAbroad(subject, other) && !namesDiffer(subject, other)) return 'similar_phone';
+    return looseName && looseName === looseNameKey(other) ? 'similar_name' : null;
+  }
+
+  const found = [];
+  for (const record of records) {
+    if (record.deleted_at || record.merged_into || isKnownPair(person, record)) continue;
+    const reason = reasonFor(withNorms(record, country));
+    if (!reason) continue;
+    found.push({ record, tier: MATCH_REASONS.includes(reason) ? 'match' : 'similar', reason });
+  }
+  return found.sort(
+    (a, b) => REASONS_BY_STRENGTH.indexOf(a.reason) - REASONS_BY_STRENGTH.indexOf(b.reason),
+  );
+}

@@ -1,0 +1,33 @@
+import { attempt } from '../refusal.js';
+import { linksInstead, planMerge, wouldSwallowOpportunity } from './mergePlan.js';
+import { namesDiffer } from './similar.js';
+
+/**
+ * What the Duplicate sheet says before `other` is merged into `kept`: the plan, `cautions` as
+ * `{code, id?}`, a `refusal` when the actor may not merge, and whether Merge is `recommended`.
+ */
+export function adviseMerge(kept, other, { reason, actor }) {
+  const { value: plan, refusal } = attempt(() => planMerge(kept, other, actor));
+  const linksOnly = linksInstead(kept, other);
+  const cautions = [];
+
+  if (reason === 'phone' && namesDiffer(kept, other)) cautions.push({ code: 'switchboard' });
+  if (wouldSwallowOpportunity(kept, other) || wouldSwallowOpportunity(other, kept)) {
+    cautions.push({ code: 'closed_lead' });
+  }
+  if (kept.status === 'won' && other.status === 'won') cautions.push({ code: 'two_wins' });
+  if (kept.kind !== other.kind && !linksOnly) {
+    cautions.push({ code: kept.kind === 'contact' ? 'leaves_pipeline' : 'stays_lead' });
+  }
+  const recommended = !refusal && cautions.length === 0;
+
+  if (plan && !linksOnly) {
+    const { record, displaced } = plan;
+    if (displaced.event_id) cautions.push({ code: 'leaves_event', id: displaced.event_id });
+    const keepSight = [actor.id, record.owner_id, record.assignee_id];
+    for (const id of new Set([other.owner_id, other.assignee_id])) {
+      if (id && !keepSight.includes(id)) cautions.push({ code: 'leaves_colleague', id });
+    }
+  }
+  return { plan, refusal, linksOnly, cautions, recommended };
+}

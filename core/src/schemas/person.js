@@ -1,0 +1,95 @@
+import { INTERESTS, STATUSES } from '../leads/status.js';
+import { LIMITS } from '../limits.js';
+import { extractEmail, isEmail } from './email.js';
+import * as field from './fields.js';
+import { normalisePhone } from './phone.js';
+
+export const KINDS = ['lead', 'contact'];
+
+/** What a card says about a person. A contact made from a lead starts with these. */
+export const IDENTITY_FIELDS = [
+  'first_name',
+  'last_name',
+  'company',
+  'job_title',
+  'email',
+  'phone',
+  'website',
+];
+
+const PIPELINE_FIELDS = ['status', 'assignee_id', 'interest', 'deal_value_cents'];
+
+export const LEAD_FIELDS = [
+  ...PIPELINE_FIELDS,
+  'deal_currency',
+  'event_id',
+  'next_follow_up',
+  'contact_id',
+];
+
+const emailText = field.text('The e-mail address', LIMITS.email, extractEmail);
+const notes = field.paragraphs('Notes', LIMITS.notes);
+
+export const personFields = {
+  first_name: field.required(field.text('The first name', LIMITS.name), 'Enter a first name.'),
+  last_name: field.text('The last name', LIMITS.name),
+  company: field.text('The company', LIMITS.company),
+  job_title: field.text('The job title', LIMITS.jobTitle),
+  email(value) {
+    const address = emailText(value);
+    if (address && !isEmail(address)) field.reject('Enter one address, like name@company.com.');
+    return address;
+  },
+  phone: field.text('The phone number', LIMITS.phone),
+  website: field.text('The website', LIMITS.website),
+  notes: (value) => notes(value) ?? '',
+  tags: field.setOf('Tags', LIMITS.tags, field.text('A tag', LIMITS.tag)),
+  event_id: field.id('The event'),
+  interest: field.oneOf('Interest', INTERESTS),
+  status: field.oneOf('The status', STATUSES),
+  deal_value_cents: field.amount('The deal value'),
+  deal_currency: field.currency,
+  assignee_id: field.id('The assignee'),
+  next_follow_up: field.day('The next follow-up'),
+};
+
+export const distinctFrom = field.setOf('Seen records', LIMITS.distinctFrom, field.id('A record'));
+
+/**
+ * Reads the fields in `names` (all by default) as changes to `current`, and adds the normalised
+ * e-mail and phone. A new record's `current` is just its `{kind}`.
+ */
+export function readPerson(input, { current, country, names }) {
+  let phoneNorm = null;
+
+  function checkWhole(values, unreadable) {
+    const person = { ...current, ...values };
+    const problems = {};
+    if (!person.email && !person.phone) {
+      problems.email = 'Enter an e-mail address or a phone number.';
+    }
+    if (values.phone && !unreadable.phone) {
+      phoneNorm = normalisePhone(values.phone, country);
+      if (!phoneNorm) problems.phone = 'Enter one phone number of 7 to 15 digits.';
+    }
+    if (person.kind === 'contact') {
+      for (const name of PIPELINE_FIELDS.filter((pipelineField) => values[pipelineField] != null)) {
+        problems[name] = 'A contact has no status, assignee, interest or deal value.';
+      }
+    } else if (person.status === 'won' && person.deal_value_cents == null) {
+      problems.deal_value_cents = 'Enter the deal value. It can be 0.';
+    }
+    return problems;
+  }
+
+  const values = field.readFields(personFields, input, { names, checkWhole });
+  if ('email' in values) values.email_norm = values.email?.toLowerCase() ?? null;
+  if ('phone' in values) values.phone_norm = phoneNorm;
+  return current.kind === 'contact' ? withoutLeadFields(values) : values;
+}
+
+export function withoutLeadFields(person) {
+  const contact = { ...person };
+  for (const name of LEAD_FIELDS) if (name in contact) contact[name] = null;
+  return contact;
+}

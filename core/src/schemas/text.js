@@ -1,0 +1,53 @@
+const PLAIN_ASCII = /^[ -~]*$/;
+// eslint-disable-next-line no-control-regex
+const INVISIBLE =
+  /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+const WITHOUT_ACCENT = {
+  ß: 'ss',
+  ø: 'o',
+  æ: 'ae',
+  œ: 'oe',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+};
+
+// Pasted text brings invisible marks, and PostgreSQL stores neither a NUL nor half an emoji.
+function printable(text) {
+  if (PLAIN_ASCII.test(text)) return text;
+  return text
+    .replace(SURROGATES, (found) => (found.length === 2 ? found : ''))
+    .replace(INVISIBLE, '')
+    .normalize('NFC');
+}
+
+export const cleanLine = (text) =>
+  printable(text ?? '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export const cleanParagraphs = (text) =>
+  printable(text ?? '')
+    .replace(/\r\n?/g, '\n')
+    .trim();
+
+/** Lower case without accents, for comparing and searching. */
+export function foldAccents(text) {
+  const lower = (text ?? '').toLowerCase();
+  if (PLAIN_ASCII.test(lower)) return lower;
+  return lower
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßøæœłđðþı]/g, (letter) => WITHOUT_ACCENT[letter])
+    .replace(/[‘’ʼ]/g, "'");
+}
+
+/** As `foldAccents`, and "Mueller" equals "Müller". */
+export const foldSpelling = (text) => foldAccents(text).replace(/([aou])e/g, '$1');
+
+export const digitsOf = (text) => (text ?? '').replace(/\D/g, '');
+
+export const fullName = (person) => [person.first_name, person.last_name].filter(Boolean).join(' ');
