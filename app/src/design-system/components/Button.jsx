@@ -14,23 +14,13 @@ const buttonLooks = ({ colors, tones }) => ({
   dangerQuiet: { fill: tones.danger.tint, ink: 'danger' },
 });
 
-export function Button({
-  label,
-  variant = 'primary',
-  icon,
-  busy,
-  disabled,
-  compact,
-  style,
-  ...props
-}) {
+export function Button({ label, variant = 'primary', icon, busy, compact, style, ...props }) {
   const { fill, ink } = buttonLooks(useTheme())[variant];
   const spinnerColor = useInk(ink);
   return (
     <Touchable
       label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
+      busy={busy}
       style={[styles.button, !compact && styles.roomy, { backgroundColor: fill }, style]}
       {...props}
     >

@@ -6,17 +6,19 @@ import { IconTile } from './Icon';
 import { Text } from './Text';
 
 const TILE_WIDTH = 130;
-const LONG_VALUE = 8;
+const DIGIT_WIDTH = 14;
 
-/** Tiles pair up in a wrapping Row, and stack when the text is large. */
+/** Tiles pair up in a wrapping Row, and stack when the text is large or a value is long. */
 export function StatTile({ icon, label, value, tone = 'brand', ...props }) {
   const { fontScale } = useWindowDimensions();
+  const width = Math.max(TILE_WIDTH, String(value).length * DIGIT_WIDTH + space.lg * 2);
   return (
-    <Card style={[styles.tile, { flexBasis: TILE_WIDTH * fontScale }]} {...props}>
+    <Card style={[styles.tile, { flexBasis: width * fontScale }]} {...props}>
       <IconTile icon={icon} tone={tone} size={36} />
       <View>
         <Text
-          variant={String(value).length > LONG_VALUE ? 'subheading' : 'title'}
+          variant="title"
+          maxFontSizeMultiplier={1.5}
           color={tone === 'danger' ? 'danger' : 'text'}
         >
           {value}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { space } from '../tokens/metrics';
 import { ActionSquare } from './Button';
+import { SwipingContext } from './Touchable';
 
 const ACTION_WIDTH = 72;
 
@@ -42,7 +43,7 @@ export function SwipeRow({ actions, rowKey, children }) {
       onSwipeableClose={() => setRevealed(false)}
       containerStyle={styles.container}
     >
-      {children}
+      <SwipingContext.Provider value={revealed}>{children}</SwipingContext.Provider>
     </Swipeable>
   );
 }
