@@ -1,0 +1,113 @@
+import { ranked, weigh } from './evidence.js';
+import { distance } from './layout.js';
+import { isTight } from './neighbours.js';
+import { BUSINESS_TAGS } from './phrases.js';
+import { brandMatch } from './resemblance.js';
+import { trimMarks } from './text.js';
+import { count, is } from './words.js';
+
+const lastOf = (words) => words[words.length - 1];
+const isPlain = (phrase) => !phrase.isAddress && !phrase.hasLegalForm;
+
+/** Whether a phrase names a role, unlike "Master Builder Supplies" or "Mgr. Jan Novak". */
+export function namesRole(phrase) {
+  if (!phrase || phrase.hasLegalForm) return false;
+  const { words } = phrase;
+  const roles = words.filter(
+    (word, index) =>
+      is(word, 'role') &&
+      !(index === 0 && is(word, 'honorific') && count(words, 'given', 'surname') > 0) &&
+      !(index === 1 && words.length === 2 && is(words[0], 'given')) &&
+      !(word.key === 'head' && /^(?:office|quarter)/.test(words[index + 1]?.key)),
+  );
+  return (
+    roles.length > 0 &&
+    (!phrase.isAddress || (words[0] === roles[0] && count(words, 'street') === 0))
+  );
+}
+
+/** Whether a phrase such as "Sales & Marketing" can stand for a title. */
+export function namesFunction(phrase) {
+  if (!phrase || !isPlain(phrase) || phrase.isSlogan) return false;
+  const { words } = phrase;
+  const functions = count(words, 'function');
+  const isMostly = 2 * count(words, 'function', 'rank', 'connector') >= words.length;
+  return functions > 0 && isMostly && count(words, 'unit', 'organisation') === 0;
+}
+
+function closenessToName(phrase, name) {
+  if (!name) return 0;
+  const [first, last] = [name.phrases[0], lastOf(name.phrases)];
+  if (last.below === phrase || last.after === phrase) return 1;
+  if (first.above === phrase || first.before === phrase || last.below?.below === phrase) return 0.7;
+  return 0.5 / (1 + distance(last.line, phrase.line) / 8);
+}
+
+function scoreOf(phrase, name, clues) {
+  const { words, line } = phrase;
+  const closeness = closenessToName(phrase, name);
+  const hasRole = namesRole(phrase);
+  const isFunction = !hasRole && namesFunction(phrase);
+  if (!hasRole && !isFunction) return 0;
+  return weigh([
+    [3, hasRole],
+    [-3.2, isFunction],
+    [isFunction ? 4 : 5, closeness],
+    [-2, !name],
+    [-3.5, phrase.isSlogan],
+    [-3, is(lastOf(words), 'organisation') && !is(lastOf(words), 'role')],
+    [-3, brandMatch(words, clues.brands) > 0.85],
+    [-2, line.size > 1.5 && line.size > name?.phrases[0].line.size],
+    [-2, words.length > 8],
+    [
+      -4,
+      /^(?:authori[sz]ed|specialist|expert|member|leader)\S* (?:in|for|fdic|sipc|finra|of the)\b|^an? /i.test(
+        phrase.text,
+      ),
+    ],
+  ]);
+}
+
+/** Whether a title runs on from `upper` to `lower`. */
+function continues(upper, lower) {
+  if (!isPlain(upper) || !isPlain(lower) || !isTight(upper, lower)) return false;
+  if (is(lastOf(upper.words), 'connector') && lastOf(upper.words).text !== 'I') return true;
+  if (/^(?:&|and |of |for |ds\.|für )/.test(lower.text)) return true;
+  const onlyQualifies = upper.words.every((word) => is(word, 'rank', 'function'));
+  if (onlyQualifies && !namesRole(upper) && namesRole(lower) && lower.words.length < 3) return true;
+  const isDepartment = lower.words.every((word) => is(word, ...BUSINESS_TAGS, 'connector'));
+  return upper.runsOn && isDepartment && count(lower.words, 'organisation') === 0;
+}
+
+function tidy(text) {
+  return trimMarks(
+    text
+      .replace(/^(?:title|designation|position) ?: ?/i, '')
+      .replace(
+        /[ ,(-]+(?:nr |ca )?(?:lic|licen[cs]e|licencji|dre|bre|nmls)\b\W*(?:no\W*)?\w*\d.*$/i,
+        '',
+      )
+      .replace(/([a-z]{3})([A-Z][a-z]{2})/g, '$1 $2')
+      .replace(/^\((.*)\)$/, '$1'),
+  );
+}
+
+/** The job title that belongs to the name, as `{text, phrases, score}`. */
+export function findTitle(phrases, name, clues) {
+  const candidates = phrases.map((phrase) => ({ phrase }));
+  const [best] = ranked(candidates, ({ phrase }) => scoreOf(phrase, name, clues));
+  if (!best) return undefined;
+  const { phrase, score } = best;
+  const { above, below } = phrase;
+  const parts = [
+    phrases.includes(above) && continues(above, phrase) && above,
+    phrase,
+    phrases.includes(below) && continues(phrase, below) && below,
+  ].filter(Boolean);
+  // "Founder | CEO" is one title, though the bar parts it like two fields.
+  const twin = phrase.after?.line === phrase.line && namesRole(phrase.after) && phrase.after;
+  if (twin && parts.length === 1) {
+    return { text: tidy(`${phrase.text} | ${twin.text}`), phrases: [phrase, twin], score };
+  }
+  return { text: tidy(parts.map((part) => part.text).join(' ')), phrases: parts, score };
+}
