@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { AppState, Linking, Platform, StyleSheet, View } from 'react-native';
 import {
   Camera,
@@ -11,6 +11,7 @@ import {
 } from 'react-native-vision-camera';
 import { useTextRecognition } from 'react-native-vision-camera-ocr-plus';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+import { useReport } from './useReport';
 
 // Just above the stored size: more pixels would only slow the shutter and the compression.
 const PHOTO = { containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3 };
@@ -49,14 +50,6 @@ function useInForeground() {
     return () => subscription.remove();
   }, []);
   return state !== 'background';
-}
-
-/** Tells `listener` about `value` at first and whenever it changes. */
-function useReport(value, listener) {
-  const report = useEffectEvent(() => listener?.(value));
-  useEffect(() => {
-    report();
-  }, [value]);
 }
 
 /** A camera output that watches for text, and whether it sees any. */

@@ -1,15 +1,9 @@
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { drawWithin, pixelsOf } from './browser/canvas';
 import { hasPrint } from './browser/print';
 import { MAX_SIDE } from './cardImage';
+import { useReport } from './useReport';
 
 const BACK_CAMERA = { facingMode: 'environment', width: 1920, height: 1440 };
 const LOOK_EVERY_MS = 500;
@@ -53,62 +47,57 @@ export function useCameraAccess() {
   return { status, openSettings: ask };
 }
 
-/** The back camera's stream while `active`, otherwise null. */
-function useStream(active, onError) {
-  const [stream, setStream] = useState(null);
-  const fail = useEffectEvent((error) => onError?.(error));
+/** The back camera's `stream` while `active`, or the `error` that kept it closed. */
+function useBackCamera(active) {
+  const [camera, setCamera] = useState({});
 
   useEffect(() => {
     if (!active) return undefined;
     let wanted = true;
     const opening = openCamera();
     opening.then(
-      (opened) => wanted && setStream(opened),
-      (error) => wanted && fail(error),
+      (stream) => wanted && setCamera({ stream }),
+      (error) => wanted && setCamera({ error }),
     );
     return () => {
       wanted = false;
-      setStream(null);
+      setCamera({});
       opening.then(closeCamera, () => {});
     };
   }, [active]);
 
-  return stream;
+  return camera;
 }
 
 const hasFrame = (video) => video?.readyState >= HTMLMediaElement.HAVE_CURRENT_DATA;
+const showsPrint = (video) => hasFrame(video) && hasPrint(pixelsOf(drawWithin(video, LOOK_SIDE)));
 
-function useTextInView(video, stream, onTextInView) {
-  const report = useEffectEvent((inView) => onTextInView?.(inView));
+function useTextInView(video, stream) {
+  const [inView, setInView] = useState(false);
 
   useEffect(() => {
     if (!stream) return undefined;
-    let inView = false;
-    const timer = setInterval(() => {
-      if (!hasFrame(video.current)) return;
-      const now = hasPrint(pixelsOf(drawWithin(video.current, LOOK_SIDE)));
-      if (now !== inView) report((inView = now));
-    }, LOOK_EVERY_MS);
+    const timer = setInterval(() => setInView(showsPrint(video.current)), LOOK_EVERY_MS);
     return () => {
       clearInterval(timer);
-      if (inView) report(false);
+      setInView(false);
     };
   }, [video, stream]);
+
+  return inView;
 }
 
-function useTorch(stream, torch, onTorchAvailable) {
+/** Switches the torch, and says whether there is one. */
+function useTorch(stream, torch) {
   const track = stream?.getVideoTracks()[0];
   const available = Boolean(track?.getCapabilities?.().torch);
-  const report = useEffectEvent(() => onTorchAvailable?.(available));
-
-  useEffect(() => {
-    report();
-  }, [available]);
 
   useEffect(() => {
     // Scanning goes on without the light if the camera refuses it.
     if (available) track.applyConstraints({ advanced: [{ torch }] }).catch(() => {});
   }, [available, track, torch]);
+
+  return available;
 }
 
 async function takePhoto(video) {
@@ -128,13 +117,14 @@ export function CardCamera({
   onError,
 }) {
   const video = useRef(null);
-  const stream = useStream(active, onError);
-  useTorch(stream, torch, onTorchAvailable);
-  useTextInView(video, stream, onTextInView);
+  const { stream, error } = useBackCamera(active);
+  useReport(error, (failure) => failure && onError?.(failure));
+  useReport(useTorch(stream, torch), onTorchAvailable);
+  useReport(useTextInView(video, stream), onTextInView);
   useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
 
   useEffect(() => {
-    video.current.srcObject = stream;
+    video.current.srcObject = stream ?? null;
   }, [stream]);
 
   return (

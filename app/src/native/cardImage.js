@@ -6,12 +6,12 @@ const MAX_BYTES = 500_000;
 const MAX_BASE64_LENGTH = Math.floor(MAX_BYTES / 3) * 4;
 const QUALITIES = [0.85, 0.7, 0.5, 0.3, 0.1];
 
-/** Lends `use` the pixels of `source` after `edit`. They are native memory, so are freed at once. */
-async function withPixels(source, edit, use) {
+/** Lends `work` the pixels of `source` after `edit`. They are native memory, so are freed at once. */
+async function withPixels(source, edit, work) {
   const context = ImageManipulator.manipulate(source);
   const pixels = await edit(context).renderAsync();
   try {
-    return await use(pixels);
+    return await work(pixels);
   } finally {
     // Only the browser backs pixels with a file.
     if (pixels.uri) discardPhoto(pixels.uri);

@@ -1,0 +1,12 @@
+import { useEffect, useRef } from 'react';
+
+/** Tells the latest `listener` about `value`, at first and whenever the value changes. */
+export function useReport(value, listener) {
+  const latest = useRef(listener);
+  useEffect(() => {
+    latest.current = listener;
+  });
+  useEffect(() => {
+    latest.current?.(value);
+  }, [value]);
+}
