@@ -45,7 +45,9 @@ export function mendEndings(text) {
 export function readDomain(text) {
   const closed = /^[a-z0-9-]+(?:\.[a-z0-9-]+)*/i.exec(text)?.[0] ?? '';
   const glued =
-    /^(.+?\.(?:com|org|net|in|de|pl|uk))[.-]?(?:www|http|web|e-?mail|tel|ph|mob|fax)/i.exec(closed);
+    /^(.+?\.(?:com|org|net|edu|info|biz|example|[a-z]{2}))[.-]?(?:www|http|(?:web(?:site)?|e-?mail|tel|phone|mobile|fax)(?![a-z.-]))/i.exec(
+      closed,
+    );
   if (glued) return { domain: glued[1], length: glued[1].length };
 
   const labels = closed.toLowerCase().split('.');

@@ -7,7 +7,7 @@ import { SHARED_MAILBOXES } from './vocabulary/internet.js';
 import { isKnownAs } from './words.js';
 
 const LABEL =
-  /(?:^|[^a-z])(?:e[ .-]{0,2}ma[il1]{2}(?: ?-?id\b)?|mail(?: ?id)?(?= ?[:;.] ?| )|courriel|e-?post[a]?(?![a-z]))[ :;.-]*/i;
+  /(?<![a-z])(?:e[ .-]{0,2}ma[il1]{2}(?: ?-?id\b)?|mail(?: ?id)?(?= ?[:;.] ?| )|courriel|e-?post[a]?(?![a-z]))[ :;.-]*/i;
 const BIG_MAIL_HOST = '(?:gmail|yahoo|hotmail|rediffmail|outlook)';
 const MISREAD_AT = new RegExp(`([a-z0-9]) ?[(©&QO]? ?(${BIG_MAIL_HOST}\\.[a-z]{2})`);
 

@@ -119,7 +119,12 @@ export function rankPhones(phones, nameLine, country) {
   const preference = (phone) =>
     scoreOf(phone) +
     weigh([
-      [3, phones.length > 1 && !phone.kind && looksMobile(phone.text, country)],
+      [
+        1.5,
+        phones.length > 1 &&
+          [undefined, 'phone'].includes(phone.kind) &&
+          looksMobile(phone.text, country),
+      ],
       [0.4, closeness(phone)],
     ]);
   return ranked(phones, preference).map(({ text }) => text);

@@ -5,7 +5,7 @@ import { rankNames } from './names.js';
 import { linkNeighbours } from './neighbours.js';
 import { splitName } from './personName.js';
 import { rankPhones, takePhones } from './phones.js';
-import { phrasesOf } from './phrases.js';
+import { phrasesOf } from './seams.js';
 import { brandsIn, mailboxBrands } from './resemblance.js';
 import { findTitle } from './titles.js';
 import { isSocialSite, rankWebsites, takeWebsites } from './websites.js';

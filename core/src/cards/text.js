@@ -1,8 +1,8 @@
 const LETTERS_WITHOUT_BASE = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', æ: 'a', œ: 'o', ß: 'b', '’': "'" };
 
-/** A character-class body for letters: Latin, Greek, Cyrillic, Indic and East Asian. */
+/** A character-class body for letters: Latin, Greek, Cyrillic, Hebrew, Arabic and East Asian. */
 export const LETTER =
-  'A-Za-zÀ-ÖØ-öø-ɏͰ-ϿЀ-ӿ\\u0590-\\u06ff\\u0900-\\u0dff\\u1e00-\\u1eff\\u3040-\\u9fff\\uac00-\\ud7af';
+  'A-Za-zÀ-ÖØ-öø-ɏͰ-ϿЀ-ӿ\\u05d0-\\u05ea\\u0621-\\u064a\\u1e00-\\u1eff\\u3040-\\u9fff\\uac00-\\ud7af';
 
 const NOT_WORDY = new RegExp(`[^${LETTER}0-9]`, 'g');
 
@@ -22,6 +22,7 @@ export const blur = (key) => key.replace(/[l1]/g, 'i').replace(/0/g, 'o').replac
 
 export const listOf = (words) => words.trim().split(/\s+/);
 export const setOf = (words) => new Set(listOf(words));
+export const lastOf = (items) => items[items.length - 1];
 export const digitsOf = (text) => text.replace(/\D/g, '');
 export const isCapitals = (text) => text === text.toUpperCase() && text !== text.toLowerCase();
 export const isLowerCase = (text) => text === text.toLowerCase() && text !== text.toUpperCase();

@@ -1,12 +1,13 @@
 import { ranked, weigh } from './evidence.js';
 import { distance } from './layout.js';
 import { isTight } from './neighbours.js';
-import { BUSINESS_TAGS } from './phrases.js';
-import { brandMatch } from './resemblance.js';
-import { trimMarks } from './text.js';
-import { count, is } from './words.js';
 
-const lastOf = (words) => words[words.length - 1];
+import { brandMatch } from './resemblance.js';
+import { lastOf, trimMarks } from './text.js';
+import { BUSINESS_TAGS, count, is } from './words.js';
+
+const ENDS_AS_OCCUPATION = /.{3}(?:er|or|ist|ian|eur|eute|log|ista)$/;
+
 const isPlain = (phrase) => !phrase.isAddress && !phrase.hasLegalForm;
 
 /** Whether a phrase names a role, unlike "Master Builder Supplies" or "Mgr. Jan Novak". */
@@ -43,11 +44,20 @@ function closenessToName(phrase, name) {
   return 0.5 / (1 + distance(last.line, phrase.line) / 8);
 }
 
+/** An occupation that the vocabulary lacks can be told by its ending and its place under the name. */
+function looksLikeOccupation(phrase, name) {
+  const nameLine = name && lastOf(name.phrases);
+  if (nameLine?.below !== phrase || !isTight(nameLine, phrase) || !isPlain(phrase)) return false;
+  const word = lastOf(phrase.words);
+  const isUnknown = word.tags.length === 0 && count(phrase.words, 'given') === 0;
+  return isUnknown && ENDS_AS_OCCUPATION.test(word.key) && phrase.line.size < nameLine.line.size;
+}
+
 function scoreOf(phrase, name, clues) {
   const { words, line } = phrase;
   const closeness = closenessToName(phrase, name);
   const hasRole = namesRole(phrase);
-  const isFunction = !hasRole && namesFunction(phrase);
+  const isFunction = !hasRole && (namesFunction(phrase) || looksLikeOccupation(phrase, name));
   if (!hasRole && !isFunction) return 0;
   return weigh([
     [3, hasRole],
@@ -87,7 +97,7 @@ function tidy(text) {
         /[ ,(-]+(?:nr |ca )?(?:lic|licen[cs]e|licencji|dre|bre|nmls)\b\W*(?:no\W*)?\w*\d.*$/i,
         '',
       )
-      .replace(/([a-z]{3})([A-Z][a-z]{2})/g, '$1 $2')
+      .replace(/([a-z]{3})(?=[A-Z][a-z]{2})/g, '$1 ')
       .replace(/^\((.*)\)$/, '$1'),
   );
 }

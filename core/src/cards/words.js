@@ -1,6 +1,7 @@
 import { LETTER, blur, fold, isOneEditApart, listOf } from './text.js';
 import { FUNCTIONS, RANKS, ROLES, UNITS } from './vocabulary/jobs.js';
 import { LABEL_WORDS } from './vocabulary/labels.js';
+import { LEGAL_WORDS } from './vocabulary/legalForms.js';
 import * as people from './vocabulary/people.js';
 import { LANDMARKS, PLACES, STREETS } from './vocabulary/places.js';
 import { CONNECTORS, EVERYDAY, ORGANISATIONS, PATTER, TRADES } from './vocabulary/trades.js';
@@ -19,13 +20,17 @@ const WORDS_BY_TAG = {
   landmark: LANDMARKS,
   place: PLACES,
   label: LABEL_WORDS,
+  legal: LEGAL_WORDS,
   given: people.GIVEN_NAMES,
   surname: people.SURNAMES,
   honorific: people.HONORIFICS,
   particle: people.PARTICLES,
 };
-const BUSINESS_TAGS = ['role', 'rank', 'function', 'unit', 'organisation', 'trade', 'street'];
+export const BUSINESS_TAGS = ['role', 'rank', 'function', 'unit', 'organisation', 'trade'];
 const LONG_WORD = 8;
+const COMPOUND_ENDINGS = listOf(
+  'strasse strabe straat gatan vagen gasse platz allee nagar chef sjef arzt buro werk',
+);
 const WORD = new RegExp(`[${LETTER}0-9]+(?:['’][${LETTER}]+)?|[&+]`, 'g');
 
 const tagsByWord = new Map();
@@ -56,8 +61,8 @@ function tagsOfMisreadWord(key) {
 function unglue(key, partsLeft = 4) {
   const isPart = (part) =>
     part.length > 3
-      ? isKnownAs(part, ...BUSINESS_TAGS, 'everyday', 'place')
-      : ['of', 'and', 'sr', 'hr', 'ceo'].includes(part);
+      ? isKnownAs(part, ...BUSINESS_TAGS, 'everyday', 'place', 'street', 'legal')
+      : ['of', 'and', 'sr', 'hr', 'ceo', 'pvt', 'ltd'].includes(part);
   if (isPart(key)) return [key];
   for (let end = key.length - 2; partsLeft > 1 && end >= 2; end -= 1) {
     const rest = isPart(key.slice(0, end)) && unglue(key.slice(end), partsLeft - 1);
@@ -68,10 +73,10 @@ function unglue(key, partsLeft = 4) {
 
 /** Splits a compound such as "vertriebsleiter" before the word that gives its meaning. */
 function splitCompound(key) {
-  for (let start = 3; start <= key.length - 5; start += 1) {
+  for (let start = 3; start <= key.length - 4; start += 1) {
     const head = key.slice(start);
-    const isTelling = head.length > 5 || isKnownAs(head, 'street');
-    if (isTelling && isKnownAs(head, ...BUSINESS_TAGS)) return [key.slice(0, start), head];
+    const isTelling = head.length > 5 && isKnownAs(head, ...BUSINESS_TAGS);
+    if (isTelling || COMPOUND_ENDINGS.includes(head)) return [key.slice(0, start), head];
   }
   return undefined;
 }

@@ -59,9 +59,13 @@ const CLOSING = [
   'gmbh',
 ];
 
+/** The words that legal forms are made of. */
+export const LEGAL_WORDS = `
+ag co corp gmbh inc incorporated kg limited llc llp lnc ltd ltda plc private pte pty pvt republic spolka`;
+
 const LEGAL_FORM = new RegExp(
   `(?:^|[^a-z0-9])(?:${UNMISTAKABLE.join('|')})(?![a-z0-9])\\.?|` +
-    `[a-z](?:gmbh|ltd|llc|pvt)(?![a-z])\\.?|` +
+    `[a-z](?:gmbh|ltd|llc|pvt|(?<!un)limited)(?![a-z])\\.?|` +
     `[a-z)]{3},? (?:${CLOSING.join('|')})\\.?(?=$|, \\D*\\d)`,
   'g',
 );

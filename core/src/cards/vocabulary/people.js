@@ -108,6 +108,10 @@ export const HONORIFICS = `
 adv arch capt col dame dhr dipl dott dottssa dr dra drs er fr frau hab herr ing inz ir lek mag med mevr
 mgr miss mlle mme mr mrs ms nat phil prof rer rev sig sir smt stom univ`;
 
+/** The honorifics that are also printed without a dot. */
+export const SPOKEN_HONORIFICS =
+  'dr frau hab herr ing inz mgr miss mlle mme mr mrs ms prof sir smt';
+
 /** Degrees and designations that stand after a name, written without their dots. */
 export const DEGREES = `
 aca acca aia ams ba bams barch bcom bds be beng bhms bpharm bs bsc bsn btech ca ccim ceng cfa cfp chfc

@@ -13,7 +13,7 @@ organization outfitters partners pharmacy pizzeria polytechnic press printers pr
 pub publications publishers realtors realty resort resorts restaurant salon school shop shoppe
 showroom society solutions sons spa store stores studio studios systems tailors tavern technologies
 theater theatre traders travels trust union university ventures vineyards winery works workshop
-agentur akademie apotheke autohaus backerei buro druckerei fabrik gesellschaft gruppe hochschule
+agentur akademie apotheke autohaus backerei betrieb buro druckerei fabrik gesellschaft gruppe hochschule
 institut kanzlei klinik klinikum praxis sparkasse stiftung universitat verband verein verlag werk
 werke zentrum agence atelier banque cabinet ecole groupe maison societe universite agencia banco
 empresa fundacion grupo instituto universidad universidade agenzia azienda banca gruppo istituto

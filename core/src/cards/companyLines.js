@@ -1,0 +1,86 @@
+import { isTight, sizeRatio } from './neighbours.js';
+import { brandMatch } from './resemblance.js';
+import { lastOf } from './text.js';
+import { namesRole } from './titles.js';
+import { BUSINESS_TAGS, count, is } from './words.js';
+
+const MAX_LINES = 3;
+const MAX_WORDS = 8;
+const DISPLAY_SIZE = 1.2;
+
+export const wordsIn = (parts) => parts.flatMap((part) => part.words);
+export const isGeneric = (word) => is(word, ...BUSINESS_TAGS, 'connector', 'legal');
+export const isList = (text) => text.split(',').length > 2;
+
+/** Whether a phrase, such as "Systems Polska Sp. z o.o.", has no name of its own. */
+const isDescriptor = ({ words, hasLegalForm }) =>
+  words.every(
+    (word) => isGeneric(word) || (hasLegalForm && (is(word, 'place') || word.key.length < 3)),
+  );
+
+const couldBePart = (phrase) =>
+  !phrase.isAddress &&
+  !phrase.isSlogan &&
+  !namesRole(phrase) &&
+  !isList(phrase.text) &&
+  !/^\(|\d{3}|:/.test(phrase.text);
+
+function cannotContinue(parts, next) {
+  const last = lastOf(parts);
+  const keys = wordsIn(parts).map(({ key }) => key);
+  return (
+    !couldBePart(last) ||
+    !couldBePart(next) ||
+    (last.hasLegalForm && !(next.hasLegalForm && isDescriptor(next))) ||
+    count(next.words, 'unit') > 0 ||
+    next.words.some((word) => keys.includes(word.key) && !is(word, 'connector'))
+  );
+}
+
+/** The more complete a name already is, the closer in size must words of the trade be to join it. */
+function sizeRatioNeeded(words, last) {
+  if (count(words, 'organisation') > 0) return last.line.size > DISPLAY_SIZE ? 0.85 : Infinity;
+  return count(words, 'trade') > 0 ? 0.7 : 0.45;
+}
+
+/** Whether a company name that has come as far as `parts` runs on into `next`. */
+function continues(parts, next, { brands }) {
+  if (cannotContinue(parts, next)) return false;
+  const last = lastOf(parts);
+  const words = wordsIn(parts);
+  const joined = [...words, ...next.words];
+  const ratio = sizeRatio(last, next);
+  if (is(lastOf(words), 'connector') || /^(?:&|and |of |for )/i.test(next.text)) return true;
+  if (isDescriptor(next) && next.hasLegalForm) return true;
+  if (joined.length > MAX_WORDS) return false;
+
+  const addsKind = count(next.words, 'organisation') > 0 && count(words, 'organisation') === 0;
+  if (isDescriptor(next) && addsKind && ratio > 0.35) return true;
+  const isBeside = last.after === next;
+  if (!isBeside && !isTight(last, next)) return false;
+
+  const brandApart = Math.max(brandMatch(words, brands), brandMatch(next.words, brands));
+  if (joined.length < 6 && brandMatch(joined, brands) > brandApart + 0.05) return true;
+  if (next.hasLegalForm) return false;
+  const namesTrade =
+    next.words.length < 5 && 2 * next.words.filter(isGeneric).length >= next.words.length;
+  if (namesTrade && ratio > sizeRatioNeeded(words, last)) return true;
+  const isDisplayType = Math.min(last.line.size, next.line.size) > DISPLAY_SIZE;
+  return (isDisplayType || isBeside) && ratio > 0.65 && joined.length < 6;
+}
+
+function grow(parts, phrases, clues) {
+  if (parts.length === MAX_LINES) return parts;
+  const { after, below, line } = lastOf(parts);
+  const next = [after, below]
+    .filter((phrase) => phrases.includes(phrase) && phrase.line !== line && !parts.includes(phrase))
+    .find((phrase) => continues(parts, phrase, clues));
+  return next ? grow([...parts, next], phrases, clues) : parts;
+}
+
+/** Groups the phrases that make one name together, as a logo set in two lines does. */
+export function groupCompanyLines(phrases, clues) {
+  const groups = phrases.map((phrase) => grow([phrase], phrases, clues));
+  const continuesAnother = (phrase) => groups.some((parts) => parts.indexOf(phrase) > 0);
+  return groups.filter(([first]) => !continuesAnother(first));
+}

@@ -1,0 +1,53 @@
+import { fold, isCapitals, setOf, squash } from './text.js';
+import { DEGREES, SPOKEN_HONORIFICS } from './vocabulary/people.js';
+import { isKnownAs } from './words.js';
+
+const DEGREE_KEYS = setOf(DEGREES);
+const NEEDS_NO_DOT = setOf(SPOKEN_HONORIFICS);
+const LEADING_WORD = /^\(?([a-zż]+)(?:\.\)?[ -]*|\)?[ -]+)/i;
+const COMPOUND_HONORIFIC =
+  /^(?:[Dd]ipl\W{1,2}[A-Za-zäöü-]+\W+|Dott\.ssa |\(FH\) ?|CA\.? |Ar\. ?|Name ?: ?|mgr ?inz\W*)/;
+const SHAPE_OF_DEGREE = /^(?:[A-Z][a-z]?\.){2}|^[BM]\. ?[A-Z][a-z]+|^[A-Z]{3,7}\W*$/;
+
+/** The text after any forms of address. "Phil." is a title, and "Phil" a name. */
+export function stripHonorifics(text) {
+  const compound = COMPOUND_HONORIFIC.exec(text);
+  if (compound) return stripHonorifics(text.slice(compound[0].length));
+  const [lead, word] = LEADING_WORD.exec(text) ?? [];
+  const key = fold(word ?? '');
+  const isHonorific = isKnownAs(key, 'honorific') && (lead.includes('.') || NEEDS_NO_DOT.has(key));
+  return isHonorific ? stripHonorifics(text.slice(lead.length)) : text;
+}
+
+/** Whether a text opens with a degree, as in "M.Tech., Ph.D". */
+export function opensWithDegree(text) {
+  const [first, second = ''] = text.split(/[ ,(/]+/);
+  return (
+    DEGREE_KEYS.has(squash(first)) ||
+    (/^.\.$/.test(first) && DEGREE_KEYS.has(squash(first + second)))
+  );
+}
+
+/** "Ma" and "Do" are surnames where "MA" and "D.O." are degrees. */
+function startsDegrees(tokens, index) {
+  const [name, token] = [tokens.slice(0, index).join(' '), tokens[index]];
+  const isWholeName = /[ .]./.test(name) && /[^ .]{3}/.test(name);
+  const isLong = squash(token).length > 2;
+  if (index === 0 || !opensWithDegree(tokens.slice(index).join(' '))) return false;
+  if (!isWholeName) return isLong && token.includes('.');
+  return isLong || token.includes('.') || (isCapitals(token) && !isCapitals(name));
+}
+
+/** Parts a name from what follows it: degrees, or a `note` of any other kind. */
+export function stripDegrees(text) {
+  const [lead, ...remarks] = text
+    .replace(/, ?([JS]r\b|II+)/, ' $1')
+    .replace(/([a-z]{3}\.?|[A-Z]{3}\.)((?:[BMD]\.[A-Z]|Ph\.D|M\.?B\.?B))/, '$1 $2')
+    .split(/[ ,(]*[,(] ?/);
+  const tokens = lead.split(' ');
+  const end = tokens.findIndex((_, index) => startsDegrees(tokens, index));
+  if (end > 0) return { name: tokens.slice(0, end).join(' '), hasDegree: true };
+  const note = remarks.join(' ');
+  const hasDegree = opensWithDegree(note) || SHAPE_OF_DEGREE.test(remarks[0] ?? '');
+  return { name: lead, hasDegree, note: hasDegree ? '' : note };
+}
