@@ -16,7 +16,9 @@ export async function serveAdaptersPage() {
     env: { ...process.env, EXPO_OVERRIDE_METRO_CONFIG: inApp('test/native/page/metro.config.js') },
   });
 
+  let down = false;
   const server = express()
+    .use((request, _response, next) => (down ? request.socket.destroy() : next()))
     .get('/health', (_request, response) => response.json({}))
     .use(express.static(dir))
     .listen(0, '127.0.0.1');
@@ -25,6 +27,10 @@ export async function serveAdaptersPage() {
   return {
     dir,
     url: `http://127.0.0.1:${server.address().port}`,
+    async whileDown(work) {
+      down = true;
+      await work().finally(() => (down = false));
+    },
     async close() {
       server.close();
       server.closeAllConnections();

@@ -13,7 +13,12 @@ export const CARD_STYLES = {
     'background: linear-gradient(90deg, #173f35 48%, #fafafa 48%); color: #fff; --right: #222',
 };
 
+const GRAIN = `<svg xmlns='http://www.w3.org/2000/svg' width='300' height='300'>
+  <filter id='f'><feTurbulence baseFrequency='0.12' numOctaves='2'/></filter>
+  <rect width='300' height='300' filter='url(#f)'/></svg>`;
+
 const TABLES = {
+  carpet: `url("data:image/svg+xml,${encodeURIComponent(GRAIN)}") #ddd`,
   wood: 'repeating-linear-gradient(4deg, #7a5433 0 9px, #845c3a 14px, #6f4b2d 31px, #7a5433 47px)',
   white: 'radial-gradient(circle at 30% 20%, #fff, #c9c9c4)',
   black: 'radial-gradient(circle at 30% 20%, #3a3a3c, #0c0c0d)',
@@ -84,7 +89,7 @@ function withExif(jpeg, orientation) {
  * A JPEG of a card on a table. The first of `lines` is printed largest.
  *
  * The card: `style` (a key of CARD_STYLES), `font`, `portrait`, `rightColumn` (more lines), `qr` (text).
- * The scene: `table` (wood, white, black), `fill` (the card's share of the frame's width or height),
+ * The scene: `table` (wood, carpet, white, black), `fill` (the card's share of the frame's width or height),
  * `rotation` (degrees clockwise), `blur` (pixels), `shadow`.
  * The file: `frame` ({width, height}), `exifOrientation` (1, 3, 6 or 8).
  */

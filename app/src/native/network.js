@@ -6,7 +6,9 @@ import { onNetworkSwitch } from './networkSwitch';
  * comes back within reach. One watcher at a time: configuring NetInfo drops its earlier listeners.
  */
 export function watchConnection(serverUrl, listener) {
+  let watching = true;
   NetInfo.configure({
+    reachabilityShouldRun: () => watching,
     reachabilityUrl: `${serverUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
@@ -16,7 +18,6 @@ export function watchConnection(serverUrl, listener) {
   });
 
   let last = null;
-  let watching = true;
   const stopStates = NetInfo.addEventListener((state) => {
     const now = { online: state.isConnected !== false, reachable: state.isInternetReachable };
     const changed = now.online !== last?.online;

@@ -1,5 +1,6 @@
 import { createWorker, OEM, PSM } from 'tesseract.js';
 import { loadPixels } from './browser/canvas';
+import { withinTime } from './browser/deadline';
 import { toLines } from './browser/lines';
 import { cleanPage } from './browser/print';
 
@@ -18,6 +19,9 @@ const SETTINGS = {
   tessedit_do_invert: '0',
   user_defined_dpi: '300',
 };
+
+// Tesseract never answers if its WebAssembly fails to load, and can labour long over a pattern.
+const PATIENCE_MS = 15_000;
 
 let engine = null;
 
@@ -39,15 +43,25 @@ export function prepareRecognition() {
   return engine;
 }
 
+async function readPage(canvas) {
+  const worker = await prepareRecognition();
+  const { data } = await worker.recognize(canvas.toDataURL(), {}, { blocks: true, text: false });
+  return data.blocks ?? [];
+}
+
+function stopEngine() {
+  engine?.then((worker) => worker.terminate()).catch(() => {});
+  engine = null;
+}
+
 /** The lines of an image whose text is upright, and none if it lies another way. */
 export async function recognise({ uri }) {
   const page = cleanPage(await loadPixels(uri));
   if (!page) return [];
-  const worker = await prepareRecognition();
-  const { data } = await worker.recognize(
-    page.canvas.toDataURL(),
-    {},
-    { blocks: true, text: false },
-  );
-  return toLines(data.blocks ?? [], page);
+  try {
+    return toLines(await withinTime(PATIENCE_MS, readPage(page.canvas)), page);
+  } catch (error) {
+    stopEngine();
+    throw error;
+  }
 }

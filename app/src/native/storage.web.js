@@ -1,3 +1,5 @@
+import { prepareSqliteFiles } from './browser/sqliteFiles';
+
 // Long enough for the page that a reload replaces to let go.
 const LOCK_WAIT_MS = 3000;
 
@@ -7,9 +9,10 @@ const INSECURE =
 
 let claim = null;
 
-function holdLockUntilPageCloses() {
+/** Resolves to a function that gives the lock up. Closing the page does so too. */
+function takeLock() {
   return new Promise((resolve, reject) => {
-    const hold = () => new Promise(() => resolve());
+    const hold = () => new Promise((release) => resolve(release));
     navigator.locks
       .request('lead-capture-store', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold)
       .catch(() => reject(new Error(OTHER_TAB)));
@@ -18,7 +21,11 @@ function holdLockUntilPageCloses() {
 
 async function takeStorage() {
   if (!window.isSecureContext) throw new Error(INSECURE);
-  await holdLockUntilPageCloses();
+  const release = await takeLock();
+  await prepareSqliteFiles().catch((error) => {
+    release();
+    throw error;
+  });
   // Asks the browser not to evict unsent leads when the disk fills.
   navigator.storage.persist();
 }

@@ -7,6 +7,8 @@ const WINDOW_RADIUS = 14;
 // Grey levels from the background: where a mark ends, and what it must reach somewhere.
 const MARK_EDGE = 22;
 const MARK_PEAK = 45;
+// On cloth, carpet or wood, a mark must also stand this many times above the grain around it.
+const ABOVE_GRAIN = 12;
 
 function toGrey({ data, width, height }) {
   const grey = new Uint8Array(width * height);
@@ -16,8 +18,8 @@ function toGrey({ data, width, height }) {
   return grey;
 }
 
-/** The median grey around each grid point of the row at `y`, from a histogram that slides along. */
-function backgroundRow(grey, width, height, step, y) {
+/** The median level around each grid point of the row at `y`, from a histogram that slides along. */
+function medianRow(levels, width, height, step, y) {
   const reach = WINDOW_RADIUS * step;
   const top = Math.max(y - reach, 0);
   const bottom = Math.min(y + reach, height - 1);
@@ -28,7 +30,7 @@ function backgroundRow(grey, width, height, step, y) {
   const countColumn = (x, change) => {
     if (x < 0 || x >= width) return;
     for (let line = top; line <= bottom; line += step) {
-      const level = grey[line * width + x];
+      const level = levels[line * width + x];
       counts[level] += change;
       total += change;
       if (level < median) darker += change;
@@ -46,12 +48,21 @@ function backgroundRow(grey, width, height, step, y) {
   return row;
 }
 
-function contrastWithBackground(grey, width, height) {
+/** Gives a function from `y` to that row's local medians. */
+function localMedians(levels, width, height) {
   const step = Math.ceil(Math.max(width, height) / GRID_POINTS);
+  const rows = [];
+  return (y) => {
+    const index = Math.floor(y / step);
+    return (rows[index] ??= medianRow(levels, width, height, step, index * step));
+  };
+}
+
+function contrastWithBackground(grey, width, height) {
+  const backgroundAt = localMedians(grey, width, height);
   const contrast = new Uint8Array(grey.length);
-  let background;
   for (let y = 0; y < height; y++) {
-    if (y % step === 0) background = backgroundRow(grey, width, height, step, y);
+    const background = backgroundAt(y);
     // The outermost columns stay blank, so that no mark wraps from one row into the next.
     for (let x = 1; x < width - 1; x++) {
       contrast[y * width + x] = Math.abs(grey[y * width + x] - background[x]);
@@ -64,7 +75,7 @@ function contrastWithBackground(grey, width, height) {
 function traceMark(unvisited, width, start) {
   const points = [start];
   const steps = [-1, 1, -width, width];
-  let [left, right, first, last, peak] = [width, 0, start, start, unvisited[start]];
+  let [left, right, last, peak] = [width, 0, start, unvisited[start]];
   unvisited[start] = 0;
 
   for (const point of points) {
@@ -80,7 +91,7 @@ function traceMark(unvisited, width, start) {
       }
     }
   }
-  const [top, bottom] = [Math.floor(first / width), Math.floor(last / width)];
+  const [top, bottom] = [Math.floor(start / width), Math.floor(last / width)];
   const [w, h] = [right - left + 1, bottom - top + 1];
   return { points, peak, w, h, centreX: left + w / 2, centreY: top + h / 2 };
 }
@@ -89,12 +100,15 @@ function traceMark(unvisited, width, start) {
 export function findInk(pixels) {
   const { width, height } = pixels;
   const contrast = contrastWithBackground(toGrey(pixels), width, height);
+  const grainAt = localMedians(contrast, width, height);
   const unvisited = contrast.slice();
   const marks = [];
   for (let point = 0; point < unvisited.length; point++) {
     if (unvisited[point] < MARK_EDGE) continue;
     const mark = traceMark(unvisited, width, point);
-    if (mark.peak >= MARK_PEAK) marks.push(mark);
+    if (mark.peak < MARK_PEAK) continue;
+    const grain = grainAt(mark.centreY)[Math.floor(mark.centreX)];
+    if (mark.peak >= grain * ABOVE_GRAIN) marks.push(mark);
   }
   return { contrast, marks };
 }

@@ -26,7 +26,9 @@ function isLegible(words) {
   const weighted = words.reduce((sum, word) => sum + word.confidence * word.text.length, 0);
   // Tesseract doubts any word that its dictionary lacks, and so most e-mail addresses.
   const isAddress = /\w@\w.*\.\w\w|www\./.test(text);
-  return isAddress || (/[\p{L}\d]{2}/u.test(text) && weighted / text.length >= MIN_LINE_CONFIDENCE);
+  // Specks and logos are read as a few doubtful letters.
+  const needed = text.length <= 4 ? SURE_CONFIDENCE : MIN_LINE_CONFIDENCE;
+  return isAddress || (/[\p{L}\d]{2}/u.test(text) && weighted / text.length >= needed);
 }
 
 function toLine(words, { left, top }) {

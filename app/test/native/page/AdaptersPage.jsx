@@ -4,12 +4,12 @@ import { Button, Text, View } from 'react-native';
 import { CardCamera, useCameraAccess } from '../../../src/native/camera';
 import * as database from '../../../src/native/database';
 import { DatePicker } from '../../../src/native/DatePicker';
-import { newId } from '../../../src/native/ids';
 import { deviceLocale } from '../../../src/native/locale';
 import { watchConnection } from '../../../src/native/network';
+import { recognise } from '../../../src/native/recognise';
 import * as scan from '../../../src/native/scan';
 
-globalThis.adapters = { ...database, ...scan, deviceLocale, newId, watchConnection };
+globalThis.adapters = { ...database, ...scan, deviceLocale, recognise, watchConnection };
 
 function Scanner() {
   const { status, openSettings } = useCameraAccess();

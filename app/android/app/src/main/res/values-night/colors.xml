@@ -1,4 +1,4 @@
 <resources>
-  <color name="accent">#B794F6</color>
+  <color name="accent">#C4B5FD</color>
   <color name="page">#0E0B15</color>
 </resources>

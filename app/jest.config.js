@@ -1,0 +1,24 @@
+// Libraries that ship only ES modules, which Jest must compile.
+const ES_MODULES = ['@shopify/flash-list', 'country-to-currency'];
+
+// Every test runs twice, as each phone would resolve and run the code.
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [compiled, ...ignored] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    haste: preset.haste,
+    resolver: preset.resolver,
+    testEnvironment: preset.testEnvironment,
+    moduleFileExtensions: preset.moduleFileExtensions,
+    moduleNameMapper: preset.moduleNameMapper,
+    transform: preset.transform,
+    transformIgnorePatterns: [compiled.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`), ...ignored],
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.{js,jsx}'],
+    setupFiles: preset.setupFiles,
+    setupFilesAfterEnv: ['<rootDir>/test/phone/install.js'],
+  };
+}
+
+module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 30_000 };

@@ -1,0 +1,95 @@
+import { act, render, renderHook } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Linking } from 'react-native';
+import { CardCamera, useCameraAccess } from '../../src/native/camera';
+import { scanPhoto } from '../../src/native/scan';
+import { phone } from '../phone';
+
+describe('access', () => {
+  async function askForCamera() {
+    const prompt = jest.fn();
+    phone.events.on('cameraPrompt', prompt);
+    const { result } = renderHook(useCameraAccess);
+    const first = result.current.status;
+    await act(async () => {});
+    return { result, first, prompt };
+  }
+
+  test('asks, and is granted', async () => {
+    const { result, first } = await askForCamera();
+    expect([first, result.current.status]).toEqual(['asking', 'granted']);
+  });
+
+  test('a refusal is asked once, and is lifted by a visit to Settings', async () => {
+    phone.allowsCamera = false;
+    const { result, prompt } = await askForCamera();
+    expect(result.current.status).toBe('denied');
+
+    result.current.openSettings();
+    expect(Linking.openSettings).toHaveBeenCalled();
+    phone.cameraPermission = 'authorized';
+    act(() => phone.setAppState('active'));
+    expect(result.current.status).toBe('granted');
+    expect(prompt).toHaveBeenCalledTimes(1);
+  });
+
+  test('a device with no back camera is not asked', async () => {
+    phone.cameras = [];
+    const { result, prompt } = await askForCamera();
+    expect(result.current.status).toBe('unavailable');
+    expect(prompt).not.toHaveBeenCalled();
+  });
+});
+
+describe('the camera', () => {
+  function showCamera(props) {
+    const ref = createRef();
+    const heard = {
+      onReady: jest.fn(),
+      onError: jest.fn(),
+      onTextInView: jest.fn(),
+      onTorchAvailable: jest.fn(),
+    };
+    render(<CardCamera ref={ref} active {...heard} {...props} />);
+    return { ref, ...heard };
+  }
+
+  test('takes a photo that can be scanned', async () => {
+    phone.showCard(['Noor Halvorsen', 'Brightkeel Ltd']);
+    const { ref, onReady } = showCamera();
+    expect(onReady).toHaveBeenCalledTimes(1);
+    const photo = await ref.current.takePhoto();
+    expect(photo.uri).toMatch(/^file:\/\/\//);
+    expect((await scanPhoto(photo)).lines[0].text).toBe('Noor Halvorsen');
+  });
+
+  test('reports text only as it comes and goes, and frees every frame', () => {
+    const { onTextInView } = showCamera();
+    const frames = [];
+    for (const lines of [[], ['Noor Halvorsen'], ['Noor Halvorsen'], []]) {
+      phone.showCard(lines);
+      act(() => void frames.push(phone.deliverFrame()));
+    }
+    frames.push(phone.deliverFrame({ hasNativeBuffer: false }));
+    expect(onTextInView.mock.calls.flat()).toEqual([false, true, false]);
+    frames.forEach((frame) => expect(frame.dispose).toHaveBeenCalledTimes(1));
+  });
+
+  test('lights the torch only while the camera runs, also after a phone call', () => {
+    const { onError, onTorchAvailable } = showCamera({ torch: true });
+    expect(onTorchAvailable).toHaveBeenLastCalledWith(true);
+    expect(phone.torchOn).toBe(true);
+    act(() => phone.setAppState('background'));
+    expect(phone.torchOn).toBe(false);
+    act(() => phone.setAppState('active'));
+    expect(phone.torchOn).toBe(true);
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  test('leaves a missing torch alone', () => {
+    phone.cameras[0].hasTorch = false;
+    const { onError, onTorchAvailable } = showCamera({ torch: true });
+    expect(onTorchAvailable).toHaveBeenLastCalledWith(false);
+    expect(onError).not.toHaveBeenCalled();
+  });
+});

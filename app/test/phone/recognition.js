@@ -1,0 +1,61 @@
+// The fake recogniser: answers in the shape of the ML Kit plugins with what a picture says it shows.
+import { phone } from '.';
+
+function turnAbout([centreX, centreY], degrees, [x, y]) {
+  const [sin, cos] = [Math.sin, Math.cos].map((of) => of((degrees * Math.PI) / 180));
+  return { x: centreX + x * cos - y * sin, y: centreY + x * sin + y * cos };
+}
+
+function textLine(lineText, index, degrees) {
+  const halfHeight = index === 0 ? 30 : 15;
+  const halfWidth = (lineText.length * halfHeight) / 2;
+  const centre = [100 + halfWidth, 200 + index * 80];
+  const lineCornerPoints = [
+    [-halfWidth, -halfHeight],
+    [halfWidth, -halfHeight],
+    [halfWidth, halfHeight],
+    [-halfWidth, halfHeight],
+  ].map((corner) => turnAbout(centre, degrees, corner));
+  const span = (axis) => {
+    const values = lineCornerPoints.map((point) => point[axis]);
+    return Math.max(...values) - Math.min(...values);
+  };
+  const lineFrame = {
+    boundingCenterX: centre[0],
+    boundingCenterY: centre[1],
+    width: span('x'),
+    height: span('y'),
+    // The real plugin's are wrong, so nothing may rely on them.
+    x: NaN,
+    y: NaN,
+  };
+  return { lineText, lineFrame, lineCornerPoints };
+}
+
+function read({ lines, turn }) {
+  return {
+    resultText: lines.join('\n'),
+    blocks: lines.map((line, index) => ({ lines: [textLine(line, index, turn)] })),
+  };
+}
+
+const livePlugin = {
+  scanText(frame) {
+    if (!frame.hasNativeBuffer) throw new Error('This frame has no native buffer');
+    return read(phone.card);
+  },
+};
+
+export const text = {
+  useTextRecognition: () => livePlugin,
+  async PhotoRecognizer({ uri }) {
+    if (phone.recognitionFails) throw new Error('Text recognition failed');
+    return read(phone.openPicture(uri));
+  },
+};
+
+export const codes = {
+  createBarcodeScanner: () => ({
+    scanCodesInImageAsync: async ({ picture }) => picture.codes.map((rawValue) => ({ rawValue })),
+  }),
+};

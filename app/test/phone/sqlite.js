@@ -1,0 +1,45 @@
+// expo-sqlite over real SQLite. A "file" is an in-memory database that outlives its connections.
+import Database from 'better-sqlite3';
+import { phone } from '.';
+
+const toBound = (value) => (typeof value === 'boolean' ? Number(value) : (value ?? null));
+
+export async function openDatabaseAsync(name) {
+  if (!phone.databases.has(name)) phone.databases.set(name, { sqlite: new Database(), open: 0 });
+  const file = phone.databases.get(name);
+  let closed = false;
+  file.open += 1;
+
+  function connection() {
+    if (closed) throw new Error('Access to closed resource');
+    return file.sqlite;
+  }
+
+  return {
+    async execAsync(sql) {
+      connection().exec(sql);
+    },
+    async runAsync(sql, params) {
+      const { changes, lastInsertRowid } = connection().prepare(sql).run(params.map(toBound));
+      return { changes, lastInsertRowId: lastInsertRowid };
+    },
+    async getAllAsync(sql, params) {
+      const statement = connection().prepare(sql).bind(params.map(toBound));
+      if (statement.reader) return Array.from(statement.all(), (row) => ({ ...row }));
+      statement.run();
+      return [];
+    },
+    async closeAsync() {
+      if (connection().inTransaction) file.sqlite.exec('ROLLBACK');
+      closed = true;
+      file.open -= 1;
+    },
+  };
+}
+
+export async function deleteDatabaseAsync(name) {
+  const file = phone.databases.get(name);
+  if (!file) throw new Error(`Database ${name} not found`);
+  if (file.open > 0) throw new Error(`Unable to delete database ${name} that is currently open`);
+  phone.databases.delete(name);
+}
