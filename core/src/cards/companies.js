@@ -53,7 +53,8 @@ function scoreOf({ parts, text }, phrases, clues) {
     [-7, first.isAddress],
     [-4, !isBrand && !hasLegalForm && isSlogan(text, words)],
     [-3, !isOrganisation && namesRole(first)],
-    [-3, !saysWhatItIs && !namesTrade && namesRole(last.below)],
+    [-4, !saysWhatItIs && !namesTrade && words.length > 1 && namesRole(last.below)],
+    [-3, !saysWhatItIs && first.line.text.includes('|') && count(words, 'label') > 0],
     [
       -3.5,
       (words.length > 1 && is(lastOf(words), 'unit')) ||
@@ -65,7 +66,8 @@ function scoreOf({ parts, text }, phrases, clues) {
     [-1.5, letters < 4 && brand === 0],
     [-2.5, !isBrand && /\d{3}|:/.test(text)],
     [-5, REMARK.test(text)],
-    [-2, !saysWhatItIs && !namesTrade && brand < 0.5 && is(words[0], 'given')],
+    [-2, !saysWhatItIs && !namesTrade && brand < 0.5 && size < 1.5 && is(words[0], 'given')],
+    [-2, !hasLegalForm && !isBrand && first.line.text.split(/[•·]/).length > 2],
     [-2, !saysWhatItIs && first.above?.isAddress],
     [-3, !saysWhatItIs && !isBrand && opensWithDegree(text)],
   ]);

@@ -1,6 +1,6 @@
 import { isTight, sizeRatio } from './neighbours.js';
 import { brandMatch } from './resemblance.js';
-import { lastOf } from './text.js';
+import { isCapitals, isLowerCase, lastOf } from './text.js';
 import { namesRole } from './titles.js';
 import { BUSINESS_TAGS, count, is } from './words.js';
 
@@ -24,6 +24,9 @@ const couldBePart = (phrase) =>
   !namesRole(phrase) &&
   !isList(phrase.text) &&
   !/^\(|\d{3}|:/.test(phrase.text);
+
+const isSetAlike = (a, b) =>
+  isCapitals(a.text) === isCapitals(b.text) && isLowerCase(a.text) === isLowerCase(b.text);
 
 function cannotContinue(parts, next) {
   const last = lastOf(parts);
@@ -55,18 +58,24 @@ function continues(parts, next, { brands }) {
   if (joined.length > MAX_WORDS) return false;
 
   const addsKind = count(next.words, 'organisation') > 0 && count(words, 'organisation') === 0;
-  if (isDescriptor(next) && addsKind && ratio > 0.35) return true;
+  if (isDescriptor(next) && addsKind && ratio > 0.35 && !isLowerCase(next.text)) return true;
   const isBeside = last.after === next;
   if (!isBeside && !isTight(last, next)) return false;
 
   const brandApart = Math.max(brandMatch(words, brands), brandMatch(next.words, brands));
   if (joined.length < 6 && brandMatch(joined, brands) > brandApart + 0.05) return true;
-  if (next.hasLegalForm) return false;
+  // A line that is the whole brand needs no more than a word or two of description.
+  const isWordy = next.words.length > 2;
+  const isTagline =
+    brandMatch(words, brands) === 1
+      ? isWordy || isLowerCase(next.text)
+      : isWordy && !isDescriptor(next) && !isSetAlike(last, next);
+  if (next.hasLegalForm || isTagline) return false;
   const namesTrade =
     next.words.length < 5 && 2 * next.words.filter(isGeneric).length >= next.words.length;
   if (namesTrade && ratio > sizeRatioNeeded(words, last)) return true;
   const isDisplayType = Math.min(last.line.size, next.line.size) > DISPLAY_SIZE;
-  return (isDisplayType || isBeside) && ratio > 0.65 && joined.length < 6;
+  return (isDisplayType || isBeside) && ratio > 0.6 && joined.length < 6;
 }
 
 function grow(parts, phrases, clues) {

@@ -6,7 +6,7 @@ const DEGREE_KEYS = setOf(DEGREES);
 const NEEDS_NO_DOT = setOf(SPOKEN_HONORIFICS);
 const LEADING_WORD = /^\(?([a-zż]+)(?:\.\)?[ -]*|\)?[ -]+)/i;
 const COMPOUND_HONORIFIC =
-  /^(?:[Dd]ipl\W{1,2}[A-Za-zäöü-]+\W+|Dott\.ssa |\(FH\) ?|CA\.? |Ar\. ?|Name ?: ?|mgr ?inz\W*)/;
+  /^(?:[Dd]ipl\W{1,2}[A-Za-zäöü-]+\W+|Dott\.ssa |\(FH\) ?|CA\.? |Ar\. ?|Name ?: ?|mgr ?inz\W*|n\. ?(?=med|wet)|med |h\. ?c\. ?|r\. ?pr\. ?)/;
 const SHAPE_OF_DEGREE = /^(?:[A-Z][a-z]?\.){2}|^[BM]\. ?[A-Z][a-z]+|^[A-Z]{3,7}\W*$/;
 
 /** The text after any forms of address. "Phil." is a title, and "Phil" a name. */
@@ -22,11 +22,10 @@ export function stripHonorifics(text) {
 /** Whether a text opens with a degree, as in "M.Tech., Ph.D". */
 export function opensWithDegree(text) {
   const [first, second = ''] = text.split(/[ ,(/]+/);
-  return (
-    DEGREE_KEYS.has(squash(first)) ||
-    (/^.\.$/.test(first) && DEGREE_KEYS.has(squash(first + second)))
-  );
+  return isDegree(first) || (/^.\.$/.test(first) && isDegree(first + second));
 }
+
+export const isDegree = (text) => DEGREE_KEYS.has(squash(text));
 
 /** "Ma" and "Do" are surnames where "MA" and "D.O." are degrees. */
 function startsDegrees(tokens, index) {

@@ -69,7 +69,7 @@ const overlap = (startA, lengthA, startB, lengthB) =>
 export function gapBelow({ box: upper }, { box: lower }) {
   const height = Math.min(upper.h, lower.h);
   const isLower = lower.y + lower.h / 2 - (upper.y + upper.h / 2) > 0.6 * height;
-  const sharesColumn = overlap(upper.x, upper.w, lower.x, lower.w) > -height;
+  const sharesColumn = overlap(upper.x, upper.w, lower.x, lower.w) > -0.3 * height;
   if (!isLower || !sharesColumn) return Infinity;
   return Math.max(0, lower.y - upper.y - upper.h) / ((upper.h + lower.h) / 2);
 }

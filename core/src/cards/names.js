@@ -11,6 +11,9 @@ import { BUSINESS_TAGS, count, is } from './words.js';
 
 const NOT_NAME_TAGS = [...BUSINESS_TAGS, 'patter', 'connector', 'street', 'label'];
 
+const BLESSING =
+  /^(?:om|jai) (?:sri|shree|sai|mata|ganesh|hanuman)|\bnama?ha?$|^(?:sri|shree) (?:rama?|ganesh)$/i;
+
 const listsDegrees = (phrase) => phrase && !phrase.isAddress && opensWithDegree(phrase.text);
 const listsHonorifics = (phrase) => phrase && stripHonorifics(`${phrase.text} `).trim() === '';
 
@@ -22,7 +25,7 @@ function scoreOfWording({ tokens, words, text, hasHonorific, hasDegree, hasNote,
   const hasInitials = tokens.some((token) => isInitials(token) && !isLowerCase(token));
   const known = count(words, 'given', 'surname');
   return weigh([
-    [tokens.length === 1 ? -2.3 : 0.7, true],
+    [tokens.length === 1 ? -2 : 0.4, true],
     [-1.5, spelt.length > 3],
     [-1, wasGlued],
     [is(words[0], 'given') ? 3 : 1.5, count(words, 'given') > 0],
@@ -35,19 +38,31 @@ function scoreOfWording({ tokens, words, text, hasHonorific, hasDegree, hasNote,
     [-2, count(everyday, 'everyday', 'place', 'landmark')],
     [-1.5, others.some((word) => isLowerCase(word.text))],
     [-3, /['’]s\b/i.test(text)],
-    [-2, known === 0 && spelt.every((token) => token.length < 4)],
+    [-2, (known === 0 || tokens.length === 1) && spelt.every((token) => token.length < 4)],
+    [-6, BLESSING.test(text)],
     [-3, new Set(spelt).size < spelt.length],
   ]);
 }
 
-/** Whether the line under a would-be name, such as "Jewellers", makes it a shop's. */
+/** How surely the line under a would-be name, such as "Jewellers", makes it a shop's. */
 function headsShopName(phrase) {
   const { below } = phrase;
-  if (!below || phrase.line.size < 1.3 || !isTight(phrase, below) || namesRole(below)) return false;
+  if (!below || phrase.line.size < 1.3 || !isTight(phrase, below) || namesRole(below)) return 0;
+  const isDescriptor = below.words.every((word) => isGeneric(word) || is(word, 'everyday'));
+  if (below.words.length > 2 || !isDescriptor) return 0;
+  return weigh([
+    [1, is(lastOf(below.words), 'organisation')],
+    [0.5, is(lastOf(below.words), 'trade')],
+  ]);
+}
+
+/** Whether it stands within a list of goods or services. */
+function isInList(first, last) {
+  const isItem = (phrase) =>
+    phrase && !phrase.isAddress && !namesRole(phrase) && sizeRatio(first, phrase) > 0.8;
   return (
-    below.words.length < 3 &&
-    below.words.every(isGeneric) &&
-    is(lastOf(below.words), 'organisation')
+    (isItem(first.above) && isItem(last.below)) ||
+    (isItem(first.above) && first.above.text.includes(','))
   );
 }
 
@@ -56,8 +71,14 @@ function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues)
   const [first, last] = [phrases[0], lastOf(phrases)];
   const others = all.filter((phrase) => !phrases.includes(phrase));
   const { size, index } = first.line;
-  const mailbox = mailboxMatch(text, clues.emails);
   const titleFollows = namesRole(last.below) || namesRole(last.after);
+  const brand = brandMatch(words, clues.brands);
+  // A firm's own name can be its mailbox.
+  const isFirmsMailbox =
+    tokens.length === 1 &&
+    !titleFollows &&
+    (brand > 0.85 || (size > 1.5 && !is(words[0], 'given')));
+  const mailbox = isFirmsMailbox ? 0 : mailboxMatch(text, clues.emails);
   const titleIsNear =
     namesRole(first.above) || namesRole(first.before) || namesFunction(last.below);
   const mayOwnDomain =
@@ -66,18 +87,32 @@ function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues)
   const isInLongerName = others.some(
     (other) => other.words.length > words.length && squash(other.text).includes(key),
   );
+  const endsInLogo = others.some((other) => squash(other.text) === squash(lastOf(tokens)));
   const isLargest = others.every((other) => /\d/.test(other.text) || other.line.size <= size);
+  const hasOnlySizeToGoBy =
+    isLargest && brand === 0 && !isInLongerName && words.every(({ tags }) => tags.length === 0);
   const inAddress = hasDegree ? isAddress(text, words) : first.isAddress;
   return weigh([
     [tokens.length > 1 ? 6 : 4.5, mailbox],
-    [mayOwnDomain ? -1 : -3.5, brandMatch(words, clues.brands)],
+    [mayOwnDomain ? -1 : -3.5, brand],
     [-2.5, isInLongerName],
+    [-3, tokens.length > 2 && endsInLogo],
+    [-2, isInList(first, last)],
     [titleFollows ? 3 : 1.5, titleFollows || titleIsNear],
     [2.5, listsDegrees(last.below) || listsDegrees(last.after) || listsHonorifics(first.above)],
     [1.5, clamp(size - 1, -0.4, 0.6)],
-    [isCapitals(text) && size > 1.8 ? -0.5 : 0.6, isLargest],
+    [isCapitals(text) && size > 1.8 ? 0 : 0.6, isLargest],
+    [0.6, hasOnlySizeToGoBy],
+    [
+      1.5,
+      hasOnlySizeToGoBy &&
+        tokens.length === 1 &&
+        !isCapitals(text) &&
+        others.some((other) => other.hasLegalForm),
+    ],
+    [0.5, index < 2 && !first.above && !isLargest && size < 1.5],
     [-0.01, index],
-    [-5, headsShopName(last)],
+    [-5, mailbox < 0.7 || brand < 0.5 ? headsShopName(last) : 0],
     [-6, inAddress],
     [-6, last.hasLegalForm],
     [-2, last.runsOn && (last.below?.isAddress || first.above?.isAddress)],
@@ -108,7 +143,7 @@ export function rankNames(phrases, clues) {
     });
   return ranked(candidates, (name) => {
     const [first, second] = name.phrases;
-    const costOfPairing = weigh([[first.words.length > 1 ? 3.5 : 1.5, Boolean(second)]]);
+    const costOfPairing = weigh([[first.words.length > 1 ? 3.5 : 1, Boolean(second)]]);
     return scoreOfWording(name) + scoreOfSetting(name, phrases, clues) - costOfPairing;
   });
 }

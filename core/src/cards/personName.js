@@ -1,4 +1,4 @@
-import { stripDegrees, stripHonorifics } from './credentials.js';
+import { isDegree, stripDegrees, stripHonorifics } from './credentials.js';
 import { LETTER, fold, isCapitals, isLowerCase, trimMarks } from './text.js';
 import { isKnownAs, wordsOf } from './words.js';
 
@@ -58,7 +58,7 @@ export function readName(printed, emails) {
   const tokens = (wasGlued ? unglue(spaced, emails) : spaced).split(' ').filter(Boolean);
   const isWellFormed =
     tokens.length <= MAX_TOKENS && tokens.every((token) => NAME_TOKEN.test(token));
-  if (!isWellFormed || tokens.every(isInitials)) return undefined;
+  if (!isWellFormed || tokens.every(isInitials) || isDegree(name)) return undefined;
   return {
     tokens,
     text: tokens.join(' '),
@@ -82,7 +82,7 @@ function properCase(token, index, tokens) {
   return token
     .toLowerCase()
     .replace(/(^|['’.-])(.)/g, (_, mark, letter) => mark + letter.toUpperCase())
-    .replace(/^Mc(.)/, (_, letter) => `Mc${letter.toUpperCase()}`);
+    .replace(/\bMc(.)/, (_, letter) => `Mc${letter.toUpperCase()}`);
 }
 
 /** The surname starts after the given names and initials, or at a particle. */

@@ -7,7 +7,10 @@ export function isSlogan(text, words) {
   const isPatter = (word) =>
     is(word, 'patter') && word.key.length > 1 && !is(word, 'given', 'connector');
   const patter = words.filter(isPatter).length;
-  return patter > 1 || (patter === 1 && words.length > 2) || /^["“]|!$|\.\.\./.test(text);
+  const isDedication = / for /i.test(text) && count(words, 'organisation', 'role', 'unit') === 0;
+  return (
+    isDedication || patter > 1 || (patter === 1 && words.length > 2) || /^["“]|!$|\.\.\./.test(text)
+  );
 }
 
 /** A stretch of text with what can be said of it on its own. */

@@ -12,7 +12,6 @@ import { isSocialSite, rankWebsites, takeWebsites } from './websites.js';
 
 const NAMES_TRIED = 3;
 
-const valuesOf = (found) => found.map(({ value }) => value);
 const except = (phrases, field) => phrases.filter((phrase) => !field?.phrases.includes(phrase));
 
 /** A logo can pass for a name and a name for a company, so the three are chosen together. */
@@ -34,14 +33,14 @@ export function readPrint(rawLines, country) {
   const { websites, lines: withoutSites } = takeWebsites(withoutEmails);
   const { phones, lines } = takePhones(withoutSites);
 
-  const addresses = valuesOf(emails);
+  const sites = websites.map(({ value }) => value);
   const clues = {
-    emails: addresses,
+    emails,
     brands: brandsIn(
-      addresses,
-      valuesOf(websites).filter((site) => !isSocialSite(site)),
+      emails,
+      sites.filter((site) => !isSocialSite(site)),
     ),
-    mailboxBrands: mailboxBrands(addresses),
+    mailboxBrands: mailboxBrands(emails),
   };
   const phrases = linkNeighbours(phrasesOf(lines, clues), lines);
   const { name, title, company, unused } = chooseIdentity(phrases, clues);
@@ -61,7 +60,7 @@ export function readPrint(rawLines, country) {
     spare: [
       ...otherPhones,
       ...otherEmails,
-      ...valuesOf(websites).filter((site) => site !== website),
+      ...sites.filter((site) => site !== website),
       ...unused.map(({ text }) => text),
     ],
   };

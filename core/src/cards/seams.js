@@ -5,6 +5,9 @@ import { fold, isLowerCase, trimMarks } from './text.js';
 import { endOfLegalForm } from './vocabulary/legalForms.js';
 import { BUSINESS_TAGS, count, is, wordsOf } from './words.js';
 
+// Phrases are weighed against each other, so their number bounds the work.
+const MAX_PHRASES = 100;
+const MAX_PARTS_OF_LINE = 12;
 const MAX_WORDS_BEFORE_SEAM = 8;
 const MARK = /(?:[,:/(]| -|- ) ?$/;
 const STARTS_WITH_LEGAL_FORM = /^(?:[il]nc|ltd|ll[cp]|p\.?c)\b/i;
@@ -50,7 +53,7 @@ function endsNameOrCompany(head, tail, clues) {
 /** "Owner: Ann Lee" and "CEO, Acme Ltd". "Mgr. Jan Novak" is a name with its degree. */
 function endsTitle(head, tail, lastWord, clues) {
   const followsRole = is(lastWord, 'role') && !is(lastWord, 'honorific');
-  if (followsRole && looksPersonal(tail, clues, /: ?$/.test(head))) return true;
+  if (followsRole && looksPersonal(tail, clues, /[.:] ?$/.test(head))) return true;
   return MARK.test(head) && looksCorporate(tail, clues);
 }
 
@@ -83,12 +86,13 @@ function splitAtSeams(text, clues, seamsLeft = 2) {
 
 /** Cuts what is left of the lines into phrases, each of which can be one field. */
 export function phrasesOf(lines, clues) {
-  return lines.flatMap((line) =>
+  const phrases = lines.flatMap((line) =>
     line.text
-      .split(/[|•·]/)
+      .split(/[|•·]|(?<=[a-z]) I (?=[a-z])/, MAX_PARTS_OF_LINE)
       .flatMap((part) => splitAtSeams(part.trim(), clues))
       .map(describe)
       .filter((phrase) => !saysNothing(phrase))
       .map((phrase, place) => ({ ...phrase, line, place })),
   );
+  return phrases.slice(0, MAX_PHRASES);
 }

@@ -23,7 +23,7 @@ export function namesRole(phrase) {
   );
   return (
     roles.length > 0 &&
-    (!phrase.isAddress || (words[0] === roles[0] && count(words, 'street') === 0))
+    (!phrase.isAddress || (words.indexOf(roles[0]) < 2 && count(words, 'street', 'landmark') === 0))
   );
 }
 
@@ -63,7 +63,7 @@ function scoreOf(phrase, name, clues) {
     [3, hasRole],
     [-3.2, isFunction],
     [isFunction ? 4 : 5, closeness],
-    [-2, !name],
+    [-3, !name && count(words, 'role', 'rank', 'function', 'connector') < words.length],
     [-3.5, phrase.isSlogan],
     [-3, is(lastOf(words), 'organisation') && !is(lastOf(words), 'role')],
     [-3, brandMatch(words, clues.brands) > 0.85],

@@ -1,4 +1,4 @@
-import { hostOf, isEnding, isMailHost, mendEndings, ownerLabels, readDomain } from './domains.js';
+import { hostOf, isEnding, isMailHost, ownerLabels, readDomain } from './domains.js';
 import { ranked, weigh } from './evidence.js';
 import { lineBelow } from './layout.js';
 import { fold, isCapitals } from './text.js';
@@ -7,22 +7,21 @@ import { endOfLegalForm } from './vocabulary/legalForms.js';
 import { isKnownAs } from './words.js';
 
 const PREFIX =
-  /(https?)[ :;.]{0,3}[/l]{1,2} ?(w{3}[ .,:]{0,3})?|(w ?w ?w{1,2}[ .,:-]{0,3}|\b[wv]{2,4}\. ?)/i;
+  /(https?)[ :;.]{0,3}(?:\/\/|\/l(?=www)|l?\/) ?(w{3}[ .,:]{0,3})?|(w ?w ?w{1,2}[ .,:-]{0,3}|\b[wv]{2,4}\. ?)/i;
 const BARE = /(?:^|[^\w.@-])((?:[a-z0-9][a-z0-9-]*\.)+)([a-z0-9]{2,7})(?![\w-])/i;
 const PATH = /^\/[\w~./?=&%#-]*/;
 
 function findPrefixed(text) {
   const prefix = PREFIX.exec(text);
   if (!prefix) return undefined;
-  const after = mendEndings(text.slice(prefix.index + prefix[0].length));
-  const { domain, length } = readDomain(after);
+  const { domain, rest } = readDomain(text.slice(prefix.index + prefix[0].length));
   if (domain.length < 3) return undefined;
-  const path = PATH.exec(after.slice(length))?.[0] ?? '';
+  const path = PATH.exec(rest)?.[0] ?? '';
   const scheme = prefix[1] ? `${prefix[1]}://` : '';
   const www = prefix[2] || prefix[3] ? 'www.' : '';
   return {
     value: `${scheme}${www}${domain}`.toLowerCase() + path.replace(/[./]+$/, ''),
-    rest: `${text.slice(0, prefix.index)} | ${after.slice(length + path.length)}`,
+    rest: `${text.slice(0, prefix.index)} | ${rest.slice(path.length)}`,
   };
 }
 
@@ -62,10 +61,14 @@ export function takeWebsites(cardLines) {
       line.text += below.text;
       below.text = '';
     }
+    const printed = line.text;
     for (let found = find(line.text); found; found = find(line.text)) {
       websites.push({ value: found.value, isBare: found.isBare });
       line.text = found.rest;
     }
+    // A bare domain in large type is the company's name too.
+    if (line.size > 1.35 && /^[a-z0-9-]+\.com$/i.test(printed) && !/^ww/i.test(printed))
+      line.text = printed;
   }
   return { websites, lines };
 }
@@ -74,7 +77,7 @@ export const isSocialSite = (address) => SOCIAL_SITES.has(ownerLabels(address).p
 
 /** The addresses that can be the company's site, likeliest first. */
 export function rankWebsites(websites, emails) {
-  const mailHosts = emails.map(({ value }) => hostOf(value));
+  const mailHosts = emails.map(hostOf);
   const scoreOf = ({ value, isBare }) =>
     weigh([
       [3, true],

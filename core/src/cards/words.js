@@ -1,10 +1,11 @@
 import { LETTER, blur, fold, isOneEditApart, listOf } from './text.js';
+import { EVERYDAY, EVERYDAY_SHAPE } from './vocabulary/everyday.js';
 import { FUNCTIONS, RANKS, ROLES, UNITS } from './vocabulary/jobs.js';
 import { LABEL_WORDS } from './vocabulary/labels.js';
 import { LEGAL_WORDS } from './vocabulary/legalForms.js';
 import * as people from './vocabulary/people.js';
 import { LANDMARKS, PLACES, STREETS } from './vocabulary/places.js';
-import { CONNECTORS, EVERYDAY, ORGANISATIONS, PATTER, TRADES } from './vocabulary/trades.js';
+import { CONNECTORS, ORGANISATIONS, PATTER, TRADES } from './vocabulary/trades.js';
 
 const WORDS_BY_TAG = {
   role: ROLES,
@@ -47,6 +48,21 @@ const longBusinessWords = [...tagsByWord.keys()].filter(
   (word) => word.length >= LONG_WORD && isKnownAs(word, ...BUSINESS_TAGS),
 );
 
+/** "Opticians" names a trade, where "Optician" names a role. */
+function tagsOfPlural(key) {
+  const singulars = [key.replace(/s$/, ''), key.replace(/es$/, ''), key.replace(/ies$/, 'y')];
+  const isPluralOf = (...tags) =>
+    key.length > 4 && singulars.some((each) => isKnownAs(each, ...tags));
+  if (isPluralOf('given', 'surname')) return undefined;
+  if (isPluralOf('role', 'trade', 'organisation')) return ['trade'];
+  return isPluralOf('everyday', 'function') ? ['everyday'] : undefined;
+}
+
+function tagsOfUnknownWord(key) {
+  if (EVERYDAY_SHAPE.test(key)) return ['everyday'];
+  return people.SURNAME_SHAPE.test(key) ? ['surname'] : [];
+}
+
 function tagsOfMisreadWord(key) {
   if (key.length < 5) return undefined;
   // The Polish ł is read as t.
@@ -83,7 +99,7 @@ function splitCompound(key) {
 
 function readToken(token, start) {
   const key = fold(token);
-  const tags = tagsByWord.get(key) ?? tagsOfMisreadWord(key);
+  const tags = tagsByWord.get(key) ?? tagsOfPlural(key) ?? tagsOfMisreadWord(key);
   const word = (part, offset, partTags) => ({
     key: part,
     text: token.slice(offset, offset + part.length),
@@ -99,7 +115,7 @@ function readToken(token, start) {
     .map(fold);
   const hasKnownHump = humps.some((hump) => hump.length > 3 && tagsByWord.has(hump));
   const parts = hasKnownHump ? humps : (unglue(key) ?? splitCompound(key));
-  if (!parts) return [word(key, 0, people.SURNAME_SHAPE.test(key) ? ['surname'] : [])];
+  if (!parts) return [word(key, 0, tagsOfUnknownWord(key))];
   return parts.map((part, index) =>
     word(part, parts.slice(0, index).join('').length, tagsByWord.get(part) ?? []),
   );

@@ -14,7 +14,7 @@ export const NUMBER_LABELS = [
       nip regon krs pesel konto vat gst gstin gstn tin cst pan cin iban bic swift ifsc account a/c acct
       ust ustid steuer[a-z]* hrb blz siret siren tva cif nif cnpj iva kvk btw cvr abn acn ein tax lic
       licen[cs]e licencji reg regd registration registered dre bre calbre nmls npi iso isbn id icq qq pin
-      pincode zip box postfach plot serial org`),
+      pincode mst zip box postfach plot serial org`),
   ],
   [
     'mobile',
@@ -30,8 +30,8 @@ export const NUMBER_LABELS = [
   [
     'phone',
     wholeWord(`
-      te[li1] tele te[li]e(?:ph|f)[a-z]{2,5} tlf tfno tfn ph phn pho phones? fon fone puh office off ofc
-      work main board voice call contact landline zentrale bus business store shop`),
+      te[li1] tele te[li]e(?:ph|f)[a-z0]{2,5} tlf tfno tfn ph phn pho ph[o0]nes? fon fone puh office off ofc
+      work main board voice call contact kontakt landline zentrale bus business store shop`),
   ],
 ];
 

@@ -28,6 +28,8 @@ const UNMISTAKABLE = [
   'oyj',
   'aps',
   'kft',
+  'tnhh',
+  'cong ty',
   'sdn\\W{0,2}bhd',
   'fz[ce]o?',
   'san\\W{1,2}(?:ve )?tic',
