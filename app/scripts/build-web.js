@@ -24,6 +24,7 @@ const RECOGNITION_FILES = [
   'tesseract.js-core/tesseract-core-simd-lstm.js',
   'tesseract.js-core/tesseract-core-simd-lstm.wasm',
   '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  '@tesseract.js-data/deu/4.0.0_best_int/deu.traineddata.gz',
 ];
 
 const MANIFEST = 'build.json';

@@ -13,10 +13,15 @@ const ENGINE_FILES = {
   cacheMethod: 'none',
 };
 
+// The English model has no umlauts. The second is consulted only for words that it doubts.
+const LANGUAGES = 'eng+deu';
+
 // The page is already black on white, and a card is scattered lines rather than paragraphs.
 const SETTINGS = {
   tessedit_pageseg_mode: PSM.SPARSE_TEXT,
   tessedit_do_invert: '0',
+  // The German model sometimes drops the dot of an i, which is hard to spot in the form.
+  tessedit_char_blacklist: 'ı',
   user_defined_dpi: '300',
 };
 
@@ -29,7 +34,7 @@ async function startEngine() {
   // createWorker reports a file that fails to load only to its error handler.
   const worker = await new Promise((resolve, reject) => {
     const options = { ...ENGINE_FILES, errorHandler: reject };
-    createWorker('eng', OEM.LSTM_ONLY, options).then(resolve, reject);
+    createWorker(LANGUAGES, OEM.LSTM_ONLY, options).then(resolve, reject);
   });
   await worker.setParameters(SETTINGS);
   return worker;

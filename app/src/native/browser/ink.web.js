@@ -9,6 +9,8 @@ const MARK_EDGE = 22;
 const MARK_PEAK = 45;
 // On cloth, carpet or wood, a mark must also stand this many times above the grain around it.
 const ABOVE_GRAIN = 12;
+// Soft print runs together at its faint edges, and falls into letters again at this strength of ink.
+const LETTER_EDGE = 150;
 
 function toGrey({ data, width, height }) {
   const grey = new Uint8Array(width * height);
@@ -72,7 +74,7 @@ function contrastWithBackground(grey, width, height) {
 }
 
 /** Floods the connected pixels from `start`, taking them out of `unvisited`. */
-function traceMark(unvisited, width, start) {
+function traceMark(unvisited, width, start, edge) {
   const points = [start];
   const steps = [-1, 1, -width, width];
   let [left, right, last, peak] = [width, 0, start, unvisited[start]];
@@ -84,7 +86,7 @@ function traceMark(unvisited, width, start) {
     last = Math.max(last, point);
     for (const step of steps) {
       const level = unvisited[point + step];
-      if (level >= MARK_EDGE) {
+      if (level >= edge) {
         peak = Math.max(peak, level);
         unvisited[point + step] = 0;
         points.push(point + step);
@@ -96,19 +98,27 @@ function traceMark(unvisited, width, start) {
   return { points, peak, w, h, centreX: left + w / 2, centreY: top + h / 2 };
 }
 
-/** Each pixel's `contrast` with its surroundings, and the `marks` that stand out from them. */
+/** The connected patches of `levels` that reach `edge`. */
+function* traceMarks(levels, width, edge) {
+  const unvisited = levels.slice();
+  for (let point = 0; point < unvisited.length; point++) {
+    if (unvisited[point] >= edge) yield traceMark(unvisited, width, point, edge);
+  }
+}
+
+/** Each pixel's `ink`, from 0 to 255 whether the print is pale or strong, and its separate `marks`. */
 export function findInk(pixels) {
   const { width, height } = pixels;
   const contrast = contrastWithBackground(toGrey(pixels), width, height);
   const grainAt = localMedians(contrast, width, height);
-  const unvisited = contrast.slice();
-  const marks = [];
-  for (let point = 0; point < unvisited.length; point++) {
-    if (unvisited[point] < MARK_EDGE) continue;
-    const mark = traceMark(unvisited, width, point);
-    if (mark.peak < MARK_PEAK) continue;
-    const grain = grainAt(mark.centreY)[Math.floor(mark.centreX)];
-    if (mark.peak >= grain * ABOVE_GRAIN) marks.push(mark);
+  // Anything longer is the card's edge or a picture.
+  const longest = Math.max(width, height) / 3;
+
+  const ink = new Uint8ClampedArray(contrast.length);
+  for (const { points, peak, w, h, centreX, centreY } of traceMarks(contrast, width, MARK_EDGE)) {
+    if (peak < MARK_PEAK || Math.max(w, h) > longest) continue;
+    if (peak < grainAt(centreY)[Math.floor(centreX)] * ABOVE_GRAIN) continue;
+    for (const point of points) ink[point] = (contrast[point] / peak) * 255;
   }
-  return { contrast, marks };
+  return { ink, marks: [...traceMarks(ink, width, LETTER_EDGE)] };
 }

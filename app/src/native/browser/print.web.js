@@ -18,7 +18,7 @@ function findLetters(marks) {
     .filter(
       (mark) => sizeOf(mark) >= MIN_LETTER_SIZE && sizeOf(mark) < 8 * Math.min(mark.w, mark.h),
     )
-    .sort((a, b) => b.peak - a.peak)
+    .sort((a, b) => b.points.length - a.points.length)
     .slice(0, MAX_LETTERS);
 
   return candidates.flatMap((mark) => {
@@ -61,12 +61,10 @@ function levellingTurn(letters) {
   return Math.abs(best.radians) < 0.02 ? 0 : best.radians;
 }
 
-function drawMarks({ width, height }, contrast, marks) {
+function drawInk({ width, height }, ink) {
   const drawing = new ImageData(width, height);
-  for (const { points, peak } of marks) {
-    // Black at the opacity of its contrast, so that pale and strong print come out alike.
-    for (const point of points) drawing.data[point * 4 + 3] = (contrast[point] / peak) * 280;
-  }
+  // Black, at the ink's opacity.
+  for (let point = 0; point < ink.length; point++) drawing.data[point * 4 + 3] = ink[point];
   const context = createContext(width, height);
   context.putImageData(drawing, 0, 0);
   return context.canvas;
@@ -89,20 +87,13 @@ function drawLevelPage(drawing, letters) {
   return { canvas: page.canvas, left, top };
 }
 
-function findPrint(pixels) {
-  const { contrast, marks } = findInk(pixels);
-  // Anything longer is the card's edge, a rule or a picture.
-  const longest = Math.max(pixels.width, pixels.height) / 5;
-  const small = marks.filter((mark) => sizeOf(mark) < longest);
-  return { contrast, marks: small, letters: findLetters(small) };
-}
-
-export const hasPrint = (pixels) => findPrint(pixels).letters.length >= MIN_LETTERS;
+export const hasPrint = (pixels) => findLetters(findInk(pixels).marks).length >= MIN_LETTERS;
 
 /** The print as `{canvas, left, top}`, or null if there is none or it runs up or down the image. */
 export function cleanPage(pixels) {
-  const { contrast, marks, letters } = findPrint(pixels);
+  const { ink, marks } = findInk(pixels);
+  const letters = findLetters(marks);
   const inRows = letters.filter((letter) => !letter.stacked);
   if (inRows.length < MIN_LETTERS || inRows.length < letters.length * 0.4) return null;
-  return drawLevelPage(drawMarks(pixels, contrast, marks), inRows);
+  return drawLevelPage(drawInk(pixels, ink), inRows);
 }
