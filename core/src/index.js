@@ -11,6 +11,7 @@ export { looseNameKey, misreadings, phoneTail } from './duplicates/similar.js';
 export { activeEvent } from './leads/activeEvent.js';
 export * from './leads/status.js';
 export { LIMITS } from './limits.js';
+export { HEADERS } from './protocol.js';
 export * from './refusal.js';
 export * from './schemas/account.js';
 export { isDay, localDay } from './schemas/days.js';

@@ -12,6 +12,7 @@ export class Rows {
     this.follow_ups = byId(follow_ups);
     this.events = byId(events);
     this.timeline_entries = new Map();
+    this.loaded = { people: byId(people), events: byId(events) };
     this.members = members;
     this.hiddenIds = new Set(hiddenIds);
     this.changedIds = {
@@ -22,6 +23,11 @@ export class Rows {
     };
     this.moves = [];
     this.duplicateChecks = new Set();
+  }
+
+  /** The record as it was before any action ran. */
+  stored(id, table = 'people') {
+    return this.loaded[table].get(id);
   }
 
   canSee(id) {

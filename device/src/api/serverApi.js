@@ -1,0 +1,91 @@
+import { HEADERS, isObject } from '@lead-capture/core';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { gzipSync, strToU8 } from 'fflate';
+import { NetworkError } from './errors.js';
+import { createHttp, headerOf } from './http.js';
+
+// 500 KB needs more than the usual 15 s on a weak link.
+const IMAGE_TIMEOUT_MS = 120_000;
+const COMPRESS_FROM_CHARACTERS = 1000;
+
+function bodyOf({ status, data }) {
+  if (status !== 204 && !isObject(data)) throw new NetworkError('The answer was cut short.');
+  return data;
+}
+
+const withRevision = (response) => ({
+  ...bodyOf(response),
+  revision: headerOf(response, HEADERS.revision),
+});
+
+const revisionHeader = (revision) => (revision ? { [HEADERS.revision]: revision } : {});
+
+// axios sends a typed array's whole buffer, so the buffer must hold nothing else.
+const exactBuffer = (bytes) => bytes.slice().buffer;
+
+/** Every call that the app makes. `adapter` replaces axios's transport, for tests of bad networks. */
+export function createServerApi(connection) {
+  const http = createHttp(connection);
+  const call = async (method, url, data, params) =>
+    bodyOf(await http({ method, url, data, params }));
+
+  async function push(items, revision) {
+    const json = JSON.stringify({ items, brief: true });
+    const headers = { 'Content-Type': 'application/json', ...revisionHeader(revision) };
+    const isLarge = json.length > COMPRESS_FROM_CHARACTERS;
+    if (isLarge) headers['Content-Encoding'] = 'gzip';
+    const body = isLarge ? exactBuffer(gzipSync(strToU8(json), { level: 1 })) : json;
+    return withRevision(await http.post('/sync/push', body, { headers }));
+  }
+
+  async function pull({ since, limit }, revision) {
+    const options = { params: { since, limit }, headers: revisionHeader(revision) };
+    return withRevision(await http.get('/sync', options));
+  }
+
+  async function uploadImage(personId, base64, revision) {
+    const response = await http.post('/images', exactBuffer(toByteArray(base64)), {
+      params: { person_id: personId },
+      headers: { 'Content-Type': 'image/jpeg', ...revisionHeader(revision) },
+      timeout: IMAGE_TIMEOUT_MS,
+    });
+    return withRevision(response);
+  }
+
+  async function downloadImage(path) {
+    const options = {
+      responseType: 'arraybuffer',
+      timeout: IMAGE_TIMEOUT_MS,
+      allowAbsoluteUrls: false,
+    };
+    return fromByteArray(new Uint8Array((await http.get(path, options)).data));
+  }
+
+  return {
+    push,
+    pull,
+    uploadImage,
+    downloadImage,
+
+    signUp: (values) => call('post', '/auth/signup', values),
+    signIn: (values) => call('post', '/auth/signin', values),
+    resetPassword: (values) => call('post', '/auth/reset', values),
+    signOut: () => call('post', '/auth/signout'),
+    account: () => call('get', '/account'),
+    changeProfile: (values) => call('patch', '/account', values),
+    changePassword: (values) => call('post', '/account/password', values),
+    deleteAccount: () => call('delete', '/account'),
+
+    createOrganisation: (values) => call('post', '/orgs', values),
+    joinOrganisation: (values) => call('post', '/orgs/join', values),
+    changeOrganisation: (values) => call('patch', '/orgs/current', values),
+    renewInviteCode: () => call('post', '/orgs/current/invite-code'),
+    team: () => call('get', '/members'),
+    changeMember: (id, values) => call('patch', `/members/${id}`, values),
+    removeMember: (id) => call('delete', `/members/${id}`),
+    giveResetCode: (id) => call('post', `/members/${id}/reset-code`),
+
+    pipelineReport: (range) => call('get', '/reports/pipeline', undefined, range),
+    eventReport: (id) => call('get', `/reports/events/${id}`),
+  };
+}

@@ -1,0 +1,42 @@
+import { eventFields, personFields, readEvent, readPerson, sameValue } from '@lead-capture/core';
+
+const isBlank = (value) => value == null || value.length === 0;
+const differ = (a, b) => !(isBlank(a) && isBlank(b)) && !sameValue(a, b);
+const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+
+const TABLES = {
+  people: { fields: personFields, read: readPerson, withBase: ['notes', 'tags'] },
+  events: { fields: eventFields, read: readEvent, withBase: ['member_ids'] },
+};
+
+/** Blank fields are left out, which halves what a weak link has to carry. */
+export const withoutBlanks = (values) =>
+  pick(
+    values,
+    Object.keys(values).filter((name) => !isBlank(values[name])),
+  );
+
+export const editableValues = (table, values) =>
+  pick(
+    values,
+    Object.keys(TABLES[table].fields).filter((name) => values[name] !== undefined),
+  );
+
+/**
+ * An update of only the fields that the user changed from `before`, the record as they saw it, so
+ * that a colleague's changes to other fields stand. Null when nothing changed.
+ */
+export function updatePayload(table, before, values, { country }) {
+  const { read, withBase } = TABLES[table];
+  const touched = Object.keys(editableValues(table, values)).filter((name) =>
+    differ(before[name], values[name]),
+  );
+  const cleaned = read(values, { current: before, country, names: touched });
+  const names = touched.filter((name) => differ(before[name], cleaned[name]));
+  if (names.length === 0) return null;
+  const base = pick(
+    before,
+    withBase.filter((name) => names.includes(name)),
+  );
+  return { id: before.id, changes: pick(cleaned, names), base };
+}

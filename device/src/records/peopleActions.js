@@ -1,0 +1,127 @@
+import { fullName, localDay } from '@lead-capture/core';
+import { addImage } from '../store/images.js';
+import { getTeam } from '../store/meta.js';
+import { saveConfirmed } from '../store/records.js';
+import { removeDraft } from './drafts.js';
+import { editableValues, updatePayload, withoutBlanks } from './payloads.js';
+import { getPerson } from './peopleQueries.js';
+import { perform } from './perform.js';
+
+/** Each action is one transaction: the record and its outbox item are stored together or not at all. */
+export function peopleActions(parts) {
+  const { commit, clock, newId } = parts;
+  const act = (tx, op, payload) => perform(tx, parts, { table: 'people', op, payload });
+  const commitOne = (op, payload) => commit((tx) => act(tx, op, payload));
+
+  async function updateIn(tx, before, values, distinctFrom = []) {
+    const { organisation } = await getTeam(tx);
+    const payload = updatePayload('people', before, values, organisation);
+    if (!payload) return before;
+    return act(tx, 'update', { ...payload, ...withoutBlanks({ distinct_from: distinctFrom }) });
+  }
+
+  async function createIn(tx, values, { id, image, distinctFrom, mergeInto }) {
+    const now = clock.now().toISOString();
+    const record = await act(
+      tx,
+      'insert',
+      withoutBlanks({
+        ...editableValues('people', values),
+        id,
+        kind: values.kind,
+        source: values.source,
+        contact_id: values.contact_id,
+        created_at: now,
+        distinct_from: distinctFrom,
+        merge_into_id: mergeInto?.id,
+        merge_into_status: mergeInto?.status,
+      }),
+    );
+    if (image) {
+      const about = {
+        person_id: id,
+        holder_id: record.id,
+        label: fullName(record),
+        created_at: now,
+      };
+      await addImage(tx, { id: newId(), ...about, state: 'queued', data: image });
+    }
+    await removeDraft(tx, id);
+    return record;
+  }
+
+  return {
+    /**
+     * Captures a lead or a contact, and gives the record that holds it. `id` is the draft's, which
+     * makes a second tap on Save harmless. `image` is a base64 JPEG. `distinctFrom` lists the ids
+     * that the Duplicate sheet showed; `mergeInto` is the candidate chosen there.
+     */
+    create: (values, { id = newId(), ...options } = {}) =>
+      commit(async (tx) => (await getPerson(tx, id)) ?? createIn(tx, values, { id, ...options })),
+
+    /** `before` is the record as the user saw it. `mergeWith` is an id to merge with afterwards. */
+    update: (before, values, { distinctFrom, mergeWith } = {}) =>
+      commit(async (tx) => {
+        const record = await updateIn(tx, before, values, distinctFrom);
+        await removeDraft(tx, before.id);
+        return mergeWith ? act(tx, 'merge', { id: record.id, other_id: mergeWith }) : record;
+      }),
+
+    /** Changes many records or none. `valuesFor(record)` gives each one's new values. */
+    updateMany: (ids, valuesFor) =>
+      commit(async (tx) => {
+        for (const id of ids) {
+          const record = await getPerson(tx, id);
+          if (record) await updateIn(tx, record, valuesFor(record));
+        }
+      }),
+
+    merge: (id, otherId) => commitOne('merge', { id, other_id: otherId }),
+
+    dismissDuplicate: (id, otherIds) =>
+      commitOne('dismiss_duplicate', { id, distinct_from: otherIds }),
+
+    /** Gives the lead, whose `contact_id` is the contact. `link_to` names an existing contact. */
+    convert: (id, { deal_value_cents, deal_currency, link_to } = {}) =>
+      commitOne(
+        'convert',
+        withoutBlanks({ id, contact_id: newId(), deal_value_cents, deal_currency, link_to }),
+      ),
+
+    /** Gives the function that undoes it. */
+    async remove(id) {
+      const deleted = await commitOne('delete', { id });
+      return () =>
+        commit(async (tx) => {
+          // A sync may have taken the deleted row off the phone already.
+          const rows = await tx.all('SELECT 1 FROM people WHERE id = ?', [id]);
+          if (rows.length === 0) await saveConfirmed(tx, 'people', [deleted]);
+          return act(tx, 'restore', { id });
+        });
+    },
+
+    /** `done_on` is a calendar day, today by default. `id` makes a second tap harmless. */
+    logFollowUp(personId, { type, outcome, done_on, next_date }, { id = newId() } = {}) {
+      const now = clock.now();
+      const day = done_on ?? localDay(now);
+      const payload = withoutBlanks({
+        id,
+        person_id: personId,
+        type,
+        outcome,
+        done_at: timeOn(day, now),
+        done_on: day,
+        next_date,
+      });
+      return commit((tx) => perform(tx, parts, { table: 'follow_ups', op: 'insert', payload }));
+    },
+  };
+}
+
+/** The present time of day on `day`, so that follow-ups entered for one day keep their order. */
+export function timeOn(day, now) {
+  const [year, month, date] = day.split('-').map(Number);
+  const moment = new Date(now);
+  moment.setFullYear(year, month - 1, date);
+  return moment.toJSON();
+}

@@ -1,0 +1,84 @@
+import {
+  adviseMerge,
+  byCapture,
+  findDuplicates,
+  KINDS,
+  localDay,
+  newPerson,
+  readPerson,
+} from '@lead-capture/core';
+import { findLookalikes } from '../store/lookalikes.js';
+import { getTeam } from '../store/meta.js';
+import { countPeople, listPeople, listTags, SHOWN, shownPeople } from '../store/peopleList.js';
+import { editableValues } from './payloads.js';
+
+const MERGED_INTO_IT = `WITH RECURSIVE family(id) AS (
+  SELECT ? UNION SELECT people.id FROM people JOIN family ON merged_into = family.id)`;
+
+/** The live record, following a merge that is still in the outbox. Null when it is not here. */
+export async function getPerson(tx, id) {
+  const [person] = shownPeople(await tx.all(`SELECT ${SHOWN} FROM people WHERE id = ?`, [id]));
+  if (person?.merged_into) return getPerson(tx, person.merged_into);
+  return person && !person.deleted_at ? person : null;
+}
+
+async function timelineOf(tx, id) {
+  const rows = await tx.all(
+    `${MERGED_INTO_IT} SELECT table_name, is_local, doc FROM history WHERE person_id IN family ORDER BY rowid DESC`,
+    [id],
+  );
+  const entries = rows.map(({ table_name, is_local, doc }) => {
+    const entry = JSON.parse(doc);
+    const at = entry.done_at ?? entry.created_at;
+    return { ...entry, at, isFollowUp: table_name === 'follow_ups', unsent: Boolean(is_local) };
+  });
+  return entries.sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
+}
+
+async function linkedLeadsOf(tx, contact) {
+  const rows = await tx.all(
+    `SELECT ${SHOWN} FROM people WHERE +kind = 'lead' AND (contact_id = ? OR id = ?) ORDER BY created_at DESC`,
+    [contact.id, contact.converted_from ?? null],
+  );
+  return shownPeople(rows);
+}
+
+async function duplicatesOf(tx, values, before, now) {
+  const { me, organisation } = await getTeam(tx);
+  const { country } = organisation;
+  const context = { actor: me, organisation, now };
+  const current =
+    before ?? newPerson({ kind: values.kind, contact_id: values.contact_id }, context);
+  const names = before ? Object.keys(editableValues('people', values)) : undefined;
+  const person = { ...current, ...readPerson(values, { current, country, names }) };
+  if (person.kind === 'lead') person.status ??= 'new';
+
+  const candidates = findDuplicates(person, await findLookalikes(tx, person), { country });
+  return candidates.map((candidate) => {
+    const [kept, other] = before ? byCapture(person, candidate.record) : [candidate.record, person];
+    const advice = adviseMerge(kept, other, { reason: candidate.reason, actor: me });
+    return { ...candidate, kept, other, ...advice };
+  });
+}
+
+export function peopleQueries({ store, clock, memberId }) {
+  const context = () => ({ memberId, today: localDay(clock.now()) });
+  return {
+    /** Each record carries `unsent`: 'pending', 'failed' or null. `filters.kind` is required. */
+    list: (filters, page) => store.read((tx) => listPeople(tx, filters, context(), page)),
+    count: (filters) => store.read((tx) => countPeople(tx, filters, context())),
+    get: (id) => store.read((tx) => getPerson(tx, id)),
+    tags: (kinds = KINDS) => store.read((tx) => listTags(tx, kinds)),
+    linkedLeads: (contact) => store.read((tx) => linkedLeadsOf(tx, contact)),
+
+    /** Follow-ups and the app's own entries, newest first, with `at`, `isFollowUp` and `unsent`. */
+    timeline: (id) => store.read((tx) => timelineOf(tx, id)),
+
+    /**
+     * Candidates for form `values`, as a new record or as changes to `before`. Each is
+     * `{record, tier, reason, kept, other}` with the merge advice. Refuses invalid values.
+     */
+    duplicates: (values, before) =>
+      store.read((tx) => duplicatesOf(tx, values, before, clock.now().toISOString())),
+  };
+}

@@ -1,0 +1,18 @@
+import { fullName, subjectsOf } from '@lead-capture/core';
+import { addItem } from '../store/outbox.js';
+import { overlayItem } from '../store/overlay.js';
+
+/**
+ * Runs one action on the store and queues it, inside the caller's transaction. Gives the record
+ * that it worked on, as it now stands.
+ */
+export async function perform(tx, { clock, newId }, action) {
+  const item = { ...action, id: newId(), created_at: clock.now().toISOString() };
+  const named = subjectsOf(item);
+  const rows = await overlayItem(tx, item, named, newId);
+
+  const record = item.table === 'events' ? rows.events.get(named[0]) : rows.keptRecord(named[0]);
+  const label = record?.name ?? fullName(rows.people.get(named[0]) ?? {});
+  await addItem(tx, { ...item, label }, [...new Set([...named, ...rows.changedIds.people])]);
+  return record;
+}

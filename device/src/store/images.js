@@ -1,0 +1,57 @@
+// An image's states are an outbox item's (queued, failed, refused), then `sent`; or `cached`.
+import { insertRows } from './sql.js';
+
+const STORED_IMAGES_KEPT = { cached: 300, sent: 1000 };
+
+/** True for an image whose record has not reached the server yet. */
+export const AWAITS_RECORD = `EXISTS (
+  SELECT 1 FROM outbox_subjects JOIN outbox USING (position)
+  WHERE record_id = images.person_id AND table_name = 'people' AND op = 'insert'
+    AND outbox.state NOT IN ('accepted', 'settled'))`;
+
+export const addImage = (tx, image) => insertRows(tx, 'INSERT INTO images', [image]);
+
+export async function nextUpload(tx) {
+  const [image] = await tx.all(
+    `SELECT id, person_id, data FROM images WHERE position = (
+       SELECT position FROM images WHERE state = 'queued' AND NOT ${AWAITS_RECORD}
+       ORDER BY attempts, position LIMIT 1)`,
+  );
+  return image;
+}
+
+export const markUploaded = (tx, id, path) =>
+  tx.run(
+    "UPDATE images SET state = 'sent', path = ?, attempts = 0, last_error = NULL WHERE id = ?",
+    [path, id],
+  );
+
+export async function imageAt(tx, path) {
+  const [image] = await tx.all('SELECT data FROM images WHERE path = ? LIMIT 1', [path]);
+  return image?.data;
+}
+
+export async function imageTakenFor(tx, personId) {
+  const [image] = await tx.all(
+    `SELECT data FROM images WHERE state <> 'cached'
+       AND holder_id IN (SELECT ? UNION SELECT id FROM people WHERE merged_into = ?)
+     ORDER BY position LIMIT 1`,
+    [personId, personId],
+  );
+  return image?.data;
+}
+
+export async function trimImages(tx, state) {
+  await tx.run(
+    `DELETE FROM images WHERE position IN (
+       SELECT position FROM images WHERE state = ? ORDER BY position DESC LIMIT -1 OFFSET ?)`,
+    [state, STORED_IMAGES_KEPT[state]],
+  );
+}
+
+/** Images leave with their record. One that is still to be uploaded waits for the server's word. */
+export const forgetImagesOfAbsent = (tx) =>
+  tx.run(
+    `DELETE FROM images WHERE state IN ('sent', 'cached')
+       AND NOT EXISTS (SELECT 1 FROM people WHERE id = holder_id)`,
+  );

@@ -1,0 +1,41 @@
+import { MIGRATIONS } from './migrations.js';
+
+/**
+ * Takes turns on the one SQLite connection, so a read never sees half of a transaction.
+ * `sql` is `{exec, run, all, close}`.
+ */
+export async function openStore(sql) {
+  let queue = Promise.resolve();
+
+  function read(work) {
+    const result = queue.then(() => work(sql));
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  const write = (work) =>
+    read(async () => {
+      await sql.exec('BEGIN IMMEDIATE');
+      try {
+        const result = await work(sql);
+        await sql.exec('COMMIT');
+        return result;
+      } catch (error) {
+        // After some errors, such as a full disk, SQLite has already rolled back.
+        await sql.exec('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+
+  await write(async () => {
+    const [{ user_version: version }] = await sql.all('PRAGMA user_version');
+    if (version > MIGRATIONS.length) {
+      throw new Error('The data on this phone belongs to a newer version. Update the app.');
+    }
+    for (const [index, migration] of MIGRATIONS.entries()) {
+      if (index >= version) await sql.exec(`${migration}; PRAGMA user_version = ${index + 1}`);
+    }
+  });
+
+  return { read, write, close: () => read(() => sql.close()) };
+}

@@ -1,0 +1,127 @@
+// What the user sees is the server's rows with the outbox's actions run over them.
+import { attempt, Rows, runItem } from '@lead-capture/core';
+import { getTeam } from './meta.js';
+import { getItems, outline, OVERLAID } from './outbox.js';
+import { HISTORY_TABLES, saveHistory, saveVersions, VERSIONED_TABLES } from './records.js';
+import { docsOf, list, LIST } from './sql.js';
+
+const VERSION_COLUMNS = 'id, doc, confirmed, server_version';
+
+const confirmedOf = (row) => row?.confirmed ?? row?.doc ?? 'null';
+
+/** The stored people in `ids` with the records linked to them, and every event. */
+async function loadStored(tx, ids) {
+  const people = await tx.all(
+    `WITH named AS (SELECT id, contact_id, merged_into FROM people WHERE id IN ${LIST})
+     SELECT ${VERSION_COLUMNS} FROM people
+     WHERE id IN (SELECT id FROM named UNION SELECT contact_id FROM named UNION SELECT merged_into FROM named)
+        OR contact_id IN (SELECT id FROM named)`,
+    [list(ids)],
+  );
+  const events = await tx.all(`SELECT ${VERSION_COLUMNS} FROM events`);
+  const followUps = await tx.all(
+    `SELECT doc FROM history WHERE table_name = 'follow_ups' AND person_id IN ${LIST}`,
+    [list(ids)],
+  );
+  const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+  return { people: byId(people), events: byId(events), follow_ups: docsOf(followUps) };
+}
+
+function toRows(stored, { members }, jsonOf) {
+  const recordsOf = (table) =>
+    [...stored[table].values()].map((row) => JSON.parse(jsonOf(row))).filter(Boolean);
+  return new Rows({
+    people: recordsOf('people'),
+    events: recordsOf('events'),
+    follow_ups: stored.follow_ups,
+    members,
+  });
+}
+
+async function saveOverlay(tx, stored, rows, idsIn) {
+  for (const table of VERSIONED_TABLES) {
+    const versions = idsIn(table).map((id) => ({
+      doc: rows[table].get(id),
+      server_version: stored[table].get(id)?.server_version,
+      confirmed: rows.changedIds[table].has(id) ? confirmedOf(stored[table].get(id)) : null,
+    }));
+    await saveVersions(tx, table, versions);
+  }
+  for (const table of HISTORY_TABLES)
+    await saveHistory(tx, table, rows.changes(table), { isLocal: true });
+}
+
+/** Runs a new item over what the user sees, and stores the outcome. Throws the action's refusal. */
+export async function overlayItem(tx, item, subjects, newId) {
+  const team = await getTeam(tx);
+  const stored = await loadStored(tx, subjects);
+  const rows = toRows(stored, team, ({ doc }) => doc);
+  const context = { actor: team.me, organisation: team.organisation, now: item.created_at, newId };
+  rows.apply(runItem(rows, item, context));
+  await saveOverlay(tx, stored, rows, (table) => [...rows.changedIds[table]]);
+  return rows;
+}
+
+/** The overlaid items that bear on `ids`, directly or through a shared record, and all their records. */
+function connected(items, ids) {
+  const itemsOf = new Map();
+  for (const item of items) {
+    for (const id of item.subjects) {
+      if (!itemsOf.has(id)) itemsOf.set(id, []);
+      itemsOf.get(id).push(item);
+    }
+  }
+  const recordIds = new Set(ids.filter((id) => itemsOf.has(id)));
+  const itemIds = new Set();
+  for (const id of recordIds) {
+    for (const item of itemsOf.get(id)) {
+      itemIds.add(item.id);
+      item.subjects.forEach((subject) => recordIds.add(subject));
+    }
+  }
+  return { recordIds, itemIds };
+}
+
+/**
+ * Rebuilds what the user sees from the server's rows and the outbox. `refreshed` are records whose
+ * server row has just changed; `released` have just lost or changed an item. Gives each item's
+ * refusal, if it no longer applies.
+ */
+export async function rebase(tx, { refreshed = [], released = [] }, newId) {
+  const overlaid = await outline(tx, OVERLAID);
+  const { recordIds, itemIds } = connected(overlaid, [...refreshed, ...released]);
+  released.forEach((id) => recordIds.add(id));
+  const refusals = new Map();
+  if (recordIds.size === 0) return refusals;
+
+  await tx.run(`DELETE FROM history WHERE is_local AND person_id IN ${LIST}`, [list(recordIds)]);
+  const team = await getTeam(tx);
+  const stored = await loadStored(tx, recordIds);
+  const rows = toRows(stored, team, (row) => (recordIds.has(row.id) ? confirmedOf(row) : row.doc));
+
+  // Rights were checked when the user acted. Until the server rules, their work stays in view.
+  const actor = { ...team.me, role: 'organiser' };
+  for (const item of await getItems(tx, itemIds)) {
+    const context = { actor, organisation: team.organisation, now: item.created_at, newId };
+    refusals.set(item.id, attempt(() => rows.apply(runItem(rows, item, context))).refusal);
+  }
+
+  const needsWriting = (table, id) =>
+    rows.changedIds[table].has(id) || stored[table].get(id)?.confirmed;
+  await saveOverlay(tx, stored, rows, (table) =>
+    [...recordIds].filter((id) => rows[table].has(id) && needsWriting(table, id)),
+  );
+  for (const table of VERSIONED_TABLES) {
+    const gone = [...stored[table].keys()].filter((id) => !rows[table].has(id));
+    if (gone.length > 0) await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(gone)]);
+  }
+  return refusals;
+}
+
+export async function confirmedRecord(tx, table, id) {
+  const [row] = await tx.all(`SELECT doc, confirmed FROM ${table} WHERE id = ?`, [id]);
+  return JSON.parse(confirmedOf(row));
+}
+
+export const overlaidRecordIds = async (tx) =>
+  (await outline(tx, OVERLAID)).flatMap(({ subjects }) => subjects);

@@ -1,0 +1,101 @@
+import {
+  cleanLine,
+  dialledDigits,
+  digitsOf,
+  foldSpelling,
+  OPEN_STATUSES,
+} from '@lead-capture/core';
+import { PROBLEMS, UNSENT } from './outbox.js';
+
+const MOST_SEARCH_WORDS = 8;
+const LOOKS_LIKE_NUMBER = /^[\d\s+()./\u2010-\u2015-]+$/;
+const NEWEST = 'created_at DESC, id DESC';
+const ORDERS = { newest: NEWEST, next_follow_up: `due IS NULL, due, ${NEWEST}` };
+
+const anyOf = (column, values) => [`${column} IN (${values.map(() => '?').join()})`, ...values];
+
+const hasItemIn = (states) => `EXISTS (
+  SELECT 1 FROM outbox_subjects JOIN outbox USING (position) WHERE record_id = people.id AND state IN ${states})`;
+
+/** Selects a person's `doc`, and `unsent`: 'failed', 'pending' or null. */
+export const SHOWN = `doc,
+  CASE WHEN NOT ${hasItemIn(UNSENT)} THEN NULL WHEN ${hasItemIn(PROBLEMS)} THEN 'failed' ELSE 'pending' END AS unsent`;
+
+export const shownPeople = (rows) =>
+  rows.map(({ doc, unsent }) => ({ ...JSON.parse(doc), unsent }));
+
+// instr has no wildcards, so % and _ are only characters.
+function searchFor(text) {
+  const words = foldSpelling(cleanLine(text))
+    .split(/[ ,]+/)
+    .filter(Boolean)
+    .slice(0, MOST_SEARCH_WORDS);
+  const byWords = words.map(() => 'instr(words, ?)').join(' AND ') || 'true';
+  const number =
+    LOOKS_LIKE_NUMBER.test(text) && digitsOf(dialledDigits(text)).replace(/^0(?=\d)/, '');
+  return number ? [`(instr(digits, ?) OR ${byWords})`, number, ...words] : [byWords, ...words];
+}
+
+const DUE = {
+  overdue: (today) => ['due < ?', today],
+  today: (today) => ['due = ?', today],
+  none: () => [`due IS NULL AND ${anyOf('status', OPEN_STATUSES)[0]}`, ...OPEN_STATUSES],
+};
+
+// Each gives `[condition, ...params]`.
+const FILTERS = {
+  kind: (kind) => ['kind = ?', kind],
+  statuses: (statuses) => anyOf('status', statuses),
+  interests: (interests) => anyOf('interest', interests),
+  assigneeId: (id) => ['assignee_id = ?', id],
+  unassigned: () => ['assignee_id IS NULL'],
+  eventId: (id) => ['event_id = ?', id],
+  mine: (_, { memberId }) => ['coalesce(assignee_id, owner_id) = ?', memberId],
+  due: (when, { today }) => DUE[when](today),
+  flagged: () => ['flagged'],
+  tag: (tag) => ['instr(lower(tags), lower(?))', JSON.stringify(tag)],
+  search: searchFor,
+};
+
+function where(filters, context) {
+  const parts = Object.keys(FILTERS)
+    .filter((name) => filters[name] && filters[name].length !== 0)
+    .map((name) => FILTERS[name](filters[name], context));
+  return {
+    condition: parts.map(([condition]) => condition).join(' AND '),
+    params: parts.flatMap(([, ...params]) => params),
+  };
+}
+
+export async function listPeople(tx, filters, context, { offset = 0, limit = 50 } = {}) {
+  const { condition, params } = where(filters, context);
+  const order = ORDERS[filters.sort ?? 'newest'];
+  const rows = await tx.all(
+    `SELECT ${SHOWN} FROM people
+     WHERE rowid IN (SELECT rowid FROM people WHERE ${condition} ORDER BY ${order} LIMIT ? OFFSET ?)
+     ORDER BY ${order}`,
+    [...params, limit, offset],
+  );
+  return shownPeople(rows);
+}
+
+export async function countPeople(tx, filters, context) {
+  const { condition, params } = where(filters, context);
+  const [{ count }] = await tx.all(
+    `SELECT count(*) AS count FROM people WHERE ${condition}`,
+    params,
+  );
+  return count;
+}
+
+/** The tags in use, the commonest first. */
+export async function listTags(tx, kinds) {
+  const [condition, ...params] = anyOf('kind', kinds);
+  const rows = await tx.all(
+    `SELECT value FROM (SELECT tags, count(*) AS uses FROM people WHERE ${condition} AND tags <> '[]' GROUP BY tags),
+       json_each(tags)
+     GROUP BY lower(value) ORDER BY sum(uses) DESC, value LIMIT 200`,
+    params,
+  );
+  return rows.map(({ value }) => value);
+}

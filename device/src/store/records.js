@@ -1,0 +1,92 @@
+// Writing people, events and their history, with the columns that lists and checks read.
+import { digitsOf, foldSpelling, isOpen, looseNameKey, phoneTail } from '@lead-capture/core';
+import { insertRows, list, LIST } from './sql.js';
+
+export const VERSIONED_TABLES = ['people', 'events'];
+export const HISTORY_TABLES = ['follow_ups', 'timeline_entries'];
+
+function personColumns(person) {
+  const { first_name, last_name, company, email, phone, phone_norm } = person;
+  return {
+    id: person.id,
+    kind: person.deleted_at ? null : person.kind,
+    created_at: person.created_at,
+    status: person.status,
+    interest: person.interest,
+    owner_id: person.owner_id,
+    assignee_id: person.assignee_id,
+    event_id: person.event_id,
+    due: isOpen(person) ? person.next_follow_up : null,
+    flagged: person.possible_duplicate ? 1 : 0,
+    tags: JSON.stringify(person.tags),
+    words: foldSpelling([first_name, last_name, company, email].join(' ')),
+    digits: phone ? `${digitsOf(phone_norm)} ${digitsOf(phone)}` : '',
+    email_norm: person.email_norm,
+    phone_norm,
+    phone_tail: phoneTail(person),
+    loose_name: looseNameKey(person),
+    contact_id: person.contact_id,
+    merged_into: person.merged_into,
+  };
+}
+
+/** `versions` are `{doc, server_version, confirmed}`. */
+export function saveVersions(tx, table, versions) {
+  const rows = versions.map(({ doc, server_version, confirmed }) =>
+    Object.assign(table === 'people' ? personColumns(doc) : { id: doc.id }, {
+      server_version,
+      confirmed,
+      doc: JSON.stringify(doc),
+    }),
+  );
+  return insertRows(tx, `INSERT OR REPLACE INTO ${table}`, rows);
+}
+
+export const saveConfirmed = (tx, table, records) =>
+  saveVersions(
+    tx,
+    table,
+    records.map((doc) => ({ doc, server_version: doc.version, confirmed: null })),
+  );
+
+export function saveHistory(tx, table, records, { isLocal }) {
+  const rows = records.map((record) => ({
+    id: record.id,
+    person_id: record.person_id,
+    table_name: table,
+    is_local: isLocal ? 1 : 0,
+    doc: JSON.stringify(record),
+  }));
+  return insertRows(tx, `INSERT OR ${isLocal ? 'IGNORE' : 'REPLACE'} INTO history`, rows);
+}
+
+export async function removeRecords(tx, ids) {
+  if (ids.length === 0) return;
+  for (const table of VERSIONED_TABLES) {
+    await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(ids)]);
+  }
+  await tx.run(`DELETE FROM history WHERE person_id IN ${LIST}`, [list(ids)]);
+}
+
+export const removeAllRecords = (tx) =>
+  tx.exec('DELETE FROM people; DELETE FROM events; DELETE FROM history');
+
+/** Remembers the version that the server's next check will want, ahead of the pull that brings it. */
+export async function noteServerVersions(tx, table, records) {
+  if (records.length === 0) return;
+  await tx.run(
+    `UPDATE ${table} SET server_version = heard.value FROM json_each(?) heard WHERE ${table}.id = heard.key`,
+    [JSON.stringify(Object.fromEntries(records.map(({ id, version }) => [id, version])))],
+  );
+}
+
+export async function serverVersions(tx, ids) {
+  if (ids.length === 0) return new Map();
+  const rows = await tx.all(
+    VERSIONED_TABLES.map(
+      (table) => `SELECT id, server_version FROM ${table} WHERE id IN ${LIST}`,
+    ).join(' UNION ALL '),
+    VERSIONED_TABLES.map(() => list(ids)),
+  );
+  return new Map(rows.map(({ id, server_version }) => [id, server_version]));
+}

@@ -1,0 +1,36 @@
+import { HEADERS } from '@lead-capture/core';
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { answerErrors, unknownRoute } from './middleware/errors.js';
+import { requestLog } from './middleware/requestLog.js';
+import { webApp } from './middleware/webApp.js';
+import { apiRoutes } from './routes/index.js';
+
+const CONTENT_SECURITY = {
+  'script-src': ["'self'", "'wasm-unsafe-eval'", 'blob:'],
+  'worker-src': ["'self'", 'blob:'],
+  'img-src': ["'self'", 'data:', 'blob:'],
+  'media-src': ["'self'", 'blob:'],
+  // Sign-in lets the user name any server.
+  'connect-src': ['*', 'data:', 'blob:'],
+  'upgrade-insecure-requests': null,
+};
+
+export function createApp({ db, log, webFolder }) {
+  const app = express().set('etag', false);
+  app.use(requestLog(log));
+  app.use(helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } }));
+  // Any origin may call: the token is sent by hand, never by the browser as a cookie would be.
+  app.use(cors({ exposedHeaders: Object.values(HEADERS), maxAge: 7200 }));
+  app.use(compression({ level: 1 }));
+  app.use((_req, res, next) => {
+    res.set({ [HEADERS.server]: '1', 'Cache-Control': 'no-store' });
+    next();
+  });
+  app.use(apiRoutes(db));
+  if (webFolder) app.use(webApp(webFolder));
+  app.use(unknownRoute, answerErrors(log));
+  return app;
+}

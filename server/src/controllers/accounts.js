@@ -1,0 +1,36 @@
+import { endSession } from '../db/queries/accounts.js';
+import { changeProfile, deleteAccount } from '../services/account.js';
+import * as auth from '../services/auth.js';
+import { showIdentity } from '../services/identity.js';
+
+export function accountsController(db) {
+  const change = (req, work) => db.asAccount(req.token, work, { writing: true });
+  const show = async (req, res) => res.json(await db.asAccount(req.token, showIdentity));
+
+  return {
+    signUp: async (req, res) => res.json(await auth.signUp(db, req.body)),
+    signIn: async (req, res) => res.json(await auth.signIn(db, req.body)),
+    resetPassword: async (req, res) => res.json(await auth.resetPassword(db, req.body)),
+    show,
+
+    async signOut(req, res) {
+      await change(req, (session) => endSession(session, session.tokenHash));
+      res.status(204).end();
+    },
+
+    async changeProfile(req, res) {
+      await change(req, (session) => changeProfile(session, req.body));
+      await show(req, res);
+    },
+
+    async changePassword(req, res) {
+      await auth.changePassword(db, req.token, req.body);
+      res.status(204).end();
+    },
+
+    async remove(req, res) {
+      await change(req, deleteAccount);
+      res.status(204).end();
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { HEADERS } from '@lead-capture/core';
+import { noteSync } from '../db/queries/accounts.js';
+import { readImage, storeImage } from '../services/images.js';
+import { checkHistory, pullChanges } from '../services/pull.js';
+import { mergePeople, pushItems } from '../services/push.js';
+import { eventReport, pipelineReport } from '../services/reports.js';
+
+const withVersionOnly = ({ record, ...result }) => ({
+  ...result,
+  record: record && { id: record.id, version: record.version },
+});
+
+export function recordsController(db) {
+  /** Runs `work` for a device: checks the revision that it last saw, and answers with the new one. */
+  async function forDevice(transaction, req, res, work) {
+    const { result, session } = await transaction(req.token, async (session) => {
+      await checkHistory(session, req.get(HEADERS.revision));
+      return { result: await work(session), session };
+    });
+    if (session.account.is_idle || !session.actor.last_synced_at) {
+      await db.asSystem((system) => noteSync(system, session));
+    }
+    res.set(HEADERS.revision, session.organisation.revision);
+    return result;
+  }
+
+  return {
+    async push(req, res) {
+      const work = (session) => pushItems(session, req.body?.items);
+      const results = await forDevice(db.write, req, res, work);
+      res.json({ results: req.body.brief ? results.map(withVersionOnly) : results });
+    },
+
+    async pull(req, res) {
+      const work = (session) => pullChanges(session, req.query);
+      res.type('json').send(await forDevice(db.read, req, res, work));
+    },
+
+    async merge({ token, params, body }, res) {
+      const work = (session) => mergePeople(session, params.id, body?.other_id);
+      res.json({ record: await db.write(token, work) });
+    },
+
+    async uploadImage(req, res) {
+      const personId = req.body?.person_id ?? req.query.person_id;
+      const work = (session) => storeImage(session, personId, req.file?.buffer ?? req.body);
+      res.json({ card_image_path: await forDevice(db.write, req, res, work) });
+    },
+
+    async showImage({ token, params }, res) {
+      const image = await db.read(token, (session) => readImage(session, params.id));
+      res.type(image.content_type).send(image.bytes);
+    },
+
+    async pipelineReport({ token, query }, res) {
+      res.json(await db.read(token, (session) => pipelineReport(session, query)));
+    },
+
+    async eventReport({ token, params }, res) {
+      res.json(await db.read(token, (session) => eventReport(session, params.id)));
+    },
+  };
+}

@@ -1,0 +1,41 @@
+// One page of the change feed. PostgreSQL writes the JSON, so large pages never become objects here.
+import { jsonColumnList } from './columns.js';
+
+/** These page by themselves, each from its own position. The small tables come whole. */
+export const PAGED_FEEDS = ['people', 'follow_ups', 'timeline_entries', 'departures'];
+
+const ON_LIVE_PERSON = `EXISTS (
+  SELECT FROM people WHERE org_id = $1 AND id = person_id AND deleted_at IS NULL OFFSET 0)`;
+const OUT_OF_SIGHT =
+  'NOT EXISTS (SELECT FROM people WHERE org_id = $1 AND id = person_id OFFSET 0)';
+const DELETED = { live: 'deleted_at IS NULL', removedId: 'id', removed: 'deleted_at IS NOT NULL' };
+
+function feed(table, since, { limit = 'ALL', live = 'true', removedId = 'id', removed = 'false' }) {
+  const record = live === 'false' ? '' : jsonColumnList(table);
+  return `
+    SELECT '${table}' AS feed, count(*) AS count, max(seq) AS last_seq,
+      string_agg((SELECT row_to_json(record)::text FROM (SELECT ${record}) record), ',')
+        FILTER (WHERE ${live}) AS records,
+      array_agg(${removedId}) FILTER (WHERE seq > $2 AND ${removed}) AS removed
+    FROM (SELECT * FROM ${table} WHERE org_id = $1 AND seq > ${since} ORDER BY seq LIMIT ${limit}) page`;
+}
+
+const PAGE = [
+  feed('people', '$5', { limit: '$3', ...DELETED }),
+  feed('follow_ups', '$6', { limit: '$3', live: ON_LIVE_PERSON }),
+  feed('timeline_entries', '$7', { limit: '$3', live: ON_LIVE_PERSON }),
+  feed('departures', '$8', {
+    limit: '$3',
+    live: 'false',
+    removedId: 'person_id',
+    removed: OUT_OF_SIGHT,
+  }),
+  feed('events', '$4', DELETED),
+  feed('members', '$4', {}),
+].join(' UNION ALL ');
+
+/** Gives `{count, last_seq, records, removed}` by feed, where `records` is JSON text without brackets. */
+export async function readPage(session, { base, head, positions }, limit) {
+  const rows = await session.own(PAGE, [session.organisation.id, base, limit, head, ...positions]);
+  return Object.fromEntries(rows.map((row) => [row.feed, row]));
+}

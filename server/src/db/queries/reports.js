@@ -1,0 +1,22 @@
+// The row rules limit each report to the reader's scope. A merged record is also a deleted one.
+const LIVE_LEADS = "org_id = $1 AND kind = 'lead' AND deleted_at IS NULL";
+
+export function countPipeline(session, { today, since, until }) {
+  return session.own(
+    `SELECT status, assignee_id, deal_currency, count(*) AS count,
+            count(*) FILTER (WHERE next_follow_up < $2) AS past_due,
+            sum(deal_value_cents)::float8 AS cents
+     FROM people WHERE ${LIVE_LEADS} AND created_at >= $3 AND created_at < $4
+     GROUP BY status, assignee_id, deal_currency`,
+    [session.organisation.id, today, since ?? '-infinity', until ?? 'infinity'],
+  );
+}
+
+export function countEventLeads(session, eventId) {
+  return session.own(
+    `SELECT status, interest, deal_currency, count(*) AS count, sum(deal_value_cents)::float8 AS cents
+     FROM people WHERE ${LIVE_LEADS} AND event_id = $2
+     GROUP BY status, interest, deal_currency`,
+    [session.organisation.id, eventId],
+  );
+}

@@ -1,0 +1,89 @@
+import { columnList, NEXT_SEQ } from './columns.js';
+
+const orgId = (session) => session.organisation.id;
+
+export function insertOrganisation(session, { id, name, country, currency }) {
+  return session.system(
+    'INSERT INTO organisations (id, name, country, currency) VALUES ($1, $2, $3, $4)',
+    [id, name, country, currency],
+  );
+}
+
+export function saveOrganisation(session, { name, country, currency }) {
+  return session.wide(
+    'UPDATE organisations SET name = $2, country = $3, currency = $4 WHERE id = $1',
+    [orgId(session), name, country, currency],
+  );
+}
+
+export async function deleteOrganisation(session) {
+  await session.wide('DELETE FROM receipts WHERE org_id = $1', [orgId(session)]);
+  await session.wide('DELETE FROM organisations WHERE id = $1', [orgId(session)]);
+}
+
+export function saveInviteCode(session, code) {
+  return session.wide(
+    `INSERT INTO invite_codes (org_id, code) VALUES ($1, $2)
+     ON CONFLICT (org_id) DO UPDATE SET code = excluded.code`,
+    [orgId(session), code],
+  );
+}
+
+/** The row rules show the code to organisers only. */
+export async function readInviteCode(session) {
+  const [row] = await session.own('SELECT code FROM invite_codes WHERE org_id = $1', [
+    orgId(session),
+  ]);
+  return row?.code;
+}
+
+export async function findInvitingOrganisation(session, code) {
+  const [row] = await session.system('SELECT org_id FROM invite_codes WHERE code = $1', [code]);
+  return row?.org_id;
+}
+
+export async function findMemberships(session, accountId) {
+  const rows = await session.system('SELECT org_id FROM members WHERE id = $1 ORDER BY org_id', [
+    accountId,
+  ]);
+  return rows.map(({ org_id }) => org_id);
+}
+
+export function listMembers(session) {
+  return session.wide(
+    `SELECT ${columnList('members')}, last_synced_at FROM members WHERE org_id = $1
+     ORDER BY created_at, id`,
+    [orgId(session)],
+  );
+}
+
+/** Only what the rules need, since every write reads it. */
+export function listReportingLines(session) {
+  return session.wide('SELECT id, role, manager_id, active FROM members WHERE org_id = $1', [
+    orgId(session),
+  ]);
+}
+
+/** Makes these members' phones pull afresh, because what they may see has changed. */
+export function renewScopes(session, memberIds) {
+  return session.wide(
+    'UPDATE members SET scope_version = scope_version + 1 WHERE org_id = $1 AND id = ANY ($2::uuid[])',
+    [orgId(session), memberIds],
+  );
+}
+
+export function releaseAssignedLeads(session, memberId) {
+  return session.wide(
+    `UPDATE people SET assignee_id = NULL, former_assignee_id = $2,
+       version = version + 1, updated_at = now(), ${NEXT_SEQ}
+     WHERE org_id = $1 AND assignee_id = $2 RETURNING id`,
+    [orgId(session), memberId],
+  );
+}
+
+export function handOverRecords(session, memberId, heirId) {
+  return session.wide(
+    `UPDATE people SET owner_id = $3, ${NEXT_SEQ} WHERE org_id = $1 AND owner_id = $2`,
+    [orgId(session), memberId, heirId],
+  );
+}

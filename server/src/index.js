@@ -1,0 +1,3 @@
+export { readSettings } from './config/settings.js';
+export { purge } from './jobs/purge.js';
+export { startServer } from './server.js';

@@ -1,0 +1,36 @@
+import { Refusal } from '@lead-capture/core';
+import { Server } from 'socket.io';
+
+const memberRoom = (id) => `member:${id}`;
+const sessionRoom = (tokenHash) => `session:${tokenHash}`;
+
+/** The socket only ever says "changed". What a member then gets is decided by the pull. */
+export function startLiveUpdates(httpServer, db) {
+  const io = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+  });
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data.rooms = await db.read(
+        String(socket.handshake.auth.token),
+        ({ actor, tokenHash }) => [memberRoom(actor.id), sessionRoom(tokenHash)],
+      );
+      next();
+    } catch (error) {
+      next(new Error(error instanceof Refusal ? error.code : 'unavailable'));
+    }
+  });
+  io.on('connection', (socket) => socket.join(socket.data.rooms));
+
+  // With no rooms, socket.io would address everyone.
+  db.notices.on('changed', ({ memberIds }) => {
+    if (memberIds.length > 0) io.to(memberIds.map(memberRoom)).emit('changed');
+  });
+  db.notices.on('signedOut', ({ tokenHashes }) => {
+    if (tokenHashes.length > 0) io.in(tokenHashes.map(sessionRoom)).disconnectSockets(true);
+  });
+  return io;
+}

@@ -1,0 +1,42 @@
+import { isOrganiser, profileSchema, readForm, teamOf } from '@lead-capture/core';
+import { deleteAccountRow, endSessionsOf, renameAccount } from '../db/queries/accounts.js';
+import * as team from '../db/queries/team.js';
+import { retire, saveMembers } from './members.js';
+
+export async function changeProfile(session, body) {
+  const { display_name } = readForm(profileSchema, body);
+  await renameAccount(session, session.account.id, display_name);
+  if (!session.actor) return;
+  await saveMembers(session, await team.listMembers(session), [{ ...session.actor, display_name }]);
+}
+
+async function leaveOrganisation(session) {
+  const members = await team.listMembers(session);
+  const leaver = members.find(({ id }) => id === session.account.id);
+  const colleagues = members.filter((member) => member.active && member !== leaver);
+  if (colleagues.length === 0) return team.deleteOrganisation(session);
+
+  const heir = colleagues.find(isOrganiser);
+  if (heir) {
+    await team.handOverRecords(session, leaver.id, heir.id);
+    const seesChange = (manager) =>
+      manager.role === 'manager' &&
+      [leaver, heir].some(({ id }) => teamOf(manager, members).has(id));
+    await team.renewScopes(
+      session,
+      colleagues.filter(seesChange).map(({ id }) => id),
+    );
+  }
+  // With no heir this refuses: the organisation would be left without an organiser.
+  return retire(session, { ...leaver, display_name: 'Former member', email: '' }, members);
+}
+
+/** Also erases the name from organisations that the account was removed from earlier. */
+export async function deleteAccount(session) {
+  const { id } = session.account;
+  for (const orgId of await team.findMemberships(session, id)) {
+    if (await session.enterOrganisation(orgId)) await leaveOrganisation(session);
+  }
+  await endSessionsOf(session, id);
+  await deleteAccountRow(session, id);
+}

@@ -1,0 +1,90 @@
+// Passwords are hashed outside any transaction, so slow work never holds a lock or a connection.
+import { randomUUID } from 'node:crypto';
+import {
+  changePasswordSchema,
+  invalidFields,
+  readForm,
+  Refusal,
+  resetPasswordSchema,
+  signInSchema,
+  signUpSchema,
+} from '@lead-capture/core';
+import * as accounts from '../db/queries/accounts.js';
+import { showIdentity } from './identity.js';
+import { hashPassword, hashToken, newCode, newToken, passwordMatches } from './secrets.js';
+
+/** `prepare` gives the account's id, in the transaction that opens the session. */
+async function openSession(db, prepare) {
+  const token = newToken();
+  await db.asSystem(async (session) =>
+    accounts.insertSession(session, await prepare(session), hashToken(token)),
+  );
+  return { token, ...(await db.asAccount(token, showIdentity)) };
+}
+
+export async function signUp(db, body) {
+  const { email, password, display_name } = readForm(signUpSchema, body);
+  const account = {
+    id: randomUUID(),
+    email,
+    display_name,
+    password_hash: await hashPassword(password),
+  };
+  return openSession(db, async (session) => {
+    if (await accounts.insertAccount(session, account)) return account.id;
+    throw invalidFields({ email: 'This e-mail address already has an account. Sign in instead.' });
+  });
+}
+
+export async function signIn(db, body) {
+  const { email, password } = readForm(signInSchema, body);
+  const wrong = new Refusal(401, 'wrong_password', 'The e-mail address or the password is wrong.');
+  const account = await db.asSystem((session) => accounts.findAccount(session, email));
+  if (!(await passwordMatches(password, account?.password_hash))) throw wrong;
+  return openSession(db, async (session) => {
+    // The password may have been changed while it was being compared.
+    const current = await accounts.findAccount(session, email);
+    if (current?.password_hash !== account.password_hash) throw wrong;
+    return account.id;
+  });
+}
+
+export async function changePassword(db, token, body) {
+  const account = await db.asAccount(token, (session) =>
+    accounts.findAccount(session, session.account.email),
+  );
+  const { current_password, password } = readForm(changePasswordSchema, body);
+  if (!(await passwordMatches(current_password, account.password_hash))) {
+    const message = 'This is not your current password.';
+    throw new Refusal(422, 'wrong_password', message, { fields: { current_password: message } });
+  }
+  const passwordHash = await hashPassword(password);
+  await db.asAccount(
+    token,
+    async (session) => {
+      await accounts.setPassword(session, account.id, passwordHash);
+      await accounts.endSessionsOf(session, account.id, { except: session.tokenHash });
+    },
+    { writing: true },
+  );
+}
+
+export async function issueResetCode(session, accountId) {
+  const code = newCode();
+  return { code, expires_at: await accounts.saveResetCode(session, accountId, hashToken(code)) };
+}
+
+export async function resetPassword(db, body) {
+  const { email, code, password } = readForm(resetPasswordSchema, body);
+  const passwordHash = await hashPassword(password);
+  return openSession(db, async (session) => {
+    const accountId = await accounts.redeemResetCode(session, email, hashToken(code));
+    if (!accountId) {
+      const message = 'This code is wrong, used or too old. Ask an organiser for a new one.';
+      throw new Refusal(422, 'wrong_code', message, { fields: { code: message } });
+    }
+    await accounts.setPassword(session, accountId, passwordHash);
+    await accounts.endSessionsOf(session, accountId);
+    return accountId;
+  });
+}

@@ -1,0 +1,101 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  brokenRule,
+  canManage,
+  invalidFields,
+  isOrganiser,
+  memberChangeSchema,
+  possibleManagers,
+  readForm,
+  teamOf,
+  timelineEntry,
+} from '@lead-capture/core';
+import { detachAccount, endSessionsOf } from '../db/queries/accounts.js';
+import { saveRecords } from '../db/queries/records.js';
+import { publish } from '../db/queries/revisions.js';
+import * as team from '../db/queries/team.js';
+import { notFound, requireOrganiser } from './access.js';
+import { everyone } from './audience.js';
+import { issueResetCode } from './auth.js';
+import { showMember } from './identity.js';
+import { actionContext } from './push.js';
+import { newCode } from './secrets.js';
+
+function scopeOf(member, members) {
+  if (!member?.active) return 'nothing';
+  if (isOrganiser(member)) return 'everything';
+  return canManage(member) ? teamOf(member, members) : new Set([member.id]);
+}
+
+/** Stores `changed` over `members`, and resets the phones of all whose scope that alters. */
+export async function saveMembers(session, members, changed) {
+  const before = new Map(members.map((member) => [member.id, member]));
+  const after = [...new Map([...before, ...changed.map((member) => [member.id, member])]).values()];
+  if (!after.some((member) => member.active && isOrganiser(member))) {
+    throw brokenRule('sole_organiser', 'Make someone else an organiser first.');
+  }
+  const rescoped = after.filter(
+    (member) => !isDeepStrictEqual(scopeOf(before.get(member.id), members), scopeOf(member, after)),
+  );
+  await saveRecords(session, 'members', changed);
+  await team.renewScopes(
+    session,
+    rescoped.map(({ id }) => id),
+  );
+  await publish(session, everyone(after));
+}
+
+const reportsMovedUp = (member, members) =>
+  members
+    .filter(({ manager_id }) => manager_id === member.id)
+    .map((report) => ({ ...report, manager_id: member.manager_id }));
+
+async function findForOrganiser(session, memberId) {
+  requireOrganiser(session);
+  const members = await team.listMembers(session);
+  const member = members.find(({ id, active }) => active && id === memberId.toLowerCase());
+  if (!member) throw notFound('member');
+  return { member, members };
+}
+
+export async function changeMember(session, memberId, body) {
+  const { member, members } = await findForOrganiser(session, memberId);
+  const changes = readForm(memberChangeSchema, body);
+  const changed = { ...member, ...changes };
+  const managerIds = possibleManagers(member, members).map(({ id }) => id);
+  if (changes.manager_id && !managerIds.includes(changes.manager_id)) {
+    throw invalidFields({
+      manager_id: 'Choose a manager or an organiser who does not report to this member.',
+    });
+  }
+  const orphans = canManage(changed) ? [] : reportsMovedUp(changed, members);
+  await saveMembers(session, members, [changed, ...orphans]);
+  return showMember(changed);
+}
+
+/** Takes `member` out of the team. Their leads stay in their manager's sight, unassigned. */
+export async function retire(session, member, members) {
+  const released = await team.releaseAssignedLeads(session, member.id);
+  const context = { ...actionContext(session), actor: session.account };
+  const entries = released.map((lead) =>
+    timelineEntry(lead, 'assignment', { from: member.id, to: null }, context),
+  );
+  await saveRecords(session, 'timeline_entries', entries);
+  await saveMembers(session, members, [
+    { ...member, active: false },
+    ...reportsMovedUp(member, members),
+  ]);
+}
+
+export async function removeMember(session, memberId) {
+  const { member, members } = await findForOrganiser(session, memberId);
+  await retire(session, member, members);
+  await team.saveInviteCode(session, newCode());
+  await detachAccount(session, member.id);
+  await endSessionsOf(session, member.id);
+}
+
+export async function giveResetCode(session, memberId) {
+  const { member } = await findForOrganiser(session, memberId);
+  return issueResetCode(session, member.id);
+}

@@ -1,0 +1,47 @@
+import { brokenRule, Refusal } from '@lead-capture/core';
+import { PAGED_FEEDS, readPage } from '../db/queries/feed.js';
+import { headOf, isKnownRevision } from '../db/queries/revisions.js';
+import { readCursor, startingPoint, writeCursor } from './cursor.js';
+import { showOrganisation } from './identity.js';
+
+const PAGE_SIZE = { usual: 2000, most: 5000 };
+const TABLES = ['people', 'follow_ups', 'timeline_entries', 'events', 'members'];
+
+/** Stops a device that has seen writes which a restored backup lacks, so it can send them again. */
+export async function checkHistory(session, revisionSeen) {
+  if (!revisionSeen || (await isKnownRevision(session, revisionSeen))) return;
+  throw new Refusal(409, 'history_lost', 'The server was restored from a backup.');
+}
+
+function readLimit(limit = PAGE_SIZE.usual) {
+  if (/^[1-9]\d*$/.test(limit)) return Math.min(Number(limit), PAGE_SIZE.most);
+  throw brokenRule('invalid', 'limit must be a whole number above 0.');
+}
+
+/** One page of changes, as JSON text. */
+export async function pullChanges(session, query) {
+  const limit = readLimit(query.limit);
+  const cursor = query.since ? await readCursor(session, String(query.since)) : null;
+  const from = cursor ?? startingPoint(session);
+  const head = headOf(session.organisation.revision);
+
+  const isCurrent = [from.head, ...from.positions].every((position) => position === head);
+  const page = isCurrent ? {} : await readPage(session, from, limit);
+
+  const isFull = (feed) => page[feed]?.count === limit;
+  const more = PAGED_FEEDS.some(isFull);
+  const positions = PAGED_FEEDS.map((feed) => (isFull(feed) ? page[feed].last_seq : head));
+  const removedFrom = (...feeds) => [
+    ...new Set(feeds.flatMap((feed) => page[feed]?.removed ?? [])),
+  ];
+
+  const envelope = JSON.stringify({
+    cursor: writeCursor(session, { base: more ? from.base : head, positions }),
+    more,
+    reset: query.since && !cursor ? true : undefined,
+    organisation: showOrganisation(session.organisation),
+    removed: { people: removedFrom('people', 'departures'), events: removedFrom('events') },
+  });
+  const changes = TABLES.map((table) => `"${table}":[${page[table]?.records ?? ''}]`);
+  return `${envelope.slice(0, -1)},"changes":{${changes.join(',')}}}`;
+}
