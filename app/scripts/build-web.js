@@ -6,6 +6,7 @@ const { APP_DIR, failLoudly, listFiles, runExpo, withScratchDir } = require('./t
 
 const INPUTS = [
   'app.json',
+  'assets',
   'babel.config.js',
   'index.js',
   'metro.config.js',
