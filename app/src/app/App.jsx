@@ -1,0 +1,34 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { DesignProvider } from '../design-system';
+import { AppNavigator } from '../navigation/AppNavigator';
+import { AuthNavigator } from '../navigation/AuthNavigator';
+import { useSession } from '../stores/sessionStore';
+import { DeviceGate } from './DeviceGate';
+import { queryClient } from './queryClient';
+
+function Screens() {
+  const [isRestored, setRestored] = useState(false);
+  const { token, organisation, isCapturingOffline } = useSession();
+  useEffect(() => {
+    useSession.persist.rehydrate().then(() => setRestored(true));
+  }, []);
+
+  if (!isRestored) return null;
+  if (!organisation || !(token || isCapturingOffline)) return <AuthNavigator />;
+  return (
+    <DeviceGate>
+      <AppNavigator />
+    </DeviceGate>
+  );
+}
+
+export default function App() {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <DesignProvider>
+        <Screens />
+      </DesignProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { NO_ACCESS_MESSAGE } from '@lead-capture/core';
+import { AppState } from 'react-native';
+import { showToast } from '../design-system';
+import { watchConnection } from '../native/network';
+import { expireSession } from '../stores/sessionStore';
+import { refresh } from './queryClient';
+
+const REACTIONS = {
+  records({ fromServer }) {
+    ['records', 'drafts', 'status'].forEach(refresh);
+    if (fromServer) refresh('server');
+  },
+  drafts: () => refresh('drafts'),
+  status: () => refresh('status'),
+  conflict: ({ label }) =>
+    showToast(`${label} was changed by someone else too. Your changes were added.`, {
+      type: 'info',
+    }),
+  noAccess: () => showToast(NO_ACCESS_MESSAGE, { type: 'error' }),
+  signedOut: expireSession,
+};
+
+/** Ties the device to the screens, the network and the app's focus. Gives the function that unties it. */
+export function connectDevice(device, serverUrl) {
+  const unsubscribe = device.subscribe((event) => REACTIONS[event.type](event));
+  const stopWatching = watchConnection(serverUrl, device.sync.setOnline);
+  const focus = AppState.addEventListener('change', (state) =>
+    device.sync.setForeground(state !== 'background'),
+  );
+  return () => {
+    unsubscribe();
+    stopWatching();
+    focus.remove();
+  };
+}

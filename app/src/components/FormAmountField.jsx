@@ -1,0 +1,18 @@
+import { useWatch } from 'react-hook-form';
+import { FormTextField } from '../design-system';
+import { amountHint } from '../utils/amounts';
+
+/** Holds the text as typed, separators and all. `readAmount` turns it into minor units. */
+export function FormAmountField({ control, name, currency, ...props }) {
+  const text = useWatch({ control, name });
+  return (
+    <FormTextField
+      control={control}
+      name={name}
+      icon="cash"
+      inputMode="decimal"
+      hint={amountHint(text, currency)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export const OrganisationScreen = () => null;
+export const signInScreens = { SignIn: () => null };

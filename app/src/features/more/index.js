@@ -1,0 +1,2 @@
+export const moreScreens = {};
+export const MoreScreen = () => null;

@@ -1,0 +1,3 @@
+export const peopleScreens = {};
+export const LeadsScreen = () => null;
+export const ContactsScreen = () => null;

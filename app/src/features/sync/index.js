@@ -1,0 +1,2 @@
+export const syncScreens = {};
+export const SyncBanner = () => null;

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { useDeviceStore } from '../stores/deviceStore';
+
+export const useDevice = () => useDeviceStore((state) => state.device);
+
+/**
+ * Reads from the device, and again whenever `key[0]` changes: 'records' (the store), 'drafts',
+ * 'status' (the queues and the connection) or 'server' (what only the server can answer).
+ */
+export function useDeviceQuery(key, read, options) {
+  const device = useDevice();
+  const freshness = key[0] === 'server' ? { staleTime: 0 } : {};
+  return useQuery({ queryKey: key, queryFn: () => read(device), ...freshness, ...options });
+}
+
+export const useTeamQuery = () => useDeviceQuery(['records', 'team'], (device) => device.team());
+
+/** `{me, organisation, members, nameOf(id)}`. It is loaded before any screen shows. */
+export function useTeam() {
+  const team = useTeamQuery().data;
+  const nameOf = (id) => team.members.find((member) => member.id === id)?.display_name;
+  return { ...team, nameOf };
+}
+
+export const useEvents = () =>
+  useDeviceQuery(['records', 'events'], (device) => device.events.list());
+
+export const usePerson = (id) =>
+  useDeviceQuery(['records', 'person', id], (device) => device.people.get(id), {
+    enabled: Boolean(id),
+  });
+
+export const useSyncStatus = () =>
+  useDeviceQuery(['status'], (device) => device.sync.status()).data;

@@ -1,0 +1,57 @@
+import { canManage } from '@lead-capture/core';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { MoreScreen } from '../features/more';
+import { ContactsScreen, LeadsScreen } from '../features/people';
+import { ReportsScreen } from '../features/reports';
+import { useTeam } from '../hooks/device';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+// The centre button opens Capture over the tabs, so its own tab is never shown.
+const NeverShown = () => null;
+const opensCapture = ({ navigation }) => ({
+  tabPress(event) {
+    event.preventDefault();
+    navigation.navigate('Capture');
+  },
+});
+
+export function HomeTabs() {
+  const { me } = useTeam();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Leads"
+        component={LeadsScreen}
+        options={{ title: 'Leads', tabBarIcon: 'account-star-outline' }}
+      />
+      <Tabs.Screen
+        name="Contacts"
+        component={ContactsScreen}
+        options={{ title: 'Contacts', tabBarIcon: 'card-account-details-outline' }}
+      />
+      <Tabs.Screen
+        name="CaptureTab"
+        component={NeverShown}
+        listeners={opensCapture}
+        options={{ title: 'Capture', tabBarIcon: 'camera-plus-outline' }}
+      />
+      {canManage(me) && (
+        <Tabs.Screen
+          name="Reports"
+          component={ReportsScreen}
+          options={{ title: 'Reports', tabBarIcon: 'chart-box-outline' }}
+        />
+      )}
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        options={{ title: 'More', tabBarIcon: 'dots-horizontal-circle-outline' }}
+      />
+    </Tabs.Navigator>
+  );
+}

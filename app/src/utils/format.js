@@ -1,0 +1,25 @@
+import { formatAmount } from '@lead-capture/core';
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import { deviceLocale } from '../native/locale';
+
+const datePattern = (date) => (isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+
+/** A calendar day, or the local day of an instant. */
+export const formatDay = (text) => format(parseISO(text), datePattern(parseISO(text)));
+
+export const formatTime = (instant) =>
+  format(parseISO(instant), `${datePattern(parseISO(instant))}, HH:mm`);
+
+export const formatAgo = (instant) =>
+  Date.now() - parseISO(instant) < 60_000
+    ? 'just now'
+    : `${formatDistanceToNowStrict(parseISO(instant))} ago`;
+
+export const formatMoney = (minorUnits, currency) =>
+  formatAmount(minorUnits, { currency, locale: deviceLocale().locale });
+
+export const formatCount = (count, noun, nouns = `${noun}s`) =>
+  `${count.toLocaleString(deviceLocale().locale)} ${count === 1 ? noun : nouns}`;

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { createRequire } from 'node:module';
+import { after, before } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { chromiumSkip, launchChromium } from './chromium.js';
+import { startTestServer } from './server.js';
+
+const WEB_FOLDER =
+  process.env.TEST_WEB_FOLDER ?? fileURLToPath(new URL('../../app/dist', import.meta.url));
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+};
+
+/**
+ * Starts the real server and Chromium for one test file. Gives `{server, browser, open}`, filled in
+ * before the first test. `chromiumArgs` may be an async function.
+ */
+export function useApp({ chromiumArgs = () => [] } = {}) {
+  const app = {
+    /**
+     * A phone of its own, closed when test `t` ends, which fails if the page threw. With an
+     * `account` from `createTeam` it starts signed in. `options` are Playwright's context options.
+     */
+    async open(t, account, options) {
+      const { serverUrl, token, member, organisation } = account ?? {};
+      const session = { state: { serverUrl, token, member, organisation }, version: 0 };
+      const localStorage = account ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+      const context = await app.browser.newContext({
+        ...PHONE,
+        serviceWorkers: 'block',
+        storageState: { cookies: [], origins: [{ origin: app.server.url, localStorage }] },
+        ...options,
+      });
+      context.setDefaultTimeout(45_000);
+      const errors = [];
+      context.on('weberror', (event) => errors.push(event.error().stack));
+      t.after(async () => {
+        await context.close();
+        assert.deepEqual(errors, []);
+      });
+      const page = await context.newPage();
+      await page.goto(app.server.url);
+      return page;
+    },
+  };
+
+  if (chromiumSkip) return app;
+  before(async () => {
+    app.server = await startTestServer({ webFolder: WEB_FOLDER });
+    app.browser = await launchChromium(await chromiumArgs());
+  });
+  after(async () => {
+    await app.browser?.close();
+    await app.server?.close();
+  });
+  return app;
+}
+
+export async function assertAccessible(page) {
+  await page.evaluate(createRequire(import.meta.url)('axe-core').source);
+  const violations = await page.evaluate(async () => {
+    await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));
+    const results = await window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] });
+    return results.violations.map(
+      ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join('\n')}`,
+    );
+  });
+  assert.deepEqual(violations, []);
+}
