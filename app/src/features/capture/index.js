@@ -1,1 +1,2 @@
 export const captureScreens = {};
+export const DraftsNotice = () => null;
