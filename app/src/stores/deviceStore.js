@@ -6,8 +6,9 @@ import { newId } from '../native/ids';
 /** The open device, or the error that kept it from opening. */
 export const useDeviceStore = create(() => ({ device: null, error: null }));
 
-/** Each account has its own store, so the next person on the phone neither sees nor sends it. */
-const storeName = ({ member, organisation }) => `${member.id}-${organisation.id}.db`;
+// Each account has its own store, so the next person on the phone neither sees nor sends it.
+// The browser's SQLite takes paths of at most 64 characters.
+const storeName = ({ member, organisation }) => `${member.id}-${organisation.id.slice(0, 8)}.db`;
 
 // Opening, closing and erasing take turns: a store must be closed before it is opened again.
 let turns = Promise.resolve();
