@@ -33,7 +33,8 @@ export function createServerApi(connection) {
     const json = JSON.stringify({ items, brief: true });
     const headers = { 'Content-Type': 'application/json', ...revisionHeader(revision) };
     const isLarge = json.length > COMPRESS_FROM_CHARACTERS;
-    if (isLarge) headers['Content-Encoding'] = 'gzip';
+    // React Native on Android strips Content-Encoding from a binary body, so the type says it.
+    if (isLarge) headers['Content-Type'] = 'application/gzip';
     const body = isLarge ? exactBuffer(gzipSync(strToU8(json), { level: 1 })) : json;
     return withRevision(await http.post('/sync/push', body, { headers }));
   }
