@@ -1,0 +1,47 @@
+import { useMemo, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Icon, radius, space, Touchable, useTheme } from '../design-system';
+import { CardViewer } from './CardViewer';
+
+export const useCardSource = (image) =>
+  useMemo(() => (image ? { uri: `data:image/jpeg;base64,${image}` } : null), [image]);
+
+/** The middle of a card's photo (a base64 JPEG), which opens full size. */
+export function CardThumbnail({ image, style }) {
+  const { colors } = useTheme();
+  const [isOpen, setOpen] = useState(false);
+  const source = useCardSource(image);
+  return (
+    <>
+      <Touchable
+        label="View card"
+        onPress={() => setOpen(true)}
+        style={[styles.frame, { backgroundColor: colors.sunken }, style]}
+      >
+        <Image aria-hidden source={source} resizeMode="cover" style={StyleSheet.absoluteFill} />
+        <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
+          <Icon name="magnify-plus-outline" color="onFill" />
+        </View>
+      </Touchable>
+      <CardViewer visible={isOpen} source={source} onClose={() => setOpen(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    maxWidth: 360,
+    aspectRatio: 85 / 55,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+  },
+  badge: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    padding: space.xs,
+    borderRadius: radius.sm,
+  },
+});
