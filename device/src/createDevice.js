@@ -1,5 +1,6 @@
 import { createServerApi } from './api/serverApi.js';
 import { openLiveSocket } from './api/socket.js';
+import { systemClock } from './clock.js';
 import { cards } from './records/cards.js';
 import { drafts } from './records/drafts.js';
 import { events } from './records/events.js';
@@ -14,12 +15,6 @@ import { createScheduler } from './sync/scheduler.js';
 
 // How old a backup may be for this phone to make up for all that it lacks.
 const RESEND_WINDOW_MS = 60 * 24 * 60 * 60 * 1000;
-
-const systemClock = {
-  now: () => new Date(),
-  setTimeout: (task, ms) => setTimeout(task, ms),
-  clearTimeout: (timer) => clearTimeout(timer),
-};
 
 /**
  * One account's phone, without its screens. It holds no module state, so a test can run many.
@@ -49,6 +44,7 @@ export async function createDevice({
     serverUrl,
     token,
     adapter,
+    clock,
     onSignedOut: () => sync.noteSignedOut(),
   });
   const base = { store, api, clock, newId, emit, memberId: member.id };

@@ -1,9 +1,11 @@
 import { HEADERS, Refusal } from '@lead-capture/core';
 import axios from 'axios';
 import { strFromU8 } from 'fflate';
+import { systemClock } from '../clock.js';
 import { isSignedOut, NetworkError } from './errors.js';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'];
 
 export const headerOf = (response, name) => response.headers[name.toLowerCase()];
 
@@ -33,21 +35,16 @@ function checkAnswer(response) {
 }
 
 function explainFailure({ code }) {
-  const timedOut = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
+  const timedOut = TIMEOUT_CODES.includes(code);
   const message = timedOut
     ? 'The server took too long to answer.'
     : 'The server cannot be reached.';
   throw new NetworkError(message, { timedOut });
 }
 
-/** An axios client that fails only with a `NetworkError` or the server's `Refusal`. */
-export function createHttp({ serverUrl, token, onSignedOut, adapter }) {
-  const http = axios.create({
-    baseURL: serverUrl,
-    timeout: TIMEOUT_MS,
-    validateStatus: null,
-    adapter,
-  });
+/** Gives `request(axiosConfig)`, which fails only with a `NetworkError` or the server's `Refusal`. */
+export function createHttp({ serverUrl, token, onSignedOut, adapter, clock = systemClock }) {
+  const http = axios.create({ baseURL: serverUrl, validateStatus: null, adapter });
   http.interceptors.request.use((request) => {
     if (token) request.headers.Authorization = `Bearer ${token}`;
     return request;
@@ -57,5 +54,15 @@ export function createHttp({ serverUrl, token, onSignedOut, adapter }) {
     if (isSignedOut(error)) onSignedOut?.();
     throw error;
   });
-  return http;
+
+  // Some transports time out only on silence, so an answer that trickles in needs a deadline too.
+  return async function request({ timeout = TIMEOUT_MS, ...config }) {
+    const deadline = new AbortController();
+    const timer = clock.setTimeout(() => deadline.abort(), timeout);
+    try {
+      return await http({ ...config, timeout, signal: deadline.signal });
+    } finally {
+      clock.clearTimeout(timer);
+    }
+  };
 }

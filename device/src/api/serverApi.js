@@ -18,36 +18,42 @@ const withRevision = (response) => ({
   revision: headerOf(response, HEADERS.revision),
 });
 
-const revisionHeader = (revision) => (revision ? { [HEADERS.revision]: revision } : {});
+function revisionHeader(revisions = {}) {
+  const heard = Object.values(revisions).join();
+  return heard ? { [HEADERS.revision]: heard } : {};
+}
 
 // axios sends a typed array's whole buffer, so the buffer must hold nothing else.
 const exactBuffer = (bytes) => bytes.slice().buffer;
 
 /** Every call that the app makes. `adapter` replaces axios's transport, for tests of bad networks. */
 export function createServerApi(connection) {
-  const http = createHttp(connection);
+  const request = createHttp(connection);
   const call = async (method, url, data, params) =>
-    bodyOf(await http({ method, url, data, params }));
+    bodyOf(await request({ method, url, data, params }));
 
-  async function push(items, revision) {
+  async function push(items, revisions) {
     const json = JSON.stringify({ items, brief: true });
-    const headers = { 'Content-Type': 'application/json', ...revisionHeader(revision) };
+    const headers = { 'Content-Type': 'application/json', ...revisionHeader(revisions) };
     const isLarge = json.length > COMPRESS_FROM_CHARACTERS;
     // React Native on Android strips Content-Encoding from a binary body, so the type says it.
     if (isLarge) headers['Content-Type'] = 'application/gzip';
     const body = isLarge ? exactBuffer(gzipSync(strToU8(json), { level: 1 })) : json;
-    return withRevision(await http.post('/sync/push', body, { headers }));
+    return withRevision(await request({ method: 'post', url: '/sync/push', data: body, headers }));
   }
 
-  async function pull({ since, limit }, revision) {
-    const options = { params: { since, limit }, headers: revisionHeader(revision) };
-    return withRevision(await http.get('/sync', options));
+  async function pull({ since, limit }, revisions) {
+    const options = { params: { since, limit }, headers: revisionHeader(revisions) };
+    return withRevision(await request({ url: '/sync', ...options }));
   }
 
-  async function uploadImage(personId, base64, revision) {
-    const response = await http.post('/images', exactBuffer(toByteArray(base64)), {
+  async function uploadImage(personId, base64, revisions) {
+    const response = await request({
+      method: 'post',
+      url: '/images',
+      data: exactBuffer(toByteArray(base64)),
       params: { person_id: personId },
-      headers: { 'Content-Type': 'image/jpeg', ...revisionHeader(revision) },
+      headers: { 'Content-Type': 'image/jpeg', ...revisionHeader(revisions) },
       timeout: IMAGE_TIMEOUT_MS,
     });
     return withRevision(response);
@@ -59,7 +65,7 @@ export function createServerApi(connection) {
       timeout: IMAGE_TIMEOUT_MS,
       allowAbsoluteUrls: false,
     };
-    return fromByteArray(new Uint8Array((await http.get(path, options)).data));
+    return fromByteArray(new Uint8Array((await request({ url: path, ...options })).data));
   }
 
   return {

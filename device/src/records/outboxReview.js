@@ -4,7 +4,7 @@ import { AWAITS_RECORD } from '../store/images.js';
 import { getTeam } from '../store/meta.js';
 import { getItems, outline, PROBLEMS, sendable, UNSENT } from '../store/outbox.js';
 import { confirmedRecord, rebase } from '../store/overlay.js';
-import { list, LIST } from '../store/sql.js';
+import { idsOf, list, LIST } from '../store/sql.js';
 import { editableValues, updatePayload } from './payloads.js';
 import { timeOn } from './peopleActions.js';
 
@@ -27,10 +27,7 @@ async function dependentsOf(tx, item) {
   const later = (await outline(tx, UNSENT)).filter(
     ({ position, subjects }) => position > item.position && subjects.includes(item.payload.id),
   );
-  const items = await getItems(
-    tx,
-    later.map(({ id }) => id),
-  );
+  const items = await getItems(tx, idsOf(later));
   return items.filter((other) => subjectsOf(other)[0] === item.payload.id);
 }
 
@@ -50,7 +47,6 @@ async function formOf(tx, item) {
 
 async function listUnsent(tx) {
   const { ready, held } = await sendable(tx);
-  const idsOf = (items) => items.map(({ id }) => id);
   const problems = [];
   for (const item of await getItems(tx, idsOf(await outline(tx, PROBLEMS)))) {
     const dependents = (await dependentsOf(tx, item)).length;
@@ -100,12 +96,23 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
     if (refusal) throw refusal;
   }
 
+  async function retryIn(tx, id) {
+    for (const queue of QUEUES) {
+      await tx.run(
+        `UPDATE ${queue} SET state = 'queued', attempts = 0 WHERE id = ? AND state IN ${PROBLEMS}`,
+        [id],
+      );
+    }
+    const [item] = await getItems(tx, [id]);
+    if (item) await rebase(tx, { released: item.subjects }, newId);
+  }
+
   async function discardIn(tx, id) {
     await tx.run(`DELETE FROM images WHERE id = ? AND state IN ${PROBLEMS}`, [id]);
     const [item] = await getItems(tx, [id]);
     if (!item || !PROBLEMS.includes(item.state)) return;
     const items = [item, ...(await dependentsOf(tx, item))];
-    await tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [list(items.map((gone) => gone.id))]);
+    await tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [list(idsOf(items))]);
     if (item.op === 'insert')
       await tx.run('DELETE FROM images WHERE person_id = ?', [item.payload.id]);
     await rebase(tx, { released: items.flatMap(({ subjects }) => subjects) }, newId);
@@ -120,14 +127,7 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
     list: () => store.read(listUnsent),
 
     async retry(id) {
-      await commit(async (tx) => {
-        for (const queue of QUEUES) {
-          await tx.run(
-            `UPDATE ${queue} SET state = 'queued', attempts = 0 WHERE id = ? AND state IN ${PROBLEMS}`,
-            [id],
-          );
-        }
-      });
+      await commit((tx) => retryIn(tx, id));
       await sync.now();
     },
 

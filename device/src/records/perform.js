@@ -13,6 +13,7 @@ export async function perform(tx, { clock, newId }, action) {
 
   const record = item.table === 'events' ? rows.events.get(named[0]) : rows.keptRecord(named[0]);
   const label = record?.name ?? fullName(rows.people.get(named[0]) ?? {});
-  await addItem(tx, { ...item, label }, [...new Set([...named, ...rows.changedIds.people])]);
+  const subjects = new Set([...named, record?.id ?? named[0], ...rows.changedIds.people]);
+  await addItem(tx, { ...item, label }, [...subjects]);
   return record;
 }

@@ -7,7 +7,7 @@ const STORED_IMAGES_KEPT = { cached: 300, sent: 1000 };
 export const AWAITS_RECORD = `EXISTS (
   SELECT 1 FROM outbox_subjects JOIN outbox USING (position)
   WHERE record_id = images.person_id AND table_name = 'people' AND op = 'insert'
-    AND outbox.state NOT IN ('accepted', 'settled'))`;
+    AND outbox.state NOT IN ('accepted', 'settled') AND json_extract(payload, '$.id') = record_id)`;
 
 export const addImage = (tx, image) => insertRows(tx, 'INSERT INTO images', [image]);
 
@@ -48,10 +48,3 @@ export async function trimImages(tx, state) {
     [state, STORED_IMAGES_KEPT[state]],
   );
 }
-
-/** Images leave with their record. One that is still to be uploaded waits for the server's word. */
-export const forgetImagesOfAbsent = (tx) =>
-  tx.run(
-    `DELETE FROM images WHERE state IN ('sent', 'cached')
-       AND NOT EXISTS (SELECT 1 FROM people WHERE id = holder_id)`,
-  );

@@ -12,12 +12,11 @@ export async function getTeam(tx) {
   return { me: members.find(({ id }) => id === memberId), organisation, members };
 }
 
-/** Lays `members` over the known ones. Gives true when anything changed. */
-export async function updateTeam(tx, { memberId, organisation, members }) {
+/** Lays `members` over the known ones, unless they are all. Gives true when anything changed. */
+export async function updateTeam(tx, { memberId, organisation, members, isWhole }) {
   const known = await getMeta(tx, 'team');
-  const byId = new Map(
-    [...(known?.members ?? []), ...members].map((member) => [member.id, member]),
-  );
+  const earlier = known && !isWhole ? known.members : [];
+  const byId = new Map([...earlier, ...members].map((member) => [member.id, member]));
   const { id, name, country, currency } = organisation;
   const team = {
     memberId: memberId ?? known.memberId,
@@ -29,10 +28,11 @@ export async function updateTeam(tx, { memberId, organisation, members }) {
   return true;
 }
 
-/** Keeps the latest revision heard of. Uploads run beside the sync, so they may arrive out of order. */
-export async function noteRevision(tx, revision) {
-  const known = await getMeta(tx, 'revision');
-  if (!known || Number.parseInt(revision, 10) > Number.parseInt(known, 10)) {
-    await setMeta(tx, 'revision', revision);
-  }
-}
+/**
+ * The server's last revision as heard by `records` and by `images`. They are kept apart because the
+ * two run side by side, and a late answer to one must not vouch for what the other was told.
+ */
+export const getRevisions = async (tx) => (await getMeta(tx, 'revisions')) ?? {};
+
+export const noteRevision = async (tx, heardBy, revision) =>
+  setMeta(tx, 'revisions', { ...(await getRevisions(tx)), [heardBy]: revision });

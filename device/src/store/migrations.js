@@ -25,7 +25,6 @@ export const MIGRATIONS = [
      loose_name TEXT,
      contact_id TEXT,
      merged_into TEXT,
-     server_version INTEGER,
      confirmed TEXT,
      doc TEXT NOT NULL
    );
@@ -38,7 +37,7 @@ export const MIGRATIONS = [
    CREATE INDEX people_by_contact ON people (contact_id) WHERE contact_id IS NOT NULL;
    CREATE INDEX people_by_merge ON people (merged_into) WHERE merged_into IS NOT NULL;
 
-   CREATE TABLE events (id TEXT PRIMARY KEY, server_version INTEGER, confirmed TEXT, doc TEXT NOT NULL);
+   CREATE TABLE events (id TEXT PRIMARY KEY, confirmed TEXT, doc TEXT NOT NULL);
 
    -- Follow-ups and timeline entries. A local row comes from the outbox.
    CREATE TABLE history (

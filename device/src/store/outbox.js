@@ -5,7 +5,7 @@
 //   denied    its record is out of the user's reach; stays only so that its text can be read
 //   accepted  applied by the server; still laid over the store until a pull brings its effect
 //   settled   kept to be sent again if the server is restored from an older backup
-import { insertRows, list, LIST } from './sql.js';
+import { idsOf, insertRows, list, LIST } from './sql.js';
 
 export const MAX_ATTEMPTS = 8;
 export const UNSENT = "('queued', 'failed', 'refused')";
@@ -28,10 +28,11 @@ export async function addItem(tx, { id, table, op, payload, label, created_at },
   await insertRows(tx, 'INSERT INTO outbox_subjects', rows);
 }
 
-/** `{position, id, state, subjects}` of the items in `states`, in order, without their payloads. */
+/** `{position, id, table, op, state, subjects}` of the items in `states`, in order. */
 export async function outline(tx, states) {
   const rows = await tx.all(
-    `SELECT position, id, state, ${SUBJECTS} AS subjects FROM outbox WHERE state IN ${states} ORDER BY position`,
+    `SELECT position, id, table_name AS "table", op, state, ${SUBJECTS} AS subjects
+     FROM outbox WHERE state IN ${states} ORDER BY position`,
   );
   return rows.map(withSubjects);
 }
@@ -46,13 +47,30 @@ export async function getItems(tx, ids) {
   );
 }
 
+/** The server drops a reference to an event that it lacks, so these must not overtake theirs. */
+async function idsAwaitingEvent(tx, unsent) {
+  const eventIds = unsent
+    .filter(({ table, op, state }) => table === 'events' && op === 'insert' && state === 'failed')
+    .flatMap(({ subjects }) => subjects);
+  if (eventIds.length === 0) return new Set();
+  const rows = await tx.all(
+    `SELECT id FROM outbox WHERE state = 'queued'
+       AND coalesce(json_extract(payload, '$.event_id'), json_extract(payload, '$.changes.event_id')) IN ${LIST}`,
+    [list(eventIds)],
+  );
+  return new Set(idsOf(rows));
+}
+
 /** Splits the unsent items into those that may go now and those behind a problem of their record. */
 export async function sendable(tx) {
+  const unsent = await outline(tx, UNSENT);
+  const awaitingEvent = await idsAwaitingEvent(tx, unsent);
   const blocked = new Set();
   const ready = [];
   const held = [];
-  for (const item of await outline(tx, UNSENT)) {
-    if (item.state === 'queued' && !item.subjects.some((id) => blocked.has(id))) {
+  for (const item of unsent) {
+    const isBehind = awaitingEvent.has(item.id) || item.subjects.some((id) => blocked.has(id));
+    if (item.state === 'queued' && !isBehind) {
       ready.push(item);
       continue;
     }
@@ -89,12 +107,11 @@ export async function requeueFailed(tx, queue) {
   return rows.length;
 }
 
-/** Ends the overlay of accepted items. Gives the records that they worked on. */
-export async function settleAccepted(tx) {
-  const subjects = (await outline(tx, "('accepted')")).flatMap((item) => item.subjects);
-  if (subjects.length > 0)
-    await tx.run("UPDATE outbox SET state = 'settled' WHERE state = 'accepted'");
-  return subjects;
+/** Ends the overlay of the accepted items that `hasArrived`. Gives the records that they worked on. */
+export async function settleAccepted(tx, hasArrived) {
+  const items = (await outline(tx, "('accepted')")).filter(hasArrived);
+  if (items.length > 0) await setState(tx, 'outbox', idsOf(items), 'settled');
+  return items.flatMap(({ subjects }) => subjects);
 }
 
 export const pruneSettled = (tx, olderThan) =>
@@ -102,15 +119,4 @@ export const pruneSettled = (tx, olderThan) =>
     `DELETE FROM outbox WHERE state = 'settled'
        AND (created_at < ? OR position <= (SELECT max(position) FROM outbox) - ${SETTLED_ITEMS_KEPT})`,
     [olderThan],
-  );
-
-/** What was sent about a record leaves with it, unless the record was captured on this phone. */
-export const forgetSettledOfAbsent = (tx) =>
-  tx.run(
-    `DELETE FROM outbox WHERE state = 'settled' AND table_name <> 'events' AND NOT EXISTS (
-       SELECT 1 FROM outbox_subjects mine WHERE mine.position = outbox.position AND (
-         EXISTS (SELECT 1 FROM people WHERE id = mine.record_id)
-         OR EXISTS (
-           SELECT 1 FROM outbox_subjects other JOIN outbox capture USING (position)
-           WHERE other.record_id = mine.record_id AND capture.table_name = 'people' AND capture.op = 'insert')))`,
   );

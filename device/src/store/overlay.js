@@ -5,7 +5,7 @@ import { getItems, outline, OVERLAID } from './outbox.js';
 import { HISTORY_TABLES, saveHistory, saveVersions, VERSIONED_TABLES } from './records.js';
 import { docsOf, list, LIST } from './sql.js';
 
-const VERSION_COLUMNS = 'id, doc, confirmed, server_version';
+const VERSION_COLUMNS = 'id, doc, confirmed';
 
 const confirmedOf = (row) => row?.confirmed ?? row?.doc ?? 'null';
 
@@ -42,7 +42,6 @@ async function saveOverlay(tx, stored, rows, idsIn) {
   for (const table of VERSIONED_TABLES) {
     const versions = idsIn(table).map((id) => ({
       doc: rows[table].get(id),
-      server_version: stored[table].get(id)?.server_version,
       confirmed: rows.changedIds[table].has(id) ? confirmedOf(stored[table].get(id)) : null,
     }));
     await saveVersions(tx, table, versions);

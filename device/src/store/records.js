@@ -1,5 +1,6 @@
 // Writing people, events and their history, with the columns that lists and checks read.
 import { digitsOf, foldSpelling, isOpen, looseNameKey, phoneTail } from '@lead-capture/core';
+import { noteLeftovers } from './leftovers.js';
 import { insertRows, list, LIST } from './sql.js';
 
 export const VERSIONED_TABLES = ['people', 'events'];
@@ -30,11 +31,10 @@ function personColumns(person) {
   };
 }
 
-/** `versions` are `{doc, server_version, confirmed}`. */
+/** `versions` are `{doc, confirmed}`. */
 export function saveVersions(tx, table, versions) {
-  const rows = versions.map(({ doc, server_version, confirmed }) =>
+  const rows = versions.map(({ doc, confirmed }) =>
     Object.assign(table === 'people' ? personColumns(doc) : { id: doc.id }, {
-      server_version,
       confirmed,
       doc: JSON.stringify(doc),
     }),
@@ -46,7 +46,7 @@ export const saveConfirmed = (tx, table, records) =>
   saveVersions(
     tx,
     table,
-    records.map((doc) => ({ doc, server_version: doc.version, confirmed: null })),
+    records.map((doc) => ({ doc, confirmed: null })),
   );
 
 export function saveHistory(tx, table, records, { isLocal }) {
@@ -66,27 +66,13 @@ export async function removeRecords(tx, ids) {
     await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(ids)]);
   }
   await tx.run(`DELETE FROM history WHERE person_id IN ${LIST}`, [list(ids)]);
+  await tx.run(`DELETE FROM images WHERE state IN ('sent', 'cached') AND holder_id IN ${LIST}`, [
+    list(ids),
+  ]);
+  await noteLeftovers(tx);
 }
 
-export const removeAllRecords = (tx) =>
-  tx.exec('DELETE FROM people; DELETE FROM events; DELETE FROM history');
-
-/** Remembers the version that the server's next check will want, ahead of the pull that brings it. */
-export async function noteServerVersions(tx, table, records) {
-  if (records.length === 0) return;
-  await tx.run(
-    `UPDATE ${table} SET server_version = heard.value FROM json_each(?) heard WHERE ${table}.id = heard.key`,
-    [JSON.stringify(Object.fromEntries(records.map(({ id, version }) => [id, version])))],
-  );
-}
-
-export async function serverVersions(tx, ids) {
-  if (ids.length === 0) return new Map();
-  const rows = await tx.all(
-    VERSIONED_TABLES.map(
-      (table) => `SELECT id, server_version FROM ${table} WHERE id IN ${LIST}`,
-    ).join(' UNION ALL '),
-    VERSIONED_TABLES.map(() => list(ids)),
-  );
-  return new Map(rows.map(({ id, server_version }) => [id, server_version]));
+export async function removeAllRecords(tx) {
+  await tx.exec('DELETE FROM people; DELETE FROM events; DELETE FROM history');
+  await noteLeftovers(tx);
 }

@@ -5,6 +5,8 @@ const ROWS_PER_STATEMENT = 250;
 export const LIST = '(SELECT value FROM json_each(?))';
 export const list = (values) => JSON.stringify([...values]);
 
+export const idsOf = (rows) => rows.map(({ id }) => id);
+
 export const docsOf = (rows) => rows.map(({ doc }) => JSON.parse(doc));
 
 /** Inserts objects that share their keys, many to a statement: each call to SQLite is costly. */

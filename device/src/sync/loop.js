@@ -19,7 +19,8 @@ export function createLoop(task) {
   return {
     run() {
       isWanted = true;
-      running ??= runWhileWanted();
+      // Begun a tick later, so that a call from within the task finds it running.
+      running ??= Promise.resolve().then(runWhileWanted);
       return running;
     },
     idle: () => running,

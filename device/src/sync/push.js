@@ -1,35 +1,35 @@
 import { LIMITS } from '@lead-capture/core';
-import { isHistoryLost, isServerFailure, isSignedOut, NetworkError } from '../api/errors.js';
-import { forgetImagesOfAbsent } from '../store/images.js';
-import { getMeta, noteRevision } from '../store/meta.js';
-import { countAttempt, getItems, sendable, setState } from '../store/outbox.js';
+import { NetworkError } from '../api/errors.js';
+import { getRevisions, noteRevision } from '../store/meta.js';
+import { getItems, sendable, setState } from '../store/outbox.js';
 import { rebase } from '../store/overlay.js';
-import {
-  noteServerVersions,
-  removeRecords,
-  serverVersions,
-  VERSIONED_TABLES,
-} from '../store/records.js';
+import { removeRecords } from '../store/records.js';
+import { idsOf } from '../store/sql.js';
+import { knownVersions, noteVersions } from '../store/versions.js';
+import { chargeFailure } from './attempts.js';
 import { createBatchSize } from './batchSize.js';
 
+// Characters of payload: 500 usual items, and what 256 kbit/s carries in time even uncompressed.
+const BATCH_SIZE = { most: 300_000, least: 100 };
 const MOST_ROUNDS_WITHOUT_PROGRESS = 5;
+const STATUS = { applied: 200, noAccess: 403, stale: 409, waiting: 424 };
 
-/** The next items to send, as stored and as they travel. */
-async function nextBatch(tx, size) {
-  const { ready } = await sendable(tx);
-  if (ready.length === 0) return { items: [] };
-  const items = await getItems(
-    tx,
-    ready.slice(0, size).map(({ id }) => id),
-  );
-  const updates = items.filter(({ op }) => op === 'update');
-  const versions = await serverVersions(
-    tx,
-    updates.map(({ payload }) => payload.id),
-  );
+/** The first of `items` that fit in `room`, and always one. */
+function fit(items, room) {
+  let characters = 0;
+  const fitting = [];
+  for (const item of items) {
+    const { length } = JSON.stringify(item.payload);
+    if (fitting.length > 0 && characters + length > room) break;
+    characters += length;
+    fitting.push(item);
+  }
+  return { items: fitting, characters };
+}
 
+function toWire(items, versionOf) {
   const latestOn = new Map();
-  const wire = items.map(({ id, table, op, payload, subjects }) => {
+  return items.map(({ id, table, op, payload, subjects }) => {
     // The server skips an item whose forerunner it did not apply, so a record's order always holds.
     const after = [...new Set(subjects.map((subject) => latestOn.get(subject)).filter(Boolean))];
     subjects.forEach((subject) => latestOn.set(subject, id));
@@ -37,98 +37,85 @@ async function nextBatch(tx, size) {
       id,
       table,
       op,
-      payload: op === 'update' ? { ...payload, version: versions.get(payload.id) ?? 0 } : payload,
+      payload: op === 'update' ? { ...payload, version: versionOf(payload.id) } : payload,
       after: after.length > 0 ? after : undefined,
     };
   });
-  return { items, wire, revision: await getMeta(tx, 'revision') };
 }
 
-const isConflict = ({ item, status }) => status === 409 && item.op === 'update';
+/** The next items to send, as stored and as they travel. Null when nothing can be sent. */
+async function nextBatch(tx, room) {
+  const { ready } = await sendable(tx);
+  if (ready.length === 0) return null;
+  const candidates = await getItems(tx, idsOf(ready.slice(0, LIMITS.pushItems)));
+  const { items, characters } = fit(candidates, room);
+  const updatedIds = items.filter(({ op }) => op === 'update').map(({ payload }) => payload.id);
+  const wire = toWire(items, await knownVersions(tx, updatedIds));
+  return { items, characters, wire, revisions: await getRevisions(tx) };
+}
+
+const isConflict = ({ item, status }) => status === STATUS.stale && item.op === 'update';
+const staysQueued = (answer) => answer.status === STATUS.waiting || isConflict(answer);
+const isDenied = ({ status }) => status === STATUS.noAccess;
 
 async function recordAnswers(tx, answers, newId) {
-  for (const table of VERSIONED_TABLES) {
-    const heard = answers.filter(({ item, record }) => item.table === table && record);
-    await noteServerVersions(
-      tx,
-      table,
-      heard.map(({ record }) => record),
-    );
-  }
-  const accepted = answers.filter(({ status }) => status === 200);
-  await setState(
-    tx,
-    'outbox',
-    accepted.map(({ id }) => id),
-    'accepted',
-  );
+  const records = answers.map(({ person, record }) => person ?? record);
+  await noteVersions(tx, records.filter(Boolean));
 
-  const rejected = answers.filter(
-    (answer) => ![200, 424].includes(answer.status) && !isConflict(answer),
+  const accepted = answers.filter(({ status }) => status === STATUS.applied);
+  await setState(tx, 'outbox', idsOf(accepted), 'accepted');
+  for (const answer of answers.filter((other) => other.error && !staysQueued(other))) {
+    const state = isDenied(answer) ? 'denied' : 'refused';
+    await setState(tx, 'outbox', [answer.id], state, answer.error.message);
+  }
+
+  const denied = answers.filter(isDenied);
+  if (denied.length === 0) return;
+  await removeRecords(
+    tx,
+    denied.map(({ error }) => error.record_id),
   );
-  for (const { id, status, error } of rejected) {
-    await setState(tx, 'outbox', [id], status === 403 ? 'denied' : 'refused', error.message);
-  }
-  const denied = rejected.filter(({ status }) => status === 403);
-  if (denied.length > 0) {
-    await removeRecords(
-      tx,
-      denied.map(({ error }) => error.record_id),
-    );
-    await rebase(tx, { released: denied.flatMap(({ item }) => item.subjects) }, newId);
-    await forgetImagesOfAbsent(tx);
-  }
-  return { denied, progressed: accepted.length + rejected.length > 0 };
+  await rebase(tx, { released: denied.flatMap(({ item }) => item.subjects) }, newId);
 }
 
 /** Gives `drain()`, which sends until nothing can be sent. A failure carries its `attempts`. */
-export function createPush({ store, api, newId, emit, isOnline }) {
-  const size = createBatchSize(LIMITS.pushItems, 1);
-  const versionsHeard = new Map();
+export function createPush(parts) {
+  const { store, api, clock, newId, emit } = parts;
+  const size = createBatchSize(clock, BATCH_SIZE);
 
-  async function send({ items, wire, revision }) {
+  async function send({ items, characters, wire, revisions }) {
     try {
-      const answer = await api.push(wire, revision);
-      if (!items.every(({ id }, index) => answer.results?.[index]?.id === id)) {
+      const { results, revision } = await size.measure(characters, () => api.push(wire, revisions));
+      if (!items.every(({ id }, index) => results?.[index]?.id === id)) {
         throw new NetworkError('The answer did not match what was sent.');
       }
-      size.grow();
-      return answer;
+      return { answers: items.map((item, index) => ({ ...results[index], item })), revision };
     } catch (error) {
-      if (!isServerFailure(error) || isSignedOut(error) || isHistoryLost(error)) throw error;
-      if (error.timedOut || error.answered || error.status) size.shrinkBelow(items.length);
-      if (isOnline()) {
-        const ids = items.map(({ id }) => id);
-        error.attempts = await store.write((tx) => countAttempt(tx, 'outbox', ids, error.message));
-      }
+      await chargeFailure(parts, 'outbox', idsOf(items), error);
       throw error;
     }
   }
 
+  function announce(answers) {
+    emit({ type: 'records' });
+    if (answers.some(isDenied)) emit({ type: 'noAccess' });
+    const conflict = answers.find(isConflict);
+    if (conflict) emit({ type: 'conflict', label: conflict.item.label });
+  }
+
   return async function drain() {
-    versionsHeard.clear();
-    for (let idleRounds = 0; idleRounds < MOST_ROUNDS_WITHOUT_PROGRESS;) {
+    let roundsWithoutProgress = 0;
+    while (roundsWithoutProgress < MOST_ROUNDS_WITHOUT_PROGRESS) {
       const batch = await store.read((tx) => nextBatch(tx, size.value));
-      if (batch.items.length === 0) return;
-      // An edit may be queued for a record that has left the phone, and so has no stored version.
-      for (const { op, payload } of batch.wire) {
-        if (op === 'update') payload.version = versionsHeard.get(payload.id) ?? payload.version;
-      }
-
-      const { results, revision } = await send(batch);
-      const answers = results.map((result, index) => ({ ...result, item: batch.items[index] }));
-      for (const { record } of answers) if (record) versionsHeard.set(record.id, record.version);
-      const { denied, progressed } = await store.write(async (tx) => {
-        await noteRevision(tx, revision);
-        return recordAnswers(tx, answers, newId);
+      if (!batch) return;
+      const { answers, revision } = await send(batch);
+      await store.write(async (tx) => {
+        await noteRevision(tx, 'records', revision);
+        await recordAnswers(tx, answers, newId);
       });
-
-      emit({ type: 'records' });
-      if (denied.length > 0) emit({ type: 'noAccess' });
-      if (answers.some(isConflict))
-        emit({ type: 'conflict', label: answers.find(isConflict).item.label });
-      idleRounds = progressed ? 0 : idleRounds + 1;
+      announce(answers);
+      roundsWithoutProgress = answers.every(staysQueued) ? roundsWithoutProgress + 1 : 0;
     }
-    throw new NetworkError('Colleagues keep changing the same record.', { answered: true });
+    throw new NetworkError('Colleagues keep changing the same record.');
   };
 }

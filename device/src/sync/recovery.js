@@ -1,4 +1,5 @@
 import { setMeta } from '../store/meta.js';
+import { forgetVersionsHeard } from '../store/versions.js';
 
 /**
  * The server was restored from a backup: everything that this phone sent goes again, in order. The
@@ -10,5 +11,6 @@ export async function resendEverything(tx) {
   );
   await tx.run("UPDATE images SET state = 'queued' WHERE state = 'sent'");
   await setMeta(tx, 'cursor', null);
-  await setMeta(tx, 'revision', null);
+  await setMeta(tx, 'revisions', null);
+  await forgetVersionsHeard(tx);
 }

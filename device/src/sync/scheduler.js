@@ -1,8 +1,8 @@
 // When to push, pull and upload. Records take turns in one loop; images have their own.
-import { isHistoryLost, isSignedOut } from '../api/errors.js';
+import { isHistoryLost } from '../api/errors.js';
 import { countUnsent } from '../records/outboxReview.js';
 import { getMeta } from '../store/meta.js';
-import { requeueFailed } from '../store/outbox.js';
+import { MAX_ATTEMPTS, requeueFailed } from '../store/outbox.js';
 import { createBackoff, createLoop } from './loop.js';
 import { createPresence } from './presence.js';
 import { createPull } from './pull.js';
@@ -21,14 +21,17 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
   };
   let isForeground = true;
   let isStopped = false;
-  let isHistoryInDoubt = false;
+  let pushAttempts = 0;
   let pullFailures = 0;
 
   const canSync = () => state.online && !state.signedOut && !isStopped;
   const stepParts = {
     ...parts,
     isOnline: () => state.online,
-    onProgress: (received) => update({ received }),
+    onProgress(received) {
+      pullFailures = 0;
+      update({ received });
+    },
   };
   const steps = {
     push: createPush(stepParts),
@@ -37,11 +40,14 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
   };
   const records = createLoop(syncRecords);
   const images = createLoop(syncImages);
+  // Each wait ends in a sync of records, which finds out whether the server answers again.
   const backoffs = {
     push: createBackoff(clock, records.run),
     pull: createBackoff(clock, records.run),
-    upload: createBackoff(clock, images.run),
+    upload: createBackoff(clock, records.run),
   };
+  // An item that has used up its attempts is out of the way, and holds up no newer one.
+  const isPushWaiting = () => backoffs.push.isWaiting && pushAttempts < MAX_ATTEMPTS;
   const setPresence = createPresence({ clock, openSocket, onConnect: now, onChanged: records.run });
 
   function update(changes) {
@@ -50,58 +56,56 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
     emit({ type: 'status' });
   }
 
-  /** Gives the step's failure, having arranged what follows from it. */
+  /** Gives the step's failure, having arranged the next try. */
   async function runStep(name) {
+    backoffs[name].cancel();
     try {
       await steps[name]();
       return null;
     } catch (error) {
-      if (isHistoryLost(error)) {
-        isHistoryInDoubt = true;
-        records.run();
-      } else if (canSync() && !isSignedOut(error)) {
-        backoffs[name].wait(name === 'pull' ? ++pullFailures : (error.attempts ?? 1));
-      }
+      if (name !== 'upload' && isHistoryLost(error)) throw error;
+      const attempts = name === 'pull' ? ++pullFailures : (error.attempts ?? 1);
+      if (name === 'push') pushAttempts = attempts;
+      if (canSync()) backoffs[name].wait(attempts);
       return error;
     }
   }
 
   /** The server answers, so what failed for want of an answer goes again. */
   async function resumeFailed() {
-    const { failed } = await store.read(countUnsent);
-    if (failed > 0 && (await store.write((tx) => requeueFailed(tx, 'outbox')))) {
-      backoffs.push.cancel();
-      records.run();
-    }
-    if (failed > 0 && !backoffs.upload.isWaiting)
-      await store.write((tx) => requeueFailed(tx, 'images'));
+    if ((await store.read(countUnsent)).failed === 0) return;
+    if (await store.write((tx) => requeueFailed(tx, 'outbox'))) records.run();
+    if (!backoffs.upload.isWaiting) await store.write((tx) => requeueFailed(tx, 'images'));
+  }
+
+  async function pushThenPull() {
+    const pushFailure = isPushWaiting() ? null : await runStep('push');
+    if (!canSync()) return pushFailure;
+    const pullFailure = await runStep('pull');
+    if (!pushFailure && !pullFailure) await resumeFailed();
+    images.run();
+    return pushFailure ?? pullFailure;
+  }
+
+  // Until this is stored the server goes on refusing, so a kill before it loses nothing.
+  async function recoverFrom(error) {
+    if (!isHistoryLost(error)) throw error;
+    await store.write(resendEverything);
+    now();
+    return null;
   }
 
   async function syncRecords() {
     if (!canSync()) return;
     update({ syncing: true });
-    let failure = null;
-    try {
-      if (isHistoryInDoubt) await store.write(resendEverything);
-      isHistoryInDoubt = false;
-      const pushFailure = backoffs.push.isWaiting ? null : await runStep('push');
-      if (!canSync() || isHistoryInDoubt) return;
-      backoffs.pull.cancel();
-      const pullFailure = await runStep('pull');
-      if (!pullFailure) pullFailures = 0;
-      failure = pushFailure ?? pullFailure;
-      if (!failure && canSync()) await resumeFailed();
-      images.run();
-    } catch (error) {
-      failure = error;
-    } finally {
-      update({ syncing: false, received: null, lastError: failure?.message ?? null });
-    }
+    const failure = await pushThenPull()
+      .catch(recoverFrom)
+      .catch((error) => error);
+    update({ syncing: false, received: null, lastError: failure?.message ?? null });
   }
 
   async function syncImages() {
-    if (!canSync() || backoffs.upload.isWaiting || isHistoryInDoubt) return;
-    if (await runStep('upload')) emit({ type: 'status' });
+    if (canSync() && !backoffs.upload.isWaiting) await runStep('upload');
   }
 
   async function now() {
@@ -121,7 +125,7 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
 
     /** After a save. A wait that failures have earned still holds, or saving would use up attempts. */
     soon() {
-      if (!backoffs.push.isWaiting) records.run();
+      if (!isPushWaiting()) records.run();
     },
 
     setOnline(online) {

@@ -1,37 +1,46 @@
-import { isHistoryLost, isServerFailure, isSignedOut } from '../api/errors.js';
-import { forgetImagesOfAbsent, markUploaded, nextUpload, trimImages } from '../store/images.js';
-import { getMeta, noteRevision } from '../store/meta.js';
-import { countAttempt, setState } from '../store/outbox.js';
+import { markUploaded, nextUpload, trimImages } from '../store/images.js';
+import { noteLeftovers } from '../store/leftovers.js';
+import { getRevisions, noteRevision } from '../store/meta.js';
+import { setState } from '../store/outbox.js';
+import { chargeFailure } from './attempts.js';
 
 const FINAL_STATUSES = [403, 413, 415, 422];
 
+// Read together: if a restored server lacks the record, it must say that, and not "no access".
+async function nextToSend(tx) {
+  const image = await nextUpload(tx);
+  return image && { ...image, revisions: await getRevisions(tx) };
+}
+
 /** Gives `upload()`, which sends each card whose record has arrived. A failure carries its `attempts`. */
-export function createUploads({ store, api, emit, isOnline }) {
-  async function send({ id, person_id, data }) {
+export function createUploads(parts) {
+  const { store, api, emit } = parts;
+
+  async function send({ id, person_id, data, revisions }) {
     try {
-      const seen = await store.read((tx) => getMeta(tx, 'revision'));
-      const { card_image_path, revision } = await api.uploadImage(person_id, data, seen);
+      const { card_image_path, revision } = await api.uploadImage(person_id, data, revisions);
       await store.write(async (tx) => {
         await markUploaded(tx, id, card_image_path);
-        await noteRevision(tx, revision);
+        await noteRevision(tx, 'images', revision);
         await trimImages(tx, 'sent');
-        if (!(await getMeta(tx, 'hasLeftovers'))) await forgetImagesOfAbsent(tx);
+        const holders = await tx.all(
+          'SELECT 1 FROM images JOIN people ON people.id = holder_id WHERE images.id = ?',
+          [id],
+        );
+        if (holders.length === 0) await noteLeftovers(tx);
       });
     } catch (error) {
-      if (!isServerFailure(error) || isSignedOut(error) || isHistoryLost(error)) throw error;
       if (FINAL_STATUSES.includes(error.status)) {
         await store.write((tx) => setState(tx, 'images', [id], 'refused', error.message));
         return;
       }
-      if (isOnline()) {
-        error.attempts = await store.write((tx) => countAttempt(tx, 'images', [id], error.message));
-      }
+      await chargeFailure(parts, 'images', [id], error);
       throw error;
     }
   }
 
   return async function upload() {
-    for (let image; (image = await store.read(nextUpload));) {
+    for (let image; (image = await store.read(nextToSend));) {
       await send(image);
       emit({ type: 'status' });
     }

@@ -5,12 +5,15 @@ import { readCursor, startingPoint, writeCursor } from './cursor.js';
 import { showOrganisation } from './identity.js';
 
 const PAGE_SIZE = { usual: 2000, most: 5000 };
+const MOST_REVISIONS = 2;
 const TABLES = ['people', 'follow_ups', 'timeline_entries', 'events', 'members'];
 
 /** Stops a device that has seen writes which a restored backup lacks, so it can send them again. */
-export async function checkHistory(session, revisionSeen) {
-  if (!revisionSeen || (await isKnownRevision(session, revisionSeen))) return;
-  throw new Refusal(409, 'history_lost', 'The server was restored from a backup.');
+export async function checkHistory(session, revisionsSeen) {
+  for (const revision of revisionsSeen ? revisionsSeen.split(',', MOST_REVISIONS) : []) {
+    if (await isKnownRevision(session, revision.trim())) continue;
+    throw new Refusal(409, 'history_lost', 'The server was restored from a backup.');
+  }
 }
 
 function readLimit(limit = PAGE_SIZE.usual) {

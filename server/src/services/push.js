@@ -26,48 +26,57 @@ export const actionContext = ({ actor, organisation }) => ({
   newId: randomUUID,
 });
 
-/** The record that an item is about, if the actor may see it. */
-function recordOf(rows, item) {
-  const [subjectId] = subjectsOf(item);
-  if (item.table === 'events') return rows.events.get(subjectId);
-  const person = rows.keptRecord(subjectId);
-  if (!rows.canSee(subjectId) || !rows.canSee(person.id)) return undefined;
-  if (item.table !== 'follow_ups') return person;
-  const followUp = isId(item.payload.id) && rows.follow_ups.get(item.payload.id.toLowerCase());
-  return followUp?.person_id === person.id ? followUp : undefined;
+/** The person or event that an item works on, if the actor may see it. */
+function subjectOf(rows, item) {
+  const [id] = subjectsOf(item);
+  if (item.table === 'events') return rows.events.get(id);
+  const person = rows.keptRecord(id);
+  return rows.canSee(id) && rows.canSee(person.id) ? person : undefined;
 }
 
 /**
  * An update must name the version that it was made on. One that follows the sender's own items in
- * the batch may name the version that the batch began with.
+ * the batch may name the version that the batch began with, or any if some of those are repeats:
+ * their answer was lost, so the sender cannot know what they made of it.
  */
-function checkVersion(rows, item) {
-  const record = recordOf(rows, item);
-  const [subjectId] = subjectsOf(item);
-  if (item.op !== 'update' || record?.id !== subjectId || !record || record.deleted_at) return;
+function checkVersion(rows, item, repeatedSubjects) {
+  if (item.op !== 'update') return;
+  const record = subjectOf(rows, item);
+  if (!record || record.id !== subjectsOf(item)[0] || record.deleted_at) return;
   const { version } = item.payload;
   if (!Number.isInteger(version)) throw invalidFields({ version: 'An update needs its version.' });
   if (version === record.version) return;
-  const stored = rows.stored(subjectId, item.table);
-  if (item.after?.length > 0 && (!stored || stored.version === version)) return;
-  throw staleVersion();
+  const stored = rows.stored(record.id, item.table);
+  const isOwnDoing = !stored || stored.version === version || repeatedSubjects.has(record.id);
+  if (!(item.after?.length > 0 && isOwnDoing)) throw staleVersion();
 }
 
-function applyItem(rows, item, applied, context) {
+function applyItem(rows, item, { applied, repeatedSubjects }, context) {
   if (!hasId(item)) throw brokenRule('invalid', 'Each item needs an id of up to 100 characters.');
   if (applied.has(item.id)) return;
   if (Array.isArray(item.after) && !item.after.every((id) => applied.has(id))) {
     throw new Refusal(424, 'waiting', 'An earlier item that this one follows was not applied.');
   }
-  checkVersion(rows, item);
+  checkVersion(rows, item, repeatedSubjects);
   rows.apply(runItem(rows, item, context));
   applied.add(item.id);
 }
 
+/** A follow-up may change its lead, whose new version the sender needs for its next edit. */
+function storedBy(rows, item) {
+  const subject = subjectOf(rows, item);
+  if (!subject || item.table !== 'follow_ups') return { record: subject };
+  const followUp = isId(item.payload.id) && rows.follow_ups.get(item.payload.id.toLowerCase());
+  return {
+    record: followUp?.person_id === subject.id ? followUp : undefined,
+    person: { id: subject.id, version: subject.version },
+  };
+}
+
 function resultOf(rows, item, refusal) {
   const id = typeof item?.id === 'string' ? item.id : null;
-  if (!refusal) return { id, status: 200, record: recordOf(rows, item) };
-  const record = refusal.status === 409 ? recordOf(rows, item) : undefined;
+  if (!refusal) return { id, status: 200, ...storedBy(rows, item) };
+  const record = refusal.status === 409 ? subjectOf(rows, item) : undefined;
   return { id, status: refusal.status, record, error: refusal };
 }
 
@@ -85,9 +94,12 @@ export async function pushItems(session, items) {
   const rows = await loadRows(session, identified);
 
   const applied = new Set(receipts);
+  const repeatedSubjects = new Set(
+    identified.filter(({ id }) => receipts.has(id)).flatMap(subjectsOf),
+  );
   const context = actionContext(session);
   const refusals = items.map(
-    (item) => attempt(() => applyItem(rows, item, applied, context)).refusal,
+    (item) => attempt(() => applyItem(rows, item, { applied, repeatedSubjects }, context)).refusal,
   );
 
   const newlyApplied = [...applied].filter((id) => !receipts.has(id));
