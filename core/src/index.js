@@ -7,7 +7,9 @@ export { findDuplicates, withNorms } from './duplicates/findDuplicates.js';
 export { createMatchIndex, matchKeys, nameKey } from './duplicates/match.js';
 export { adviseMerge } from './duplicates/mergeAdvice.js';
 export { byCapture } from './duplicates/mergePlan.js';
-export { looseNameKey, misreadings, phoneTail } from './duplicates/similar.js';
+export { misreadings } from './duplicates/misreadings.js';
+export { looseNameKey, namesDiffer } from './duplicates/names.js';
+export { phoneTail } from './duplicates/similar.js';
 export { activeEvent } from './leads/activeEvent.js';
 export * from './leads/status.js';
 export { LIMITS } from './limits.js';
@@ -22,6 +24,13 @@ export { FOLLOW_UP_TYPES, readFollowUp } from './schemas/followUp.js';
 export { emailLink, phoneLink, websiteLink } from './schemas/links.js';
 export { editableAmount, formatAmount, parseAmount } from './schemas/money.js';
 export { IDENTITY_FIELDS, KINDS, personFields, readPerson } from './schemas/person.js';
-export { dialledDigits, normalisePhone } from './schemas/phone.js';
-export { cleanLine, digitsOf, foldAccents, foldSpelling, fullName } from './schemas/text.js';
+export { dialledDigits, isCountry, normalisePhone } from './schemas/phone.js';
+export {
+  cleanLine,
+  digitsOf,
+  foldAccents,
+  foldSpelling,
+  fullName,
+  plainLine,
+} from './schemas/text.js';
 export * from './team/roles.js';

@@ -74,6 +74,7 @@ export function createServerApi(connection) {
     uploadImage,
     downloadImage,
 
+    health: () => call('get', '/health'),
     signUp: (values) => call('post', '/auth/signup', values),
     signIn: (values) => call('post', '/auth/signin', values),
     resetPassword: (values) => call('post', '/auth/reset', values),

@@ -45,14 +45,14 @@ async function formOf(tx, item) {
   };
 }
 
-async function listUnsent(tx) {
+async function listUnsent(tx, mostWaiting) {
   const { ready, held } = await sendable(tx);
   const problems = [];
   for (const item of await getItems(tx, idsOf(await outline(tx, PROBLEMS)))) {
     const dependents = (await dependentsOf(tx, item)).length;
     problems.push({ ...item, dependents, form: await formOf(tx, item) });
   }
-  const waiting = await getItems(tx, idsOf([...held, ...ready]).slice(0, MOST_WAITING_SHOWN));
+  const waiting = await getItems(tx, idsOf([...held, ...ready]).slice(0, mostWaiting));
   const images = await tx.all(
     `SELECT id, 'images' AS "table", 'insert' AS op, label, state, attempts, last_error, created_at
      FROM images WHERE state IN ${UNSENT} AND NOT ${AWAITS_RECORD} ORDER BY position`,
@@ -62,7 +62,7 @@ async function listUnsent(tx) {
     problems: [...problems, ...images.filter(({ state }) => state !== 'queued')],
     waiting: [
       ...waiting.map((item) => ({ ...item, isHeld: heldIds.has(item.id) })),
-      ...images.filter(({ state }) => state === 'queued').slice(0, MOST_WAITING_SHOWN),
+      ...images.filter(({ state }) => state === 'queued').slice(0, mostWaiting),
     ],
   };
 }
@@ -124,7 +124,7 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
      * last_error, created_at`; an image's table is 'images'. A problem also has `dependents`, the
      * number of later changes that Discard takes along, and `form` when it can be edited.
      */
-    list: () => store.read(listUnsent),
+    list: (mostWaiting = MOST_WAITING_SHOWN) => store.read((tx) => listUnsent(tx, mostWaiting)),
 
     async retry(id) {
       await commit((tx) => retryIn(tx, id));
