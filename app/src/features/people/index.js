@@ -1,3 +1,6 @@
-export const peopleScreens = {};
-export const LeadsScreen = () => null;
-export const ContactsScreen = () => null;
+import { LogFollowUpScreen } from './screens/LogFollowUpScreen';
+import { PersonDetailScreen } from './screens/PersonDetailScreen';
+
+export { ContactsScreen, LeadsScreen } from './screens/PeopleListScreen';
+
+export const peopleScreens = { PersonDetail: PersonDetailScreen, LogFollowUp: LogFollowUpScreen };

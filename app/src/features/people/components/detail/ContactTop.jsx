@@ -1,0 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import { Hero } from './Hero';
+
+export function ContactTop({ person, onReachOut }) {
+  const navigation = useNavigation();
+  const newLead = {
+    icon: 'account-star-outline',
+    label: 'New lead',
+    onPress: () => navigation.navigate('RecordForm', { kind: 'lead', contactId: person.id }),
+  };
+  return <Hero person={person} actions={[newLead]} onReachOut={onReachOut} />;
+}

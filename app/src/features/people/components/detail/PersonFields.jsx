@@ -1,0 +1,47 @@
+import { websiteLink } from '@lead-capture/core';
+import { Card, DetailRow, Pill, Row, Section } from '../../../../design-system';
+import { useTeam } from '../../../../hooks/device';
+import { FIELD_LABELS } from '../../../../utils/labels';
+import { openLink } from '../../useReachOut';
+import { StoredCard } from './StoredCard';
+
+/** What leads and contacts both have. Empty fields are left out. */
+export function PersonFields({ person, onReachOut }) {
+  const { nameOf } = useTeam();
+  const website = websiteLink(person.website);
+  const rows = [
+    { name: 'phone', icon: 'phone-outline', onPress: () => onReachOut(person, 'call') },
+    { name: 'email', icon: 'email-outline', onPress: () => onReachOut(person, 'email') },
+    {
+      name: 'website',
+      icon: 'web',
+      onPress: website ? () => openLink(website, 'The website could not be opened.') : undefined,
+    },
+    { name: 'notes', icon: 'text' },
+  ].filter(({ name }) => person[name]);
+
+  return (
+    <Section title="Details">
+      <Card divided>
+        {rows.map(({ name, ...row }) => (
+          <DetailRow key={name} label={FIELD_LABELS[name]} value={person[name]} {...row} />
+        ))}
+        {person.tags.length > 0 ? (
+          <DetailRow icon="tag-outline" label={FIELD_LABELS.tags}>
+            <Row wrap gap="xs">
+              {person.tags.map((tag) => (
+                <Pill key={tag} label={tag} />
+              ))}
+            </Row>
+          </DetailRow>
+        ) : null}
+        <DetailRow
+          icon="account-edit-outline"
+          label="Owner"
+          value={nameOf(person.owner_id) ?? 'A former member'}
+        />
+      </Card>
+      <StoredCard personId={person.id} path={person.card_image_path} />
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { fullName, isOpen } from '@lead-capture/core';
+import { useNavigation } from '@react-navigation/native';
+import { Card, DetailRow, Section } from '../../../../design-system';
+import { usePerson, useTeam } from '../../../../hooks/device';
+import { useToday } from '../../../../hooks/useToday';
+import { formatMoney } from '../../../../utils/format';
+import { FIELD_LABELS } from '../../../../utils/labels';
+import { useEventOf } from '../../hooks';
+import { nextStep } from '../../labels';
+
+/** What only a lead has. */
+export function PipelineFields({ lead }) {
+  const navigation = useNavigation();
+  const { nameOf } = useTeam();
+  const event = useEventOf()(lead.event_id);
+  const contact = usePerson(lead.contact_id).data;
+  const next = nextStep(lead, useToday());
+
+  return (
+    <Section title="Opportunity">
+      <Card divided>
+        {isOpen(lead) ? (
+          <DetailRow
+            icon="calendar-clock-outline"
+            label={FIELD_LABELS.next_follow_up}
+            value={next?.text ?? 'None planned'}
+            color={next ? next.color : 'muted'}
+          />
+        ) : null}
+        {lead.deal_value_cents === null ? null : (
+          <DetailRow
+            icon="cash"
+            label={FIELD_LABELS.deal_value_cents}
+            value={formatMoney(lead.deal_value_cents, lead.deal_currency)}
+          />
+        )}
+        <DetailRow
+          icon="account-outline"
+          label={FIELD_LABELS.assignee_id}
+          value={nameOf(lead.assignee_id) ?? 'Unassigned'}
+        />
+        {event ? (
+          <DetailRow
+            icon="storefront-outline"
+            label={FIELD_LABELS.event_id}
+            value={event.name}
+            onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+          />
+        ) : null}
+        {contact?.kind === 'contact' ? (
+          <DetailRow
+            icon="card-account-details-outline"
+            label="Linked contact"
+            value={fullName(contact)}
+            onPress={() => navigation.push('PersonDetail', { id: contact.id })}
+          />
+        ) : null}
+      </Card>
+    </Section>
+  );
+}

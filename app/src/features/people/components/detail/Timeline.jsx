@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, QueryView, Section, Text, TimelineItem } from '../../../../design-system';
+import { useTeam } from '../../../../hooks/device';
+import { useEventOf, useTimeline } from '../../hooks';
+import { timelineItems } from '../../timelineWords';
+import { StoredCard } from './StoredCard';
+
+const PAGE_SIZE = 20;
+
+function Items({ person, entries }) {
+  const items = timelineItems(person, entries, { nameOf: useTeam().nameOf, eventOf: useEventOf() });
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const shown = items.slice(0, limit);
+
+  return (
+    <>
+      <View>
+        {shown.map(({ id, next, cardPath, ...item }, index) => (
+          <TimelineItem key={id} last={index === shown.length - 1} {...item}>
+            {next ? (
+              <Text variant="label" color="brand">
+                {next}
+              </Text>
+            ) : null}
+            {cardPath ? <StoredCard personId={person.id} path={cardPath} /> : null}
+          </TimelineItem>
+        ))}
+      </View>
+      {items.length > limit ? (
+        <Button variant="quiet" label="Show earlier" onPress={() => setLimit(limit + PAGE_SIZE)} />
+      ) : null}
+    </>
+  );
+}
+
+export function Timeline({ person }) {
+  return (
+    <Section title="Timeline">
+      <QueryView query={useTimeline(person.id)} skeletons={1}>
+        {(entries) => <Items person={person} entries={entries} />}
+      </QueryView>
+    </Section>
+  );
+}

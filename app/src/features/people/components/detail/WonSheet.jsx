@@ -1,0 +1,27 @@
+import { Button, Sheet, showToast } from '../../../../design-system';
+import { useAction } from '../../../../hooks/useAction';
+import { successFeedback } from '../../../../native/haptics';
+import { useChangeLead } from '../../hooks';
+import { useDealValue } from '../../useDealValue';
+
+export function WonSheet({ lead, ...sheet }) {
+  const changeLead = useChangeLead(lead);
+  const deal = useDealValue(lead, sheet);
+  const win = useAction(async () => {
+    await changeLead({ status: 'won', ...deal.read() });
+    sheet.onClose();
+    successFeedback();
+    showToast('Lead marked won');
+  }, deal);
+
+  return (
+    <Sheet
+      {...sheet}
+      title="Mark as won"
+      subtitle="What is the deal worth? It can be 0."
+      footer={<Button label="Mark as won" busy={win.busy} onPress={win.run} />}
+    >
+      {deal.field({ autoFocus: true, onSubmitEditing: win.run })}
+    </Sheet>
+  );
+}

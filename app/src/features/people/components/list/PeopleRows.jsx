@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../../../design-system';
+import { useTeam } from '../../../../hooks/device';
+import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
+import { useToday } from '../../../../hooks/useToday';
+import { useEventOf } from '../../hooks';
+import { useReachOut } from '../../useReachOut';
+import { PersonRow } from './PersonRow';
+
+// Otherwise a new record would arrive above the top of the screen, out of sight.
+const NO_ANCHOR = { disabled: true };
+const idOf = (person) => person.id;
+
+/** `selection` is null for a user who may not change many at once. */
+export function PeopleRows({ people, filters, selection, onEndReached }) {
+  const navigation = useNavigation();
+  const { nameOf } = useTeam();
+  const eventOf = useEventOf();
+  const today = useToday();
+  const { reachOut, offer } = useReachOut();
+  const open = useCallback((id) => navigation.navigate('PersonDetail', { id }), [navigation]);
+
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  const renderRow = ({ item: person }) => (
+    <PersonRow
+      person={person}
+      assignee={nameOf(person.assignee_id)}
+      eventName={eventOf(person.event_id)?.name}
+      today={today}
+      selected={selection?.ids?.has(person.id)}
+      onOpen={open}
+      onSelect={selection?.toggle}
+      onReachOut={reachOut}
+    />
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={people}
+        keyExtractor={idOf}
+        renderItem={renderRow}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={useSyncRefresh()}
+        contentContainerStyle={styles.content}
+      />
+      {offer}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: space.xs, paddingBottom: space.xxxl },
+});

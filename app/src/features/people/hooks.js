@@ -1,0 +1,78 @@
+import { IDENTITY_FIELDS } from '@lead-capture/core';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useDevice, useDeviceQuery, useEvents } from '../../hooks/device';
+import { useToday } from '../../hooks/useToday';
+
+const PAGE_SIZE = 50;
+
+// The counts travel with the first page, so that they never describe another list than the one shown.
+async function readPage({ people }, filters, offset) {
+  const rows = await people.list(filters, { offset, limit: PAGE_SIZE });
+  if (offset > 0) return { rows };
+  const matching = await people.count(filters);
+  return { rows, matching, total: await people.count({ kind: filters.kind }) };
+}
+
+const joinPages = ({ pages }) => ({ ...pages[0], rows: pages.flatMap((page) => page.rows) });
+
+/**
+ * `query.data` is `{rows, matching, total}`. While other filters are read, the last result stays.
+ * `loadMore` adds a page.
+ */
+export function usePeoplePages(filters) {
+  const device = useDevice();
+  const query = useInfiniteQuery({
+    queryKey: ['records', 'people', filters, useToday()],
+    queryFn: ({ pageParam }) => readPage(device, filters, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: ({ rows }, _pages, offset) =>
+      rows.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined,
+    select: joinPages,
+    placeholderData: keepPreviousData,
+  });
+
+  // A sync interrupts a page that is being read, so the wish for it stands until it is here.
+  const [wish, setWish] = useState(null);
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const isWanted = wish?.filters === filters && wish.beyond >= data?.rows.length;
+  useEffect(() => {
+    if (isWanted && hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [isWanted, hasNextPage, isFetching, isError, fetchNextPage, data]);
+
+  return { query, loadMore: () => setWish({ filters, beyond: data.rows.length }) };
+}
+
+export const useTagsOf = (kind) =>
+  useDeviceQuery(['records', 'tags of', kind], (device) => device.people.tags([kind])).data ?? [];
+
+export const useTimeline = (id) =>
+  useDeviceQuery(['records', 'timeline', id], (device) => device.people.timeline(id));
+
+export const useLinkedLeads = (contact) =>
+  useDeviceQuery(['records', 'linked leads', contact.id, contact.converted_from], (device) =>
+    device.people.linkedLeads(contact),
+  );
+
+/** The contacts that may already be this lead's person, as duplicate candidates. */
+export function useSameContacts(lead, { enabled }) {
+  const identity = Object.fromEntries(IDENTITY_FIELDS.map((name) => [name, lead[name]]));
+  async function read(device) {
+    const candidates = await device.people.duplicates({ ...identity, kind: 'contact' });
+    return candidates.filter(({ record }) => record.kind === 'contact');
+  }
+  return useDeviceQuery(['records', 'same contacts', identity], read, { enabled });
+}
+
+/** Gives the function that finds an event by its id. */
+export function useEventOf() {
+  const events = useEvents().data;
+  return (id) => events?.find((event) => event.id === id);
+}
+
+/** Gives the function that sets `values` on one lead. */
+export function useChangeLead(lead) {
+  const device = useDevice();
+  // Unlike `update`, this leaves an unfinished edit of the lead among the drafts.
+  return (values) => device.people.updateMany([lead.id], () => values);
+}

@@ -1,0 +1,134 @@
+import { canManage } from '@lead-capture/core';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton, QueryView, Screen, SearchBar, space, Stack } from '../../../design-system';
+import { useEvents, useTeam } from '../../../hooks/device';
+import { formatCount } from '../../../utils/format';
+import { DraftsNotice } from '../../capture';
+import { SyncBanner } from '../../sync';
+import { ActiveFilters } from '../components/list/ActiveFilters';
+import { BulkActions } from '../components/list/BulkActions';
+import { EmptyList } from '../components/list/EmptyList';
+import { FilterButton } from '../components/list/FilterButton';
+import { PeopleRows } from '../components/list/PeopleRows';
+import { SelectAll } from '../components/list/SelectAll';
+import { SortButton } from '../components/list/SortButton';
+import { usePeoplePages } from '../hooks';
+import { useSelection } from '../useSelection';
+
+const TITLES = { lead: 'Leads', contact: 'Contacts' };
+
+function countLine({ matching, total }, kind) {
+  const all = formatCount(total, kind);
+  return matching === total ? all : `${formatCount(matching, 'match', 'matches')} in ${all}`;
+}
+
+function PeopleListScreen({ kind, navigation, route }) {
+  const team = useTeam();
+  const known = { ...team, events: useEvents().data ?? [] };
+  const [filters, setFilters] = useState({});
+  const [search, setSearch] = useState('');
+  const [sort, setSort] = useState('newest');
+  const wanted = useMemo(() => ({ sort, ...filters, kind, search }), [sort, filters, kind, search]);
+  const { query, loadMore } = usePeoplePages(wanted);
+  const selection = useSelection();
+  const canSelect = kind === 'lead' && canManage(team.me);
+
+  function showOnly(onlyFilters) {
+    setFilters(onlyFilters);
+    setSearch('');
+  }
+
+  // Another screen may send the user here with filters, which apply once.
+  const sentFilters = route.params?.filters;
+  useEffect(() => {
+    if (!sentFilters) return;
+    showOnly(sentFilters);
+    navigation.setParams({ filters: undefined });
+  }, [navigation, sentFilters]);
+
+  const filterButton = (
+    <FilterButton
+      {...{ kind, known, filters }}
+      matching={query.data?.matching}
+      onChange={setFilters}
+    />
+  );
+  const browsing = {
+    title: TITLES[kind],
+    actions: (
+      <>
+        {canSelect && query.data?.total > 0 ? (
+          <IconButton
+            icon="checkbox-multiple-marked-outline"
+            label="Select leads"
+            onPress={() => selection.add([])}
+          />
+        ) : null}
+        {kind === 'lead' ? <SortButton value={sort} onChange={setSort} /> : null}
+        {filterButton}
+      </>
+    ),
+  };
+  const selecting = selection.isOn && {
+    title: `${selection.ids.size} selected`,
+    actions: (
+      <>
+        {filterButton}
+        <IconButton icon="close" label="Stop selecting" onPress={selection.end} />
+      </>
+    ),
+    footer: (
+      <BulkActions ids={[...selection.ids]} events={known.events} onDone={selection.end}>
+        <SelectAll filters={wanted} matching={query.data?.matching} onSelect={selection.add} />
+      </BulkActions>
+    ),
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      subtitle={query.data ? countLine(query.data, kind) : ' '}
+      banner={
+        <>
+          <SyncBanner />
+          <DraftsNotice />
+        </>
+      }
+      {...(selecting || browsing)}
+    >
+      <Stack gap="xs" style={styles.tools}>
+        <SearchBar
+          label={`Search ${kind}s`}
+          placeholder="Name, company, e-mail or phone"
+          value={search}
+          onChangeText={setSearch}
+          style={styles.search}
+        />
+        <ActiveFilters filters={filters} known={known} onChange={setFilters} />
+      </Stack>
+      <QueryView inset query={query}>
+        {({ rows, total }) =>
+          rows.length === 0 ? (
+            <EmptyList kind={kind} hasOthers={total > 0} onShowAll={() => showOnly({})} />
+          ) : (
+            <PeopleRows
+              people={rows}
+              filters={wanted}
+              selection={canSelect ? selection : null}
+              onEndReached={loadMore}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+export const LeadsScreen = (props) => <PeopleListScreen kind="lead" {...props} />;
+export const ContactsScreen = (props) => <PeopleListScreen kind="contact" {...props} />;
+
+const styles = StyleSheet.create({
+  tools: { paddingBottom: space.sm },
+  search: { marginHorizontal: space.lg },
+});

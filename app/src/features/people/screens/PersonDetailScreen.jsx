@@ -1,0 +1,94 @@
+import { fullName } from '@lead-capture/core';
+import { useEffect } from 'react';
+import { Button, IconButton, Notice, QueryView, Screen, showToast } from '../../../design-system';
+import { useDevice, usePerson } from '../../../hooks/device';
+import { useAction } from '../../../hooks/useAction';
+import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import { capitalised } from '../../../utils/labels';
+import { PossibleDuplicateCard } from '../../duplicates';
+import { ContactTop } from '../components/detail/ContactTop';
+import { LeadTop } from '../components/detail/LeadTop';
+import { LinkedLeads } from '../components/detail/LinkedLeads';
+import { PersonFields } from '../components/detail/PersonFields';
+import { PipelineFields } from '../components/detail/PipelineFields';
+import { Timeline } from '../components/detail/Timeline';
+import { useReachOut } from '../useReachOut';
+
+function Details({ person, navigation }) {
+  const { reachOut, offer } = useReachOut();
+  const isLead = person.kind === 'lead';
+  const Top = isLead ? LeadTop : ContactTop;
+  return (
+    <>
+      <Top person={person} onReachOut={reachOut} />
+      {person.unsent === 'failed' ? (
+        <Notice
+          tone="danger"
+          message="A change to this record could not be sent. Review it."
+          onPress={() => navigation.navigate('Sync')}
+        />
+      ) : null}
+      <PossibleDuplicateCard person={person} />
+      {isLead ? <PipelineFields lead={person} /> : null}
+      <PersonFields person={person} onReachOut={reachOut} />
+      {isLead ? null : <LinkedLeads contact={person} />}
+      <Timeline person={person} />
+      {offer}
+    </>
+  );
+}
+
+export function PersonDetailScreen({ navigation, route }) {
+  const device = useDevice();
+  const query = usePerson(route.params.id);
+  const person = query.data;
+
+  // After a merge the screen moves to the kept record, since the other one soon leaves the phone.
+  const shownId = person?.id;
+  useEffect(() => {
+    if (shownId && shownId !== route.params.id) navigation.setParams({ id: shownId });
+  }, [navigation, shownId, route.params.id]);
+
+  const restore = useAction(async (undo, name) => {
+    await undo();
+    showToast(`${name} restored`);
+  });
+  const remove = useAction(async () => {
+    const name = fullName(person);
+    const undo = await device.people.remove(person.id);
+    navigation.goBack();
+    showToast(`${name} deleted`, {
+      action: { label: 'Undo', onPress: () => restore.run(undo, name) },
+    });
+  });
+
+  const go = (screen) => () => navigation.navigate(screen, { personId: person.id });
+  const controls = person && {
+    actions: (
+      <>
+        <IconButton icon="pencil-outline" label="Edit" onPress={go('RecordForm')} />
+        <IconButton icon="trash-can-outline" label="Delete" color="danger" onPress={remove.run} />
+      </>
+    ),
+    footer: <Button icon="plus" label="Log follow-up" onPress={go('LogFollowUp')} />,
+  };
+  const gone = {
+    icon: 'account-off-outline',
+    tone: 'neutral',
+    title: 'This record is no longer here',
+    message: 'It was deleted, merged into another record or handed to a colleague.',
+    action: { label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() },
+  };
+
+  return (
+    <Screen
+      title={person ? capitalised(person.kind) : 'Record'}
+      refreshControl={useSyncRefresh()}
+      {...controls}
+    >
+      <QueryView query={query} empty={gone}>
+        {() => <Details person={person} navigation={navigation} />}
+      </QueryView>
+    </Screen>
+  );
+}

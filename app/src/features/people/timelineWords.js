@@ -1,0 +1,105 @@
+// How the timeline tells each follow-up and each entry that the app wrote.
+import { formatDay, formatMoney, formatTime } from '../../utils/format';
+import { capitalised, FIELD_LABELS } from '../../utils/labels';
+import { FOLLOW_UP_LOOKS, joined } from './labels';
+
+const PIPELINE_ENTRIES = ['status', 'assignment', 'conversion'];
+
+export const STATUS_ICONS = {
+  contacted: 'backup-restore',
+  qualified: 'check-decagram-outline',
+  won: 'trophy-outline',
+  lost: 'close-circle-outline',
+};
+
+function displacedText(values, { nameOf, eventOf }) {
+  const readable = {
+    event_id: (id) => eventOf(id)?.name ?? 'a deleted event',
+    assignee_id: nameOf,
+    interest: capitalised,
+    deal_value_cents: (amount) => formatMoney(amount, values.deal_currency),
+  };
+  return Object.keys(FIELD_LABELS)
+    .filter((name) => name in values)
+    .map((name) => `${FIELD_LABELS[name]}: ${readable[name]?.(values[name]) ?? values[name]}`)
+    .join('\n');
+}
+
+const APP_ENTRIES = {
+  status: ({ from, to, deal_value_cents, deal_currency }) => ({
+    icon: STATUS_ICONS[to],
+    tone: to,
+    title: from === 'won' || (from === 'lost' && to !== 'won') ? 'Reopened' : `Marked ${to}`,
+    text: to === 'won' ? `Deal value: ${formatMoney(deal_value_cents, deal_currency)}` : null,
+  }),
+  assignment: ({ from, to }, { nameOf }) => ({
+    icon: 'account-arrow-right-outline',
+    title: to ? `Assigned to ${nameOf(to)}` : 'Left unassigned',
+    text: from && `Was with ${nameOf(from)}`,
+  }),
+  merge: ({ name, kind, values }, known) => ({
+    icon: 'call-merge',
+    title: `Merged with the ${kind} ${name}`,
+    text: displacedText(values, known),
+    cardPath: values.card_image_path,
+  }),
+  notes: ({ notes }) => ({ icon: 'note-edit-outline', title: 'Earlier notes', text: notes }),
+  conversion: () => ({
+    icon: 'account-convert-outline',
+    tone: 'success',
+    title: 'Converted to a contact',
+  }),
+  image: ({ card_image_path }) => ({
+    icon: 'card-account-details-outline',
+    title: 'Another business card',
+    cardPath: card_image_path,
+  }),
+};
+
+function followUpWords(followUp, person) {
+  const { label, icon, tone } = FOLLOW_UP_LOOKS[followUp.type];
+  const showsNext = person.kind === 'lead' && followUp.next_date;
+  return {
+    icon,
+    tone,
+    title: label,
+    text: followUp.outcome,
+    next: showsNext ? `Next follow-up: ${formatDay(followUp.next_date)}` : null,
+  };
+}
+
+const creationWords = (person) => ({
+  icon: 'plus',
+  title: person.converted_from
+    ? 'Added from a lead'
+    : `Captured ${person.source === 'scan' ? 'from a card' : 'by hand'}`,
+});
+
+/** The timeline's items, ending with the record's own start. `known` is `{nameOf, eventOf}`. */
+export function timelineItems(person, entries, { nameOf, eventOf }) {
+  const known = { eventOf, nameOf: (id) => nameOf(id) ?? 'a former member' };
+  const meta = (when, authorId, unsent) =>
+    joined([when, capitalised(known.nameOf(authorId)), unsent && 'Not sent yet']);
+
+  // A contact that took in a lead has that lead's history, but no pipeline to show it for.
+  const isShown = ({ type }) => person.kind === 'lead' || !PIPELINE_ENTRIES.includes(type);
+  const items = entries.filter(isShown).map((entry) => ({
+    id: entry.id,
+    tone: 'neutral',
+    ...(entry.isFollowUp
+      ? followUpWords(entry, person)
+      : APP_ENTRIES[entry.type](entry.detail, known)),
+    meta: meta(
+      entry.isFollowUp ? formatDay(entry.done_on) : formatTime(entry.at),
+      entry.author_id,
+      entry.unsent,
+    ),
+  }));
+  const start = {
+    id: person.id,
+    tone: 'neutral',
+    ...creationWords(person),
+    meta: meta(formatTime(person.created_at), person.owner_id),
+  };
+  return [...items, start];
+}

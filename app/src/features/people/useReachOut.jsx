@@ -1,0 +1,57 @@
+import { emailLink, fullName, phoneLink } from '@lead-capture/core';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { Linking } from 'react-native';
+import { ConfirmSheet, showToast } from '../../design-system';
+
+const WAYS = {
+  call: { link: phoneLink, noun: 'call', failure: 'The call was not started.' },
+  email: {
+    link: (person) => emailLink(person.email),
+    noun: 'e-mail',
+    failure: 'No mail app could be opened.',
+  },
+};
+
+/** True when another app took `url`. Otherwise shows `failure`. */
+export async function openLink(url, failure) {
+  try {
+    await Linking.openURL(url);
+    return true;
+  } catch {
+    showToast(failure, { type: 'error' });
+    return false;
+  }
+}
+
+/**
+ * `reachOut(person, 'call' | 'email')` opens the dialler or the mail app. `offer` is the sheet that
+ * waits for the user's return, to log what came of it.
+ */
+export function useReachOut() {
+  const navigation = useNavigation();
+  const [started, setStarted] = useState(null);
+
+  const reachOut = useCallback(async (person, type) => {
+    const { link, noun, failure } = WAYS[type];
+    if (await openLink(link(person), failure)) setStarted({ person, type, noun });
+  }, []);
+
+  function log() {
+    setStarted(null);
+    navigation.navigate('LogFollowUp', { personId: started.person.id, type: started.type });
+  }
+
+  const offer = (
+    <ConfirmSheet
+      visible={started !== null}
+      title={started && `Log this ${started.noun}?`}
+      message={started && `Note how it went with ${fullName(started.person)} while it is fresh.`}
+      confirmLabel={started && `Log ${started.noun}`}
+      cancelLabel="Not now"
+      onConfirm={log}
+      onClose={() => setStarted(null)}
+    />
+  );
+  return { reachOut, offer };
+}

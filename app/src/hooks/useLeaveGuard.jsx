@@ -1,0 +1,41 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { ConfirmSheet } from '../design-system';
+
+/**
+ * Asks before any kind of Back drops a form that `hasChanges`. Render `question`, and call `leave()`
+ * after saving.
+ */
+export function useLeaveGuard(hasChanges, { title }) {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+  const [heldAction, setHeldAction] = useState(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) =>
+    isSaved.current ? navigation.dispatch(action) : setHeldAction(action),
+  );
+
+  function leave() {
+    isSaved.current = true;
+    navigation.goBack();
+  }
+
+  function discard() {
+    setHeldAction(null);
+    navigation.dispatch(heldAction);
+  }
+
+  const question = (
+    <ConfirmSheet
+      danger
+      visible={heldAction !== null}
+      title={title}
+      message="What you typed has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={discard}
+      onClose={() => setHeldAction(null)}
+    />
+  );
+  return { question, leave };
+}
