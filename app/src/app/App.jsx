@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { DesignProvider } from '../design-system';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { AuthNavigator } from '../navigation/AuthNavigator';
 import { useSession } from '../stores/sessionStore';
+import { Crash } from './Crash';
 import { DeviceGate } from './DeviceGate';
 import { queryClient } from './queryClient';
 
@@ -27,7 +29,9 @@ export default function App() {
   return (
     <QueryClientProvider client={queryClient}>
       <DesignProvider>
-        <Screens />
+        <ErrorBoundary FallbackComponent={Crash}>
+          <Screens />
+        </ErrorBoundary>
       </DesignProvider>
     </QueryClientProvider>
   );

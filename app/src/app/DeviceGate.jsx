@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { EmptyState } from '../design-system';
+import { Button, EmptyState } from '../design-system';
 import { useTeamQuery } from '../hooks/device';
 import { closeDevice, openDevice, useDeviceStore } from '../stores/deviceStore';
-import { useSession } from '../stores/sessionStore';
+import { endSession, useSession } from '../stores/sessionStore';
 import { connectDevice } from './connectDevice';
 import { queryClient } from './queryClient';
 
@@ -14,7 +14,9 @@ function StoreProblem({ error, onRetry }) {
       title="Your records could not be opened"
       message={error.message}
       action={{ label: 'Try again', onPress: onRetry }}
-    />
+    >
+      <Button variant="quiet" label="Sign out" onPress={endSession} />
+    </EmptyState>
   );
 }
 

@@ -23,7 +23,10 @@ const REACTIONS = {
 /** Ties the device to the screens, the network and the app's focus. Gives the function that unties it. */
 export function connectDevice(device, serverUrl) {
   const unsubscribe = device.subscribe((event) => REACTIONS[event.type](event));
-  const stopWatching = watchConnection(serverUrl, device.sync.setOnline);
+  const stopWatching = watchConnection(serverUrl, (online) => {
+    device.sync.setOnline(online);
+    refresh('server');
+  });
   const focus = AppState.addEventListener('change', (state) =>
     device.sync.setForeground(state !== 'background'),
   );

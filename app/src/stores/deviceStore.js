@@ -2,6 +2,7 @@ import { createDevice } from '@lead-capture/device';
 import { create } from 'zustand';
 import { deleteDatabase, openDatabase } from '../native/database';
 import { newId } from '../native/ids';
+import { forgetStore, rememberStore } from './sessionStore';
 
 /** The open device, or the error that kept it from opening. */
 export const useDeviceStore = create(() => ({ device: null, error: null }));
@@ -20,23 +21,39 @@ async function closeOpenDevice() {
   await device?.close();
 }
 
+async function deviceFor(session) {
+  const sql = await openDatabase(storeName(session));
+  try {
+    return await createDevice({ ...session, sql, newId });
+  } catch (error) {
+    await sql.close();
+    throw error;
+  }
+}
+
 export const openDevice = (session) =>
   inTurn(async () => {
     await closeOpenDevice();
-    let sql;
     try {
-      sql = await openDatabase(storeName(session));
-      useDeviceStore.setState({ device: await createDevice({ ...session, sql, newId }) });
+      rememberStore(session);
+      useDeviceStore.setState({ device: await deviceFor(session) });
     } catch (error) {
       useDeviceStore.setState({ error });
-      await sql?.close();
     }
   });
 
 export const closeDevice = () => inTurn(closeOpenDevice);
 
-export const eraseDevice = (session) =>
+/** Reads a store other than the open one. It has no token, so it sends nothing. */
+export const readDevice = (store, read) =>
   inTurn(async () => {
-    await closeOpenDevice();
-    await deleteDatabase(storeName(session));
+    const device = await deviceFor(store);
+    return read(device).finally(device.close);
+  });
+
+/** Erases a store other than the open one. */
+export const eraseDevice = (store) =>
+  inTurn(async () => {
+    await deleteDatabase(storeName(store));
+    forgetStore(store);
   });

@@ -5,9 +5,12 @@ import { defaultServerAddress } from '../native/serverAddress';
 
 const SIGNED_OUT = { token: null, member: null, organisation: null, isCapturingOffline: false };
 
-/** Who is signed in. After an expiry the token is gone, and the member stays with their outbox. */
+/**
+ * Who is signed in. After an expiry the token is gone, and the member stays with their outbox.
+ * `stores` outlasts sign-out, because the server no longer tells a removed member where they were.
+ */
 export const useSession = create(
-  persist(() => ({ serverUrl: defaultServerAddress, ...SIGNED_OUT }), {
+  persist(() => ({ serverUrl: defaultServerAddress, stores: [], ...SIGNED_OUT }), {
     name: 'session',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
@@ -19,4 +22,25 @@ export const startSession = ({ serverUrl, token, member, organisation }) =>
 
 export const expireSession = () => useSession.setState({ token: null });
 
+export const setCapturingOffline = (isCapturingOffline) =>
+  useSession.setState({ isCapturingOffline });
+
 export const endSession = () => useSession.setState(SIGNED_OUT);
+
+/** The stores on this phone that belong to `member`, one for each organisation that they were in. */
+export const storesOf = (member) =>
+  useSession.getState().stores.filter((store) => store.member.id === member.id);
+
+const storesWithout = ({ member, organisation }) =>
+  useSession
+    .getState()
+    .stores.filter(
+      (store) => store.member.id !== member.id || store.organisation.id !== organisation.id,
+    );
+
+export function rememberStore({ member, organisation }) {
+  const store = { member: { id: member.id }, organisation: { id: organisation.id } };
+  useSession.setState({ stores: [...storesWithout(store), store] });
+}
+
+export const forgetStore = (store) => useSession.setState({ stores: storesWithout(store) });

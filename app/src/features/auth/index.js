@@ -1,2 +1,19 @@
-export const OrganisationScreen = () => null;
-export const signInScreens = { SignIn: () => null };
+import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+import { SignInScreen } from './screens/SignInScreen';
+import { SignUpScreen } from './screens/SignUpScreen';
+
+export { signOut } from './account';
+export { DeleteAccountSheet } from './components/DeleteAccountSheet';
+export {
+  NameField,
+  NewPasswordField,
+  OrganisationFields,
+  PasswordField,
+} from './components/fields';
+export { OrganisationScreen } from './screens/OrganisationScreen';
+
+export const signInScreens = {
+  SignIn: SignInScreen,
+  SignUp: SignUpScreen,
+  ResetPassword: ResetPasswordScreen,
+};

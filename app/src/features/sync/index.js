@@ -1,2 +1,12 @@
-export const syncScreens = {};
-export const SyncBanner = () => null;
+import { LeftBehindScreen } from './screens/LeftBehindScreen';
+import { SyncScreen } from './screens/SyncScreen';
+
+export { ConnectionNotice } from './components/ConnectionNotice';
+export { LeftBehindNotice } from './components/LeftBehindNotice';
+export { ProblemList } from './components/ProblemList';
+export { SyncBanner } from './components/SyncBanner';
+export { SyncStatusCard } from './components/SyncStatusCard';
+export { useIsConnected, useServerChange } from './hooks';
+export { LeftBehindScreen };
+
+export const syncScreens = { Sync: SyncScreen, LeftBehind: LeftBehindScreen };

@@ -1,0 +1,34 @@
+import { resetPasswordSchema } from '@lead-capture/core';
+import { Screen } from '../../../design-system';
+import { CodeField, EmailField, NewPasswordField, ServerField } from '../components/fields';
+import { FormCard } from '../components/FormCard';
+import { useSessionForm } from '../hooks';
+
+export function ResetPasswordScreen() {
+  const form = useSessionForm(resetPasswordSchema, 'resetPassword');
+  const { control, submit } = form;
+  return (
+    <Screen title="Set a new password">
+      <FormCard
+        form={form}
+        intro="Ask an organiser for a one-time code. If you are the only organiser, ask whoever runs your server."
+        submitLabel="Set password"
+      >
+        <EmailField control={control} {...form.thenFocus('code')} />
+        <CodeField
+          control={control}
+          name="code"
+          label="One-time code"
+          {...form.thenFocus('password')}
+        />
+        <NewPasswordField
+          control={control}
+          label="New password"
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        <ServerField control={control} onSubmitEditing={submit} />
+      </FormCard>
+    </Screen>
+  );
+}

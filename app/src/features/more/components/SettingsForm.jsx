@@ -1,0 +1,32 @@
+import { readForm } from '@lead-capture/core';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { Button, Card, Screen, showToast } from '../../../design-system';
+import { resolverFor } from '../../../utils/resolver';
+import { ConnectionNotice, useServerChange } from '../../sync';
+
+/** A screen that sends one form to the server's call named `call`. `children` gets `control`. */
+export function SettingsForm({ title, schema, defaultValues, call, doneMessage, children }) {
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: resolverFor((typed) => readForm(schema, typed)),
+    defaultValues,
+  });
+  const save = useServerChange((api, values) => api[call](values), {
+    form,
+    onDone() {
+      showToast(doneMessage);
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={title}
+      banner={<ConnectionNotice />}
+      footer={<Button label="Save" busy={save.busy} onPress={form.handleSubmit(save.run)} />}
+    >
+      <Card>{children(form.control)}</Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { isOrganiser } from '@lead-capture/core';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Icon,
+  MenuRow,
+  Pill,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../../design-system';
+import { useTeam } from '../../../hooks/device';
+import { formatCount } from '../../../utils/format';
+import { capitalised } from '../../../utils/labels';
+import { countryName } from '../../../utils/places';
+import { LeftBehindNotice, ProblemList, SyncStatusCard } from '../../sync';
+import { LeavingRows } from '../components/LeavingRows';
+
+const PROBLEMS_SHOWN = 3;
+
+export function MoreScreen({ navigation }) {
+  const { me, members, organisation } = useTeam();
+  const opens = (route) => () => navigation.navigate(route);
+
+  return (
+    <Screen title="More">
+      <Card onPress={opens('Profile')} label={`Profile: ${me.display_name}, ${me.role}`}>
+        <Row gap="md">
+          <Avatar name={me.display_name} size={52} />
+          <Stack gap="xxs" style={styles.identity}>
+            <Text variant="subheading">{me.display_name}</Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {me.email}
+            </Text>
+            <Row>
+              <Pill tone="brand" label={capitalised(me.role)} />
+            </Row>
+          </Stack>
+          <Icon name="chevron-right" />
+        </Row>
+      </Card>
+      <LeftBehindNotice />
+
+      <Section title="Sync">
+        <SyncStatusCard onPress={opens('Sync')} />
+      </Section>
+      <ProblemList first={PROBLEMS_SHOWN} />
+
+      <Section title={organisation.name}>
+        <Card divided>
+          <MenuRow
+            icon="calendar-star"
+            title="Events"
+            subtitle="Fairs and their leads"
+            onPress={opens('Events')}
+          />
+          <MenuRow
+            icon="account-group-outline"
+            title="Team"
+            subtitle={formatCount(members.filter(({ active }) => active).length, 'member')}
+            onPress={opens('Team')}
+          />
+          {isOrganiser(me) && (
+            <MenuRow
+              icon="domain"
+              title="Organisation"
+              subtitle={`${countryName(organisation.country)} · ${organisation.currency}`}
+              onPress={opens('OrganisationSettings')}
+            />
+          )}
+        </Card>
+      </Section>
+
+      <Section title="Account">
+        <Card divided>
+          <MenuRow icon="lock-outline" title="Change password" onPress={opens('Password')} />
+        </Card>
+        <LeavingRows />
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ identity: { flex: 1 } });

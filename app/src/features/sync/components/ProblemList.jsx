@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, ConfirmSheet, Row, Section, showToast } from '../../../design-system';
+import { useDevice } from '../../../hooks/device';
+import { useAction } from '../../../hooks/useAction';
+import { formatCount } from '../../../utils/format';
+import { useOutbox } from '../hooks';
+import { ItemCard } from './ItemCard';
+
+const FORMS = { people: 'RecordForm', follow_ups: 'LogFollowUp', events: 'EventForm' };
+const MORE_AT_A_TIME = 20;
+
+const reasonOf = ({ state, last_error }) =>
+  state === 'failed' ? `${last_error} It goes again when the server answers.` : last_error;
+
+function discardWarning({ label, summary, dependents }) {
+  const later = dependents > 0 ? `, with ${formatCount(dependents, 'later change')} to it` : '';
+  return `${label} (${summary.toLowerCase()}) has not reached your team. It will be erased from this phone${later}. This cannot be undone.`;
+}
+
+async function retryAndReport(device, { id }) {
+  await device.outbox.retry(id);
+  const { problems, waiting } = await device.outbox.list(Infinity);
+  const again = problems.find((item) => item.id === id);
+  if (again) throw new Error(again.last_error);
+  if (waiting.some((item) => item.id === id)) showToast('Waiting to be sent', { type: 'info' });
+  else showToast('Sent');
+}
+
+function Problem({ item, onDiscard }) {
+  const device = useDevice();
+  const navigation = useNavigation();
+  const retry = useAction(() => retryAndReport(device, item));
+  const edit = () => navigation.navigate(FORMS[item.table], { outboxItem: item });
+  const action = { compact: true, variant: 'secondary', style: styles.action };
+  return (
+    <ItemCard item={item} reason={reasonOf(item)}>
+      <Row wrap>
+        <Button {...action} label="Retry" busy={retry.busy} onPress={retry.run} />
+        {item.form ? <Button {...action} label="Edit" onPress={edit} /> : null}
+        <Button {...action} variant="dangerQuiet" label="Discard" onPress={onDiscard} />
+      </Row>
+    </ItemCard>
+  );
+}
+
+/** The items that did not go, or nothing. It starts with at most `first` of them. */
+export function ProblemList({ first = MORE_AT_A_TIME }) {
+  const device = useDevice();
+  const problems = useOutbox().data?.problems ?? [];
+  const [shown, setShown] = useState(first);
+  const [doomedId, setDoomedId] = useState(null);
+  const doomed = problems.find(({ id }) => id === doomedId);
+  const discard = useAction(async () => {
+    await device.outbox.discard(doomedId);
+    setDoomedId(null);
+    showToast('Discarded');
+  });
+  if (problems.length === 0) return null;
+
+  return (
+    <Section title="Not sent">
+      {problems.slice(0, shown).map((item) => (
+        <Problem key={item.id} item={item} onDiscard={() => setDoomedId(item.id)} />
+      ))}
+      {problems.length > shown ? (
+        <Button
+          variant="quiet"
+          label={`Show more (${problems.length - shown})`}
+          onPress={() => setShown(shown + MORE_AT_A_TIME)}
+        />
+      ) : null}
+      <ConfirmSheet
+        danger
+        visible={Boolean(doomed)}
+        title="Discard this change?"
+        message={doomed && discardWarning(doomed)}
+        confirmLabel="Discard"
+        cancelLabel="Keep it"
+        busy={discard.busy}
+        onConfirm={discard.run}
+        onClose={() => setDoomedId(null)}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { Button, Card, MenuRow, showToast, space } from '../../../design-system';
+import { useDevice, useSyncStatus } from '../../../hooks/device';
+import { useAction } from '../../../hooks/useAction';
+import { setCapturingOffline } from '../../../stores/sessionStore';
+import { formatTime } from '../../../utils/format';
+import { standingOf } from '../standing';
+
+const ALL_WELL = { tone: 'success', icon: 'cloud-check-outline', title: 'Up to date' };
+
+async function syncAndReport(device) {
+  await device.sync.now();
+  const { online, lastError, failed, pending } = await device.sync.status();
+  if (!online) throw new Error('You are offline. Sync starts by itself when you are back.');
+  if (lastError) throw new Error(lastError);
+  if (failed + pending === 0) showToast('Everything is synced');
+}
+
+export function SyncStatusCard({ onPress }) {
+  const device = useDevice();
+  const status = useSyncStatus();
+  const syncNow = useAction(() => syncAndReport(device));
+  if (!status) return null;
+
+  const { message, ...standing } = standingOf(status) ?? ALL_WELL;
+  const lastSync = status.lastSyncedAt
+    ? `Last synced ${formatTime(status.lastSyncedAt)}`
+    : 'Not synced yet';
+  const action = status.signedOut
+    ? { label: 'Sign in', icon: 'login', onPress: () => setCapturingOffline(false) }
+    : { label: 'Sync now', icon: 'sync', busy: syncNow.busy, onPress: syncNow.run };
+
+  return (
+    <Card style={styles.card}>
+      <MenuRow
+        {...standing}
+        subtitle={message ? `${message}\n${lastSync}` : lastSync}
+        onPress={onPress}
+      />
+      <Button variant="secondary" {...action} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: space.xs, gap: space.xs } });

@@ -1,0 +1,81 @@
+// Puts an outbox item into the words that its author would use.
+import { formatDay, formatMoney } from '../../utils/format';
+import { capitalised, FIELD_LABELS } from '../../utils/labels';
+
+const SUMMARIES = {
+  'people.update': 'Edit',
+  'people.delete': 'Deletion',
+  'people.restore': 'Undone deletion',
+  'people.merge': 'Merge',
+  'people.convert': 'Conversion to a contact',
+  'people.dismiss_duplicate': 'Marked as not a duplicate',
+  'follow_ups.insert': 'Follow-up',
+  'events.insert': 'New event',
+  'events.update': 'Edit of an event',
+  'events.delete': 'Deletion of an event',
+  'images.insert': 'Card photo',
+};
+
+const LABELS = {
+  ...FIELD_LABELS,
+  type: 'Type',
+  outcome: 'Outcome',
+  done_on: 'Date done',
+  next_date: 'Next follow-up',
+  name: 'Name',
+  venue: 'Venue',
+  start_date: 'Start date',
+  end_date: 'End date',
+  cost_cents: 'Cost',
+  currency: 'Currency',
+  member_ids: 'Members',
+};
+
+const summaryOf = ({ table, op, payload }) => SUMMARIES[`${table}.${op}`] ?? `New ${payload.kind}`;
+
+function textOf(name, values, { members, events, organisation }) {
+  const value = values[name];
+  const eventOf = (id) => events.find((event) => event.id === id);
+  const nameOf = (id) => members.find((member) => member.id === id)?.display_name;
+  if (value == null || value.length === 0) return '(none)';
+
+  switch (name) {
+    case 'type':
+    case 'status':
+    case 'interest':
+      return capitalised(value);
+    case 'done_on':
+    case 'next_date':
+    case 'next_follow_up':
+    case 'start_date':
+    case 'end_date':
+      return formatDay(value);
+    case 'cost_cents':
+    case 'deal_value_cents': {
+      const event = eventOf(values.event_id ?? values.id);
+      const currency = values.deal_currency ?? values.currency ?? event?.currency;
+      return formatMoney(value, currency ?? organisation.currency);
+    }
+    case 'event_id':
+      return eventOf(value)?.name ?? 'A deleted event';
+    case 'assignee_id':
+      return nameOf(value);
+    case 'member_ids':
+      return value.map(nameOf).join(', ');
+    case 'tags':
+      return value.join(', ');
+    default:
+      return value;
+  }
+}
+
+/** Adds `summary`, and `contents`: everything that was typed, one field to a line. */
+export function describeItem(item, names) {
+  const typed = item.payload?.changes ?? item.payload ?? {};
+  const values = { ...item.form?.before, ...item.payload, ...typed };
+  const contents = Object.keys(LABELS)
+    .filter((name) => name in typed)
+    .map((name) => `${LABELS[name]}: ${textOf(name, values, names)}`)
+    .join('\n');
+  return { ...item, summary: summaryOf(item), contents };
+}

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { space, Text } from '../../../design-system';
+
+/** A code large enough to read out across a stand. */
+export function Code({ children }) {
+  return (
+    <Text selectable center variant="title" color="brand" style={styles.code}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: space.xs } });

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button, ConfirmSheet, Notice, Sheet, showToast, Stack } from '../../../design-system';
+import { formatTime } from '../../../utils/format';
+import { useIsConnected, useServerChange } from '../../sync';
+import { Code } from './Code';
+
+function PasswordCode({ member, disabled }) {
+  const [reset, setReset] = useState(null);
+  const give = useServerChange((api) => api.giveResetCode(member.id), { onDone: setReset });
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="key-outline"
+        label="Give a password code"
+        disabled={disabled}
+        busy={give.busy}
+        onPress={give.run}
+      />
+      <Sheet
+        visible={Boolean(reset)}
+        title="Password code"
+        subtitle={
+          reset &&
+          `${member.display_name} enters this under “Forgotten your password?”, with ${member.email}. It works once, until ${formatTime(reset.expires_at)}.`
+        }
+        onClose={() => setReset(null)}
+      >
+        <Code>{reset?.code}</Code>
+      </Sheet>
+    </>
+  );
+}
+
+function Removal({ member, lastSynced, disabled }) {
+  const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+  const remove = useServerChange((api) => api.removeMember(member.id), {
+    onDone() {
+      showToast(`${member.display_name} removed`);
+      navigation.popTo('Team');
+    },
+  });
+  return (
+    <>
+      <Button
+        variant="dangerQuiet"
+        icon="account-remove-outline"
+        label="Remove from team"
+        disabled={disabled}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        danger
+        visible={isAsking}
+        title={`Remove ${member.display_name}?`}
+        message="They are signed out at once. Their leads become unassigned, anyone who reports to them moves up a level, and the invite code is renewed."
+        confirmLabel="Remove"
+        busy={remove.busy}
+        onConfirm={remove.run}
+        onClose={() => setAsking(false)}
+      >
+        <Notice
+          tone="warning"
+          title={lastSynced}
+          message="Leads that their phone has not sent yet will not reach the team. Ask them to sync first."
+        />
+      </ConfirmSheet>
+    </>
+  );
+}
+
+export function MemberActions(props) {
+  const disabled = !useIsConnected();
+  return (
+    <Stack>
+      <PasswordCode {...props} disabled={disabled} />
+      <Removal {...props} disabled={disabled} />
+    </Stack>
+  );
+}

@@ -1,0 +1,38 @@
+import { isOrganiser, ROLES } from '@lead-capture/core';
+import { Screen, Section } from '../../../design-system';
+import { useTeam } from '../../../hooks/device';
+import { formatCount } from '../../../utils/format';
+import { ConnectionNotice } from '../../sync';
+import { InviteCard } from '../components/InviteCard';
+import { MemberCard } from '../components/MemberCard';
+import { useLastSynced } from '../hooks';
+
+const byRoleAndName = (a, b) =>
+  ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.display_name.localeCompare(b.display_name);
+
+export function TeamScreen({ navigation }) {
+  const { me, members } = useTeam();
+  const lastSynced = useLastSynced();
+  const current = members.filter(({ active }) => active).sort(byRoleAndName);
+  const canChange = isOrganiser(me);
+
+  return (
+    <Screen
+      title="Team"
+      subtitle={formatCount(current.length, 'member')}
+      banner={canChange && <ConnectionNotice />}
+    >
+      {canChange ? <InviteCard /> : null}
+      <Section title="Members">
+        {current.map((member) => (
+          <MemberCard
+            key={member.id}
+            member={member}
+            lastSynced={lastSynced(member.id)}
+            onPress={canChange ? () => navigation.navigate('Member', { id: member.id }) : undefined}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
