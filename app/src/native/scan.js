@@ -29,10 +29,12 @@ export function prepareScanning() {
 
 /**
  * Turns a photo into `{image, lines, codes}` and removes its file. `image` is an upright base64
- * JPEG within the size limits, and is returned even when nothing could be read.
+ * JPEG within the size limits, and is returned even when nothing could be read. `onImage` gets the
+ * photo as it was taken, before the slower reading starts.
  */
-export async function scanPhoto({ uri }) {
+export async function scanPhoto({ uri }, { onImage } = {}) {
   const taken = await fitPhoto(uri).finally(() => discardPhoto(uri));
+  await onImage?.(taken.base64);
   const [reading, codes] = await Promise.all([
     readUpright(taken).catch(() => ({ image: taken.base64, lines: [] })),
     readCodes(taken).catch(() => []),

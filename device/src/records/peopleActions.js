@@ -1,11 +1,29 @@
-import { fullName, localDay } from '@lead-capture/core';
+import { dealCurrency, fullName, localDay, namesDiffer } from '@lead-capture/core';
 import { addImage } from '../store/images.js';
 import { getTeam } from '../store/meta.js';
 import { saveConfirmed } from '../store/records.js';
+import { docsOf } from '../store/sql.js';
 import { removeDraft } from './drafts.js';
 import { editableValues, updatePayload, withoutBlanks } from './payloads.js';
 import { getPerson } from './peopleQueries.js';
 import { perform } from './perform.js';
+
+/** The currency that the user saw beside the amount. The event may be gone by the time it is sent. */
+async function shownCurrency(tx, lead) {
+  if (lead.deal_value_cents == null) return null;
+  const { organisation } = await getTeam(tx);
+  const events = docsOf(await tx.all('SELECT doc FROM events WHERE id = ?', [lead.event_id ?? null]));
+  return dealCurrency(lead, events.find(({ deleted_at }) => !deleted_at), organisation);
+}
+
+/** Among the records that the Duplicate sheet showed, this person's own of the other kind. */
+async function counterpartId(tx, person, shownIds = []) {
+  for (const id of shownIds) {
+    const shown = await getPerson(tx, id);
+    if (shown && shown.kind !== person.kind && !namesDiffer(person, shown)) return shown.id;
+  }
+  return null;
+}
 
 /** Each action is one transaction: the record and its outbox item are stored together or not at all. */
 export function peopleActions(parts) {
@@ -17,7 +35,12 @@ export function peopleActions(parts) {
     const { organisation } = await getTeam(tx);
     const payload = updatePayload('people', before, values, organisation);
     if (!payload) return before;
-    return act(tx, 'update', { ...payload, ...withoutBlanks({ distinct_from: distinctFrom }) });
+    const edited = { ...before, ...payload.changes };
+    if (payload.changes.deal_value_cents != null) {
+      payload.changes.deal_currency = await shownCurrency(tx, edited);
+    }
+    const link_to = await counterpartId(tx, edited, distinctFrom);
+    return act(tx, 'update', { ...payload, ...withoutBlanks({ distinct_from: distinctFrom, link_to }) });
   }
 
   async function createIn(tx, values, { id, image, distinctFrom, mergeInto }) {
@@ -31,8 +54,10 @@ export function peopleActions(parts) {
         kind: values.kind,
         source: values.source,
         contact_id: values.contact_id,
+        deal_currency: await shownCurrency(tx, values),
         created_at: now,
         distinct_from: distinctFrom,
+        link_to: await counterpartId(tx, values, distinctFrom),
         merge_into_id: mergeInto?.id,
         merge_into_status: mergeInto?.status,
       }),
@@ -59,11 +84,14 @@ export function peopleActions(parts) {
     create: (values, { id = newId(), ...options } = {}) =>
       commit(async (tx) => (await getPerson(tx, id)) ?? createIn(tx, values, { id, ...options })),
 
-    /** `before` is the record as the user saw it. `mergeWith` is an id to merge with afterwards. */
-    update: (before, values, { distinctFrom, mergeWith } = {}) =>
+    /**
+     * `before` is the record as the user saw it. `mergeWith` is an id to merge with afterwards.
+     * Only the form that holds a draft gives `draftId`, so a quick change elsewhere leaves it be.
+     */
+    update: (before, values, { distinctFrom, mergeWith, draftId } = {}) =>
       commit(async (tx) => {
         const record = await updateIn(tx, before, values, distinctFrom);
-        await removeDraft(tx, before.id);
+        if (draftId) await removeDraft(tx, draftId);
         return mergeWith ? act(tx, 'merge', { id: record.id, other_id: mergeWith }) : record;
       }),
 
@@ -83,10 +111,11 @@ export function peopleActions(parts) {
 
     /** Gives the lead, whose `contact_id` is the contact. `link_to` names an existing contact. */
     convert: (id, { deal_value_cents, deal_currency, link_to } = {}) =>
-      commitOne(
-        'convert',
-        withoutBlanks({ id, contact_id: newId(), deal_value_cents, deal_currency, link_to }),
-      ),
+      commit(async (tx) => {
+        const lead = { ...(await getPerson(tx, id)), deal_value_cents };
+        const deal = { deal_value_cents, deal_currency: deal_currency ?? (await shownCurrency(tx, lead)) };
+        return act(tx, 'convert', withoutBlanks({ id, contact_id: newId(), ...deal, link_to }));
+      }),
 
     /** Gives the function that undoes it. */
     async remove(id) {
@@ -120,6 +149,8 @@ export function peopleActions(parts) {
 
 /** The present time of day on `day`, so that follow-ups entered for one day keep their order. */
 export function timeOn(day, now) {
+  // Setting the day again would move the hour that repeats when the clocks go back.
+  if (day === localDay(now)) return now.toJSON();
   const [year, month, date] = day.split('-').map(Number);
   const moment = new Date(now);
   moment.setFullYear(year, month - 1, date);
