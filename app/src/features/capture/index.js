@@ -1,2 +1,13 @@
-export const captureScreens = {};
-export const DraftsNotice = () => null;
+import { CaptureScreen } from './screens/CaptureScreen';
+import { CardScanScreen } from './screens/CardScanScreen';
+import { DraftsScreen } from './screens/DraftsScreen';
+import { RecordFormScreen } from './screens/RecordFormScreen';
+
+export { DraftsNotice } from './components/DraftsNotice';
+
+export const captureScreens = {
+  Capture: CaptureScreen,
+  CardScan: CardScanScreen,
+  RecordForm: RecordFormScreen,
+  Drafts: DraftsScreen,
+};

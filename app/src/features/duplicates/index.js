@@ -1,1 +1,3 @@
-export const PossibleDuplicateCard = () => null;
+export { DuplicateSheet } from './components/DuplicateSheet';
+export { PossibleDuplicateCard } from './components/PossibleDuplicateCard';
+export { contactToLink } from './contactToLink';

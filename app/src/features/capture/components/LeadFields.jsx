@@ -1,0 +1,68 @@
+import { assignableMembers, canManage, INTERESTS } from '@lead-capture/core';
+import { useWatch } from 'react-hook-form';
+import { FormAmountField } from '../../../components/FormAmountField';
+import { Card, FormChoiceField, FormSelectField, Section } from '../../../design-system';
+import { useTeam } from '../../../hooks/device';
+import { FIELD_LABELS, memberOptions, tonedOptions } from '../../../utils/labels';
+import { currencyFor, statusChoices } from '../formValues';
+import { EventField } from './EventField';
+
+export function InterestField({ control }) {
+  return (
+    <FormChoiceField
+      clearable
+      control={control}
+      name="interest"
+      label={FIELD_LABELS.interest}
+      options={tonedOptions(INTERESTS)}
+    />
+  );
+}
+
+export function LeadFields({ control, context }) {
+  const { me, members } = useTeam();
+  const [status, eventId, assigneeId] = useWatch({
+    control,
+    name: ['status', 'event_id', 'assignee_id'],
+  });
+  const statuses = statusChoices(context.before, me);
+  // The present assignee is shown even when they are outside this manager's team.
+  const assignable = assignableMembers(me, members);
+  const assignees = members.filter((one) => one.id === assigneeId || assignable.includes(one));
+
+  return (
+    <Section title="Pipeline">
+      <Card>
+        <EventField control={control} name="event_id" />
+        {canManage(me) ? (
+          <FormSelectField
+            clearable
+            control={control}
+            name="assignee_id"
+            label={FIELD_LABELS.assignee_id}
+            icon="account-arrow-right-outline"
+            placeholder="Unassigned"
+            options={memberOptions(assignees)}
+          />
+        ) : null}
+        <FormSelectField
+          control={control}
+          name="status"
+          label={FIELD_LABELS.status}
+          icon="flag-outline"
+          options={tonedOptions(statuses)}
+          disabled={statuses.length === 1}
+          hint={statuses.length === 1 ? 'Only a manager can reopen a closed lead.' : undefined}
+        />
+        {status === 'won' ? (
+          <FormAmountField
+            control={control}
+            name="deal_value_cents"
+            label={FIELD_LABELS.deal_value_cents}
+            currency={currencyFor(eventId, context)}
+          />
+        ) : null}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,90 @@
+// A Record Form always works on a draft: `{id, kind, values, review}`, with `isScan` and `image` for
+// a card, `contactId` for a contact's new lead, and `before` for an edit. It is stored once touched.
+import { activeEvent, fullName, IDENTITY_FIELDS, localDay } from '@lead-capture/core';
+import { newId } from '../../native/ids';
+import { changedNames, formValuesOf, pick, withAllowedChoices } from './formValues';
+import { NO_REVIEW } from './scanDraft';
+
+const LAST_EVENT = 'last event';
+
+export const rememberEvent = (device, eventId) => device.setPreference(LAST_EVENT, eventId);
+
+export async function activeEventId(device) {
+  const { me } = await device.team();
+  const event = activeEvent(await device.events.list(), {
+    memberId: me.id,
+    today: localDay(new Date()),
+    lastUsedId: await device.preference(LAST_EVENT),
+  });
+  return event?.id ?? null;
+}
+
+/** With no `eventId` the active event is taken; null means none. */
+export async function newDraft(device, { kind, eventId, contactId }) {
+  const { organisation } = await device.team();
+  const contact = contactId && (await device.people.get(contactId));
+  const event_id = eventId === undefined ? await activeEventId(device) : eventId;
+  const record = { ...(contact && pick(contact, IDENTITY_FIELDS)), kind, event_id };
+  const values = formValuesOf(record, organisation);
+  return { id: newId(), kind, contactId, values, untouched: values, review: NO_REVIEW };
+}
+
+/** An edit is stored as its changes alone, and laid over the record as it is now. */
+async function editDraft(device, id) {
+  const { organisation } = await device.team();
+  const [person, stored] = await Promise.all([device.people.get(id), device.drafts.get(id)]);
+  if (!person) return stored && { ...stored, isOrphan: true };
+  const before = { ...person, ...stored?.seen };
+  const untouched = formValuesOf(before, organisation);
+  const values = { ...untouched, ...stored?.values };
+  const isStored = Boolean(stored);
+  return { id, kind: person.kind, before, values, untouched, review: NO_REVIEW, isStored };
+}
+
+async function storedDraft(device, id) {
+  const stored = await device.drafts.get(id);
+  return stored?.editOf ? editDraft(device, id) : stored && { ...stored, isStored: true };
+}
+
+async function correctionDraft(device, outboxItem) {
+  const { organisation } = await device.team();
+  const { before, values: refused } = outboxItem.form;
+  const values = formValuesOf(refused, organisation);
+  return { kind: refused.kind, before, outboxItem, values, untouched: values, review: NO_REVIEW };
+}
+
+function draftFor(device, params) {
+  if (params.outboxItem) return correctionDraft(device, params.outboxItem);
+  if (params.draftId) return storedDraft(device, params.draftId);
+  if (params.personId) return editDraft(device, params.personId);
+  return newDraft(device, params);
+}
+
+/** The draft that a route's `params` name, or null when it is gone. */
+export async function openDraft(device, params) {
+  const draft = await draftFor(device, params);
+  if (!draft || draft.isOrphan) return draft;
+  const { me } = await device.team();
+  return { ...draft, values: withAllowedChoices(draft.values, draft.before, me) };
+}
+
+export const isWorthKeeping = (draft, values) =>
+  Boolean(draft.isScan) || changedNames(values, draft.untouched).length > 0;
+
+/** What to store of `draft` when its form holds `values`. The image is stored when it is taken. */
+export function toStored(draft, { review, ...values }) {
+  const { id, kind, before, contactId, isScan, untouched } = draft;
+  if (!before) return { id, kind, contactId, isScan, untouched, values, review };
+  const changed = changedNames(values, untouched);
+  // The server needs the notes and tags that the editor saw, to keep what colleagues added since.
+  const seen = pick(
+    before,
+    ['notes', 'tags'].filter((name) => changed.includes(name)),
+  );
+  return { id, kind, editOf: fullName(before), values: pick(values, changed), seen };
+}
+
+export function draftTitle({ editOf, isScan, kind, values }) {
+  const known = editOf || fullName(values) || values.company || values.email || values.phone;
+  return known || (isScan ? 'Scanned card' : `Unnamed ${kind}`);
+}

@@ -1,0 +1,27 @@
+// Moves within the capture flow replace its finished screens, so Back never returns to one.
+const STEPS = ['CardScan', 'RecordForm'];
+const LISTS = { lead: 'Leads', contact: 'Contacts' };
+
+function showOver(navigation, routes, route) {
+  navigation.reset({ index: routes.length, routes: [...routes, route] });
+}
+
+const routesBeneath = (navigation) =>
+  navigation.getState().routes.filter(({ name }) => !STEPS.includes(name));
+
+export const showStep = (navigation, name, params) =>
+  showOver(navigation, routesBeneath(navigation), { name, params });
+
+/** Shows a saved record. Back then leads to its list, or to the screen that opened the form. */
+export function showRecord(navigation, record, wasEdit) {
+  const routes = routesBeneath(navigation);
+  const detail = { name: 'PersonDetail', params: { id: record.id } };
+  const opener = routes.at(-1);
+  if (opener.name === 'Capture') {
+    showOver(navigation, [{ ...routes[0], params: { screen: LISTS[record.kind] } }], detail);
+  } else if (opener.name === 'PersonDetail' && (wasEdit || opener.params.id === record.id)) {
+    showOver(navigation, routes.slice(0, -1), { ...opener, ...detail });
+  } else {
+    showOver(navigation, routes, detail);
+  }
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { Button, Card, Icon, MenuRow, Screen, Stack } from '../../../design-system';
+import { useEvents } from '../../../hooks/device';
+import { DraftsNotice } from '../components/DraftsNotice';
+import { EventField } from '../components/EventField';
+import { activeEventId } from '../drafts';
+import { useReadOnce } from '../hooks';
+
+const KIND_CHOICES = {
+  lead: {
+    icon: 'account-star-outline',
+    title: 'Lead',
+    subtitle: 'An opportunity to follow up until it is won or lost',
+  },
+  contact: {
+    icon: 'card-account-details-outline',
+    title: 'Contact',
+    subtitle: 'A lasting relationship, outside the pipeline',
+  },
+};
+
+function KindChoice({ kind, isChosen, onPress }) {
+  const mark = (
+    <Icon
+      name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
+      size={22}
+      color={isChosen ? 'brand' : 'outline'}
+    />
+  );
+  return (
+    <Card
+      divided
+      role="radio"
+      aria-checked={isChosen}
+      label={KIND_CHOICES[kind].title}
+      selected={isChosen}
+      onPress={onPress}
+    >
+      <MenuRow {...KIND_CHOICES[kind]} trailing={mark} />
+    </Card>
+  );
+}
+
+export function CaptureScreen({ navigation }) {
+  const events = useEvents().data ?? [];
+  const activeId = useReadOnce(activeEventId).data;
+  const [kind, setKind] = useState('lead');
+  const [pickedId, setPickedId] = useState();
+  const eventId = pickedId === undefined ? activeId : pickedId;
+  const start = (screen) =>
+    navigation.navigate(screen, { kind, eventId: kind === 'lead' ? eventId : null });
+
+  const footer = (
+    <>
+      <Button
+        variant="secondary"
+        icon="keyboard-outline"
+        label="Manual entry"
+        onPress={() => start('RecordForm')}
+      />
+      <Button icon="line-scan" label="Scan card" onPress={() => start('CardScan')} />
+    </>
+  );
+
+  return (
+    <Screen title="Capture" footer={footer}>
+      <Stack role="radiogroup" aria-label="Save as">
+        {Object.keys(KIND_CHOICES).map((choice) => (
+          <KindChoice
+            key={choice}
+            kind={choice}
+            isChosen={choice === kind}
+            onPress={() => setKind(choice)}
+          />
+        ))}
+      </Stack>
+      {kind === 'lead' && events.length > 0 ? (
+        <EventField
+          value={eventId}
+          hint={eventId && eventId === activeId ? 'You are at this event today.' : undefined}
+          onChange={setPickedId}
+        />
+      ) : null}
+      <DraftsNotice />
+    </Screen>
+  );
+}

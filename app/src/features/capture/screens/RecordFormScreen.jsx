@@ -1,0 +1,50 @@
+import { Card, DetailRow, Notice, QueryView, Screen } from '../../../design-system';
+import { FIELD_LABELS } from '../../../utils/labels';
+import { RecordForm } from '../components/RecordForm';
+import { openDraft } from '../drafts';
+import { TEXT_FIELDS } from '../formValues';
+import { useReadOnce } from '../hooks';
+
+const GONE = {
+  icon: 'account-off-outline',
+  title: 'This record is no longer here',
+  message: 'It was saved, deleted or given to a colleague. Go back to the list.',
+};
+
+/** An edit whose record has left the phone. What was typed stays readable until it is discarded. */
+function OrphanedEdit({ draft: { editOf, values } }) {
+  const typed = [...TEXT_FIELDS, 'tags'].filter((name) => values[name]?.length > 0);
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={`${editOf} is no longer on this phone`}
+        message="These changes cannot be saved. Copy what you need, then discard the draft."
+      />
+      {typed.length > 0 ? (
+        <Card divided>
+          {typed.map((name) => (
+            <DetailRow
+              key={name}
+              label={FIELD_LABELS[name]}
+              value={[values[name]].flat().join(', ')}
+            />
+          ))}
+        </Card>
+      ) : null}
+    </>
+  );
+}
+
+export function RecordFormScreen({ route: { params } }) {
+  const query = useReadOnce((device) => openDraft(device, params));
+  const draft = query.data;
+  if (draft && !draft.isOrphan) return <RecordForm draft={draft} torch={params.torch} />;
+  return (
+    <Screen title={query.isPending ? 'Opening…' : 'Draft'}>
+      <QueryView query={query} empty={GONE} skeletons={2}>
+        {() => <OrphanedEdit draft={draft} />}
+      </QueryView>
+    </Screen>
+  );
+}

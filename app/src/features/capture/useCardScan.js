@@ -1,0 +1,53 @@
+import { readScan } from '@lead-capture/core';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useDevice, useTeam } from '../../hooks/device';
+import { useAction } from '../../hooks/useAction';
+import { tapFeedback } from '../../native/haptics';
+import { prepareScanning, scanPhoto } from '../../native/scan';
+import { newDraft } from './drafts';
+import { withReading } from './scanDraft';
+
+/**
+ * Takes a photo with `camera` and reads it into a draft, whose id goes to `onRead`. With `retakeId`
+ * it replaces that draft's card. `photo` is the image while it is being read.
+ */
+export function useCardScan(camera, { kind, eventId, retakeId }, onRead) {
+  const device = useDevice();
+  const navigation = useNavigation();
+  const { country } = useTeam().organisation;
+  const [photo, setPhoto] = useState(null);
+
+  useEffect(() => {
+    prepareScanning();
+  }, []);
+
+  async function read(taken) {
+    const draft = retakeId
+      ? await device.drafts.get(retakeId)
+      : { ...(await newDraft(device, { kind, eventId })), isScan: true };
+
+    async function onImage(image) {
+      if (!retakeId) await device.drafts.save({ ...draft, image });
+      setPhoto(image);
+    }
+    const { image, ...seen } = await scanPhoto(taken, { onImage });
+
+    // Back during a retake returns to the form, which keeps the card that it had.
+    if (retakeId && !navigation.isFocused()) return;
+    await device.drafts.save({ ...withReading(draft, readScan(seen, { country })), image });
+    if (navigation.isFocused()) onRead(draft.id);
+  }
+
+  const { run, busy } = useAction(async () => {
+    tapFeedback();
+    try {
+      await read(await camera.current.takePhoto());
+    } catch (error) {
+      setPhoto(null);
+      throw error;
+    }
+  });
+
+  return { take: run, busy, photo };
+}

@@ -1,0 +1,62 @@
+// The words for core's duplicate reasons and merge advice.
+import { fullName, sameValue } from '@lead-capture/core';
+import { formatDay, formatMoney } from '../../utils/format';
+import { capitalised, FIELD_LABELS } from '../../utils/labels';
+
+export const REASONS = {
+  email: 'Same e-mail',
+  phone: 'Same phone',
+  name: 'Same name and company',
+  similar_email: 'Similar e-mail',
+  similar_phone: 'Similar phone',
+  similar_name: 'Similar name and company',
+};
+
+const CAUTIONS = {
+  switchboard: () => 'The names differ, so this number may be a switchboard.',
+  closed_lead: () => 'One lead is closed and the other is open. Keep both if this is a new deal.',
+  two_wins: () => 'Both leads are won. After a merge, only one value counts in reports.',
+  leaves_pipeline: () => 'The contact is kept, so the lead will leave the pipeline.',
+  stays_lead: () => 'The lead is kept, so this person will not be in Contacts.',
+  leaves_event: (id, names) => `The newer lead will no longer count for ${names.event(id)}.`,
+  leaves_colleague: (id, names) => `The newer record will leave ${names.member(id)}’s list.`,
+};
+
+/** `names` is `{member(id), event(id)}`. */
+export const cautionsOf = ({ cautions }, names) =>
+  cautions.map(({ code, id }) => CAUTIONS[code](id, names));
+
+export const mergeLabel = ({ linksOnly }, label) => (linksOnly ? 'Link to contact' : label);
+
+const SHOWN_AS = {
+  tags: ({ tags }) => tags.join(', '),
+  event_id: ({ event_id }, names) => names.event(event_id),
+  assignee_id: ({ assignee_id }, names) => names.member(assignee_id),
+  interest: ({ interest }) => capitalised(interest),
+  status: ({ status }) => capitalised(status),
+  next_follow_up: ({ next_follow_up }) => formatDay(next_follow_up),
+  deal_value_cents: ({ deal_value_cents, deal_currency }) =>
+    formatMoney(deal_value_cents, deal_currency),
+};
+
+const rowsOf = (values, isShown, names) =>
+  Object.keys(FIELD_LABELS)
+    .filter((name) => values[name] != null && isShown(name))
+    .map((name) => ({
+      label: FIELD_LABELS[name],
+      value: SHOWN_AS[name]?.(values, names) ?? values[name],
+    }));
+
+/** A merge as a `summary`, the values that the kept record `gains`, and those `displaced`. */
+export function describeMerge({ kept, plan, linksOnly }, names) {
+  if (linksOnly) {
+    const summary =
+      'A won lead stays in reports, so it is linked to the contact and both are kept.';
+    return { summary, gains: [], displaced: [] };
+  }
+  return {
+    summary: `The older ${kept.kind}, ${fullName(kept)}, is kept. Follow-ups and cards move to it.`,
+    gains: rowsOf(plan.record, (name) => !sameValue(kept[name], plan.record[name]), names),
+    displaced: rowsOf(plan.displaced, () => true, names),
+  };
+}
