@@ -1,5 +1,4 @@
 import { HEADERS } from '@lead-capture/core';
-import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
@@ -18,19 +17,23 @@ const CONTENT_SECURITY = {
   'upgrade-insecure-requests': null,
 };
 
-export function createApp({ db, log, webFolder }) {
-  const app = express().set('etag', false);
+export function createApp({ db, log, webFolder, trustProxy, signUpsPerHour }) {
+  const app = express().set('etag', false).set('trust proxy', trustProxy);
   app.use(requestLog(log));
-  app.use(helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY } }));
+  app.use(
+    helmet({
+      contentSecurityPolicy: { directives: CONTENT_SECURITY },
+      strictTransportSecurity: { includeSubDomains: false },
+    }),
+  );
   // Any origin may call: the token is sent by hand, never by the browser as a cookie would be.
-  app.use(cors({ exposedHeaders: Object.values(HEADERS), maxAge: 7200 }));
-  app.use(compression({ level: 1 }));
+  app.use(cors({ exposedHeaders: [...Object.values(HEADERS), 'Retry-After'], maxAge: 7200 }));
   app.use((_req, res, next) => {
     res.set({ [HEADERS.server]: '1', 'Cache-Control': 'no-store' });
     next();
   });
-  app.use(apiRoutes(db));
-  if (webFolder) app.use(webApp(webFolder));
+  app.use(apiRoutes(db, { log, signUpsPerHour }));
+  if (webFolder) app.use(webApp(webFolder, log));
   app.use(unknownRoute, answerErrors(log));
   return app;
 }

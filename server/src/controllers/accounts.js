@@ -3,14 +3,15 @@ import { changeProfile, deleteAccount } from '../services/account.js';
 import * as auth from '../services/auth.js';
 import { showIdentity } from '../services/identity.js';
 
-export function accountsController(db) {
+export function accountsController(db, throttle) {
   const change = (req, work) => db.asAccount(req.token, work, { writing: true });
   const show = async (req, res) => res.json(await db.asAccount(req.token, showIdentity));
 
   return {
-    signUp: async (req, res) => res.json(await auth.signUp(db, req.body)),
-    signIn: async (req, res) => res.json(await auth.signIn(db, req.body)),
-    resetPassword: async (req, res) => res.json(await auth.resetPassword(db, req.body)),
+    signUp: async (req, res) => res.json(await auth.signUp(db, throttle(req.ip), req.body)),
+    signIn: async (req, res) => res.json(await auth.signIn(db, throttle(req.ip), req.body)),
+    resetPassword: async (req, res) =>
+      res.json(await auth.resetPassword(db, throttle(req.ip), req.body)),
     show,
 
     async signOut(req, res) {
@@ -24,7 +25,7 @@ export function accountsController(db) {
     },
 
     async changePassword(req, res) {
-      await auth.changePassword(db, req.token, req.body);
+      await auth.changePassword(db, throttle(req.ip), req.token, req.body);
       res.status(204).end();
     },
 

@@ -3,15 +3,23 @@ import { showIdentity } from '../services/identity.js';
 import * as members from '../services/members.js';
 import * as organisations from '../services/organisations.js';
 
-export function teamController(db) {
-  const entering = (service) => async (req, res) => {
-    await db.asAccount(req.token, (session) => service(session, req.body), { writing: true });
-    res.json(await db.asAccount(req.token, showIdentity));
-  };
+export function teamController(db, throttle) {
+  const enter = (req, service) =>
+    db.asAccount(req.token, (session) => service(session, req.body), { writing: true });
 
   return {
-    create: entering(organisations.createOrganisation),
-    join: entering(organisations.joinOrganisation),
+    async create(req, res) {
+      await enter(req, organisations.createOrganisation);
+      res.json(await db.asAccount(req.token, showIdentity));
+    },
+
+    async join(req, res) {
+      const accountId = await db.asAccount(req.token, ({ account }) => account.id);
+      await throttle(req.ip).guess('invite code', accountId, () =>
+        enter(req, organisations.joinOrganisation),
+      );
+      res.json(await db.asAccount(req.token, showIdentity));
+    },
 
     async change(req, res) {
       await db.write(req.token, (session) => organisations.changeOrganisation(session, req.body));

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+// Phones sync all day, so what went well is logged only on request.
+function levelOf(req, { statusCode }) {
+  if (statusCode === 429) return 'warn';
+  return req.route && statusCode >= 400 ? 'info' : 'debug';
+}
+
 /** Logs the route's pattern and never its address or body, which can hold contact details. */
 export const requestLog = (log) => (req, res, next) => {
   const started = performance.now();
@@ -12,9 +18,10 @@ export const requestLog = (log) => (req, res, next) => {
       method: req.method,
       route: req.route?.path,
       status: res.statusCode,
+      code: res.locals.errorCode,
       ms,
     };
-    log[req.route ? 'info' : 'debug'](entry, 'request');
+    log[levelOf(req, res)](entry, 'request');
   });
   next();
 };

@@ -1,15 +1,24 @@
 import { Refusal } from '@lead-capture/core';
 import { Server } from 'socket.io';
+import { createRelay } from './relay.js';
 
 const memberRoom = (id) => `member:${id}`;
 const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 
-/** The socket only ever says "changed". What a member then gets is decided by the pull. */
-export function startLiveUpdates(httpServer, db) {
+/**
+ * The socket only ever says "changed". What a member then gets is decided by the pull.
+ * Gives the function that stops it.
+ */
+export async function startLiveUpdates(httpServer, db, log) {
+  // While the relay was cut off, other processes may have announced changes.
+  const onListening = () => io.local.emit('changed');
+  const relay = db.pool && createRelay(db.pool, { log, onListening });
   const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
+    connectTimeout: 15_000,
+    adapter: relay?.adapter,
   });
 
   io.use(async (socket, next) => {
@@ -32,5 +41,10 @@ export function startLiveUpdates(httpServer, db) {
   db.notices.on('signedOut', ({ tokenHashes }) => {
     if (tokenHashes.length > 0) io.in(tokenHashes.map(sessionRoom)).disconnectSockets(true);
   });
-  return io;
+
+  await relay?.settled();
+  return async () => {
+    await relay?.settled();
+    await io.close();
+  };
 }

@@ -1,17 +1,24 @@
+import compression from 'compression';
 import { Router } from 'express';
 import { accountsController } from '../controllers/accounts.js';
+import { healthController } from '../controllers/health.js';
 import { recordsController } from '../controllers/records.js';
 import { teamController } from '../controllers/team.js';
 import { bearerToken as signedIn } from '../middleware/bearerToken.js';
 import { formBody, imageBody, pushBody } from '../middleware/bodies.js';
+import { largeBodies } from '../middleware/largeBodies.js';
+import { createThrottle } from '../services/throttle.js';
 
-export function apiRoutes(db) {
-  const accounts = accountsController(db);
-  const team = teamController(db);
+export function apiRoutes(db, { log, signUpsPerHour }) {
+  const throttle = createThrottle(db, { signUpsPerHour });
+  const accounts = accountsController(db, throttle);
+  const team = teamController(db, throttle);
   const records = recordsController(db);
+  const withLargeBody = largeBodies(db);
 
   return Router()
-    .get('/health', async (_req, res) => res.json(await db.asSystem(() => ({ status: 'ok' }))))
+    .use(['/sync', '/members'], compression({ level: 1 }))
+    .get('/health', healthController(db, log))
 
     .post('/auth/signup', formBody, accounts.signUp)
     .post('/auth/signin', formBody, accounts.signIn)
@@ -32,9 +39,9 @@ export function apiRoutes(db) {
     .post('/members/:id/reset-code', signedIn, team.giveResetCode)
 
     .get('/sync', signedIn, records.pull)
-    .post('/sync/push', signedIn, pushBody, records.push)
+    .post('/sync/push', signedIn, withLargeBody(pushBody, records.push))
     .post('/people/:id/merge', signedIn, formBody, records.merge)
-    .post('/images', signedIn, imageBody, records.uploadImage)
+    .post('/images', signedIn, withLargeBody(imageBody, records.uploadImage))
     .get('/images/:id', signedIn, records.showImage)
     .get('/reports/pipeline', signedIn, records.pipelineReport)
     .get('/reports/events/:id', signedIn, records.eventReport);

@@ -34,9 +34,10 @@ async function leaveOrganisation(session) {
 /** Also erases the name from organisations that the account was removed from earlier. */
 export async function deleteAccount(session) {
   const { id } = session.account;
+  // First, so that a join that is under way either ends before the look-up below or fails.
+  await endSessionsOf(session, id);
+  await deleteAccountRow(session, id);
   for (const orgId of await team.findMemberships(session, id)) {
     if (await session.enterOrganisation(orgId)) await leaveOrganisation(session);
   }
-  await endSessionsOf(session, id);
-  await deleteAccountRow(session, id);
 }

@@ -22,8 +22,9 @@ async function openSession(db, prepare) {
   return { token, ...(await db.asAccount(token, showIdentity)) };
 }
 
-export async function signUp(db, body) {
+export async function signUp(db, throttle, body) {
   const { email, password, display_name } = readForm(signUpSchema, body);
+  await throttle.signUp();
   const account = {
     id: randomUUID(),
     email,
@@ -36,8 +37,7 @@ export async function signUp(db, body) {
   });
 }
 
-export async function signIn(db, body) {
-  const { email, password } = readForm(signInSchema, body);
+async function signInWithPassword(db, email, password) {
   const wrong = new Refusal(401, 'wrong_password', 'The e-mail address or the password is wrong.');
   const account = await db.asSystem((session) => accounts.findAccount(session, email));
   if (!(await passwordMatches(password, account?.password_hash))) throw wrong;
@@ -49,15 +49,21 @@ export async function signIn(db, body) {
   });
 }
 
-export async function changePassword(db, token, body) {
+export function signIn(db, throttle, body) {
+  const { email, password } = readForm(signInSchema, body);
+  return throttle.guess('password', email, () => signInWithPassword(db, email, password));
+}
+
+export async function changePassword(db, throttle, token, body) {
   const account = await db.asAccount(token, (session) =>
     accounts.findAccount(session, session.account.email),
   );
   const { current_password, password } = readForm(changePasswordSchema, body);
-  if (!(await passwordMatches(current_password, account.password_hash))) {
+  await throttle.guess('current password', account.id, async () => {
+    if (await passwordMatches(current_password, account.password_hash)) return;
     const message = 'This is not your current password.';
     throw new Refusal(422, 'wrong_password', message, { fields: { current_password: message } });
-  }
+  });
   const passwordHash = await hashPassword(password);
   await db.asAccount(
     token,
@@ -74,8 +80,7 @@ export async function issueResetCode(session, accountId) {
   return { code, expires_at: await accounts.saveResetCode(session, accountId, hashToken(code)) };
 }
 
-export async function resetPassword(db, body) {
-  const { email, code, password } = readForm(resetPasswordSchema, body);
+async function signInWithCode(db, { email, code, password }) {
   const passwordHash = await hashPassword(password);
   return openSession(db, async (session) => {
     const accountId = await accounts.redeemResetCode(session, email, hashToken(code));
@@ -87,4 +92,9 @@ export async function resetPassword(db, body) {
     await accounts.endSessionsOf(session, accountId);
     return accountId;
   });
+}
+
+export function resetPassword(db, throttle, body) {
+  const form = readForm(resetPasswordSchema, body);
+  return throttle.guess('reset code', form.email, () => signInWithCode(db, form));
 }

@@ -10,7 +10,7 @@ import {
   teamOf,
   timelineEntry,
 } from '@lead-capture/core';
-import { detachAccount, endSessionsOf } from '../db/queries/accounts.js';
+import { detachAccount, endSessionsOf, voidResetCodes } from '../db/queries/accounts.js';
 import { saveRecords } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
 import * as team from '../db/queries/team.js';
@@ -20,6 +20,8 @@ import { issueResetCode } from './auth.js';
 import { showMember } from './identity.js';
 import { actionContext } from './push.js';
 import { newCode } from './secrets.js';
+
+const isActiveOrganiser = (member) => member.active && isOrganiser(member);
 
 function scopeOf(member, members) {
   if (!member?.active) return 'nothing';
@@ -31,8 +33,12 @@ function scopeOf(member, members) {
 export async function saveMembers(session, members, changed) {
   const before = new Map(members.map((member) => [member.id, member]));
   const after = [...new Map([...before, ...changed.map((member) => [member.id, member])]).values()];
-  if (!after.some((member) => member.active && isOrganiser(member))) {
+  if (!after.some(isActiveOrganiser)) {
     throw brokenRule('sole_organiser', 'Make someone else an organiser first.');
+  }
+  // A code that a former organiser gave out would still let them into someone else's account.
+  if (after.filter(isActiveOrganiser).length < members.filter(isActiveOrganiser).length) {
+    await voidResetCodes(session, session.organisation.id);
   }
   const rescoped = after.filter(
     (member) => !isDeepStrictEqual(scopeOf(before.get(member.id), members), scopeOf(member, after)),

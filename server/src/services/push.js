@@ -98,9 +98,10 @@ export async function pushItems(session, items) {
     identified.filter(({ id }) => receipts.has(id)).flatMap(subjectsOf),
   );
   const context = actionContext(session);
-  const refusals = items.map(
-    (item) => attempt(() => applyItem(rows, item, { applied, repeatedSubjects }, context)).refusal,
-  );
+  const refusals = items.map((item, index) => {
+    const inBatch = { ...context, itemsAfter: items.length - 1 - index };
+    return attempt(() => applyItem(rows, item, { applied, repeatedSubjects }, inBatch)).refusal;
+  });
 
   const newlyApplied = [...applied].filter((id) => !receipts.has(id));
   if (newlyApplied.length > 0) {

@@ -39,9 +39,10 @@ export async function openPostgres({ databaseUrl, log }) {
 
   try {
     await pool.query('SELECT 1');
-  } catch (error) {
+  } catch (cause) {
     await pool.end();
-    throw error;
+    const message = `Cannot open the database at DATABASE_URL: ${cause.message || cause.code}`;
+    throw Object.assign(new Error(message, { cause }), { code: cause.code });
   }
 
   let closing;

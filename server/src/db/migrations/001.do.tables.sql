@@ -112,6 +112,7 @@ CREATE TABLE people (
   card_image_path text,
   merged_into uuid,
   converted_from uuid,
+  converted_at timestamptz,
   contact_id uuid,
   possible_duplicate boolean NOT NULL,
   distinct_from uuid[] NOT NULL,
@@ -203,4 +204,18 @@ CREATE TABLE receipts (
   member_id uuid NOT NULL,
   item_id text COLLATE "C" NOT NULL,
   PRIMARY KEY (item_id, member_id, org_id)
+);
+
+-- Counters for the rate limits. They are not worth a write to disk, so a crash empties them.
+CREATE UNLOGGED TABLE attempts (
+  key text COLLATE "C" PRIMARY KEY,
+  count int NOT NULL,
+  ends_at timestamptz NOT NULL
+);
+
+-- Messages between server processes that are too large for a notification. socket.io names it.
+CREATE UNLOGGED TABLE socket_io_attachments (
+  id bigserial PRIMARY KEY,
+  created_at timestamptz NOT NULL DEFAULT now(),
+  payload bytea NOT NULL
 );

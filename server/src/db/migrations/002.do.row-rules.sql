@@ -76,12 +76,13 @@ DO $$
 DECLARE
   name text;
 BEGIN
-  FOREACH name IN ARRAY ARRAY['accounts', 'sessions', 'organisations', 'revisions', 'invite_codes',
-    'members', 'events', 'people', 'follow_ups', 'timeline_entries', 'images', 'departures', 'receipts']
+  FOREACH name IN ARRAY ARRAY['accounts', 'sessions', 'attempts', 'organisations', 'revisions',
+    'invite_codes', 'members', 'events', 'people', 'follow_ups', 'timeline_entries', 'images',
+    'departures', 'receipts']
   LOOP
     EXECUTE format('ALTER TABLE %I ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY', name);
     EXECUTE format($policy$CREATE POLICY system ON %I USING ((SELECT reach_is('system')))$policy$, name);
-    CONTINUE WHEN name IN ('accounts', 'sessions');
+    CONTINUE WHEN name IN ('accounts', 'sessions', 'attempts');
     EXECUTE format(
       $policy$CREATE POLICY whole_organisation ON %I
         USING ((SELECT reach_is('organisation')) AND %I = (SELECT my_org()))$policy$,
@@ -117,3 +118,8 @@ CREATE POLICY own ON departures FOR SELECT
   USING (org_id = (SELECT my_org()) AND member_id = ANY ((SELECT my_scope())::uuid[]));
 CREATE POLICY own ON receipts FOR SELECT
   USING (org_id = (SELECT my_org()) AND member_id = (SELECT my_id()));
+
+-- socket.io's adapter works outside the transactions above, each of which sets a reach.
+ALTER TABLE socket_io_attachments ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY;
+CREATE POLICY adapter ON socket_io_attachments
+  USING (coalesce(current_setting('crm.reach', true), '') = '');

@@ -57,6 +57,13 @@ export async function saveResetCode(session, id, codeHash) {
   return reset_expires_at;
 }
 
+export function voidResetCodes(session, orgId) {
+  return session.system(
+    'UPDATE accounts SET reset_code_hash = NULL WHERE org_id = $1 AND reset_code_hash IS NOT NULL',
+    [orgId],
+  );
+}
+
 /** Uses the code up. Gives the account's id, or undefined when the code is wrong or too old. */
 export async function redeemResetCode(session, email, codeHash) {
   const [account] = await session.system(

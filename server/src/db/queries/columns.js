@@ -5,7 +5,8 @@ export const COLUMNS = {
   people: words(`id org_id kind first_name last_name company job_title email email_norm phone
     phone_norm website notes tags event_id interest status deal_value_cents deal_currency owner_id
     assignee_id former_assignee_id next_follow_up source card_image_path merged_into converted_from
-    contact_id possible_duplicate distinct_from created_at updated_at deleted_at version`),
+    converted_at contact_id possible_duplicate distinct_from created_at updated_at deleted_at
+    version`),
   follow_ups: words(
     'id org_id person_id author_id type outcome done_at done_on next_date created_at',
   ),

@@ -1,0 +1,17 @@
+export const HELP = `Usage: lead-capture-crm [command]
+
+Commands:
+  start [--no-app]          Start the server (the default). --no-app leaves out the browser app.
+  backup <file> [--force]   Write all data to one file. --force replaces an existing file.
+  restore <file> [--force]  Load a backup. --force replaces the data that is there.
+  reset-password <e-mail>   Print a one-time code with which that person sets a new password.
+
+Settings, as environment variables:
+  PORT                The port to listen on. Default 4000.
+  HOST                The address to listen on. Default 127.0.0.1; use 0.0.0.0 for phones.
+  DATA_DIR            The embedded database's folder. Default ~/.lead-capture-crm/data.
+  DATABASE_URL        A PostgreSQL database to use instead: postgres://user:password@host/name
+  TLS_CERT, TLS_KEY   The PEM files of a certificate and its key, to serve HTTPS.
+  TRUST_PROXY         The number of proxies in front of the server, or their addresses.
+  SIGN_UPS_PER_HOUR   How many sign-ups one network address may make. Default 2000.
+  LOG_LEVEL           debug, info, warn, error or silent. Default info.`;

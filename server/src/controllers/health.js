@@ -1,0 +1,23 @@
+import { Refusal } from '@lead-capture/core';
+import { describeError } from '../config/log.js';
+
+const PATIENCE_MS = 5000;
+
+function probe(db) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No answer in time.')), PATIENCE_MS);
+    db.asSystem((session) => session.system('SELECT FROM organisations LIMIT 1'))
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const healthController = (db, log) => async (_req, res) => {
+  try {
+    await probe(db);
+  } catch (error) {
+    log.error(describeError(error), 'the database does not answer');
+    throw new Refusal(503, 'unavailable', 'The database does not answer.');
+  }
+  res.json({ status: 'ok' });
+};
