@@ -55,8 +55,16 @@ function bodyOfAtMost(limit, parsers, { overhead = 0 } = {}) {
 const jsonBody = (limit) =>
   bodyOfAtMost(limit, express.json({ limit, verify: checkBeforeParsing }));
 
+// An Android phone cannot send Content-Encoding, so it sends gzipped JSON as application/gzip.
+function gzipTypeAsEncoding(req, _res, next) {
+  if (req.is('application/gzip')) {
+    Object.assign(req.headers, { 'content-type': 'application/json', 'content-encoding': 'gzip' });
+  }
+  next();
+}
+
 export const formBody = jsonBody(BYTES.form);
-export const pushBody = jsonBody(BYTES.push);
+export const pushBody = Router().use(gzipTypeAsEncoding, jsonBody(BYTES.push));
 
 /** An image comes as a multipart form, or as the whole body, which is simpler for a phone. */
 export const imageBody = bodyOfAtMost(
