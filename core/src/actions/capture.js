@@ -3,8 +3,9 @@ import { attempt, noAccess, staleVersion } from '../refusal.js';
 import * as field from '../schemas/fields.js';
 import { distinctFrom, KINDS, readPerson } from '../schemas/person.js';
 import { checkAssignment, wasRemoved, withDealCurrency } from './leadRules.js';
+import { withLink } from './link.js';
 import { mergeInto } from './merge.js';
-import { newPerson, notAfter } from './records.js';
+import { newPerson } from './records.js';
 
 const captureFields = {
   id: field.required(field.id('id'), 'id is missing.'),
@@ -12,9 +13,16 @@ const captureFields = {
   source: field.oneOf('The source', ['scan', 'manual']),
   created_at: field.instant('The time of capture'),
   contact_id: field.id('The contact'),
+  converted_from: field.id('The lead'),
   distinct_from: distinctFrom,
   merge_into_id: field.id('The record to merge into'),
 };
+
+// A device's clock may run ahead, and nothing can have happened later than now. Captures that must
+// take the server's time keep the order of their batch, since a merge keeps the older record.
+function timeOfCapture(claimed, { now, itemsAfter = 0 }) {
+  return claimed && claimed <= now ? claimed : new Date(Date.parse(now) - itemsAfter).toISOString();
+}
 
 // A capture outlives whatever it pointed to while it waited in the outbox.
 function asLead(rows, person, contactId, context) {
@@ -51,7 +59,7 @@ export function capture(rows, payload, context) {
       kind,
       source: meta.source ?? 'manual',
       distinct_from: meta.distinct_from,
-      created_at: notAfter(context.now, meta.created_at),
+      created_at: timeOfCapture(meta.created_at, context),
     },
     context,
   );
@@ -63,5 +71,11 @@ export function capture(rows, payload, context) {
     payload.merge_into_status,
     context,
   );
-  return merged ?? { people: [person], duplicateChecks: [person.id] };
+  if (merged) return merged;
+
+  const link_to = payload.link_to ?? meta.converted_from;
+  const [saved, linkedLead] = withLink(rows, person, { link_to }, context);
+  if (!linkedLead) return { people: [saved], duplicateChecks: [saved.id] };
+  const converted_from = linkedLead.id === meta.converted_from ? linkedLead.id : null;
+  return { people: [{ ...saved, converted_from }, linkedLead], duplicateChecks: [saved.id] };
 }

@@ -3,6 +3,7 @@ import { brokenRule, invalidFields } from '../refusal.js';
 import * as field from '../schemas/fields.js';
 import { IDENTITY_FIELDS, personFields } from '../schemas/person.js';
 import { withDealCurrency } from './leadRules.js';
+import { contactOf } from './link.js';
 import { newPerson, pipelineEntries, readId, revise, timelineEntry } from './records.js';
 
 const COPIED_FIELDS = [...IDENTITY_FIELDS, 'email_norm', 'phone_norm', 'tags', 'distinct_from'];
@@ -23,8 +24,8 @@ function asWon(rows, lead, { deal_value_cents, deal_currency }, context) {
 }
 
 function existingContact(rows, lead, linkTo) {
-  const candidates = [rows.keptRecord(lead.contact_id), rows.findLive(linkTo)];
-  return candidates.find((person) => person?.kind === 'contact' && !person.deleted_at);
+  const chosen = rows.findLive(linkTo);
+  return contactOf(rows, lead) ?? (chosen?.kind === 'contact' ? chosen : undefined);
 }
 
 /** `contact_id` is the id for the new contact. `link_to` names an existing one to use instead. */
@@ -44,8 +45,12 @@ export function convert(rows, payload, context) {
     context,
   );
   const contactId = existing?.id ?? newContactId;
-  const won = asWon(rows, lead, options, context);
-  const converted = revise(lead, { ...won, contact_id: contactId }, context);
+  // A lead converts once, so a repeat that arrives late cannot win a lead that was reopened.
+  const isRepeat = Boolean(lead.converted_at && contactOf(rows, lead));
+  const link = { contact_id: contactId, converted_at: context.now };
+  const converted = isRepeat
+    ? lead
+    : revise(lead, { ...asWon(rows, lead, options, context), ...link }, context);
 
   const people = [converted];
   if (!existing) {
@@ -55,6 +60,6 @@ export function convert(rows, payload, context) {
     people.push({ ...contact, merged_into: contactId, deleted_at: context.now });
   }
   const entries = pipelineEntries(lead, converted, context);
-  if (lead.contact_id !== contactId) entries.push(timelineEntry(lead, 'conversion', {}, context));
+  if (!isRepeat) entries.push(timelineEntry(lead, 'conversion', {}, context));
   return { people, timeline_entries: entries, duplicateChecks: existing ? [] : [newContactId] };
 }

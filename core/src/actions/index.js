@@ -24,7 +24,13 @@ const ACTIONS = new Map([
   ['events.delete', deleteEvent],
 ]);
 
-const OTHER_RECORD_FIELDS = ['other_id', 'contact_id', 'link_to', 'merge_into_id'];
+const OTHER_RECORD_FIELDS = [
+  'other_id',
+  'contact_id',
+  'converted_from',
+  'link_to',
+  'merge_into_id',
+];
 
 const actionOf = ({ table, op }) =>
   typeof table === 'string' && typeof op === 'string' ? ACTIONS.get(`${table}.${op}`) : undefined;

@@ -12,9 +12,6 @@ export function readId(payload, name = 'id') {
   return field.readFields(readers, payload)[name];
 }
 
-/** A device's clock may run ahead, and nothing can have happened later than now. */
-export const notAfter = (now, instant) => (instant && instant < now ? instant : now);
-
 export function newPerson(values, { actor, organisation, now }) {
   return {
     id: null,
@@ -44,6 +41,7 @@ export function newPerson(values, { actor, organisation, now }) {
     card_image_path: null,
     merged_into: null,
     converted_from: null,
+    converted_at: null,
     contact_id: null,
     possible_duplicate: false,
     distinct_from: [],
@@ -97,12 +95,27 @@ export function withSeenRecords(person, payload) {
   return field.uniqueIgnoringCase([...person.distinct_from, ...seen]).slice(-LIMITS.distinctFrom);
 }
 
+// A program that sends back a record as it pulled it may hold older values of these.
+const KEPT_BY_SERVER = [
+  'card_image_path',
+  'distinct_from',
+  'email_norm',
+  'former_assignee_id',
+  'phone_norm',
+  'possible_duplicate',
+  'updated_at',
+  'version',
+];
+
 /** The names in an update's `changes`. A field that cannot be edited may only repeat its value. */
 export function editedNames({ changes }, current, readers) {
   if (!field.isObject(changes)) throw brokenRule('invalid', 'An update needs its changes.');
   const editable = Object.keys(readers);
   const names = Object.keys(changes);
-  const fixed = names.find((name) => !editable.includes(name) && changes[name] !== current[name]);
+  const fixed = names.find(
+    (name) =>
+      !editable.includes(name) && !KEPT_BY_SERVER.includes(name) && changes[name] !== current[name],
+  );
   if (fixed)
     throw invalidFields({ [fixed.slice(0, 40)]: `${fixed.slice(0, 40)} cannot be changed.` });
   return names.filter((name) => editable.includes(name));

@@ -10,6 +10,8 @@ export class Rows {
   constructor({ people = [], follow_ups = [], events = [], members = [], hiddenIds = [] }) {
     this.people = byId(people);
     this.follow_ups = byId(follow_ups);
+    this.followUpIds = new Map();
+    follow_ups.forEach((followUp) => this.indexFollowUp(followUp));
     this.events = byId(events);
     this.timeline_entries = new Map();
     this.loaded = { people: byId(people), events: byId(events) };
@@ -67,7 +69,12 @@ export class Rows {
   }
 
   followUpsOf(personId) {
-    return [...this.follow_ups.values()].filter((followUp) => followUp.person_id === personId);
+    return (this.followUpIds.get(personId) ?? []).map((id) => this.follow_ups.get(id));
+  }
+
+  indexFollowUp({ id, person_id }) {
+    if (this.followUpIds.has(person_id)) this.followUpIds.get(person_id).push(id);
+    else this.followUpIds.set(person_id, [id]);
   }
 
   leadsLinkedTo(contactId) {
@@ -82,12 +89,18 @@ export class Rows {
       }
     }
     for (const id of changes.duplicateChecks ?? []) this.duplicateChecks.add(id);
-    if (changes.move) {
-      this.moves.push(changes.move);
-      for (const followUp of this.followUpsOf(changes.move.from)) {
-        this.follow_ups.set(followUp.id, { ...followUp, person_id: changes.move.to });
-      }
+    changes.follow_ups?.forEach((followUp) => this.indexFollowUp(followUp));
+    if (changes.move) this.moveFollowUps(changes.move);
+  }
+
+  moveFollowUps({ from, to }) {
+    this.moves.push({ from, to });
+    for (const followUp of this.followUpsOf(from)) {
+      const moved = { ...followUp, person_id: to };
+      this.follow_ups.set(moved.id, moved);
+      this.indexFollowUp(moved);
     }
+    this.followUpIds.delete(from);
   }
 
   changes(table) {

@@ -1,7 +1,9 @@
 import { normaliseEmail } from '../schemas/email.js';
 import { normalisePhone } from '../schemas/phone.js';
 import { isKnownPair, MATCH_REASONS, matchKeys } from './match.js';
-import { isSameNumberAbroad, looseNameKey, misreadings, namesDiffer } from './similar.js';
+import { misreadings } from './misreadings.js';
+import { looseNameKey, titlesDiffer } from './names.js';
+import { isSameMailbox, isSameNumberAbroad } from './similar.js';
 
 const REASONS_BY_STRENGTH = [...MATCH_REASONS, 'similar_email', 'similar_phone', 'similar_name'];
 
@@ -30,9 +32,10 @@ export function findDuplicates(person, records, { country } = {}) {
       (reason) => keys[reason] && keys[reason] === otherKeys[reason],
     );
     if (match) return match;
-    if (isMisreadEmail(other) && !namesDiffer(subject, other)) return 'similar_email';
-    if (isSameNumberAbroad(subject, other) && !namesDiffer(subject, other)) return 'similar_phone';
-    return looseName && looseName === looseNameKey(other) ? 'similar_name' : null;
+    if (isMisreadEmail(other) && isSameMailbox(subject, other)) return 'similar_email';
+    if (isSameNumberAbroad(subject, other)) return 'similar_phone';
+    const sharesName = looseName && looseName === looseNameKey(other);
+    return sharesName && !titlesDiffer(subject, other) ? 'similar_name' : null;
   }
 
   const found = [];

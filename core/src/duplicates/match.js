@@ -20,7 +20,8 @@ export const matchKeys = (person) => ({
 const vouchesFor = (person, other) =>
   person.converted_from === other.id ||
   person.contact_id === other.id ||
-  Boolean(person.distinct_from?.includes(other.id));
+  // What was told apart from a lead is also apart from the contact that the lead became.
+  Boolean(person.distinct_from?.some((id) => id === other.id || id === other.converted_from));
 
 /** True for pairs that are alike on purpose, or that a user has already told apart. */
 export function isKnownPair(a, b) {

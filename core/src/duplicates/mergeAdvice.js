@@ -1,6 +1,6 @@
 import { attempt } from '../refusal.js';
 import { linksInstead, planMerge, wouldSwallowOpportunity } from './mergePlan.js';
-import { namesDiffer } from './similar.js';
+import { namesDiffer } from './names.js';
 
 /**
  * What the Duplicate sheet says before `other` is merged into `kept`: the plan, `cautions` as

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.js';
 import { brokenRule } from '../refusal.js';
 import { uniqueIgnoringCase } from '../schemas/fields.js';
 import { IDENTITY_FIELDS } from '../schemas/person.js';
+import { extensionOf } from '../schemas/phone.js';
 import { canManage } from '../team/roles.js';
 
 const SHARED_FIELDS = [...IDENTITY_FIELDS, 'notes', 'card_image_path'];
@@ -10,7 +11,13 @@ const LEAD_CHOICES = ['event_id', 'interest', 'assignee_id'];
 const NORMALISED = { email: 'email_norm', phone: 'phone_norm' };
 
 const isEmpty = (value) => value == null || value === '';
-const comparable = (person, name) => person[NORMALISED[name] ?? name];
+
+/** Whether `kept` already holds `other`'s value, in whatever spelling. */
+function holds(kept, other, name) {
+  const compared = NORMALISED[name] ?? name;
+  if (kept[compared] !== other[compared]) return false;
+  return name !== 'phone' || ['', extensionOf(kept.phone)].includes(extensionOf(other.phone));
+}
 
 /** `[older, newer]`, by the time of capture. */
 export const byCapture = (a, b) => (a.created_at + a.id <= b.created_at + b.id ? [a, b] : [b, a]);
@@ -38,6 +45,7 @@ function mergedPipeline(kept, other, actor) {
     deal_currency: deal.deal_currency,
     next_follow_up: earlierDate,
     contact_id: kept.contact_id ?? other.contact_id,
+    converted_at: kept.converted_at ?? other.converted_at,
   };
 }
 
@@ -59,11 +67,11 @@ export function planMerge(kept, other, actor) {
   const displaced = {};
 
   for (const name of [...SHARED_FIELDS, ...LEAD_CHOICES]) {
-    if (isEmpty(other[name]) || comparable(kept, name) === comparable(other, name)) continue;
+    if (isEmpty(other[name]) || holds(kept, other, name)) continue;
     if (isEmpty(kept[name]) && (bothLeads || SHARED_FIELDS.includes(name))) {
       filled.push(name);
       record[name] = other[name];
-      if (NORMALISED[name]) record[NORMALISED[name]] = comparable(other, name);
+      if (NORMALISED[name]) record[NORMALISED[name]] = other[NORMALISED[name]];
     } else {
       displaced[name] = other[name];
     }
@@ -77,6 +85,8 @@ export function planMerge(kept, other, actor) {
     displaced.deal_value_cents = lostDeal.deal_value_cents;
     displaced.deal_currency = lostDeal.deal_currency;
   }
+
+  if (!bothLeads && other.next_follow_up) displaced.next_follow_up = other.next_follow_up;
 
   if (record.assignee_id) record.former_assignee_id = null;
   if (record.contact_id === other.id) record.contact_id = null;

@@ -1,5 +1,4 @@
 const timeOrder = (followUp) => followUp.done_at + followUp.id;
-const byTimeDone = (a, b) => (timeOrder(a) < timeOrder(b) ? -1 : 1);
 
 function step(nextDate, followUp) {
   if (followUp.next_date) return followUp.next_date;
@@ -8,8 +7,8 @@ function step(nextDate, followUp) {
 
 /** The lead's next date once `added` joins its `others`, whatever order they arrived in. */
 export function nextDateAfter(lead, others, added) {
-  const history = [...others, added].sort(byTimeDone);
-  // The latest follow-up builds on the stored date, which a merge may have brought forward.
-  if (history[history.length - 1] === added) return step(lead.next_follow_up, added);
-  return history.reduce(step, lead.next_follow_up);
+  const later = others.filter((other) => timeOrder(other) > timeOrder(added));
+  // The stored date stands, since an edit or a merge may have moved it after that follow-up.
+  if (later.some((other) => other.next_date)) return lead.next_follow_up;
+  return [added, ...later].reduce(step, lead.next_follow_up);
 }

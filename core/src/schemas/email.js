@@ -1,17 +1,27 @@
-import { cleanLine } from './text.js';
+import { plainLine } from './text.js';
 
-const ADDRESS =
-  /^[^\s@,;:<>()[\]"\\]+@(?:[^\s@,;:<>()[\]"\\/?#&%.]+\.)+[^\s@,;:<>()[\]"\\/?#&%.]{2,}$/;
+const DOMAIN_LABEL = '[^\\s!-,./:-@[-^`{-~\\u2010-\\u2027]';
+const ADDRESS = new RegExp(
+  `^[^\\s@,;:<>()[\\]"\\\\]+@(?:${DOMAIN_LABEL}+\\.)+${DOMAIN_LABEL}{2,}$`,
+);
+// A second pair of brackets, or an address before a separator, makes a list. None of it is picked.
+const AFTER_A_NAME = /^[^<>[\]@]*(?:@[^<>[\]@,;]*)?[<[]([^<>[\]]*)[>\]][\s.,;]*$/;
+const BEFORE_A_REMARK = /^(\S+) \([^()@]*\)$/;
+const LABEL = /^[^\s@:]{1,10}(?: [^\s@:]{1,10})? ?: ?/;
+const WRAPPED = /^["'(“„‘«](.*)["')”“’»]$/;
 
 /** The bare address in what was typed or pasted, in its own case. */
 export function extractEmail(text) {
-  const line = cleanLine(text);
-  const address = /<([^<>]*)>[\s.,;]*$/.exec(line)?.[1] ?? line;
-  return address
+  const line = plainLine(text);
+  return (AFTER_A_NAME.exec(line)?.[1] ?? line)
     .trim()
-    .replace(/^mailto:\s*([^?]*).*$/i, '$1')
+    .replace(/^mailto: ?([^?]*).*$/i, (_, address) => address.replace('%40', '@'))
+    .replace(LABEL, '')
     .replace(/ ?@ ?/, '@')
-    .replace(/[.,;]$/, '');
+    .replace(/[.,;]$/, '')
+    .replace(BEFORE_A_REMARK, '$1')
+    .replace(WRAPPED, '$1')
+    .replace(/’/g, "'");
 }
 
 export const normaliseEmail = (text) => extractEmail(text).toLowerCase() || null;

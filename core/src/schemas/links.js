@@ -1,6 +1,6 @@
 import { dialledDigits } from './phone.js';
 
-const HOST_AND_PATH = /^[^\s/:@?#\\]+\.[^\s/:@?#\\]+(?::\d+)?(?:[/?#]\S*)?$/;
+const HOST_AND_PATH = /^[^\s/:@?#\\.]+\.[^\s/:@?#\\]+(?::\d+)?(?:[/?#]\S*)?$/;
 
 /** An http or https address for what was typed as a website, or null. */
 export function websiteLink(website) {

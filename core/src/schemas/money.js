@@ -1,35 +1,17 @@
 import { LIMITS } from '../limits.js';
-import { cleanLine } from './text.js';
+import { minorDigits, namesCurrency } from './currencies.js';
+import { plainLine } from './text.js';
 
-// ISO 4217. Stored amounts depend on these, so they do not come from the platform's Intl data.
-const NO_MINOR_UNIT = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF';
-const THREE_DECIMALS = 'BHD IQD JOD KWD LYD OMR TND';
-const SYMBOLS = {
-  '€': /EUR/,
-  '£': /GBP|EGP|GIP/,
-  $: /D$|MXN|ARS|CLP|COP|BRL|UYU/,
-  '¥': /JPY|CNY/,
-  '₹': /INR/,
-  RS: /INR|PKR|LKR|NPR/,
-  KR: /SEK|NOK|DKK|ISK/,
-  ZŁ: /PLN/,
-  FR: /CHF/,
-};
+const LONGEST_ENTRY = 40;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
+// The stop in "Fr.50" belongs to the unit. The one in "€.50" is a decimal mark.
+const UNIT_NUMBER_UNIT = /^([^\d.,]*[a-z]\. ?|[^\d.,]+)?([.,]?\d(?:[\d.,' ]*[\d.,])?)(\D+)?$/i;
+const DASH_FOR_NO_CENTS = /(\d)(?:([.,])|[/:])[-–—]{1,2}(?=\D*$)/;
 
-export function minorDigits(currency = 'EUR') {
-  if (NO_MINOR_UNIT.includes(currency)) return 0;
-  return THREE_DECIMALS.includes(currency) ? 3 : 2;
-}
+const decimalMark = (locale) =>
+  (1.5).toLocaleString(locale.replace(/_/g, '-')).includes(',') ? ',' : '.';
 
-const decimalMark = (locale) => ((1.5).toLocaleString(locale).includes(',') ? ',' : '.');
-
-function namesCurrency(unit, currency) {
-  if (!unit) return true;
-  const mark = unit.trim().replace(/\.$/, '').toUpperCase();
-  if (currency) return mark === currency || Boolean(SYMBOLS[mark]?.test(currency));
-  return /^[A-Z]{3}$/.test(mark) || mark in SYMBOLS;
-}
+const withZeroCents = (_, digit, mark) => (mark ? `${digit}${mark}00` : digit);
 
 function splitAtDecimalMark(number, locale) {
   const [, whole, mark, fraction] = /^(.*)([.,])(\d*)$/.exec(number) ?? [];
@@ -43,14 +25,14 @@ function splitAtDecimalMark(number, locale) {
 
 /** Minor units, or null when the text cannot be read in exactly one way. */
 export function parseAmount(text, { currency, locale = 'en' } = {}) {
-  const line = cleanLine(String(text ?? ''))
-    .normalize('NFKC')
-    .replace(/’/g, "'")
-    .replace(/(\d)[.,/][-–]/, '$1');
-  if (line.length > 40) return null;
+  const line = plainLine(text)
+    .replace(/[’\u066c]/g, "'")
+    .replace(/\u066b/g, decimalMark(locale));
+  if (line.length > LONGEST_ENTRY) return null;
   const [, before, number, after] =
-    /^([^\d.,]+(?:\. )?|Rs\.)?([.,]?\d(?:[\d.,' ]*[\d.,])?)(\D+)?$/.exec(line) ?? [];
-  if (!number || !namesCurrency(before, currency) || !namesCurrency(after, currency)) return null;
+    UNIT_NUMBER_UNIT.exec(line.replace(DASH_FOR_NO_CENTS, withZeroCents)) ?? [];
+  const units = [before, after].filter(Boolean);
+  if (!number || !units.every((unit) => namesCurrency(unit, currency))) return null;
 
   const digits = minorDigits(currency);
   const [whole, fraction] = splitAtDecimalMark(number, locale);

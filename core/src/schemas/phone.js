@@ -1,30 +1,74 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
-import { cleanLine, digitsOf } from './text.js';
+import { digitsOf, plainLine } from './text.js';
 
-const EXTENSION =
-  /(\d)[\s,;(]*(?:ext(?:ension|n)?|x|#|dw|durchwahl|poste|wew|int)[\s.:=]*\d{1,6}\)?$/i;
+const FEWEST_DIGITS = 7;
+const MOST_DIGITS = 15;
+const DIGITS_OF_A_WHOLE_LINE = 10;
+const LABEL = /^[^\d:+]{1,20}\d?:/;
+// A lead-in, the number with its separators, and whatever follows: an extension or a remark.
+const PARTS = /^(\D*)(\d[\d ()[\]./_·•\u2010-\u2015\u2212\u30fc-]*)?(.*)$/;
+const MISREAD_DIGIT = /^[oilsb|]+\d/i;
+const LAST_LETTER_MISREAD = /\d[oilsb|]$/i;
 
 export const isCountry = isSupportedCountry;
 
-const hasPhoneLength = (text) => /^\d{7,15}$/.test(digitsOf(text));
+function splitNumber(text) {
+  const line = plainLine(text).replace(LABEL, '');
+  const [, lead, number = '', rest] = PARTS.exec(line);
+  const isMisread = MISREAD_DIGIT.test(rest) || LAST_LETTER_MISREAD.test(line);
+  return { hasPlus: lead.includes('+'), number, rest, isMisread };
+}
 
-/** The number without its label, extension, bracketed trunk zero and separators. */
-export function dialledDigits(text) {
-  const number = cleanLine(text).normalize('NFKC').replace(EXTENSION, '$1');
-  const international = /^[^\d+]*\+/.test(number) || digitsOf(number).startsWith('00');
-  if (!international) return digitsOf(number);
+function dial({ hasPlus, number }) {
+  if (!hasPlus && !digitsOf(number).startsWith('00')) return digitsOf(number);
   const digits = digitsOf(number).replace(/^00/, '');
   // Italy's leading zero is part of the number, even in brackets.
   if (digits.startsWith('39')) return `+${digits}`;
-  return `+${digitsOf(number.replace(/\( ?0 ?\)/, '')).replace(/^00/, '')}`;
+  return `+${digitsOf(number.replace(/[([] ?0 ?[)\]]/, '')).replace(/^00/, '')}`;
+}
+
+/** The number without its label, extension, bracketed trunk zero and separators. */
+export const dialledDigits = (text) => dial(splitNumber(text));
+
+/** The digits that follow the number itself, or ''. */
+export const extensionOf = (text) => digitsOf(splitNumber(text).rest);
+
+const parse = (digits, options) =>
+  parsePhoneNumberFromString(digits, { ...options, extract: false });
+
+function place(parts, defaultCountry) {
+  const usual = parse(dial(parts), { defaultCountry });
+  if (usual?.isValid()) return usual;
+  // A leading 00 may be part of the country's own way to dial abroad, such as Australia's 0011.
+  const asDialledThere = !parts.hasPlus && parse(digitsOf(parts.number), { defaultCountry });
+  if (asDialledThere && asDialledThere.isValid()) return asDialledThere;
+  return usual?.isPossible() ? usual : undefined;
+}
+
+/** "022 2345 6789/90" lists a second line by its last digits. "0711 12345/67" is one number. */
+function placeFirstLine(parts, defaultCountry) {
+  const number = parts.number.replace(/\/ ?\d{1,4} ?$/, '');
+  const first = number === parts.number ? undefined : place({ ...parts, number }, defaultCountry);
+  return first?.nationalNumber.length >= DIGITS_OF_A_WHOLE_LINE ? first : undefined;
 }
 
 /** E.164 as read in `country`, or null. A number that fits no plan keeps its 7 to 15 digits. */
 export function normalisePhone(text, country) {
-  const dialled = dialledDigits(text);
-  if (digitsOf(dialled).length < 7) return null;
-  const region = country && isSupportedCountry(country) ? country : undefined;
-  const parsed = parsePhoneNumberFromString(dialled, { defaultCountry: region, extract: false });
-  const number = parsed?.isPossible() ? parsed.number : `+${digitsOf(dialled)}`;
-  return hasPhoneLength(number) ? number : null;
+  const parts = splitNumber(text);
+  const digits = digitsOf(dial(parts));
+  const hasSecondNumber = digitsOf(parts.rest).length >= FEWEST_DIGITS;
+  if (digits.length < FEWEST_DIGITS || hasSecondNumber || parts.isMisread) return null;
+
+  const code = country?.toUpperCase();
+  const region = code && isSupportedCountry(code) ? code : undefined;
+  const number = (placeFirstLine(parts, region) ?? place(parts, region))?.number ?? `+${digits}`;
+  const { length } = digitsOf(number);
+  return length >= FEWEST_DIGITS && length <= MOST_DIGITS ? number : null;
+}
+
+/** Whether `typed`, dialled inside the country of the E.164 number `target`, reaches it. */
+export function reachesAtHome(typed, target) {
+  const defaultCallingCode = parse(target)?.countryCallingCode;
+  if (!defaultCallingCode) return false;
+  return parse(dialledDigits(typed), { defaultCallingCode })?.number === target;
 }

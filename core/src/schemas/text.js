@@ -1,7 +1,7 @@
 const PLAIN_ASCII = /^[ -~]*$/;
 const INVISIBLE =
   // eslint-disable-next-line no-control-regex
-  /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+  /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const WITHOUT_ACCENT = {
   ß: 'ss',
@@ -28,6 +28,21 @@ export const cleanLine = (text) =>
   printable(text ?? '')
     .replace(/\s+/g, ' ')
     .trim();
+
+// Arabic, Persian, Devanagari, Bengali and Thai digits.
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
+const ZEROS = [0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
+
+function asciiDigit(digit) {
+  const code = digit.charCodeAt(0);
+  return code - ZEROS.find((zero) => zero <= code);
+}
+
+/** As `cleanLine`, with full-width characters and other scripts' digits in their ASCII form. */
+export function plainLine(text) {
+  const line = cleanLine(String(text ?? ''));
+  return PLAIN_ASCII.test(line) ? line : line.normalize('NFKC').replace(OTHER_DIGITS, asciiDigit);
+}
 
 export const cleanParagraphs = (text) =>
   printable(text ?? '')

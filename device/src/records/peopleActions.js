@@ -12,8 +12,14 @@ import { perform } from './perform.js';
 async function shownCurrency(tx, lead) {
   if (lead.deal_value_cents == null) return null;
   const { organisation } = await getTeam(tx);
-  const events = docsOf(await tx.all('SELECT doc FROM events WHERE id = ?', [lead.event_id ?? null]));
-  return dealCurrency(lead, events.find(({ deleted_at }) => !deleted_at), organisation);
+  const events = docsOf(
+    await tx.all('SELECT doc FROM events WHERE id = ?', [lead.event_id ?? null]),
+  );
+  return dealCurrency(
+    lead,
+    events.find(({ deleted_at }) => !deleted_at),
+    organisation,
+  );
 }
 
 /** Among the records that the Duplicate sheet showed, this person's own of the other kind. */
@@ -40,7 +46,10 @@ export function peopleActions(parts) {
       payload.changes.deal_currency = await shownCurrency(tx, edited);
     }
     const link_to = await counterpartId(tx, edited, distinctFrom);
-    return act(tx, 'update', { ...payload, ...withoutBlanks({ distinct_from: distinctFrom, link_to }) });
+    return act(tx, 'update', {
+      ...payload,
+      ...withoutBlanks({ distinct_from: distinctFrom, link_to }),
+    });
   }
 
   async function createIn(tx, values, { id, image, distinctFrom, mergeInto }) {
@@ -113,7 +122,10 @@ export function peopleActions(parts) {
     convert: (id, { deal_value_cents, deal_currency, link_to } = {}) =>
       commit(async (tx) => {
         const lead = { ...(await getPerson(tx, id)), deal_value_cents };
-        const deal = { deal_value_cents, deal_currency: deal_currency ?? (await shownCurrency(tx, lead)) };
+        const deal = {
+          deal_value_cents,
+          deal_currency: deal_currency ?? (await shownCurrency(tx, lead)),
+        };
         return act(tx, 'convert', withoutBlanks({ id, contact_id: newId(), ...deal, link_to }));
       }),
 

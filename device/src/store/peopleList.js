@@ -1,9 +1,10 @@
 import {
-  cleanLine,
   dialledDigits,
   digitsOf,
+  foldAccents,
   foldSpelling,
   OPEN_STATUSES,
+  plainLine,
 } from '@lead-capture/core';
 import { PROBLEMS, UNSENT } from './outbox.js';
 
@@ -24,15 +25,28 @@ export const SHOWN = `doc,
 export const shownPeople = (rows) =>
   rows.map(({ doc, unsent }) => ({ ...JSON.parse(doc), unsent }));
 
+const withoutApostrophes = (text) => text.replace(/'/g, '');
+
+/** The `words` column. "Eco-Energy" and "EcoEnergy" both hold "energy", so each spelling is kept. */
+export function searchableWords({ first_name, last_name, company, email }) {
+  const words = withoutApostrophes(foldAccents([first_name, last_name, company, email].join(' ')));
+  const respelt = words.split(' ').filter((word) => foldSpelling(word) !== word);
+  return [foldSpelling(words), ...respelt].join(' ');
+}
+
+/** The `tags` column: `[folded, as typed]` pairs, since SQLite folds only ASCII letters. */
+export const searchableTags = (tags) => JSON.stringify(tags.map((tag) => [foldAccents(tag), tag]));
+
 // instr has no wildcards, so % and _ are only characters.
-function searchFor(text) {
-  const words = foldSpelling(cleanLine(text))
-    .split(/[ ,]+/)
+function searchFor(typed) {
+  const text = plainLine(typed);
+  const words = foldSpelling(withoutApostrophes(foldAccents(text)))
+    .split(/[ ,\u2010-\u2015-]+/)
     .filter(Boolean)
     .slice(0, MOST_SEARCH_WORDS);
-  const byWords = words.map(() => 'instr(words, ?)').join(' AND ') || 'true';
   const number =
     LOOKS_LIKE_NUMBER.test(text) && digitsOf(dialledDigits(text)).replace(/^0(?=\d)/, '');
+  const byWords = words.map(() => 'instr(words, ?)').join(' AND ') || 'true';
   return number ? [`(instr(digits, ?) OR ${byWords})`, number, ...words] : [byWords, ...words];
 }
 
@@ -53,7 +67,7 @@ const FILTERS = {
   mine: (_, { memberId }) => ['coalesce(assignee_id, owner_id) = ?', memberId],
   due: (when, { today }) => DUE[when](today),
   flagged: () => ['flagged'],
-  tag: (tag) => ['instr(lower(tags), lower(?))', JSON.stringify(tag)],
+  tag: (tag) => ['instr(tags, ?)', `[${JSON.stringify(foldAccents(plainLine(tag)))},`],
   search: searchFor,
 };
 
@@ -79,6 +93,12 @@ export async function listPeople(tx, filters, context, { offset = 0, limit = 50 
   return shownPeople(rows);
 }
 
+export async function listIds(tx, filters, context) {
+  const { condition, params } = where(filters, context);
+  const rows = await tx.all(`SELECT id FROM people WHERE ${condition}`, params);
+  return rows.map(({ id }) => id);
+}
+
 export async function countPeople(tx, filters, context) {
   const { condition, params } = where(filters, context);
   const [{ count }] = await tx.all(
@@ -88,14 +108,17 @@ export async function countPeople(tx, filters, context) {
   return count;
 }
 
-/** The tags in use, the commonest first. */
+/** The tags in use, the commonest first, each in its commonest spelling. */
 export async function listTags(tx, kinds) {
   const [condition, ...params] = anyOf('kind', kinds);
   const rows = await tx.all(
-    `SELECT value FROM (SELECT tags, count(*) AS uses FROM people WHERE ${condition} AND tags <> '[]' GROUP BY tags),
-       json_each(tags)
-     GROUP BY lower(value) ORDER BY sum(uses) DESC, value LIMIT 200`,
+    `SELECT spelling, max(uses) FROM (
+       SELECT json_extract(value, '$[0]') AS folded, json_extract(value, '$[1]') AS spelling, sum(uses) AS uses
+       FROM (SELECT tags, count(*) AS uses FROM people WHERE ${condition} AND tags <> '[]' GROUP BY tags),
+         json_each(tags)
+       GROUP BY value)
+     GROUP BY folded ORDER BY sum(uses) DESC, folded LIMIT 200`,
     params,
   );
-  return rows.map(({ value }) => value);
+  return rows.map(({ spelling }) => spelling);
 }

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { getCountries, getExampleNumber } from 'libphonenumber-js';
+import examples from 'libphonenumber-js/mobile/examples';
+import { normalisePhone, phoneLink } from '../../src/index.js';
+
+const LONDON = '+442079460123';
+
+function readsAll(cases) {
+  const read = cases.map(([typed, country]) => [typed, country, normalisePhone(typed, country)]);
+  assert.deepEqual(read, cases);
+}
+
+test('every spelling of one number gives one E.164 number', () => {
+  const spellings = [
+    '+44 (0)20 7946 0123',
+    '+44(0) 20-7946-0123',
+    '+44 [0] 20 7946 0123',
+    '+44 020 7946 0123',
+    '(+44) 20.7946.0123',
+    '0044 20 7946 0123',
+    '00 44 (0) 20 7946 0123',
+    '44 20 7946 0123',
+    '020 7946 0123',
+    '(020) 7946–0123',
+    '020·7946·0123',
+    "'+442079460123",
+    '\u202a+44\u00a020\u00a07946\u20110123\u202c',
+    '＋４４ ２０ ７９４６ ０１２３',
+    '٠٢٠ ٧٩٤٦ ٠١٢٣',
+    '۰۲۰ ۷۹۴۶ ۰۱۲۳',
+    '०२० ७९४६ ०१२३',
+    'Tel. 020 7946 0123',
+    'Phone 2: 020 7946 0123',
+    'tel:+44-20-7946-0123',
+    '020 7946 0123 (office)',
+    '020 7946 0123 M',
+  ];
+  readsAll(spellings.map((typed) => [typed, 'GB', LONDON]));
+});
+
+test('an extension or a remark is no part of the number, in any language', () => {
+  const tails = [' x12', 'x12', ' ext. 12', ' (ext 12)', ';ext=12', ',12', ' #12', ' DW 12'];
+  tails.push(' poste 12', ' ramal 12', ' доб. 12', ' 内線12', ' after 5', ' or 0124', ' / 0124');
+  readsAll(tails.map((tail) => [`+44 20 7946 0123${tail}`, 'DE', LONDON]));
+});
+
+test('numbers are read as each country writes and dials them', () => {
+  readsAll([
+    ['+44 (0)20 7946 0321', undefined, '+442079460321'],
+    ['030 / 23125456', 'DE', '+493023125456'],
+    ['+49 30 23125 456', 'DE', '+493023125456'],
+    ['030/23125/456', 'de', '+493023125456'],
+    ['+49 (0) 30 / 23125-456', 'US', '+493023125456'],
+    ['+39 (0)2 1234 5678', 'GB', '+390212345678'],
+    ['01.99.00.12.34', 'FR', '+33199001234'],
+    ['1 (202) 555-0123', 'US', '+12025550123'],
+    ['011 44 20 7946 0123', 'US', LONDON],
+    ['0044 20 7946 0123', 'US', LONDON],
+    ['0011 44 20 7946 0123', 'AU', LONDON],
+    ['010 44 20 7946 0123', 'JP', LONDON],
+    ['8 10 44 20 7946 0123', 'RU', LONDON],
+    ['8 (912) 345-67-89', 'RU', '+79123456789'],
+    ['(555) 123-4567', 'US', '+15551234567'],
+    ['0711 12345/67', 'DE', '+497111234567'],
+    ['91 98765 43210', 'IN', '+919876543210'],
+    ['022 2345 6789/90', 'IN', '+912223456789'],
+    ['03ー1234ー5678', 'JP', '+81312345678'],
+  ]);
+});
+
+test("each country's sample mobile number is read in all its usual forms", () => {
+  for (const country of getCountries()) {
+    const example = getExampleNumber(country, examples);
+    if (example.nationalNumber.length < 7) continue;
+    const abroad = example.formatInternational();
+    readsAll([
+      [example.formatNational(), country, example.number],
+      [abroad, 'GB', example.number],
+      [abroad.replace('+', '00'), 'DE', example.number],
+    ]);
+  }
+});
+
+test('a number that fits no plan is accepted with 7 to 15 digits', () => {
+  readsAll([
+    ['123 4567', undefined, '+1234567'],
+    ['+999 1234 5678 9012', 'GB', '+999123456789012'],
+    ['123456', 'DE', null],
+    ['+999 1234 5678 90123', 'GB', null],
+  ]);
+});
+
+test('what is not one whole number is refused, not guessed', () => {
+  const unreadable = ['', null, 'call me', '1-800-FLOWERS', '4.42079E+11', '020 794O 0123'];
+  unreadable.push('020 7946 O123', '020 7946 012O', '555-0123 or 555-0124');
+  unreadable.push('020 7946 0123 / 020 7946 0124', '020 7946 0123, +44 7700 900123');
+  readsAll(unreadable.map((typed) => [typed, 'GB', null]));
+});
+
+test('a number that could not be placed is dialled as typed', () => {
+  assert.equal(phoneLink({ phone: '020 7946 0123 x4', phone_norm: LONDON }), `tel:${LONDON}`);
+  assert.equal(phoneLink({ phone: '555 0123', phone_norm: '+5550123' }), 'tel:5550123');
+});
