@@ -21,5 +21,9 @@ export const formatAgo = (instant) =>
 export const formatMoney = (minorUnits, currency) =>
   formatAmount(minorUnits, { currency, locale: deviceLocale().locale });
 
+export const formatNumber = (number) => number.toLocaleString(deviceLocale().locale);
+
+export const formatPercent = (percent) => `${formatNumber(percent)}%`;
+
 export const formatCount = (count, noun, nouns = `${noun}s`) =>
-  `${count.toLocaleString(deviceLocale().locale)} ${count === 1 ? noun : nouns}`;
+  `${formatNumber(count)} ${count === 1 ? noun : nouns}`;

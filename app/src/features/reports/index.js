@@ -1,2 +1,7 @@
-export const reportScreens = {};
-export const ReportsScreen = () => null;
+import { canManage } from '@lead-capture/core';
+import { forRole } from '../../components/forRole';
+import { EventReportScreen } from './screens/EventReportScreen';
+
+export { ReportsScreen } from './screens/ReportsScreen';
+
+export const reportScreens = { EventReport: forRole(canManage, EventReportScreen) };

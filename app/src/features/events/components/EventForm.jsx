@@ -1,0 +1,97 @@
+import { attempt, invalidFields, readEvent } from '@lead-capture/core';
+import { useForm, useWatch } from 'react-hook-form';
+import { FormAmountField } from '../../../components/FormAmountField';
+import { FormCurrencyField } from '../../../components/FormCurrencyField';
+import {
+  Button,
+  Card,
+  FormDateField,
+  FormTextField,
+  Screen,
+  Section,
+  showToast,
+} from '../../../design-system';
+import { useAction } from '../../../hooks/useAction';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { amountText, readAmount } from '../../../utils/amounts';
+import { resolverFor } from '../../../utils/resolver';
+import { MembersField } from './MembersField';
+
+function readTyped(typed) {
+  const cost = attempt(() => readAmount(typed.cost_cents, typed.currency, 'cost_cents'));
+  const event = attempt(() => readEvent({ ...typed, cost_cents: cost.value }));
+  if (!cost.refusal && !event.refusal) return event.value;
+  throw invalidFields({ ...event.refusal?.fields, ...cost.refusal?.fields });
+}
+
+const asTyped = ({ name, venue, start_date, end_date, cost_cents, currency, member_ids }) => ({
+  name: name ?? '',
+  venue: venue ?? '',
+  start_date,
+  end_date,
+  cost_cents: amountText(cost_cents, currency),
+  currency,
+  member_ids,
+});
+
+export function EventForm({ title, initial, fixedMemberId, onSave }) {
+  const form = useForm({ resolver: resolverFor(readTyped), defaultValues: asTyped(initial) });
+  const { control } = form;
+  const [currency, start] = useWatch({ control, name: ['currency', 'start_date'] });
+  const guard = useLeaveGuard(form.formState.isDirty, { title: 'Discard your changes?' });
+  const save = useAction(
+    async (values) => {
+      await onSave(values);
+      showToast('Event saved');
+      guard.leave();
+    },
+    { form },
+  );
+
+  function keepEndAfter(day) {
+    if (day > form.getValues('end_date')) form.setValue('end_date', day, { shouldValidate: true });
+  }
+
+  const footer = <Button label="Save" busy={save.busy} onPress={form.handleSubmit(save.run)} />;
+  return (
+    <Screen title={title} footer={footer}>
+      <Section title="Event">
+        <Card>
+          <FormTextField
+            control={control}
+            name="name"
+            label="Name"
+            icon="calendar-star"
+            autoCapitalize="words"
+          />
+          <FormTextField
+            control={control}
+            name="venue"
+            label="Venue"
+            icon="map-marker-outline"
+            autoCapitalize="words"
+          />
+          <FormDateField
+            control={control}
+            name="start_date"
+            label="Start date"
+            onChange={keepEndAfter}
+          />
+          <FormDateField control={control} name="end_date" label="End date" minimum={start} />
+        </Card>
+      </Section>
+      <Section title="Budget">
+        <Card>
+          <FormAmountField control={control} name="cost_cents" label="Cost" currency={currency} />
+          <FormCurrencyField control={control} />
+        </Card>
+      </Section>
+      <Section title="Team">
+        <Card>
+          <MembersField control={control} fixedId={fixedMemberId} />
+        </Card>
+      </Section>
+      {guard.question}
+    </Screen>
+  );
+}

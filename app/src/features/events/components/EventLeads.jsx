@@ -1,0 +1,53 @@
+import { canManage, isOrganiser } from '@lead-capture/core';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Card, MenuRow, Pill, Row, Section, space } from '../../../design-system';
+import { useTeam } from '../../../hooks/device';
+import { formatCount } from '../../../utils/format';
+import { capitalised } from '../../../utils/labels';
+import { useLeadCount, useLeadCountsByStatus } from '../hooks';
+
+function titleFor(me) {
+  if (isOrganiser(me)) return 'Leads';
+  return canManage(me) ? 'Your team’s leads' : 'Your leads';
+}
+
+export function EventLeads({ event: { id } }) {
+  const navigation = useNavigation();
+  const { me } = useTeam();
+  const total = useLeadCount(id);
+  const byStatus = useLeadCountsByStatus(id).filter(({ count }) => count > 0);
+  if (total === undefined) return null;
+
+  const openLeads = () =>
+    navigation.popTo('Home', { screen: 'Leads', params: { filters: { eventId: id } } });
+
+  return (
+    <Section title={titleFor(me)}>
+      <Card divided>
+        <MenuRow
+          icon="account-star-outline"
+          title={formatCount(total, 'lead')}
+          onPress={openLeads}
+        />
+        {byStatus.length > 0 && (
+          <Row wrap gap="xs" style={styles.statuses}>
+            {byStatus.map(({ status, count }) => (
+              <Pill key={status} tone={status} label={`${capitalised(status)} ${count}`} />
+            ))}
+          </Row>
+        )}
+        {canManage(me) && (
+          <MenuRow
+            icon="chart-box-outline"
+            title="Event report"
+            subtitle="Interest, wins and return"
+            onPress={() => navigation.navigate('EventReport', { id })}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ statuses: { paddingVertical: space.md } });

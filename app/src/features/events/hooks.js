@@ -1,0 +1,25 @@
+import { STATUSES } from '@lead-capture/core';
+import { useDeviceQuery } from '../../hooks/device';
+
+const countLeads = (device, eventId, statuses) =>
+  device.people.count({ kind: 'lead', eventId, statuses });
+
+/** The event, or null once it is deleted. */
+export const useEvent = (id) =>
+  useDeviceQuery(
+    ['records', 'event', id],
+    async (device) => (await device.events.list()).find((event) => event.id === id) ?? null,
+  );
+
+export const useLeadCount = (eventId) =>
+  useDeviceQuery(['records', 'event leads', eventId], (device) => countLeads(device, eventId)).data;
+
+export const useLeadCountsByStatus = (eventId) =>
+  useDeviceQuery(['records', 'event statuses', eventId], (device) =>
+    Promise.all(
+      STATUSES.map(async (status) => ({
+        status,
+        count: await countLeads(device, eventId, [status]),
+      })),
+    ),
+  ).data ?? [];

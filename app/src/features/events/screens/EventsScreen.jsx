@@ -1,0 +1,49 @@
+import { isOrganiser } from '@lead-capture/core';
+import { IconButton, QueryView, Screen, Stack } from '../../../design-system';
+import { useEvents, useTeam } from '../../../hooks/device';
+import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import { useToday } from '../../../hooks/useToday';
+import { formatCount } from '../../../utils/format';
+import { SyncBanner } from '../../sync';
+import { EventCard } from '../components/EventCard';
+
+export function EventsScreen({ navigation }) {
+  const query = useEvents();
+  const today = useToday();
+  const canCreate = isOrganiser(useTeam().me);
+  const create = () => navigation.navigate('EventForm');
+
+  const empty = {
+    icon: 'calendar-star',
+    title: 'No events yet',
+    message: canCreate
+      ? 'Add a fair to tag its leads and see what it brings in.'
+      : 'Fairs show here once an organiser adds them.',
+    action: canCreate ? { label: 'Add an event', icon: 'plus', onPress: create } : undefined,
+  };
+
+  return (
+    <Screen
+      title="Events"
+      subtitle={query.data?.length ? formatCount(query.data.length, 'event') : undefined}
+      actions={canCreate && <IconButton icon="plus" label="New event" onPress={create} />}
+      banner={<SyncBanner />}
+      refreshControl={useSyncRefresh()}
+    >
+      <QueryView query={query} empty={empty}>
+        {(events) => (
+          <Stack gap="sm">
+            {events.map((event) => (
+              <EventCard
+                key={event.id}
+                event={event}
+                today={today}
+                onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+              />
+            ))}
+          </Stack>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
