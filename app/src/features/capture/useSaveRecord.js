@@ -5,7 +5,6 @@ import { showToast } from '../../design-system';
 import { useDevice } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { successFeedback } from '../../native/haptics';
-import { contactToLink } from '../duplicates';
 import { rememberEvent } from './drafts';
 
 function needsCheck({ before, outboxItem }, values) {
@@ -14,7 +13,7 @@ function needsCheck({ before, outboxItem }, values) {
   return !before || changesIdentity(before, { ...before, ...values });
 }
 
-async function write(device, draft, values, { distinctFrom, mergeInto, linkTo }) {
+async function write(device, draft, values, { distinctFrom, mergeInto }) {
   const { id, before, outboxItem, image } = draft;
   if (outboxItem) {
     const corrected = { ...outboxItem.form.values, ...values };
@@ -26,11 +25,7 @@ async function write(device, draft, values, { distinctFrom, mergeInto, linkTo })
     return device.people.update(before, values, options);
   }
   if (values.event_id) await rememberEvent(device, values.event_id);
-  const capture = {
-    ...values,
-    source: draft.isScan ? 'scan' : 'manual',
-    contact_id: values.contact_id ?? linkTo?.id,
-  };
+  const capture = { ...values, source: draft.isScan ? 'scan' : 'manual' };
   return device.people.create(capture, { id, image, distinctFrom, mergeInto });
 }
 
@@ -44,10 +39,9 @@ export function useSaveRecord(draft, form, keptDraft) {
 
   async function commit({ values, onSaved }, choice) {
     const record = await keptDraft.finish(() => write(device, draft, values, choice));
-    const wasMerged = record.id === choice.mergeInto?.id;
     Keyboard.dismiss();
     successFeedback();
-    showToast(wasMerged ? `Merged into ${fullName(record)}` : `${fullName(record)} saved`);
+    showToast(choice.isMerge ? `Merged into ${fullName(record)}` : `${fullName(record)} saved`);
     onSaved(record);
   }
 
@@ -74,17 +68,13 @@ export function useSaveRecord(draft, form, keptDraft) {
   );
 
   const candidates = held?.candidates ?? [];
-  const canLink = draft.kind === 'lead' && !draft.before && !draft.contactId;
-  const linkTo = canLink ? contactToLink(candidates) : undefined;
   return {
     save: save.run,
     busy: save.busy || choose.busy,
     sheet: {
       candidates,
-      linkTo,
-      onMerge: (mergeInto) => choose.run({ mergeInto }),
-      onSaveAnyway: () =>
-        choose.run({ distinctFrom: candidates.map(({ record }) => record.id), linkTo }),
+      onMerge: ({ record, linksOnly }) => choose.run({ mergeInto: record, isMerge: !linksOnly }),
+      onSaveAnyway: () => choose.run({ distinctFrom: candidates.map(({ record }) => record.id) }),
       onCancel: () => setHeld(null),
     },
   };

@@ -1,3 +1,2 @@
 export { DuplicateSheet } from './components/DuplicateSheet';
 export { PossibleDuplicateCard } from './components/PossibleDuplicateCard';
-export { contactToLink } from './contactToLink';

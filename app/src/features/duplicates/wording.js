@@ -1,5 +1,5 @@
 // The words for core's duplicate reasons and merge advice.
-import { fullName, sameValue } from '@lead-capture/core';
+import { fullName, namesDiffer, sameValue } from '@lead-capture/core';
 import { formatDay, formatMoney } from '../../utils/format';
 import { capitalised, FIELD_LABELS } from '../../utils/labels';
 
@@ -27,6 +27,15 @@ export const cautionsOf = ({ cautions }, names) =>
   cautions.map(({ code, id }) => CAUTIONS[code](id, names));
 
 export const mergeLabel = ({ linksOnly }, label) => (linksOnly ? 'Link to contact' : label);
+
+/** Save anyway links a lead and a contact that are one person, unless the lead has its contact. */
+export function linkNoteOf(candidates) {
+  const pair = candidates.find(
+    ({ kept, other }) => kept.kind !== other.kind && !namesDiffer(kept, other),
+  );
+  if (!pair || pair.kept.contact_id || pair.other.contact_id) return null;
+  return 'Save anyway keeps both, with the lead linked to the contact.';
+}
 
 const SHOWN_AS = {
   tags: ({ tags }) => tags.join(', '),

@@ -1,4 +1,5 @@
 import { assignableMembers, canManage, INTERESTS } from '@lead-capture/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormAmountField } from '../../../components/FormAmountField';
 import { Card, FormChoiceField, FormSelectField, Section } from '../../../design-system';
@@ -25,6 +26,7 @@ export function LeadFields({ control, context }) {
     control,
     name: ['status', 'event_id', 'assignee_id'],
   });
+  const [wasWon] = useState(status === 'won');
   const statuses = statusChoices(context.before, me);
   // The present assignee is shown even when they are outside this manager's team.
   const assignable = assignableMembers(me, members);
@@ -59,6 +61,7 @@ export function LeadFields({ control, context }) {
             control={control}
             name="deal_value_cents"
             label={FIELD_LABELS.deal_value_cents}
+            autoFocus={!wasWon}
             currency={currencyFor(eventId, context)}
           />
         ) : null}

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { IconButton, Notice, Screen } from '../../../design-system';
 import { useDevice, useEvents, useTeam } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { resolverFor } from '../../../utils/resolver';
 import { DuplicateSheet } from '../../duplicates';
 import { isWorthKeeping } from '../drafts';
@@ -27,7 +28,8 @@ function OpeningNotice({ draft: { outboxItem, before, isStored } }) {
   return null;
 }
 
-export function RecordForm({ draft, torch }) {
+/** `camera` holds Card Scan's settings when the user came from there. */
+export function RecordForm({ draft, camera }) {
   const { kind, before, outboxItem, isScan } = draft;
   const isNew = !before && !outboxItem;
   const device = useDevice();
@@ -42,15 +44,16 @@ export function RecordForm({ draft, torch }) {
   const eventId = useWatch({ control, name: 'event_id' }) ?? null;
   const isTouched = useWatch({ control, compute: (values) => isWorthKeeping(draft, values) });
   const keptDraft = useKeptDraft(draft, form);
+  const guard = useLeaveGuard(Boolean(outboxItem) && isTouched, { title: 'Discard your changes?' });
   const { save, busy, sheet } = useSaveRecord(draft, form, keptDraft);
 
-  const scanNext = () => showStep(navigation, 'CardScan', { kind, eventId, torch });
-  const retake = () => navigation.push('CardScan', { kind, eventId, torch, retakeId: draft.id });
+  const scanNext = () => showStep(navigation, 'CardScan', { kind, eventId, ...camera });
+  const retake = () =>
+    navigation.push('CardScan', { kind, eventId, ...camera, retakeId: draft.id });
   const showSaved = (record) =>
-    outboxItem ? navigation.goBack() : showRecord(navigation, record, Boolean(before));
+    outboxItem ? guard.leave() : showRecord(navigation, record, Boolean(before));
   // With a queue waiting, a card that is set aside leads straight to the next one.
-  const isAtStand = isScan && torch !== undefined;
-  const moveOn = () => (isAtStand ? scanNext() : navigation.goBack());
+  const moveOn = () => (camera ? scanNext() : navigation.goBack());
 
   function finishLater() {
     announceDraft();
@@ -65,7 +68,8 @@ export function RecordForm({ draft, torch }) {
   });
 
   const [wasIncomplete] = useState(() => attempt(() => readForm(draft.values, context)).refusal);
-  const isStuck = Object.keys(form.formState.errors).length > 0 || (isScan && wasIncomplete);
+  const { errors } = form.formState;
+  const isStuck = errors.first_name || errors.email || errors.phone || (isScan && wasIncomplete);
 
   return (
     <Screen
@@ -105,6 +109,7 @@ export function RecordForm({ draft, torch }) {
         onConfirm={discard.run}
         onClose={() => setDiscarding(false)}
       />
+      {guard.question}
     </Screen>
   );
 }

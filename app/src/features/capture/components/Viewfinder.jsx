@@ -16,11 +16,13 @@ export function Viewfinder({ photo, children, ...state }) {
   const isGood = state.seesText && !state.isReading;
   return (
     <View style={[styles.finder, { backgroundColor: colors.viewfinder }]}>
-      {children}
-      {source ? <Image aria-hidden source={source} style={StyleSheet.absoluteFill} /> : null}
-      <View
-        style={[styles.outline, { borderColor: isGood ? tones.success.chart : colors.onFill }]}
-      />
+      <View style={styles.picture}>
+        {children}
+        {source ? <Image aria-hidden source={source} style={StyleSheet.absoluteFill} /> : null}
+        <View
+          style={[styles.outline, { borderColor: isGood ? tones.success.chart : colors.onFill }]}
+        />
+      </View>
       <Row role="status" style={[styles.guidance, { backgroundColor: colors.viewfinder }]}>
         {state.isReading ? <ActivityIndicator aria-hidden size={16} color={colors.onFill} /> : null}
         {isGood ? <Icon name="check-circle" size={16} color="onFill" /> : null}
@@ -35,6 +37,14 @@ export function Viewfinder({ photo, children, ...state }) {
 // Taps pass through to the camera, which focuses on them.
 const styles = StyleSheet.create({
   finder: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // The shape of the photo, so that a card that fills the outline also fills the photo.
+  picture: {
+    width: '100%',
+    maxHeight: '100%',
+    aspectRatio: 3 / 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   outline: {
     width: '88%',
     maxHeight: '88%',

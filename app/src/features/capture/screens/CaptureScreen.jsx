@@ -41,10 +41,10 @@ function KindChoice({ kind, isChosen, onPress }) {
   );
 }
 
-export function CaptureScreen({ navigation }) {
+export function CaptureScreen({ navigation, route }) {
   const events = useEvents().data ?? [];
   const activeId = useReadOnce(activeEventId).data;
-  const [kind, setKind] = useState('lead');
+  const [kind, setKind] = useState(route.params?.kind ?? 'lead');
   const [pickedId, setPickedId] = useState();
   const eventId = pickedId === undefined ? activeId : pickedId;
   const start = (screen) =>

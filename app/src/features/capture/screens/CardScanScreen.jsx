@@ -21,7 +21,7 @@ export function CardScanScreen({ navigation, route: { params } }) {
   const [hasTorch, setHasTorch] = useState(false);
   const [seesText, setSeesText] = useState(false);
   const scan = useCardScan(camera, params, (draftId) =>
-    showStep(navigation, 'RecordForm', { draftId, torch }),
+    showStep(navigation, 'RecordForm', { draftId, camera: { torch } }),
   );
 
   const header = {
@@ -29,7 +29,9 @@ export function CardScanScreen({ navigation, route: { params } }) {
     subtitle: captionOf(kind, useEventName(eventId)),
   };
   const enterByHand = () =>
-    retakeId ? navigation.goBack() : showStep(navigation, 'RecordForm', { kind, eventId, torch });
+    retakeId
+      ? navigation.goBack()
+      : showStep(navigation, 'RecordForm', { kind, eventId, camera: { torch } });
 
   const hasFailed = cameraState === 'failed' && !scan.busy;
   if (hasFailed || ['denied', 'unavailable'].includes(access.status)) {

@@ -39,7 +39,7 @@ function OrphanedEdit({ draft: { editOf, values } }) {
 export function RecordFormScreen({ route: { params } }) {
   const query = useReadOnce((device) => openDraft(device, params));
   const draft = query.data;
-  if (draft && !draft.isOrphan) return <RecordForm draft={draft} torch={params.torch} />;
+  if (draft && !draft.isOrphan) return <RecordForm draft={draft} camera={params.camera} />;
   return (
     <Screen title={query.isPending ? 'Opening…' : 'Draft'}>
       <QueryView query={query} empty={GONE} skeletons={2}>

@@ -9,7 +9,7 @@ import { REASONS } from '../wording';
 /** A record that may be the same person. With `onChoose` it is one choice among several. */
 export function Candidate({ candidate: { record, tier, reason }, isChosen, onChoose }) {
   const names = useNames();
-  const details = [record.company, record.email, record.phone].filter(Boolean).join(' · ');
+  const details = [record.company, record.email, record.phone].filter(Boolean).join('\n');
   const choice = { role: 'radio', 'aria-checked': isChosen, selected: isChosen, onPress: onChoose };
   return (
     <Card style={styles.card} {...(onChoose && choice)}>

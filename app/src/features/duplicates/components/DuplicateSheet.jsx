@@ -1,15 +1,14 @@
-import { fullName } from '@lead-capture/core';
 import { useState } from 'react';
 import { Button, Notice, Sheet, Stack } from '../../../design-system';
-import { mergeLabel } from '../wording';
+import { linkNoteOf, mergeLabel } from '../wording';
 import { Candidate } from './Candidate';
 import { MergePreview } from './MergePreview';
 
 /**
- * Open while there are `candidates`. `linkTo` is the contact that Save anyway links a lead to.
- * Cancel is lowest, where the second half of a double tap on Save lands.
+ * Open while there are `candidates`. Cancel is lowest, where the second half of a double tap on
+ * Save lands.
  */
-export function DuplicateSheet({ candidates, linkTo, onMerge, onSaveAnyway, onCancel }) {
+export function DuplicateSheet({ candidates, onMerge, onSaveAnyway, onCancel }) {
   const [chosenId, setChosenId] = useState(null);
   if (candidates.length === 0) return <Sheet visible={false} onClose={onCancel} />;
 
@@ -17,6 +16,7 @@ export function DuplicateSheet({ candidates, linkTo, onMerge, onSaveAnyway, onCa
     candidates.find(({ record }) => record.id === chosenId) ??
     candidates.find(({ recommended }) => recommended) ??
     candidates[0];
+  const linkNote = linkNoteOf(candidates);
   const isChoice = candidates.length > 1;
   const merge = (
     <Button
@@ -24,7 +24,7 @@ export function DuplicateSheet({ candidates, linkTo, onMerge, onSaveAnyway, onCa
       label={mergeLabel(chosen, 'Merge into existing')}
       variant={chosen.recommended ? 'primary' : 'secondary'}
       disabled={Boolean(chosen.refusal)}
-      onPress={() => onMerge(chosen.record)}
+      onPress={() => onMerge(chosen)}
     />
   );
   const saveAnyway = (
@@ -57,12 +57,7 @@ export function DuplicateSheet({ candidates, linkTo, onMerge, onSaveAnyway, onCa
             onChoose={isChoice ? () => setChosenId(candidate.record.id) : undefined}
           />
         ))}
-        {linkTo ? (
-          <Notice
-            icon="link-variant"
-            message={`Save anyway keeps this as a lead, linked to the contact ${fullName(linkTo)}.`}
-          />
-        ) : null}
+        {linkNote ? <Notice icon="link-variant" message={linkNote} /> : null}
       </Stack>
       <MergePreview candidate={chosen} />
     </Sheet>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, Notice, Row, Sheet, showToast, Stack } from '../../../design-system';
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
@@ -32,15 +31,13 @@ function MergeSheet({ candidate, busy, onMerge, onClose }) {
 
 function Matches({ person, matches }) {
   const device = useDevice();
-  const navigation = useNavigation();
   const [previewedId, setPreviewedId] = useState(null);
 
   const merge = useAction(async ({ record, linksOnly }) => {
-    const kept = await device.people.merge(person.id, record.id);
+    await device.people.merge(person.id, record.id);
     setPreviewedId(null);
     successFeedback();
     showToast(linksOnly ? 'Lead linked to the contact' : 'Records merged');
-    navigation.setParams({ id: kept.id });
   });
   const dismiss = useAction(async ({ record }) => {
     await device.people.dismissDuplicate(person.id, [record.id]);
@@ -98,6 +95,5 @@ function Flag({ person }) {
   );
 }
 
-/** For a detail screen whose route has the record's `id`. */
 export const PossibleDuplicateCard = ({ person }) =>
   person.possible_duplicate ? <Flag person={person} /> : null;

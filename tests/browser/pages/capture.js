@@ -1,0 +1,98 @@
+// Capture, Card Scan, the Record Form and the Duplicate sheet, as a user works them.
+import { after } from 'node:test';
+import { createFakeCamera, renderCard } from '../../support/cardImages.js';
+import { button, gone, openTab, sheet } from './people.js';
+
+/** Context options for a phone whose user has allowed the camera. */
+export const WITH_CAMERA = { permissions: ['camera'] };
+
+const UPRIGHT_PHONE = { width: 1440, height: 1920 };
+
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+export const duplicateSheet = (page) => sheet(page, /^Possible duplicate/);
+
+/**
+ * Chromium's fake camera, for `useApp({ chromiumArgs: camera.chromiumArgs })`. A card given to
+ * `hold` is in view from the next time that Card Scan opens.
+ */
+export function useCamera() {
+  let camera;
+  after(() => camera?.remove());
+  return {
+    async chromiumArgs() {
+      camera = await createFakeCamera('');
+      return camera.args;
+    },
+    async hold(browser, lines, options) {
+      await camera.show(await renderCard(browser, lines, { frame: UPRIGHT_PHONE, ...options }));
+    },
+  };
+}
+
+/** From a tab. `how` is 'Scan card' or 'Manual entry'. */
+export async function startCapture(page, how, kind = 'Lead') {
+  await openTab(page, 'Capture');
+  await page.getByRole('radio', { name: kind, exact: true }).click();
+  await button(page, how).click();
+}
+
+export async function takePhoto(page) {
+  await button(page, 'Take photo').click();
+  await button(page, 'Retake').waitFor();
+}
+
+/** `values` are texts by field label. */
+export async function fillForm(page, values) {
+  for (const [label, text] of Object.entries(values)) await field(page, label).fill(text);
+}
+
+export async function choose(page, label, option) {
+  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
+  await sheet(page, label).getByRole('radio', { name: option }).click();
+  await gone(sheet(page, label));
+}
+
+export async function readForm(page, labels) {
+  const texts = [];
+  for (const label of labels) texts.push([label, await field(page, label).inputValue()]);
+  return Object.fromEntries(texts);
+}
+
+/** The labels of the fields that are marked as scanned. */
+export const highlightedFields = (page) =>
+  page
+    .getByRole('textbox')
+    .and(page.locator('[aria-describedby*="-scanned"]'))
+    .evaluateAll((inputs) => inputs.map((input) => input.ariaLabel));
+
+export const waitForDetail = (page) => button(page, 'Log follow-up').waitFor();
+
+/** Saves, and waits for the record's detail screen. */
+export async function saveForm(page) {
+  await button(page, 'Save').click();
+  await waitForDetail(page);
+}
+
+/** Saves, waits for the Duplicate sheet, and gives it. */
+export async function saveDuplicate(page) {
+  await button(page, 'Save').click();
+  await duplicateSheet(page).waitFor();
+  return duplicateSheet(page);
+}
+
+export const draftsNotice = (page) => page.getByRole('button', { name: /drafts? to finish/ });
+
+/** From a list or Capture. */
+export async function resumeDraft(page, title) {
+  await draftsNotice(page).click();
+  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+/** From a tab to the list that has the new record. */
+export async function captureByHand(page, values, kind = 'Lead') {
+  await startCapture(page, 'Manual entry', kind);
+  await fillForm(page, values);
+  await saveForm(page);
+  await button(page, 'Back').click();
+}
