@@ -54,7 +54,7 @@ async function listUnsent(tx, mostWaiting) {
   }
   const waiting = await getItems(tx, idsOf([...held, ...ready]).slice(0, mostWaiting));
   const images = await tx.all(
-    `SELECT id, 'images' AS "table", 'insert' AS op, label, state, attempts, last_error, created_at
+    `SELECT id, 'images' AS "table", 'insert' AS op, person_id, label, state, attempts, last_error, created_at
      FROM images WHERE state IN ${UNSENT} AND NOT ${AWAITS_RECORD} ORDER BY position`,
   );
   const heldIds = new Set(idsOf(held));

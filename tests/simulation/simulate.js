@@ -1,0 +1,183 @@
+// One seed: six phones of five members work through a bad day, then the network heals.
+import assert from 'node:assert/strict';
+import { Refusal } from '@lead-capture/core';
+import { NetworkError } from '@lead-capture/device';
+import { createFakeClock, settle } from '../support/fakeClock.js';
+import { forward, isPull, isPush, pushedItems } from '../support/wire.js';
+import {
+  checkNothingLostOrDoubled,
+  checkPhonesEqualServer,
+  checkUnsentCapturesShow,
+} from './invariants.js';
+import { MISHAPS } from './mishaps.js';
+import { createNetwork } from './network.js';
+import { checkReplyIsInScope } from './oracle.js';
+import { createRandom } from './random.js';
+import { SimulatedPhone } from './simulatedPhone.js';
+import { createSimulatedTeam } from './team.js';
+import { createLedger, USER_ACTIONS } from './userActions.js';
+
+const STEPS = 320;
+const STEP_KINDS = { network: 66, user: 19, mishap: 15 };
+const FAULT_RATES = [0.03, 0.1, 0.25];
+// Small pages make pulls long enough to be cut off and overtaken by writes.
+const PAGE_SIZES = [3, 6, 2000];
+const MOST_HEALING_ROUNDS = 10;
+const OWNERS = { olga: 'olga', mona: 'mona', max: 'max', sam: 'sam', sam2: 'sam', tess: 'tess' };
+
+function choose(random, table) {
+  const weights = Object.entries(table).map(([name, [weight]]) => [name, weight]);
+  const name = random.weighted(Object.fromEntries(weights));
+  return [name, table[name][1]];
+}
+
+function noteResults(world, reply, isLate) {
+  const items = pushedItems(reply.config);
+  return JSON.parse(reply.data).results.map(({ status }, index) => {
+    const { table, op, payload } = items[index];
+    if (isLate && status === 200) world.appliedLate.add(payload.id);
+    world.count(`item answered ${status}`);
+    return `${table}.${op} ${payload.person_id ?? payload.id} ${status}`;
+  });
+}
+
+async function deliver(world, config, { phone, isLate }) {
+  const request = isPull(config)
+    ? { ...config, params: { ...config.params, limit: world.pageSize } }
+    : config;
+  const reply = await world.send(request, world);
+  assert.ok(reply.status < 500, `the server failed on ${config.url}`);
+  if (config.method === 'post') world.holdings = null;
+  await checkReplyIsInScope(world, phone, reply);
+
+  if (config.method === 'post' || reply.status !== 200) world.isSettled = false;
+  const results = isPush(config) && reply.status === 200 ? noteResults(world, reply, isLate) : [];
+  world.trace([phone.name, isLate ? 'late' : '', config.url, reply.status, ...results].join(' '));
+  world.count('requests');
+  return reply;
+}
+
+async function createWorld(server, seed, { send = forward, trace = () => {}, tally = {} }) {
+  const random = createRandom(seed);
+  const world = {
+    ...{ server, random, send, trace, bugs: [], appliedLate: new Set(), ledger: createLedger() },
+    clock: createFakeClock(),
+    team: await createSimulatedTeam(server),
+    faultRate: random.pick(FAULT_RATES),
+    pageSize: random.pick(PAGE_SIZES),
+    count: (what) => (tally[what] = (tally[what] ?? 0) + 1),
+    note(who, what) {
+      trace(`${who} ${what}`);
+      world.count(what);
+    },
+  };
+  world.network = createNetwork({ ...world, deliver: (...args) => deliver(world, ...args) });
+  world.phones = Object.entries(OWNERS).map(
+    ([name, owner]) => new SimulatedPhone(world, name, world.team.members[owner]),
+  );
+  for (const phone of world.phones) await phone.signIn();
+  return world;
+}
+
+const isMember = (world, phone) => phone.member.id !== world.removedId;
+
+async function useApp(world, phone) {
+  const { random, ledger } = world;
+  if (!phone.token && isMember(world, phone) && random.chance(0.5)) await phone.signIn();
+  if (!phone.device) await phone.start();
+  const [name, act] = choose(random, USER_ACTIONS);
+  world.note(phone.name, name);
+  // Not awaited: it may wait for the network, or die with the phone.
+  Promise.resolve(act({ phone, device: phone.device, random, ledger })).catch((error) => {
+    if (!(error instanceof Refusal || error instanceof NetworkError)) world.bugs.push(error);
+  });
+}
+
+async function step(world) {
+  const { random, network } = world;
+  const kind = random.weighted({ ...STEP_KINDS, ...(network.isQuiet && { network: 0 }) });
+  const phone = random.pick(world.phones);
+  if (kind === 'network') await network.step(world.faultRate);
+  if (kind === 'user') await useApp(world, phone);
+  if (kind === 'mishap') {
+    const [name, happen] = choose(random, MISHAPS);
+    world.note(phone.name, name);
+    await happen(world, phone);
+    world.holdings = null;
+  }
+  await settle();
+  if (world.bugs.length > 0) throw world.bugs[0];
+  // After a restore, phones also queue the captures of records that have long left them.
+  if (world.wasRestored) return;
+  for (const each of world.phones) await checkUnsentCapturesShow(each);
+}
+
+/** Syncs every phone over a sound network, until a whole round writes nothing. */
+async function heal(world) {
+  for (let round = 0; round < MOST_HEALING_ROUNDS; round++) {
+    world.isSettled = true;
+    for (const phone of world.phones) {
+      phone.killAfter(Infinity);
+      if (!phone.token && isMember(world, phone)) await phone.signIn();
+      if (!phone.device) await phone.start();
+      phone.setOnline(true);
+    }
+    for (await settle(); !world.network.isQuiet; await settle()) await world.network.step(0);
+    if (world.bugs.length > 0) throw world.bugs[0];
+    if (world.isSettled && (await haveAllSynced(world))) return;
+  }
+  assert.fail('the phones never stop sending');
+}
+
+// A fault that struck before the healing began may still have cost a phone this round.
+async function haveAllSynced(world) {
+  for (const phone of world.phones.filter((each) => isMember(world, each))) {
+    const { signedOut, lastError } = await phone.device.sync.status();
+    if (signedOut || lastError) return false;
+  }
+  return true;
+}
+
+/** Discarding one problem may release an item that turns out to be the next. */
+async function discardAllProblems(world, phones) {
+  for (let found = true; found;) {
+    found = false;
+    for (const { device } of phones) {
+      for (const { id } of (await device.outbox.list()).problems) {
+        await device.outbox.discard(id);
+        found = true;
+      }
+    }
+    if (found) await heal(world);
+  }
+}
+
+async function play(world) {
+  for (let count = 0; count < STEPS; count++) await step(world);
+  world.trace('the network heals');
+  world.pageSize = Math.max(...PAGE_SIZES);
+  await heal(world);
+  await checkNothingLostOrDoubled(world);
+  const phones = world.phones.filter((phone) => isMember(world, phone));
+  await discardAllProblems(world, phones);
+  await checkPhonesEqualServer(world, phones);
+}
+
+/**
+ * Throws when an invariant breaks. `send(config, world)` replaces the way to the server, `trace`
+ * hears each step, and `tally` counts what happened.
+ */
+export async function simulate(server, seed, options = {}) {
+  const world = await createWorld(server, seed, options);
+  try {
+    await play(world);
+  } catch (cause) {
+    const replay = `node tests/simulation/run.js ${seed} --trace`;
+    throw new Error(`Seed ${seed}: ${cause.message}\nReplay it with: ${replay}`, { cause });
+  } finally {
+    for (const phone of world.phones) {
+      phone.kill();
+      await phone.disk.close();
+    }
+  }
+}
