@@ -9,7 +9,14 @@ import {
 } from '@lead-capture/core';
 import { findLookalikes } from '../store/lookalikes.js';
 import { getTeam } from '../store/meta.js';
-import { countPeople, listPeople, listTags, SHOWN, shownPeople } from '../store/peopleList.js';
+import {
+  countPeople,
+  listIds,
+  listPeople,
+  listTags,
+  SHOWN,
+  shownPeople,
+} from '../store/peopleList.js';
 import { editableValues } from './payloads.js';
 
 const MERGED_INTO_IT = `WITH RECURSIVE family(id) AS (
@@ -67,6 +74,7 @@ export function peopleQueries({ store, clock, memberId }) {
     /** Each record carries `unsent`: 'pending', 'failed' or null. `filters.kind` is required. */
     list: (filters, page) => store.read((tx) => listPeople(tx, filters, context(), page)),
     count: (filters) => store.read((tx) => countPeople(tx, filters, context())),
+    ids: (filters) => store.read((tx) => listIds(tx, filters, context())),
     get: (id) => store.read((tx) => getPerson(tx, id)),
     tags: (kinds = KINDS) => store.read((tx) => listTags(tx, kinds)),
     linkedLeads: (contact) => store.read((tx) => linkedLeadsOf(tx, contact)),
