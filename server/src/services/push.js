@@ -40,7 +40,7 @@ function subjectOf(rows, item) {
  * their answer was lost, so the sender cannot know what they made of it.
  */
 function checkVersion(rows, item, repeatedSubjects) {
-  if (item.op !== 'update') return;
+  if (item.op !== 'update' || !['people', 'events'].includes(item.table)) return;
   const record = subjectOf(rows, item);
   if (!record || record.id !== subjectsOf(item)[0] || record.deleted_at) return;
   const { version } = item.payload;
