@@ -32,7 +32,9 @@ export async function writeBackup(db, file) {
   try {
     await db.asSystem(
       (session) =>
-        pipeline(backupText(session, counts), createGzip(), (bytes) => handle.writeFile(bytes)),
+        pipeline(backupText(session, counts), createGzip({ level: 1 }), (bytes) =>
+          handle.writeFile(bytes),
+        ),
       { snapshot: true },
     );
     await handle.sync();

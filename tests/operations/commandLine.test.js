@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { anonymous, ok } from '../server/calls.js';
+import { postgresSkip } from '../support/postgres.js';
+import { createTeam } from '../support/server.js';
+import { ENGINES, fails, newFolder, newStorage, serve, succeeds } from './command.js';
+
+test('--help names every command and setting', async () => {
+  const help = await succeeds(['--help'], { PORT: 'not checked' });
+  const settings = fs.readFileSync(
+    new URL('../../server/src/config/settings.js', import.meta.url),
+    'utf8',
+  );
+  const names = [...settings.matchAll(/^ {2}([A-Z_]+):/gm)].map(([, name]) => name);
+  assert.ok(names.includes('PORT'));
+  for (const word of ['start', 'backup', 'restore', 'reset-password', ...names])
+    assert.ok(help.includes(word), word);
+});
+
+test('a wrong command or setting gives one line and exit code 2, and touches no data', async (t) => {
+  const DATA_DIR = path.join(newFolder(t), 'data');
+  const mistakes = [
+    [['bakup'], {}, /no command "bakup"/],
+    [['backup'], {}, /takes a file/],
+    [['restore', 'file', '--yes'], {}, /no such option: --yes/],
+    [['restore', 'file', '--force=false'], {}, /--force/],
+    [[], { PORT: 'eighty' }, /PORT must be a whole number/],
+    [
+      [],
+      { DATABASE_URL: 'mysql://user:secret@127.0.0.1/crm' },
+      /^DATABASE_URL must start with postgres:\/\/\n/,
+    ],
+    [[], { LOG_LEVEL: 'loud' }, /LOG_LEVEL must be one of/],
+    [[], { TRUST_PROXY: 'true' }, /TRUST_PROXY must be/],
+    [[], { TLS_CERT: 'cert.pem' }, /both TLS_CERT and TLS_KEY/],
+    [[], { TLS_CERT: 'missing.pem', TLS_KEY: 'missing.pem' }, /TLS_CERT and TLS_KEY must name/],
+  ];
+  for (const [args, env, message] of mistakes) await fails(args, { DATA_DIR, ...env }, 2, message);
+  await fails(['backup', `${DATA_DIR}.gz`], { DATA_DIR }, 1, /no database in/);
+  assert.deepEqual(fs.readdirSync(path.dirname(DATA_DIR)), []);
+});
+
+test('a port or a folder in use gives one line and exit code 1', async (t) => {
+  const env = await newStorage(t, 'embedded');
+  const { port } = await serve(t, env);
+  await fails(['--no-app'], env, 1, /folder .* is in use/);
+  await fails(['backup', path.join(newFolder(t), 'backup')], env, 1, /Stop the server/);
+  await fails(
+    ['--no-app'],
+    { DATA_DIR: newFolder(t), PORT: port },
+    1,
+    new RegExp(`Port ${port} is in use`),
+  );
+});
+
+test(
+  'a wrong database address gives one line without its password',
+  { skip: postgresSkip },
+  async (t) => {
+    const { DATABASE_URL } = await newStorage(t, 'postgres');
+    const message = /^Cannot open the database at DATABASE_URL: database "\w+" does not exist\n/;
+    await fails([], { DATABASE_URL: `${DATABASE_URL}_missing` }, 1, message);
+  },
+);
+
+for (const [engine, options] of ENGINES) {
+  test(`reset-password lets an organiser back in (${engine})`, options, async (t) => {
+    const env = await newStorage(t, engine);
+    const first = await serve(t, env);
+    const { email } = (await createTeam(first)).organiser;
+    assert.equal((await first.stop()).code, 0);
+
+    await fails(['reset-password', 'nobody@team.example'], env, 1, /No account/);
+    const [, code] = /: (\w{8})\n/.exec(
+      await succeeds(['reset-password', ` ${email.toUpperCase()}`], env),
+    );
+    const form = { email, code, password: 'another long phrase' };
+    const { member } = await ok(anonymous(await serve(t, env)), 'POST /auth/reset', form);
+    assert.equal(member.role, 'organiser');
+  });
+}
