@@ -1,33 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
-import { openPhone } from '../support/phone.js';
-import { createTeam, startTestServer } from '../support/server.js';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { LEADS, sync, withServer } from './rules/phones.js';
 
 const CARD = Buffer.from('ffd8ffe000104a464946', 'hex').toString('base64');
-const LEADS = { kind: 'lead' };
 
-let server;
-before(async () => (server = await startTestServer()));
-after(() => server.close());
-
-async function openPhones(t, roster) {
-  const team = await createTeam(server, roster);
-  const phones = {};
-  for (const [name, account] of Object.entries(team)) {
-    phones[name] = await openPhone(account);
-    await phones[name].sync.setOnline(true);
-    t.after(() => phones[name].close());
-  }
-  return { team, ...phones };
-}
-
-async function sync(...phones) {
-  for (const phone of phones) {
-    await phone.sync.now();
-    await phone.sync.idle();
-    assert.equal((await phone.sync.status()).lastError, null);
-  }
-}
+const openPhones = withServer();
 
 test('an offline capture reaches the organiser with its card, and no other staff', async (t) => {
   const { organiser, sam, tess } = await openPhones(t, { sam: {}, tess: {} });
@@ -40,7 +18,6 @@ test('an offline capture reaches the organiser with its card, and no other staff
   await sam.people.logFollowUp(lead.id, { type: 'call', outcome: 'Wants a demo' });
   assert.equal((await sam.sync.status()).pending, 3);
 
-  await sam.sync.setOnline(true);
   await sync(sam, organiser, tess);
   assert.equal((await sam.sync.status()).pending, 0);
   const [seen] = await organiser.people.list(LEADS);
@@ -72,7 +49,6 @@ test('two captures of one person are flagged, and a merge keeps both notes', asy
   const [candidate] = await organiser.people.duplicates({}, await organiser.people.get(newer.id));
   await organiser.people.merge(newer.id, candidate.record.id);
   await sync(organiser);
-  await tess.sync.setOnline(true);
   await sync(tess, sam);
 
   assert.deepEqual(await tess.people.list(LEADS), []);
@@ -142,4 +118,35 @@ test('a converted lead is won and counts towards its event', async (t) => {
     from: '2020-01-01',
   });
   assert.deepEqual(figures.won, [{ currency: 'EUR', cents: 300000 }]);
+});
+
+test('a second tap on Save makes no second record, and the draft goes', async (t) => {
+  const { organiser } = await openPhones(t, {});
+  const id = randomUUID();
+  const values = { ...LEADS, first_name: 'Noor', phone: '020 7946 0555' };
+  await organiser.drafts.save({ id, values, image: CARD });
+  await organiser.drafts.save({ id, values });
+  assert.equal((await organiser.drafts.get(id)).image, CARD);
+
+  await Promise.all([1, 2].map(() => organiser.people.create(values, { id })));
+  await sync(organiser);
+  assert.equal(await organiser.people.count(LEADS), 1);
+  assert.deepEqual(await organiser.drafts.list(), []);
+});
+
+test('a capture merged as it is saved gives the contact its tags and its card', async (t) => {
+  const { organiser, sam } = await openPhones(t, { sam: {} });
+  const davit = { first_name: 'Davit', email: 'davit@orla.example' };
+  const contact = await sam.people.create({ ...davit, kind: 'contact', tags: ['Customer'] });
+  await sam.sync.setOnline(false);
+  const values = { ...davit, ...LEADS, email: 'DAVIT@orla.example', tags: ['Pumps'] };
+  const [{ record, reason }] = await sam.people.duplicates(values);
+  assert.deepEqual([record.id, reason], [contact.id, 'email']);
+  await sam.people.create(values, { mergeInto: record, image: CARD });
+  await sync(sam, organiser);
+
+  const kept = await organiser.people.get(contact.id);
+  assert.deepEqual([kept.tags, kept.possible_duplicate], [['Customer', 'Pumps'], false]);
+  assert.equal(await organiser.cards.of(kept), CARD);
+  assert.equal(await organiser.people.count(LEADS), 0);
 });

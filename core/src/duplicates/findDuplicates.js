@@ -2,7 +2,7 @@ import { normaliseEmail } from '../schemas/email.js';
 import { normalisePhone } from '../schemas/phone.js';
 import { isKnownPair, MATCH_REASONS, matchKeys } from './match.js';
 import { misreadings } from './misreadings.js';
-import { looseNameKey, titlesDiffer } from './names.js';
+import { looseNameKey, namesDiffer, titlesDiffer } from './names.js';
 import { isSameMailbox, isSameNumberAbroad } from './similar.js';
 
 const REASONS_BY_STRENGTH = [...MATCH_REASONS, 'similar_email', 'similar_phone', 'similar_name'];
@@ -45,7 +45,9 @@ export function findDuplicates(person, records, { country } = {}) {
     if (!reason) continue;
     found.push({ record, tier: MATCH_REASONS.includes(reason) ? 'match' : 'similar', reason });
   }
-  return found.sort(
-    (a, b) => REASONS_BY_STRENGTH.indexOf(a.reason) - REASONS_BY_STRENGTH.indexOf(b.reason),
-  );
+
+  // On a switchboard's number, the person comes before their colleagues.
+  const rank = ({ record, reason }) =>
+    2 * REASONS_BY_STRENGTH.indexOf(reason) + Number(namesDiffer(subject, record));
+  return found.sort((a, b) => rank(a) - rank(b));
 }

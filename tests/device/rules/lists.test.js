@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { CONTACTS, LEADS, openLonePhone, settableClock, sync, withServer } from './phones.js';
+
+const openPhones = withServer();
+
+const namesIn = async (phone, filters, page) =>
+  (await phone.people.list({ ...LEADS, ...filters }, page))
+    .map(({ first_name }) => first_name)
+    .join(' ');
+
+async function createAll(phone, people, clock) {
+  for (const [first_name, values] of Object.entries(people)) {
+    if (clock) clock.time += 1000;
+    await phone.people.create({
+      ...LEADS,
+      first_name,
+      email: `${first_name}@a.example`,
+      ...values,
+    });
+  }
+}
+
+test('search finds a name however it is spelt, and a number however it is spaced', async (t) => {
+  const phone = await openLonePhone(t);
+  await createAll(phone, {
+    Jo: { last_name: 'Müller', company: 'EcoEnergy', phone: '+44 (0)20 7946 0123' },
+    Kai: { last_name: 'O’Neil Straße', company: '100% Wool', phone: '07700 900456' },
+    Lev: { last_name: 'Жуков', company: 'Hall 1000', email: 'lev_z@tarn.example' },
+    Max: { ...CONTACTS, last_name: 'Müller' },
+  });
+  const searches = {
+    Jo: [
+      'muller',
+      'MUELLER',
+      'Mu\u0308ller',
+      'müller, jo',
+      'energy',
+      '02079460123',
+      '7946-01',
+      '+44 20 79',
+      '0044 20 7946 0123',
+      '\u202a020\u00a07946\u202c',
+      '٧٩٤٦',
+    ],
+    Kai: ['%', '100%', "o'neil", 'oneil', 'oneil-strasse', '+447700900456', '(07700) 900 456'],
+    Lev: ['_', 'жуков', 'LEV_Z@TARN', '1000', ' hall  lev '],
+    '': ['m%r', 'm_ller', "' OR 1=1 --", '\\', 'jo wool', 'null'],
+  };
+  for (const [expected, typed] of Object.entries(searches)) {
+    for (const search of typed) assert.equal(await namesIn(phone, { search }), expected, search);
+  }
+  assert.equal(await phone.people.count({ ...LEADS, search: '  ' }), 3);
+});
+
+test('a tag filter takes the whole tag, in any case and with or without accents', async (t) => {
+  const clock = settableClock(0);
+  const phone = await openLonePhone(t, { clock });
+  const tags = {
+    Ann: ['Été', 'VIP'],
+    Bo: ['été', '"A" 50%'],
+    Cy: ['Été'],
+    Di: ['VIP lounge', 'Опт'],
+  };
+  await createAll(
+    phone,
+    Object.fromEntries(Object.keys(tags).map((name) => [name, { tags: tags[name] }])),
+    clock,
+  );
+  const expected = {
+    ÉTÉ: 'Cy Bo Ann',
+    ete: 'Cy Bo Ann',
+    vip: 'Ann',
+    '"a" 50%': 'Bo',
+    опт: 'Di',
+    '%': '',
+  };
+  for (const [tag, names] of Object.entries(expected))
+    assert.equal(await namesIn(phone, { tag }), names, tag);
+  assert.deepEqual(await phone.people.tags(), ['Été', '"A" 50%', 'VIP', 'VIP lounge', 'Опт']);
+  assert.deepEqual(await phone.people.tags(['contact']), []);
+});
+
+test('each filter, sort and page gives its leads', async (t) => {
+  const clock = settableClock(new Date(2026, 2, 10, 12).getTime());
+  const { team, organiser, sam } = await openPhones(t, { sam: {} }, { clock });
+  const days = { start_date: '2026-03-09', end_date: '2026-03-10' };
+  const event = await organiser.events.create({ name: 'Fair', ...days });
+  const samId = team.sam.member.id;
+  await createAll(
+    organiser,
+    {
+      Late: { next_follow_up: '2026-03-09', interest: 'hot', assignee_id: samId },
+      Today: { next_follow_up: '2026-03-10', event_id: event.id, status: 'qualified' },
+      Soon: { next_follow_up: '2026-03-11', interest: 'hot', event_id: event.id },
+      Lost: { next_follow_up: '2026-03-01', status: 'lost' },
+      Twin: { email: 'soon@a.example', interest: 'cold' },
+      Friend: CONTACTS,
+      Gone: {},
+    },
+    clock,
+  );
+  const [gone] = await organiser.people.list(LEADS);
+  await organiser.people.remove(gone.id);
+  await sync(organiser, sam);
+
+  for (const [filters, names] of [
+    [{}, 'Twin Lost Soon Today Late'],
+    [{ sort: 'next_follow_up' }, 'Late Today Soon Twin Lost'],
+    [{ statuses: ['qualified', 'lost'] }, 'Lost Today'],
+    [{ statuses: [], interests: ['hot'] }, 'Soon Late'],
+    [{ assigneeId: samId }, 'Late'],
+    [{ unassigned: true }, 'Twin Lost Soon Today'],
+    [{ mine: true }, 'Twin Lost Soon Today'],
+    [{ eventId: event.id }, 'Soon Today'],
+    [{ eventId: event.id, interests: ['hot'], search: 'so' }, 'Soon'],
+    [{ due: 'overdue' }, 'Late'],
+    [{ due: 'today' }, 'Today'],
+    [{ due: 'none' }, 'Twin'],
+    [{ flagged: true }, 'Twin'],
+    [CONTACTS, 'Friend'],
+  ]) {
+    assert.equal(await namesIn(organiser, filters), names, JSON.stringify(filters));
+    assert.equal(await organiser.people.count({ ...LEADS, ...filters }), names.split(' ').length);
+  }
+  assert.equal(await namesIn(organiser, {}, { offset: 1, limit: 2 }), 'Lost Soon');
+  assert.equal(await namesIn(sam, { mine: true, due: 'overdue' }), 'Late');
+});
