@@ -32,7 +32,13 @@ export async function startLiveUpdates(httpServer, db, log) {
       next(new Error(error instanceof Refusal ? error.code : 'unavailable'));
     }
   });
-  io.on('connection', (socket) => socket.join(socket.data.rooms));
+  io.on('connection', async (socket) => {
+    await socket.join(socket.data.rooms);
+    // A session that ended between the check above and the join found no socket to close.
+    await db
+      .read(String(socket.handshake.auth.token), () => {})
+      .catch(() => socket.disconnect(true));
+  });
 
   // With no rooms, socket.io would address everyone.
   db.notices.on('changed', ({ memberIds }) => {
