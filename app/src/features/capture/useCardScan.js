@@ -23,18 +23,16 @@ export function useCardScan(camera, { kind, eventId, retakeId }, onRead) {
   }, []);
 
   async function read(taken) {
-    const draft = retakeId
-      ? await device.drafts.get(retakeId)
-      : { ...(await newDraft(device, { kind, eventId })), isScan: true };
-
+    const fresh = retakeId ? null : await newDraft(device, { kind, eventId });
     async function onImage(image) {
-      if (!retakeId) await device.drafts.save({ ...draft, image });
+      if (fresh) await device.drafts.save({ ...fresh, isScan: true, image });
       setPhoto(image);
     }
     const { image, ...seen } = await scanPhoto(taken, { onImage });
 
-    // Back during a retake returns to the form, which keeps the card that it had.
-    if (retakeId && !navigation.isFocused()) return;
+    // After Back, the draft may have been saved or discarded, or be in its form with the old card.
+    const draft = await device.drafts.get(retakeId ?? fresh.id);
+    if (!draft || (retakeId && !navigation.isFocused())) return;
     await device.drafts.save({ ...withReading(draft, readScan(seen, { country })), image });
     if (navigation.isFocused()) onRead(draft.id);
   }

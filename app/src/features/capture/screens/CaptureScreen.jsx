@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Button, Card, Icon, MenuRow, Screen, Stack } from '../../../design-system';
-import { useEvents } from '../../../hooks/device';
+import { useDeviceQuery, useEvents } from '../../../hooks/device';
+import { useToday } from '../../../hooks/useToday';
 import { DraftsNotice } from '../components/DraftsNotice';
 import { EventField } from '../components/EventField';
 import { activeEventId } from '../drafts';
-import { useReadOnce } from '../hooks';
 
 const KIND_CHOICES = {
   lead: {
@@ -43,10 +43,11 @@ function KindChoice({ kind, isChosen, onPress }) {
 
 export function CaptureScreen({ navigation, route }) {
   const events = useEvents().data ?? [];
-  const activeId = useReadOnce(activeEventId).data;
+  const activeId = useDeviceQuery(['records', 'active event', useToday()], activeEventId).data;
   const [kind, setKind] = useState(route.params?.kind ?? 'lead');
   const [pickedId, setPickedId] = useState();
-  const eventId = pickedId === undefined ? activeId : pickedId;
+  // Left undefined, the event is looked for again at the first card, when a sync may have brought it.
+  const eventId = pickedId === undefined ? (activeId ?? undefined) : pickedId;
   const start = (screen) =>
     navigation.navigate(screen, { kind, eventId: kind === 'lead' ? eventId : null });
 

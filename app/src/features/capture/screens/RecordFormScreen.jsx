@@ -1,9 +1,9 @@
 import { Card, DetailRow, Notice, QueryView, Screen } from '../../../design-system';
+import { useDeviceQuery } from '../../../hooks/device';
 import { FIELD_LABELS } from '../../../utils/labels';
 import { RecordForm } from '../components/RecordForm';
 import { openDraft } from '../drafts';
 import { TEXT_FIELDS } from '../formValues';
-import { useReadOnce } from '../hooks';
 
 const GONE = {
   icon: 'account-off-outline',
@@ -36,8 +36,9 @@ function OrphanedEdit({ draft: { editOf, values } }) {
   );
 }
 
-export function RecordFormScreen({ route: { params } }) {
-  const query = useReadOnce((device) => openDraft(device, params));
+export function RecordFormScreen({ route: { key, params } }) {
+  // Nothing refreshes this key, so a sync cannot change the form under the user.
+  const query = useDeviceQuery(['form', key], (device) => openDraft(device, params), { gcTime: 0 });
   const draft = query.data;
   if (draft && !draft.isOrphan) return <RecordForm draft={draft} camera={params.camera} />;
   return (
