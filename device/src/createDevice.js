@@ -16,6 +16,15 @@ import { createScheduler } from './sync/scheduler.js';
 // How old a backup may be for this phone to make up for all that it lacks.
 const RESEND_WINDOW_MS = 60 * 24 * 60 * 60 * 1000;
 
+/** An outbox sent with someone else's token would credit them, or another team, with its leads. */
+async function claimStore(tx, member, organisation) {
+  const team = await getMeta(tx, 'team');
+  if (!team) await updateTeam(tx, { memberId: member.id, organisation, members: [member] });
+  else if (team.memberId !== member.id || team.organisation.id !== organisation.id) {
+    throw new Error('The data on this phone belongs to another account.');
+  }
+}
+
 /**
  * One account's phone, without its screens. It holds no module state, so a test can run many.
  * It starts offline: tell `sync.setOnline` what the network says. With no `token` it only captures.
@@ -33,8 +42,7 @@ export async function createDevice({
 }) {
   const store = await openStore(sql);
   await store.write(async (tx) => {
-    if (!(await getMeta(tx, 'team')))
-      await updateTeam(tx, { memberId: member.id, organisation, members: [member] });
+    await claimStore(tx, member, organisation);
     await pruneSettled(tx, new Date(clock.now() - RESEND_WINDOW_MS).toISOString());
   });
 
