@@ -3,7 +3,7 @@ export { dealCurrency } from './actions/leadRules.js';
 export { changesIdentity, newPerson, sameValue, timelineEntry } from './actions/records.js';
 export { Rows } from './actions/rows.js';
 export { parseCard, parseContactCode, readScan } from './cards/index.js';
-export { findDuplicates, withNorms } from './duplicates/findDuplicates.js';
+export { findDuplicates } from './duplicates/findDuplicates.js';
 export { createMatchIndex, matchKeys, nameKey } from './duplicates/match.js';
 export { adviseMerge } from './duplicates/mergeAdvice.js';
 export { byCapture } from './duplicates/mergePlan.js';

@@ -6,7 +6,9 @@ export function remove(rows, payload, context) {
   const person = rows.reach(id);
   // Deleting one of two duplicates must not take the record that it was merged into meanwhile.
   if (person.id !== id || person.deleted_at) return {};
-  return { people: [revise(person, { deleted_at: context.now }, context)] };
+  // Its leads may be converted again. They keep their link, since Undo may bring the contact back.
+  const leads = rows.leadsLinkedTo(id).map((lead) => revise(lead, { converted_at: null }, context));
+  return { people: [revise(person, { deleted_at: context.now }, context), ...leads] };
 }
 
 export function restore(rows, payload, context) {

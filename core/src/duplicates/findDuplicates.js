@@ -1,5 +1,6 @@
 import { normaliseEmail } from '../schemas/email.js';
 import { normalisePhone } from '../schemas/phone.js';
+import { digitsOf, plainLine } from '../schemas/text.js';
 import { isKnownPair, MATCH_REASONS, matchKeys } from './match.js';
 import { misreadings } from './misreadings.js';
 import { looseNameKey, namesDiffer, titlesDiffer } from './names.js';
@@ -7,10 +8,13 @@ import { isSameMailbox, isSameNumberAbroad } from './similar.js';
 
 const REASONS_BY_STRENGTH = [...MATCH_REASONS, 'similar_email', 'similar_phone', 'similar_name'];
 
-export const withNorms = (person, country) => ({
+// Every spelling of a number ends alike, so most typed numbers need not be parsed to be ruled out.
+const ENDING_DIGITS = 5;
+
+const withNorms = (person, country, readsPhone = true) => ({
   ...person,
   email_norm: person.email === undefined ? person.email_norm || null : normaliseEmail(person.email),
-  phone_norm: person.phone_norm || normalisePhone(person.phone, country),
+  phone_norm: person.phone_norm || (readsPhone ? normalisePhone(person.phone, country) : null),
 });
 
 /** The live `records` that may be `person`, as `{record, tier, reason}`, the strongest first. */
@@ -18,7 +22,11 @@ export function findDuplicates(person, records, { country } = {}) {
   const subject = withNorms(person, country);
   const keys = matchKeys(subject);
   const looseName = looseNameKey(subject);
+  const phoneEnding = keys.phone?.slice(-ENDING_DIGITS);
   let misreadEmails;
+
+  const mayShareNumber = ({ phone }) =>
+    Boolean(phoneEnding) && digitsOf(plainLine(phone)).includes(phoneEnding);
 
   function isMisreadEmail({ email_norm }) {
     if (!keys.email || !email_norm) return false;
@@ -41,7 +49,7 @@ export function findDuplicates(person, records, { country } = {}) {
   const found = [];
   for (const record of records) {
     if (record.deleted_at || record.merged_into || isKnownPair(person, record)) continue;
-    const reason = reasonFor(withNorms(record, country));
+    const reason = reasonFor(withNorms(record, country, mayShareNumber(record)));
     if (!reason) continue;
     found.push({ record, tier: MATCH_REASONS.includes(reason) ? 'match' : 'similar', reason });
   }

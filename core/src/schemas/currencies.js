@@ -56,5 +56,5 @@ export function namesCurrency(unit, currency) {
   const sign = unit.replace(/[ .]/g, '').toUpperCase();
   const code = currency?.toUpperCase();
   if (code) return sign === code || Boolean(SIGNS.get(sign)?.includes(code));
-  return SIGNS.has(sign) || [...SIGNS.values()].some((meanings) => meanings.includes(sign));
+  return SIGNS.has(sign) || /^[A-Z]{3}$/.test(unit.trim());
 }

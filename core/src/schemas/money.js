@@ -9,7 +9,7 @@ const UNIT_NUMBER_UNIT = /^([^\d.,]*[a-z]\. ?|[^\d.,]+)?([.,]?\d(?:[\d.,' ]*[\d.
 const DASH_FOR_NO_CENTS = /(\d)(?:([.,])|[/:])[-–—]{1,2}(?=\D*$)/;
 
 const decimalMark = (locale) =>
-  (1.5).toLocaleString(locale.replace(/_/g, '-')).includes(',') ? ',' : '.';
+  (1.5).toLocaleString(locale?.replace(/_/g, '-') || 'en').includes(',') ? ',' : '.';
 
 const withZeroCents = (_, digit, mark) => (mark ? `${digit}${mark}00` : digit);
 
@@ -24,7 +24,7 @@ function splitAtDecimalMark(number, locale) {
 }
 
 /** Minor units, or null when the text cannot be read in exactly one way. */
-export function parseAmount(text, { currency, locale = 'en' } = {}) {
+export function parseAmount(text, { currency, locale } = {}) {
   const line = plainLine(text)
     .replace(/[’\u066c]/g, "'")
     .replace(/\u066b/g, decimalMark(locale));
@@ -53,7 +53,7 @@ export function formatAmount(minorUnits, { currency, locale }) {
 }
 
 /** The amount as text for an input field, which `parseAmount` reads back. */
-export const editableAmount = (minorUnits, { currency, locale = 'en' }) =>
+export const editableAmount = (minorUnits, { currency, locale }) =>
   (minorUnits / 10 ** minorDigits(currency))
     .toFixed(minorDigits(currency))
     .replace('.', decimalMark(locale));

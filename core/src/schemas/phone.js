@@ -3,17 +3,21 @@ import { digitsOf, plainLine } from './text.js';
 
 const FEWEST_DIGITS = 7;
 const MOST_DIGITS = 15;
+const LONGEST_ENTRY = 250;
 const DIGITS_OF_A_WHOLE_LINE = 10;
+// Their numbers have no fixed length, and a slash may part any two groups of digits.
+const OPEN_LENGTH_COUNTRIES = ['DE', 'AT'];
 const LABEL = /^[^\d:+]{1,20}\d?:/;
 // A lead-in, the number with its separators, and whatever follows: an extension or a remark.
-const PARTS = /^(\D*)(\d[\d ()[\]./_·•\u2010-\u2015\u2212\u30fc-]*)?(.*)$/;
+const PARTS = /^(\D*)(\d(?:[\d )[\]./_·•\u2010-\u2015\u2212\u30fc-]|\((?=[\d -]*\)))*)?(.*)$/;
+const MORE_DIGITS_UNLABELLED = /^[,;:*~\\] ?\d/;
 const MISREAD_DIGIT = /^[oilsb|]+\d/i;
 const LAST_LETTER_MISREAD = /\d[oilsb|]$/i;
 
 export const isCountry = isSupportedCountry;
 
 function splitNumber(text) {
-  const line = plainLine(text).replace(LABEL, '');
+  const line = plainLine(text).slice(0, LONGEST_ENTRY).replace(LABEL, '');
   const [, lead, number = '', rest] = PARTS.exec(line);
   const isMisread = MISREAD_DIGIT.test(rest) || LAST_LETTER_MISREAD.test(line);
   return { hasPlus: lead.includes('+'), number, rest, isMisread };
@@ -45,11 +49,12 @@ function place(parts, defaultCountry) {
   return usual?.isPossible() ? usual : undefined;
 }
 
-/** "022 2345 6789/90" lists a second line by its last digits. "0711 12345/67" is one number. */
+/** "022 2345 6789/90" lists a second line by its last digits. */
 function placeFirstLine(parts, defaultCountry) {
   const number = parts.number.replace(/\/ ?\d{1,4} ?$/, '');
   const first = number === parts.number ? undefined : place({ ...parts, number }, defaultCountry);
-  return first?.nationalNumber.length >= DIGITS_OF_A_WHOLE_LINE ? first : undefined;
+  if (!first || OPEN_LENGTH_COUNTRIES.includes(first.country)) return undefined;
+  return first.nationalNumber.length >= DIGITS_OF_A_WHOLE_LINE ? first : undefined;
 }
 
 /** E.164 as read in `country`, or null. A number that fits no plan keeps its 7 to 15 digits. */
@@ -61,7 +66,10 @@ export function normalisePhone(text, country) {
 
   const code = country?.toUpperCase();
   const region = code && isSupportedCountry(code) ? code : undefined;
-  const number = (placeFirstLine(parts, region) ?? place(parts, region))?.number ?? `+${digits}`;
+  const placed = placeFirstLine(parts, region) ?? place(parts, region);
+  // A comma after a whole number dials an extension. After part of one, it is a slip.
+  if (MORE_DIGITS_UNLABELLED.test(parts.rest) && !placed?.isValid()) return null;
+  const number = placed?.number ?? `+${digits}`;
   const { length } = digitsOf(number);
   return length >= FEWEST_DIGITS && length <= MOST_DIGITS ? number : null;
 }

@@ -41,7 +41,16 @@ test('every spelling of one number gives one E.164 number', () => {
 
 test('an extension or a remark is no part of the number, in any language', () => {
   const tails = [' x12', 'x12', ' ext. 12', ' (ext 12)', ';ext=12', ',12', ' #12', ' DW 12'];
-  tails.push(' poste 12', ' ramal 12', ' доб. 12', ' 内線12', ' after 5', ' or 0124', ' / 0124');
+  tails.push(
+    ' poste 12',
+    ' ramal 12',
+    ' доб. 12',
+    ' 内線12',
+    ' after 5',
+    ' (24h)',
+    ' or 0124',
+    ' / 0124',
+  );
   readsAll(tails.map((tail) => [`+44 20 7946 0123${tail}`, 'DE', LONDON]));
 });
 
@@ -62,7 +71,7 @@ test('numbers are read as each country writes and dials them', () => {
     ['8 10 44 20 7946 0123', 'RU', LONDON],
     ['8 (912) 345-67-89', 'RU', '+79123456789'],
     ['(555) 123-4567', 'US', '+15551234567'],
-    ['0711 12345/67', 'DE', '+497111234567'],
+    ['06221/123456/78', 'DE', '+49622112345678'],
     ['91 98765 43210', 'IN', '+919876543210'],
     ['022 2345 6789/90', 'IN', '+912223456789'],
     ['03ー1234ー5678', 'JP', '+81312345678'],
@@ -93,7 +102,7 @@ test('a number that fits no plan is accepted with 7 to 15 digits', () => {
 
 test('what is not one whole number is refused, not guessed', () => {
   const unreadable = ['', null, 'call me', '1-800-FLOWERS', '4.42079E+11', '020 794O 0123'];
-  unreadable.push('020 7946 O123', '020 7946 012O', '555-0123 or 555-0124');
+  unreadable.push('020 7946,0123', '020 7946 O123', '020 7946 012O', '555-0123 or 555-0124');
   unreadable.push('020 7946 0123 / 020 7946 0124', '020 7946 0123, +44 7700 900123');
   readsAll(unreadable.map((typed) => [typed, 'GB', null]));
 });

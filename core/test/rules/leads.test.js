@@ -114,6 +114,7 @@ test('a lead whose contact was deleted can be converted again', () => {
   const office = openOffice();
   const lead = office.convert(office.lead(WON));
   office.run('people', 'delete', { id: lead.contact_id });
+  assert.equal(office.get(lead).converted_at, null);
   const again = office.convert(lead);
   assert.deepEqual(
     office.live('contact').map(({ id }) => id),

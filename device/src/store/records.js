@@ -1,13 +1,14 @@
 // Writing people, events and their history, with the columns that lists and checks read.
-import { digitsOf, foldSpelling, isOpen, looseNameKey, phoneTail } from '@lead-capture/core';
+import { digitsOf, isOpen, looseNameKey, phoneTail, plainLine } from '@lead-capture/core';
 import { noteLeftovers } from './leftovers.js';
+import { searchableTags, searchableWords } from './peopleList.js';
 import { insertRows, list, LIST } from './sql.js';
 
 export const VERSIONED_TABLES = ['people', 'events'];
 export const HISTORY_TABLES = ['follow_ups', 'timeline_entries'];
 
 function personColumns(person) {
-  const { first_name, last_name, company, email, phone, phone_norm } = person;
+  const { phone, phone_norm } = person;
   return {
     id: person.id,
     kind: person.deleted_at ? null : person.kind,
@@ -19,9 +20,9 @@ function personColumns(person) {
     event_id: person.event_id,
     due: isOpen(person) ? person.next_follow_up : null,
     flagged: person.possible_duplicate ? 1 : 0,
-    tags: JSON.stringify(person.tags),
-    words: foldSpelling([first_name, last_name, company, email].join(' ')),
-    digits: phone ? `${digitsOf(phone_norm)} ${digitsOf(phone)}` : '',
+    tags: searchableTags(person.tags),
+    words: searchableWords(person),
+    digits: phone ? `${digitsOf(phone_norm)} ${digitsOf(plainLine(phone))}` : '',
     email_norm: person.email_norm,
     phone_norm,
     phone_tail: phoneTail(person),

@@ -36,7 +36,7 @@ export async function loadRows(session, items) {
     session,
     idsIn((item) => !isEvent(item), subjectsOf),
     {
-      withLinkedLeads: items.some(({ op }) => op === 'merge'),
+      withLinkedLeads: items.some(({ op }) => op === 'merge' || op === 'delete'),
     },
   );
   const personIds = people.map(({ id }) => id);

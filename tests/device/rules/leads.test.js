@@ -57,6 +57,22 @@ test('a lead converts once from two offline phones, and both keep their work', a
   }
 });
 
+test("deleting a lead's contact frees the lead to convert, and Undo brings the link back", async (t) => {
+  const { organiser, sam } = await openPhones(t, { sam: {} });
+  const lead = await sam.people.create({ ...LEADS, ...DAVIT });
+  const { contact_id } = await sam.people.convert(lead.id, { deal_value_cents: 0 });
+  await sync(sam, organiser);
+  const undo = await organiser.people.remove(contact_id);
+  await sync(organiser, sam);
+  assert.equal((await sam.people.get(lead.id)).converted_at, null);
+
+  await undo();
+  await sync(organiser, sam);
+  const [contact] = await sam.people.list(CONTACTS);
+  assert.deepEqual(ids(await sam.people.linkedLeads(contact)), [lead.id]);
+  assert.equal(contact.possible_duplicate, false);
+});
+
 test('converting a person who is already a contact links the two', async (t) => {
   const { organiser } = await openPhones(t, {});
   const contact = await organiser.people.create({ ...CONTACTS, ...DAVIT });

@@ -17,6 +17,7 @@ function displacedText(values, { nameOf, eventOf }) {
     event_id: (id) => eventOf(id)?.name ?? 'a deleted event',
     assignee_id: nameOf,
     interest: capitalised,
+    next_follow_up: formatDay,
     deal_value_cents: (amount) => formatMoney(amount, values.deal_currency),
   };
   return Object.keys(FIELD_LABELS)
@@ -62,7 +63,7 @@ function followUpWords(followUp, person) {
   return {
     icon,
     tone,
-    title: label,
+    title: followUp.isOfLinkedLead ? `${label} about a lead` : label,
     text: followUp.outcome,
     next: showsNext ? `Next follow-up: ${formatDay(followUp.next_date)}` : null,
   };

@@ -54,7 +54,7 @@ export function LeadTop({ person: lead, onReachOut }) {
   const moves = allowedMoves(lead, team.me);
   const canMove = moves.length > 0;
   // A lead that was only saved against a contact can still be won by converting it.
-  const canConvert = !lead.contact_id || (isOpen(lead) && !lead.converted_at && Boolean(contact));
+  const canConvert = !lead.contact_id || (!lead.converted_at && (isOpen(lead) || !contact));
   const actions = [
     canMove && { icon: 'flag-outline', label: 'Change status', onPress: opens('status') },
     canManage(team.me) && {
