@@ -1,4 +1,5 @@
 import { checkMove, isClosed } from '../leads/status.js';
+import { isObject } from '../schemas/fields.js';
 import { IDENTITY_FIELDS, personFields, readPerson, withoutLeadFields } from '../schemas/person.js';
 import { fullName } from '../schemas/text.js';
 import { checkAssignment, dealCurrency, withDealCurrency } from './leadRules.js';
@@ -79,7 +80,7 @@ export function edit(rows, payload, context) {
   const named = rows.people.get(id);
   const wasMerged = named !== person;
   const values = readChanges(payload, named, person, context);
-  const seen = { ...(wasMerged && named), ...payload.base };
+  const seen = { ...(wasMerged && named), ...(isObject(payload.base) && payload.base) };
   if (values.tags) values.tags = mergeSetEdit(person.tags, seen.tags, values.tags);
   values.distinct_from = withSeenRecords(person, payload);
 
