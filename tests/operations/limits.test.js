@@ -4,7 +4,18 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { test } from 'node:test';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { call, imageForm, jpeg, newLead, ok, refusal, save, upload } from '../server/calls.js';
+import {
+  call,
+  edit,
+  imageForm,
+  jpeg,
+  newLead,
+  ok,
+  push,
+  refusal,
+  save,
+  upload,
+} from '../server/calls.js';
 import { createTeam } from '../support/server.js';
 import { newStorage, serve } from './command.js';
 
@@ -69,6 +80,19 @@ test('limits, under a memory cap', async (t) => {
       assert.equal((await save(organiser, ...items)).length, 500);
     },
   );
+
+  await t.test('one huge text in place of any part of an item costs only that item', async () => {
+    const huge = 'x'.repeat(7 * MB);
+    const [current] = await save(organiser, newLead());
+    for (const name of ['id', 'version', 'changes', 'base', 'distinct_from', 'link_to']) {
+      const update = edit(current, {});
+      update.payload[name] = huge;
+      assert.equal((await push(organiser, [update, newLead()]))[1].status, 200, name);
+    }
+    for (const name of ['first_name', 'email', 'phone', 'website', 'notes', 'tags', 'created_at']) {
+      assert.equal((await push(organiser, [newLead({ [name]: huge })]))[0].status, 422, name);
+    }
+  });
 
   await t.test('a body that cannot be read gets 400', async () => {
     assert.deepEqual(await pushed('{"items": ['), UNREADABLE);

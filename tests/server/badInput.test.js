@@ -118,7 +118,7 @@ const PAYLOAD_FIELDS =
   event_id interest status deal_value_cents deal_currency assignee_id owner_id org_id next_follow_up
   source created_at deleted_at contact_id distinct_from merge_into_id merge_into_status version changes
   base other_id link_to person_id type outcome done_at done_on next_date name venue start_date end_date
-  cost_cents currency member_ids __proto__`.split(/\s+/);
+  cost_cents currency member_ids converted_from __proto__`.split(/\s+/);
 
 function mutate(valid, { where, values }) {
   if (where === 'item') return { ...valid, ...values };

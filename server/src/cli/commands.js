@@ -81,7 +81,7 @@ async function resetPassword(settings, { argument }) {
     }),
   );
   console.log(`One-time code for ${email}: ${code}`);
-  console.log(`It sets a new password from the sign-in screen, until ${expires_at}.`);
+  console.log(`Enter it under "Forgotten your password?" before ${expires_at}.`);
 }
 
 export const COMMANDS = new Map([
