@@ -111,4 +111,29 @@ describe('Log Follow-up', { skip: chromiumSkip }, () => {
     await gone(row(page, NOOR));
     await text(page, 'No leads yet').waitFor();
   });
+
+  test('corrects a follow-up that the server refused', async (t) => {
+    const { page, phone, lead } = await openLead(t);
+    // The form lets nothing through that the server refuses, so the first push is spoilt on its way.
+    const spoil = (route) =>
+      route.continue({ postData: route.request().postData().replace('"call"', '"fax"') });
+    await page.route('**/sync/push', spoil, { times: 1 });
+    await logFollowUp(page, { outcome: 'Wants a dmeo', nextDate: dayFromToday(5) });
+    await text(page, 'Failed to send').waitFor();
+    await screen(page)
+      .getByText(/^A change to this record could not be sent/)
+      .click();
+
+    await button(screen(page), 'Edit').click();
+    await text(page, 'This was not accepted').waitFor();
+    assert.equal(await field(page, 'Outcome').inputValue(), 'Wants a dmeo');
+    await field(page, 'Outcome').fill('Wants a demo');
+    await button(page, 'Save').click();
+    await phone.assertStored(lead.id, { status: 'contacted', next_follow_up: dayFromToday(5) });
+    const logged = await phone.people.timeline(lead.id);
+    assert.deepEqual(
+      logged.map(({ outcome }) => outcome),
+      ['Wants a demo'],
+    );
+  });
 });

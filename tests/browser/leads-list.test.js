@@ -12,6 +12,7 @@ import {
   logFollowUp,
   longPress,
   openPerson,
+  openTab,
   otherPhone,
   reassign,
   row,
@@ -99,6 +100,17 @@ describe('the Leads list', { skip: chromiumSkip }, () => {
     await button(page, 'Sort').click();
     await page.getByRole('radio', { name: /^Next follow-up/ }).click();
     await listed(jorg, noor, davit);
+
+    // Each time that Reports sends the user here, its filter replaces the search.
+    for (const typed of ['noor', 'davit']) {
+      await page.getByRole('searchbox').fill(typed);
+      await openTab(page, 'Reports');
+      await screen(page)
+        .getByRole('button', { name: /^Overdue follow-ups/ })
+        .click();
+      await listed(jorg);
+      await button(page, 'Remove Overdue').click();
+    }
   });
 
   test('staff see their own leads, and an assigned one arrives without a restart', async (t) => {

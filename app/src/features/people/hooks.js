@@ -46,20 +46,34 @@ export function usePeoplePages(filters) {
 export const useTagsOf = (kind) =>
   useDeviceQuery(['records', 'tags of', kind], (device) => device.people.tags([kind])).data ?? [];
 
-export const useTimeline = (id) =>
-  useDeviceQuery(['records', 'timeline', id], (device) => device.people.timeline(id));
+// A relationship's history includes what was said about each of its leads.
+async function readTimeline({ people }, person) {
+  const entries = await people.timeline(person.id);
+  if (person.kind === 'lead') return entries;
+  for (const lead of await people.linkedLeads(person)) {
+    const followUps = (await people.timeline(lead.id)).filter((entry) => entry.isFollowUp);
+    entries.push(...followUps.map((entry) => ({ ...entry, isOfLinkedLead: true })));
+  }
+  return entries.sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
+}
+
+export const useTimeline = (person) =>
+  useDeviceQuery(['records', 'timeline', person.id], (device) => readTimeline(device, person));
 
 export const useLinkedLeads = (contact) =>
   useDeviceQuery(['records', 'linked leads', contact.id, contact.converted_from], (device) =>
     device.people.linkedLeads(contact),
   );
 
-/** The contacts that may already be this lead's person, as duplicate candidates. */
+/** The contacts that may already be this lead's person. A shared switchboard does not count. */
 export function useSameContacts(lead, { enabled }) {
   const identity = Object.fromEntries(IDENTITY_FIELDS.map((name) => [name, lead[name]]));
   async function read(device) {
     const candidates = await device.people.duplicates({ ...identity, kind: 'contact' });
-    return candidates.filter(({ record }) => record.kind === 'contact');
+    return candidates
+      .filter(({ cautions }) => !cautions.some(({ code }) => code === 'switchboard'))
+      .map(({ record }) => record)
+      .filter(({ kind }) => kind === 'contact');
   }
   return useDeviceQuery(['records', 'same contacts', identity], read, { enabled });
 }

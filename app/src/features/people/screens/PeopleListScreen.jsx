@@ -29,7 +29,7 @@ function PeopleListScreen({ kind, navigation, route }) {
   const [filters, setFilters] = useState({});
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState('newest');
-  const wanted = useMemo(() => ({ sort, ...filters, kind, search }), [sort, filters, kind, search]);
+  const wanted = useMemo(() => ({ ...filters, kind, search, sort }), [filters, kind, search, sort]);
   const { query, loadMore } = usePeoplePages(wanted);
   const selection = useSelection();
   const canSelect = kind === 'lead' && canManage(team.me);
@@ -70,20 +70,21 @@ function PeopleListScreen({ kind, navigation, route }) {
       </>
     ),
   };
-  const selecting = selection.isOn && {
-    title: `${selection.ids.size} selected`,
-    actions: (
-      <>
-        {filterButton}
-        <IconButton icon="close" label="Stop selecting" onPress={selection.end} />
-      </>
-    ),
-    footer: (
-      <BulkActions ids={[...selection.ids]} events={known.events} onDone={selection.end}>
-        <SelectAll filters={wanted} matching={query.data?.matching} onSelect={selection.add} />
-      </BulkActions>
-    ),
-  };
+  const selecting = canSelect &&
+    selection.isOn && {
+      title: `${selection.ids.size} selected`,
+      actions: (
+        <>
+          {filterButton}
+          <IconButton icon="close" label="Stop selecting" onPress={selection.end} />
+        </>
+      ),
+      footer: (
+        <BulkActions ids={[...selection.ids]} events={known.events} onDone={selection.end}>
+          <SelectAll filters={wanted} matching={query.data?.matching} onSelect={selection.add} />
+        </BulkActions>
+      ),
+    };
 
   return (
     <Screen
@@ -100,7 +101,7 @@ function PeopleListScreen({ kind, navigation, route }) {
       <Stack gap="xs" style={styles.tools}>
         <SearchBar
           label={`Search ${kind}s`}
-          placeholder="Name, company, e-mail or phone"
+          placeholder="Name, company, e-mail…"
           value={search}
           onChangeText={setSearch}
           style={styles.search}

@@ -34,7 +34,7 @@ export function ConvertSheet({ lead, contact, ...sheet }) {
   const device = useDevice();
   const deal = useDealValue(lead, sheet);
   const search = useSameContacts(lead, { enabled: sheet.visible });
-  const sameContacts = contact ? [contact] : (search.data ?? []).map(({ record }) => record);
+  const sameContacts = contact ? [contact] : (search.data ?? []);
   const hasSame = sameContacts.length > 0;
 
   const convert = useAction(async (link_to) => {

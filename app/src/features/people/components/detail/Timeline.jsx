@@ -37,7 +37,7 @@ function Items({ person, entries }) {
 export function Timeline({ person }) {
   return (
     <Section title="Timeline">
-      <QueryView query={useTimeline(person.id)} skeletons={1}>
+      <QueryView query={useTimeline(person)} skeletons={1}>
         {(entries) => <Items person={person} entries={entries} />}
       </QueryView>
     </Section>

@@ -2,7 +2,7 @@ import { uniqueIgnoringCase } from '@lead-capture/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TagInput } from '../../../../components/TagInput';
-import { Button, OptionSheet, Row, Sheet, showToast } from '../../../../design-system';
+import { Button, OptionSheet, Row, Sheet, showToast, space } from '../../../../design-system';
 import { useDevice, useTeam } from '../../../../hooks/device';
 import { useAction } from '../../../../hooks/useAction';
 import { successFeedback } from '../../../../native/haptics';
@@ -52,7 +52,7 @@ export function BulkActions({ ids, events, onDone, children }) {
   return (
     <>
       {children}
-      <Row wrap>
+      <Row wrap style={styles.buttons}>
         {Object.entries(BUTTONS).map(([name, label]) => (
           <Button
             key={name}
@@ -97,4 +97,8 @@ export function BulkActions({ ids, events, onDone, children }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // Clear of the raised Capture button.
+  buttons: { marginBottom: space.md },
+  button: { flexGrow: 1 },
+});

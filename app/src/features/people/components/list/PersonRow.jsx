@@ -36,7 +36,7 @@ function Fact({ icon, text, color = 'muted' }) {
   );
 }
 
-const LeadPills = ({ lead, eventName }) => (
+const LeadPills = ({ lead }) => (
   <>
     <Pill label={capitalised(lead.status)} tone={lead.status} />
     {lead.interest ? (
@@ -46,7 +46,6 @@ const LeadPills = ({ lead, eventName }) => (
         icon={INTEREST_ICONS[lead.interest]}
       />
     ) : null}
-    {eventName ? <Pill label={eventName} icon="storefront-outline" /> : null}
   </>
 );
 
@@ -117,15 +116,16 @@ function Person({ person, assignee, eventName, today, selected, onOpen, onSelect
             </View>
             {hasPills ? (
               <Row wrap gap="xs">
-                {isLead ? (
-                  <LeadPills lead={person} eventName={eventName} />
-                ) : (
-                  <TagPills tags={person.tags} />
-                )}
+                {isLead ? <LeadPills lead={person} /> : <TagPills tags={person.tags} />}
                 {person.possible_duplicate ? (
                   <Pill label="Possible duplicate" tone="warning" icon="content-duplicate" />
                 ) : null}
                 <UnsentPill unsent={person.unsent} />
+                {eventName ? (
+                  <Row style={styles.event}>
+                    <Pill label={eventName} icon="storefront-outline" />
+                  </Row>
+                ) : null}
               </Row>
             ) : null}
             {isLead ? <LeadFacts lead={person} assignee={assignee} today={today} /> : null}
@@ -142,6 +142,8 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   card: { flexDirection: 'row', padding: space.md },
   texts: { flex: 1 },
+  // Takes what is left of the line, and a line of its own only when too little is.
+  event: { flex: 1, minWidth: 112 },
   facts: { columnGap: space.md, rowGap: space.xxs },
   shrinks: { flexShrink: 1, maxWidth: '100%' },
   tick: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
