@@ -27,7 +27,7 @@ export function MoreScreen({ navigation }) {
 
   return (
     <Screen title="More">
-      <Card onPress={opens('Profile')} label={`Profile: ${me.display_name}, ${me.role}`}>
+      <Card onPress={opens('Profile')} accessibilityHint="Opens your profile">
         <Row gap="md">
           <Avatar name={me.display_name} size={52} />
           <Stack gap="xxs" style={styles.identity}>

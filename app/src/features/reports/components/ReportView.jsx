@@ -5,9 +5,10 @@ import { formatCount, formatTime } from '../../../utils/format';
 
 /** A tile that a screen reader reads as one phrase. */
 export function Tile({ label, value, ...props }) {
-  const phrase = `${label}: ${value}`;
-  const naming = props.onPress ? {} : { accessible: true, role: 'img' };
-  return <StatTile label={label} value={value} aria-label={phrase} {...naming} {...props} />;
+  const naming = props.onPress
+    ? {}
+    : { accessible: true, role: 'img', 'aria-label': `${label}: ${value}` };
+  return <StatTile label={label} value={value} {...naming} {...props} />;
 }
 
 function OldFiguresNotice({ at }) {

@@ -1,0 +1,101 @@
+// What becomes of unsent work when its author's session ends.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, useApp } from '../support/browser.js';
+import { chromiumSkip as skip } from '../support/chromium.js';
+import { createTeam, PASSWORD } from '../support/server.js';
+import {
+  createOrganisation,
+  input,
+  openFromMore,
+  press,
+  signIn,
+  signOut,
+  submit,
+  waitForHome,
+} from './pages/auth.js';
+import { captureByHand } from './pages/capture.js';
+import { button, gone, openTab, otherPhone, row, sheet, text } from './pages/people.js';
+import { assertServerHas, banner, unsentItem } from './pages/sync.js';
+
+const app = useApp();
+
+/** Sam's phone, offline, with one lead in its outbox. */
+async function samWithUnsentLead(t) {
+  const team = await createTeam(app.server, { sam: {}, tara: {} });
+  const page = await app.open(t, team.sam);
+  await waitForHome(page);
+  await page.context().setOffline(true);
+  await captureByHand(page, { 'First name': 'Ada', Phone: '020 7946 0001', Notes: 'Hall 4' });
+  await banner(page, '1 pending').waitFor();
+  return { ...team, page, olgasPhone: await otherPhone(t, team.organiser) };
+}
+
+test('after an expiry the user captures on, signs in and loses nothing', { skip }, async (t) => {
+  const { page, sam, olgasPhone } = await samWithUnsentLead(t);
+  await sam.api.signOut();
+  await page.context().setOffline(false);
+  await text(page, 'Your session has ended').waitFor();
+  assert.equal(await input(page, 'E-mail').inputValue(), sam.email);
+  await assertAccessible(page);
+
+  await press(page, 'Keep capturing offline');
+  await captureByHand(page, { 'First name': 'Ben', Phone: '020 7946 0002' });
+  await page.reload();
+  await banner(page, /2 pending.*Sign in/).click();
+  await assertServerHas(olgasPhone, []);
+
+  await submit(page, { Password: PASSWORD }, 'Sign in');
+  await row(page, 'Ben').waitFor();
+  await assertServerHas(olgasPhone, ['Ada', 'Ben']);
+});
+
+test(
+  'the next account on the phone neither sees nor sends the first one’s work',
+  { skip },
+  async (t) => {
+    const { page, sam, tara, olgasPhone } = await samWithUnsentLead(t);
+    await openFromMore(page, 'Sign out');
+    await sheet(page, 'Sign out?').getByText('1 unsent change').waitFor();
+    await assertAccessible(page);
+    await button(sheet(page, 'Sign out?'), 'Sign out').click();
+    await button(page, 'Create an account').waitFor();
+    assert.equal(await button(page, 'Keep capturing offline').count(), 0);
+
+    await page.context().setOffline(false);
+    await signIn(page, tara.email);
+    await text(page, 'No leads yet').waitFor();
+    await openTab(page, 'More');
+    await text(page, 'Up to date').waitFor();
+    assert.equal(await page.getByText(/Ada|unsent/).count(), 0);
+    await assertServerHas(olgasPhone, []);
+
+    await signOut(page);
+    await signIn(page, sam.email);
+    await row(page, 'Ada').waitFor();
+    await assertServerHas(olgasPhone, ['Ada']);
+  },
+);
+
+test('a removed member can still read what they never sent', { skip }, async (t) => {
+  const { page, organiser, sam, olgasPhone } = await samWithUnsentLead(t);
+  await organiser.api.removeMember(sam.member.id);
+  await page.context().setOffline(false);
+  await text(page, 'Your session has ended').waitFor();
+  await submit(page, { Password: PASSWORD }, 'Sign in');
+
+  await banner(page, /1 unsent change.*no longer a member of Sample Ltd/).click();
+  assert.match(await unsentItem(page, 'Ada').innerText(), /Phone: 020 7946 0001\nNotes: Hall 4/);
+  await assertAccessible(page);
+  await press(page, 'Back');
+
+  await createOrganisation(page, 'Sam’s Own');
+  await text(page, 'No leads yet').waitFor();
+  await openFromMore(page, '1 unsent change');
+  await press(page, 'Discard all');
+  await button(sheet(page, 'Discard 1 change?'), 'Discard all').click();
+  await text(page, 'Nothing is left on this phone').waitFor();
+  await press(page, 'Back');
+  await gone(banner(page, 'unsent change'));
+  await assertServerHas(olgasPhone, []);
+});
