@@ -124,10 +124,9 @@ export function editedNames({ changes }, current, readers) {
 /** Applies to `current` only what the editor added to, or removed from, the set that they saw. */
 export function mergeSetEdit(current, seen, edited) {
   if (!Array.isArray(seen)) return edited;
-  const removed = seen.filter((value) => !edited.includes(value));
-  const added = edited.filter((value) => !seen.includes(value));
+  const [before, after] = [new Set(seen), new Set(edited)];
   return field.uniqueIgnoringCase([
-    ...current.filter((value) => !removed.includes(value)),
-    ...added,
+    ...current.filter((value) => after.has(value) || !before.has(value)),
+    ...edited.filter((value) => !before.has(value)),
   ]);
 }
