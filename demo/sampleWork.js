@@ -102,19 +102,16 @@ export function sampleWork(team, now) {
 
   // These visitors came back to the stand and were captured again, so the server flags them.
   const secondVisits = leads
-    .filter(({ status }) => status === 'new')
+    .filter(({ status, created_at }) => status === 'new' && created_at < dayAt(0, 0))
     .slice(-DUPLICATES)
-    .map((lead) => {
-      const { kind, first_name, last_name, email, event_id } = lead;
-      const values = {
-        kind,
-        first_name,
-        last_name,
-        email,
-        event_id,
+    .map(({ kind, first_name, last_name, company, email, event_id }) => {
+      const person = { kind, first_name, last_name, company, email, event_id };
+      const visit = {
+        interest: 'hot',
         notes: 'Came back for a quote.',
+        created_at: timeOn(-1, 17),
       };
-      return { by: pick(sellers), items: [insert('people', { ...values, interest: 'hot' })] };
+      return { by: pick(sellers), items: [insert('people', { ...person, ...visit })] };
     });
 
   const pushes = [...captures].map(([by, items]) => ({ by, items }));

@@ -137,6 +137,22 @@ test('a manager assigns within their reporting line, and staff do not assign', a
   assert.equal((await staff.update(assigned, { assignee_id: null })).status, 422);
 });
 
+test('a removed assignee leaves leads unassigned, those captured meanwhile too', async () => {
+  const team = await createPrograms(server, {
+    boss: { role: 'manager' },
+    sam: { manager: 'boss' },
+  });
+  const values = { assignee_id: team.sam.id };
+  const lead = await team.organiser.create(values);
+  await team.organiser.call('DELETE', `/members/${team.sam.id}`);
+  assert.equal((await team.boss.find(lead)).assignee_id, null);
+  assert.equal((await team.boss.create(values)).assignee_id, null);
+  assert.equal((await team.boss.update(await team.boss.find(lead), values)).status, 422);
+  assert.deepEqual((await team.boss.get('/reports/pipeline')).by_assignee, [
+    { assignee_id: null, count: 2 },
+  ]);
+});
+
 test('follow-ups set the status and next date, and the app writes its own entries', async () => {
   const lead = await staff.create();
   await manager.update(lead, { assignee_id: staff.id });
