@@ -55,6 +55,7 @@ function ZoomableCard({ source, onClose }) {
       <GestureDetector gesture={gestures}>
         <View style={styles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
           <Image
+            accessible
             accessibilityLabel="Photo of the card"
             source={source}
             resizeMode="contain"

@@ -15,7 +15,7 @@ export {
   FormTextField,
 } from './components/FormFields';
 export { GradientHero } from './components/GradientHero';
-export { Icon, IconTile } from './components/Icon';
+export { Icon, IconTile, RadioMark } from './components/Icon';
 export { Row, Stack } from './components/Layout';
 export { Notice } from './components/Notice';
 export { OptionSheet } from './components/OptionSheet';

@@ -9,6 +9,14 @@ export function Icon({ name, size = 20, color = 'muted', style }) {
   );
 }
 
+export const RadioMark = ({ checked }) => (
+  <Icon
+    name={checked ? 'radiobox-marked' : 'radiobox-blank'}
+    size={22}
+    color={checked ? 'brand' : 'outline'}
+  />
+);
+
 export function IconTile({ icon, tone = 'brand', size = 40, round }) {
   const { tint, edge } = useTheme().tones[tone];
   const shape = { width: size, height: size, borderRadius: size * (round ? 0.5 : 0.3) };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Icon } from './Icon';
+import { RadioMark } from './Icon';
 import { MenuRow } from './Rows';
 import { SearchBar } from './SearchBar';
 import { Sheet } from './Sheet';
@@ -16,14 +16,7 @@ const fold = (text) =>
     .trim();
 
 function radioProps(checked) {
-  const mark = (
-    <Icon
-      name={checked ? 'radiobox-marked' : 'radiobox-blank'}
-      size={22}
-      color={checked ? 'brand' : 'outline'}
-    />
-  );
-  return { role: 'radio', 'aria-checked': checked, trailing: mark };
+  return { role: 'radio', 'aria-checked': checked, trailing: <RadioMark checked={checked} /> };
 }
 
 /** A choice of one when `value` is given (null for none), and otherwise a menu of actions. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, Card, Icon, MenuRow, Screen, Stack } from '../../../design-system';
+import { Button, Card, MenuRow, RadioMark, Screen, Stack } from '../../../design-system';
 import { useDeviceQuery, useEvents } from '../../../hooks/device';
 import { useToday } from '../../../hooks/useToday';
 import { DraftsNotice } from '../components/DraftsNotice';
@@ -20,13 +20,6 @@ const KIND_CHOICES = {
 };
 
 function KindChoice({ kind, isChosen, onPress }) {
-  const mark = (
-    <Icon
-      name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
-      size={22}
-      color={isChosen ? 'brand' : 'outline'}
-    />
-  );
   return (
     <Card
       divided
@@ -36,7 +29,7 @@ function KindChoice({ kind, isChosen, onPress }) {
       selected={isChosen}
       onPress={onPress}
     >
-      <MenuRow {...KIND_CHOICES[kind]} trailing={mark} />
+      <MenuRow {...KIND_CHOICES[kind]} trailing={<RadioMark checked={isChosen} />} />
     </Card>
   );
 }

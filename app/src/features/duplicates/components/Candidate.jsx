@@ -1,6 +1,6 @@
 import { fullName } from '@lead-capture/core';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Icon, Pill, Row, space, Stack, Text } from '../../../design-system';
+import { Avatar, Card, Pill, RadioMark, Row, space, Stack, Text } from '../../../design-system';
 import { formatDay } from '../../../utils/format';
 import { capitalised } from '../../../utils/labels';
 import { useNames } from '../hooks';
@@ -24,13 +24,7 @@ export function Candidate({ candidate: { record, tier, reason }, isChosen, onCho
             {`Captured by ${names.member(record.owner_id)}, ${formatDay(record.created_at)}`}
           </Text>
         </Stack>
-        {onChoose ? (
-          <Icon
-            name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
-            size={22}
-            color={isChosen ? 'brand' : 'outline'}
-          />
-        ) : null}
+        {onChoose ? <RadioMark checked={isChosen} /> : null}
       </Row>
       <Row wrap gap="xs">
         <Pill label={REASONS[reason]} tone={tier === 'match' ? 'warning' : 'info'} />

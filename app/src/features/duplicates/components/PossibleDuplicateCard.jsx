@@ -1,3 +1,4 @@
+import { isOrganiser } from '@lead-capture/core';
 import { useState } from 'react';
 import { Button, Notice, Row, Sheet, showToast, Stack } from '../../../design-system';
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
@@ -77,12 +78,21 @@ function Matches({ person, matches }) {
   );
 }
 
+/** The matches on this phone, or null while there is nothing true to say. */
+async function readMatches(device, id) {
+  const person = await device.people.get(id);
+  if (!person?.possible_duplicate) return null;
+  const candidates = await device.people.duplicates({}, person);
+  const matches = candidates.filter(({ tier }) => tier === 'match');
+  // A flag can outlive its match until the next sync, and then no colleague is to blame.
+  const mayBeStale = person.unsent === 'pending' || isOrganiser((await device.team()).me);
+  return matches.length === 0 && mayBeStale ? null : matches;
+}
+
 function Flag({ person }) {
-  const { data: matches } = useDeviceQuery(['records', 'matches', person.id], async (device) => {
-    const current = await device.people.get(person.id);
-    const candidates = current ? await device.people.duplicates({}, current) : [];
-    return candidates.filter(({ tier }) => tier === 'match');
-  });
+  const { data: matches } = useDeviceQuery(['records', 'matches', person.id], (device) =>
+    readMatches(device, person.id),
+  );
   if (!matches) return null;
   if (matches.length > 0) return <Matches person={person} matches={matches} />;
   return (
