@@ -7,22 +7,12 @@ import { createTeam, PASSWORD } from '../support/server.js';
 import { openFromMore, press, submit } from './pages/auth.js';
 import { choose } from './pages/capture.js';
 import { button, openTab, otherPhone, row, sheet, text, toast } from './pages/people.js';
+import { isStoredInBrowser } from './pages/sync.js';
 
 const app = useApp();
 
 const signInByApi = ({ serverUrl, email }, password = PASSWORD) =>
   createServerApi({ serverUrl }).signIn({ email, password });
-
-/** Whether any file that the page has stored holds `words`. */
-const isStoredInBrowser = (page, words) =>
-  page.evaluate(async (wanted) => {
-    async function holds(entry) {
-      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
-      for await (const child of entry.values()) if (await holds(child)) return true;
-      return false;
-    }
-    return holds(await navigator.storage.getDirectory());
-  }, words);
 
 test('More changes the profile, the password and the organisation', { skip }, async (t) => {
   const { organiser } = await createTeam(app.server);

@@ -74,7 +74,7 @@ test(
     const range = (name) => page.getByRole('radio', { name, exact: true }).click();
     await openTab(page, 'Reports');
     await assertFigures(page, 'Leads: 2');
-    await range('7 days');
+    await range('Week');
     await assertFigures(page, 'Leads: 1');
     await screen(page)
       .getByText(/^Leads captured from /)
@@ -87,7 +87,7 @@ test(
     await assertAccessible(page);
 
     await page.context().setOffline(true);
-    await range('30 days');
+    await range('Month');
     await text(page, 'No figures on this phone yet').waitFor();
     await range('All');
     const age = screen(page).getByText(/^Figures from .*\d\d:\d\d$/);

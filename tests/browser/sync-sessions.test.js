@@ -14,9 +14,9 @@ import {
   submit,
   waitForHome,
 } from './pages/auth.js';
-import { captureByHand } from './pages/capture.js';
-import { button, gone, openTab, otherPhone, row, sheet, text } from './pages/people.js';
-import { assertServerHas, banner, unsentItem } from './pages/sync.js';
+import { captureByHand, fillForm, startCapture } from './pages/capture.js';
+import { button, eventually, gone, openTab, otherPhone, row, sheet, text } from './pages/people.js';
+import { assertServerHas, banner, isStoredInBrowser, unsentItem } from './pages/sync.js';
 
 const app = useApp();
 
@@ -79,23 +79,48 @@ test(
 
 test('a removed member can still read what they never sent', { skip }, async (t) => {
   const { page, organiser, sam, olgasPhone } = await samWithUnsentLead(t);
+  await startCapture(page, 'Manual entry');
+  await fillForm(page, { Company: 'Half Typed Ltd' });
+  await eventually(async () => assert.ok(await isStoredInBrowser(page, 'Half Typed Ltd')));
   await organiser.api.removeMember(sam.member.id);
   await page.context().setOffline(false);
   await text(page, 'Your session has ended').waitFor();
   await submit(page, { Password: PASSWORD }, 'Sign in');
 
-  await banner(page, /1 unsent change.*no longer a member of Sample Ltd/).click();
+  await banner(page, /2 unsent changes.*no longer a member of Sample Ltd/).click();
   assert.match(await unsentItem(page, 'Ada').innerText(), /Phone: 020 7946 0001\nNotes: Hall 4/);
+  await unsentItem(page, 'Draft').getByText('Company: Half Typed Ltd').waitFor();
   await assertAccessible(page);
   await press(page, 'Back');
 
   await createOrganisation(page, 'Sam’s Own');
   await text(page, 'No leads yet').waitFor();
-  await openFromMore(page, '1 unsent change');
+  await openFromMore(page, '2 unsent changes');
   await press(page, 'Discard all');
-  await button(sheet(page, 'Discard 1 change?'), 'Discard all').click();
+  await button(sheet(page, 'Discard 2 changes?'), 'Discard all').click();
   await text(page, 'Nothing is left on this phone').waitFor();
   await press(page, 'Back');
   await gone(banner(page, 'unsent change'));
   await assertServerHas(olgasPhone, []);
 });
+
+test(
+  'with nothing unsent, a removed member keeps none of the team’s records',
+  { skip },
+  async (t) => {
+    const { organiser, sam } = await createTeam(app.server, { sam: {} });
+    const phone = await otherPhone(t, organiser);
+    await phone.addLead('Ada Quillfeather', { assignee_id: sam.member.id });
+    await phone.settle();
+    const page = await app.open(t, sam);
+    await row(page, 'Ada Quillfeather').waitFor();
+    assert.ok(await isStoredInBrowser(page, 'Quillfeather'));
+
+    await organiser.api.removeMember(sam.member.id);
+    await text(page, 'Your session has ended').waitFor();
+    await submit(page, { Password: PASSWORD }, 'Sign in');
+    await eventually(async () =>
+      assert.equal(await isStoredInBrowser(page, 'Quillfeather'), false),
+    );
+  },
+);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { assertAccessible, useApp } from '../support/browser.js';
 import { chromiumSkip as skip } from '../support/chromium.js';
 import { createTeam } from '../support/server.js';
-import { press, submit, waitForHome } from './pages/auth.js';
+import { press, signIn, submit, waitForHome } from './pages/auth.js';
 import { captureByHand } from './pages/capture.js';
 import { addEvent, openEvents } from './pages/events.js';
 import {
@@ -174,4 +174,28 @@ test('a refused item shows its reason, and can be corrected', { skip }, async (t
   await text(page, 'Up to date').waitFor();
   const [event] = await (await otherPhone(t, organiser)).events.list();
   assert.deepEqual([event.name, event.cost_cents], ['Spring Fair', 120000]);
+});
+
+test('a long first download shows how far it has come', { skip }, async (t) => {
+  const { organiser } = await createTeam(app.server);
+  const phone = await otherPhone(t, organiser);
+  for (const name of ['Ada Archer', 'Ben Baker', 'Cleo Cole']) await phone.addLead(name);
+  await phone.settle();
+
+  const page = await app.open(t);
+  const held = [];
+  await page.route(/\/sync\?/, (route) => {
+    const url = new URL(route.request().url());
+    if (url.searchParams.has('since')) return held.push(route);
+    url.searchParams.set('limit', '2');
+    return route.continue({ url: url.href });
+  });
+  await signIn(page, organiser.email);
+  await banner(page, 'Downloading 2 records so far').waitFor();
+
+  await eventually(async () => {
+    await held.shift()?.continue();
+    assert.equal(await banner(page, 'Downloading').count(), 0);
+  });
+  await text(page, '3 leads').waitFor();
 });

@@ -28,3 +28,14 @@ export const assertServerHas = (phone, firstNames) =>
     const leads = await phone.people.list({ kind: 'lead' });
     assert.deepEqual(leads.map(({ first_name }) => first_name).sort(), firstNames);
   });
+
+/** Whether any file that the page has stored holds `words`. */
+export const isStoredInBrowser = (page, words) =>
+  page.evaluate(async (wanted) => {
+    async function holds(entry) {
+      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
+      for await (const child of entry.values()) if (await holds(child)) return true;
+      return false;
+    }
+    return holds(await navigator.storage.getDirectory());
+  }, words);

@@ -6,8 +6,8 @@ import { formatDay } from '../../utils/format';
 export const PRESETS = [
   { value: 'all', label: 'All' },
   { value: 'today', label: 'Today', days: 1 },
-  { value: 'week', label: '7 days', days: 7 },
-  { value: 'month', label: '30 days', days: 30 },
+  { value: 'week', label: 'Week', days: 7 },
+  { value: 'month', label: 'Month', days: 30 },
   { value: 'custom', label: 'Custom' },
 ];
 

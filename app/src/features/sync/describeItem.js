@@ -1,4 +1,5 @@
 // Puts an outbox item into the words that its author would use.
+import { fullName, IDENTITY_FIELDS } from '@lead-capture/core';
 import { formatDay, formatMoney } from '../../utils/format';
 import { capitalised, FIELD_LABELS } from '../../utils/labels';
 
@@ -78,4 +79,15 @@ export function describeItem(item, names) {
     .map((name) => `${LABELS[name]}: ${textOf(name, values, names)}`)
     .join('\n');
   return { ...item, summary: summaryOf(item), contents };
+}
+
+/** An unfinished form, in the shape of a described item. */
+export function describeDraft({ id, editOf, values, updated_at }, names) {
+  const typed = [...IDENTITY_FIELDS, 'notes', 'tags'].filter((name) => values[name]?.length > 0);
+  const payload = Object.fromEntries(typed.map((name) => [name, values[name]]));
+  const label = editOf || fullName(values) || 'Unnamed';
+  return {
+    ...describeItem({ id, label, payload, created_at: updated_at }, names),
+    summary: 'Draft',
+  };
 }

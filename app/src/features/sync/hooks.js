@@ -3,33 +3,45 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useDevice, useDeviceQuery, useSyncStatus } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
-import { readDevice } from '../../stores/deviceStore';
+import { eraseDevice, readDevice } from '../../stores/deviceStore';
 import { storesOf, useSession } from '../../stores/sessionStore';
-import { describeItem } from './describeItem';
+import { describeDraft, describeItem } from './describeItem';
 
-async function readOutbox(device, mostWaiting) {
-  const names = { ...(await device.team()), events: await device.events.list() };
-  const { problems, waiting } = await device.outbox.list(mostWaiting);
+const readNames = async (device) => ({
+  ...(await device.team()),
+  events: await device.events.list(),
+});
+
+async function readOutbox(device) {
+  const names = await readNames(device);
+  const { problems, waiting } = await device.outbox.list();
   const describe = (items) => items.map((item) => describeItem(item, names));
-  return {
-    organisation: names.organisation,
-    problems: describe(problems),
-    waiting: describe(waiting),
-  };
+  return { problems: describe(problems), waiting: describe(waiting) };
 }
 
 /** Read only while its screen is in view, since every step of a sync changes it. */
 export const useOutbox = () =>
   useDeviceQuery(['status', 'outbox'], readOutbox, { subscribed: useIsFocused() });
 
-async function readLeftBehind(member, currentId) {
-  const found = [];
+async function readAllUnsent(device) {
+  const names = await readNames(device);
+  const { problems, waiting } = await device.outbox.list(Infinity);
+  const items = [
+    ...[...problems, ...waiting].map((item) => describeItem(item, names)),
+    ...(await device.drafts.list()).map((draft) => describeDraft(draft, names)),
+  ];
+  return { organisation: names.organisation, items };
+}
+
+/** A former organisation's records leave the phone, unless the user's own work is among them. */
+async function sweepFormerStores(member, currentId) {
+  const kept = [];
   for (const store of storesOf(member).filter((one) => one.organisation.id !== currentId)) {
-    const outbox = await readDevice(store, (device) => readOutbox(device, Infinity));
-    const items = [...outbox.problems, ...outbox.waiting].filter(({ contents }) => contents);
-    if (items.length > 0) found.push({ store, organisation: outbox.organisation, items });
+    const unsent = await readDevice(store, readAllUnsent);
+    if (unsent.items.length > 0) kept.push({ store, ...unsent });
+    else await eraseDevice(store);
   }
-  return found;
+  return kept;
 }
 
 /** What the user never sent to organisations that they are no longer in: `{store, organisation, items}` each. */
@@ -37,7 +49,7 @@ export function useLeftBehind() {
   const { member, organisation } = useSession();
   return useQuery({
     queryKey: ['leftBehind', member?.id, organisation?.id],
-    queryFn: () => readLeftBehind(member, organisation?.id),
+    queryFn: () => sweepFormerStores(member, organisation?.id),
     enabled: Boolean(member),
     gcTime: 0,
   });

@@ -17,6 +17,9 @@ export function EventFigures({ figures }) {
   const elsewhere = won_elsewhere.map((total) => formatMoney(total.cents, total.currency));
   return (
     <>
+      <Row>
+        <Tile label="ROI" {...roiLook(roi_percent)} />
+      </Row>
       <Row wrap gap="md">
         <Tile icon="account-star-outline" label="Leads captured" value={formatNumber(leads)} />
         <Tile icon="trophy-outline" tone="success" label="Won" value={formatNumber(won_count)} />
@@ -32,7 +35,6 @@ export function EventFigures({ figures }) {
           label="Cost"
           value={formatMoney(cost_cents, currency)}
         />
-        <Tile label="ROI" {...roiLook(roi_percent)} />
       </Row>
       <Text variant="caption" color="muted">
         {roi_percent === null

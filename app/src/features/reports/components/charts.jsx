@@ -11,7 +11,7 @@ const THICK = 24;
 const LEAST_PERCENT = 1.5;
 
 /** `parts` are `{tone, from, width}`, in percent of the track. */
-function Track({ parts, height }) {
+function Track({ parts, height, corner = 0 }) {
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.sunken }]}>
@@ -22,6 +22,7 @@ function Track({ parts, height }) {
             x={`${from}%`}
             width={`${width}%`}
             height={height}
+            rx={corner}
             fill={tones[tone].chart}
           />
         ))}
@@ -61,7 +62,11 @@ export function BarChart({ title, rows, funnel }) {
         {rows.map((row) => (
           <Stack key={row.key} gap="xs">
             <Figure row={row} total={total} />
-            <Track parts={[barOf(row)]} height={funnel ? THICK : THIN} />
+            <Track
+              parts={[barOf(row)]}
+              height={funnel ? THICK : THIN}
+              corner={funnel ? radius.sm : THIN / 2}
+            />
           </Stack>
         ))}
       </Card>

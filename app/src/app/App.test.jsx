@@ -1,0 +1,59 @@
+import { act, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { killApp, openedDevice, startApp, tap } from '../../test/screens/startApp';
+import { refresh } from './queryClient';
+
+afterEach(async () => {
+  await killApp();
+  jest.restoreAllMocks();
+});
+
+async function startAsOrganiser() {
+  await startApp();
+  const device = openedDevice();
+  const team = await device.team();
+  const me = { ...team.me, role: 'organiser' };
+  jest.spyOn(device, 'team').mockResolvedValue({ ...team, me, members: [me] });
+  await act(() => refresh('records'));
+  return device;
+}
+
+test('a screen that crashes offers a restart, which keeps the outbox', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await startApp();
+  const device = openedDevice();
+  await act(() =>
+    device.people.create({ kind: 'lead', first_name: 'Ada', phone: '020 7946 0001' }),
+  );
+  jest.spyOn(device.events, 'list').mockResolvedValue([{ id: 'broken', name: 'No dates' }]);
+  await act(() => refresh('records'));
+  await tap('More', 'tab');
+  await tap(/Events/);
+
+  await screen.findByText('Something went wrong');
+  await tap('Restart the app');
+  expect(await screen.findByText('1 pending')).toBeOnTheScreen();
+});
+
+test('the invitation goes to the phone’s share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const device = await startAsOrganiser();
+  jest.spyOn(device.api, 'team').mockResolvedValue({ members: [], invite_code: 'ACDE3467' });
+  await tap('More', 'tab');
+  await tap(/Team/);
+  await tap('Share invitation');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Invite code: ACDE3467') });
+});
+
+test('the charts carry their numbers as text', async () => {
+  const device = await startAsOrganiser();
+  jest.spyOn(device.api, 'pipelineReport').mockResolvedValue({
+    by_status: { new: 3, contacted: 0, qualified: 0, won: 1, lost: 0 },
+    by_assignee: [{ assignee_id: null, count: 4 }],
+    overdue: 0,
+    won: [{ currency: 'EUR', cents: 300000 }],
+  });
+  await tap('Reports', 'tab');
+  expect(await screen.findByLabelText('New: 3, 75%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Unassigned: 4, 100%')).toBeOnTheScreen();
+});
