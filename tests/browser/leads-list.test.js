@@ -22,6 +22,7 @@ import {
   toast,
   toggleFilters,
 } from './pages/people.js';
+import { overdueTile } from './pages/reports.js';
 
 const app = useApp();
 const ROSTER = { mona: { role: 'manager' }, sam: { manager: 'mona' }, tess: { manager: 'mona' } };
@@ -105,9 +106,7 @@ describe('the Leads list', { skip: chromiumSkip }, () => {
     for (const typed of ['noor', 'davit']) {
       await page.getByRole('searchbox').fill(typed);
       await openTab(page, 'Reports');
-      await screen(page)
-        .getByRole('button', { name: /^Overdue follow-ups/ })
-        .click();
+      await overdueTile(page, 1).click();
       await listed(jorg);
       await button(page, 'Remove Overdue').click();
     }
@@ -172,6 +171,7 @@ describe('the Leads list', { skip: chromiumSkip }, () => {
     await page.getByRole('searchbox').fill('keldan');
     await text(page, '70 matches in 120 leads').waitFor();
     await longPress(page, 'Visitor 70');
+    await page.getByRole('button', { name: /Visitor 70/, pressed: true }).waitFor();
     await assertAccessible(page);
     await button(page, 'Select all (70 leads)').click();
     await text(page, '70 selected').waitFor();

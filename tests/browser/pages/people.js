@@ -15,7 +15,6 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const row = (page, name) =>
   screen(page)
     .getByRole('button')
-    .or(screen(page).getByRole('checkbox'))
     .filter({ has: page.getByText(name, { exact: true }) });
 
 /** The listed ones of `names`, from the top. The list reuses its rows, so their DOM order is no guide. */
@@ -52,11 +51,16 @@ export async function openPerson(page, name) {
   await screen(page).getByRole('heading', { name, exact: true }).waitFor();
 }
 
+/** With a finger, on the avatar. */
 export async function longPress(page, name) {
   await row(page, name).hover();
-  await page.mouse.down();
+  const { x, y } = await row(page, name).boundingBox();
+  const input = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', [{ x: x + 34, y: y + 34 }]);
   await screen(page).getByRole('heading', { name: '1 selected' }).waitFor();
-  await page.mouse.up();
+  await touch('touchEnd', []);
 }
 
 export async function toggleFilters(page, ...labels) {

@@ -18,7 +18,6 @@ function displacedText(values, { nameOf, eventOf }) {
     assignee_id: nameOf,
     interest: capitalised,
     next_follow_up: formatDay,
-    next_follow_up: formatDay,
     deal_value_cents: (amount) => formatMoney(amount, values.deal_currency),
   };
   return Object.keys(FIELD_LABELS)

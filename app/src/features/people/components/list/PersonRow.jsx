@@ -96,15 +96,18 @@ function Person({ person, assignee, eventName, today, selected, onOpen, onSelect
     tapFeedback();
     onSelect(person.id);
   }
+  // The role stays: a browser would swap the element under the finger, and never end the press.
   const behaviour = isSelecting
-    ? { role: 'checkbox', 'aria-checked': selected, selected, onPress: select }
+    ? { 'aria-pressed': selected, accessibilityState: { selected }, selected, onPress: select }
     : { onPress: () => onOpen(person.id) };
 
   return (
     <View style={styles.row}>
       <SwipeRow actions={isSelecting ? [] : shortcuts} rowKey={`${person.id} ${isSelecting}`}>
         <Card style={styles.card} onLongPress={onSelect && select} {...behaviour}>
-          {isSelecting ? <Tick selected={selected} /> : <Avatar name={name} />}
+          <View style={styles.untouched}>
+            {isSelecting ? <Tick selected={selected} /> : <Avatar name={name} />}
+          </View>
           <Stack gap="sm" style={styles.texts}>
             <View>
               <Text variant="subheading" numberOfLines={1}>
@@ -141,6 +144,7 @@ export const PersonRow = memo(Person);
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   card: { flexDirection: 'row', padding: space.md },
+  untouched: { pointerEvents: 'none' },
   texts: { flex: 1 },
   // Takes what is left of the line, and a line of its own only when too little is.
   event: { flex: 1, minWidth: 112 },
