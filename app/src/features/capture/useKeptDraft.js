@@ -23,15 +23,23 @@ export function useKeptDraft(draft, form) {
   useEffect(() => {
     // A refused item waits in the outbox until it is corrected, and so needs no draft.
     if (draft.outboxItem) return undefined;
-    function store({ values }) {
+    let isDue = false;
+    function store() {
+      isDue = false;
       if (state.isFinished) return;
+      const values = form.getValues();
       state.isStored = isWorthKeeping(draft, values);
       const change = state.isStored
         ? device.drafts.save(toStored(draft, values))
         : device.drafts.remove(draft.id);
       change.catch(announceFailure);
     }
-    return form.subscribe({ formState: { values: true }, callback: store });
+    // One tap can change several values, and they are stored together or not at all.
+    function storeSoon() {
+      if (!isDue) queueMicrotask(store);
+      isDue = true;
+    }
+    return form.subscribe({ formState: { values: true }, callback: storeSoon });
   }, [device, draft, form, state]);
 
   useEffect(
