@@ -8,6 +8,7 @@ import { outboxReview } from './records/outboxReview.js';
 import { peopleActions } from './records/peopleActions.js';
 import { peopleQueries } from './records/peopleQueries.js';
 import { reports } from './records/reports.js';
+import { keepOnlyUnsent } from './store/formerMember.js';
 import { getMeta, getTeam, setMeta, updateTeam } from './store/meta.js';
 import { openStore } from './store/openStore.js';
 import { pruneSettled } from './store/outbox.js';
@@ -53,7 +54,7 @@ export async function createDevice({
     token,
     adapter,
     clock,
-    onSignedOut: () => sync.noteSignedOut(),
+    onSignedOut: (reason) => sync.noteSignedOut(reason),
   });
   const base = { store, api, clock, newId, emit, memberId: member.id };
   const sync = createScheduler(base, {
@@ -83,13 +84,17 @@ export async function createDevice({
     /** `{me, organisation, members}` */
     team: () => store.read(getTeam),
 
+    /** For a member who has left the team. Their outbox and drafts are all that stays. */
+    keepOnlyUnsent: () => store.write(keepOnlyUnsent),
+
     /** Small choices of this account, such as the last event used. */
     preference: (name) => store.read((tx) => getMeta(tx, `preference ${name}`)),
     setPreference: (name, value) => store.write((tx) => setMeta(tx, `preference ${name}`, value)),
 
     /**
      * Events by `type`: records (with `fromServer` after a pull), drafts, status, conflict (with
-     * `label`), noAccess and signedOut. Gives the function that unsubscribes.
+     * `label`), noAccess, and signedOut (with `removed` when the member has left the team). Gives
+     * the function that unsubscribes.
      */
     subscribe(listener) {
       listeners.add(listener);

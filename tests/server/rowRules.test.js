@@ -49,6 +49,8 @@ before(async () => {
     await save(team.organiser, edit(lead, { assignee_id: null }));
   }
   for (const organiser of [team.organiser, rival]) await save(organiser, newEvent());
+  const former = await createTeam(server, { sam: {} });
+  await former.organiser.api.removeMember(former.sam.member.id);
 
   const found = await sql(server, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
   tables = found.map(({ tablename }) => tablename).filter((name) => name !== 'schemaversion');
@@ -59,7 +61,7 @@ before(async () => {
 function expectedRows(name, table) {
   const { id, org_id, role } = team[name].member;
   const ours = (from) => everything[from].filter(({ row }) => (row.org_id ?? row.id) === org_id);
-  if (['accounts', 'sessions', ...PASSING_TABLES].includes(table)) return [];
+  if (['accounts', 'sessions', 'removed_sessions', ...PASSING_TABLES].includes(table)) return [];
   if (role === 'organiser') return ours(table);
 
   const scope = SCOPES[name].map((other) => team[other].member.id);

@@ -136,6 +136,23 @@ test('an organisation always has an active organiser', async () => {
   assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 422]);
 });
 
+test('a 401 tells a removal or a deleted account from any other end of a session', async () => {
+  const { organiser, sam, tess, dirk } = await createTeam(server, { sam: {}, tess: {}, dirk: {} });
+  await ok(organiser, remove(sam));
+  await ok(tess, 'DELETE /account');
+  await ok(dirk, 'POST /auth/signout');
+
+  const answers = await Promise.all([sam, tess, dirk].map((one) => call(one, 'GET /sync')));
+  assert.deepEqual(
+    answers.map(({ status, body }) => [status, body.error.removed]),
+    [
+      [401, true],
+      [401, true],
+      [401, false],
+    ],
+  );
+});
+
 test('removing a member ends their sessions and leaves their leads with their manager', async (t) => {
   const { organiser, dirk, mona, sam } = await createTeam(server, {
     dirk: { role: 'manager' },

@@ -4,7 +4,7 @@ import { useTeamQuery } from '../hooks/device';
 import { closeDevice, openDevice, useDeviceStore } from '../stores/deviceStore';
 import { endSession, useSession } from '../stores/sessionStore';
 import { connectDevice } from './connectDevice';
-import { queryClient } from './queryClient';
+import { forgetDeviceQueries } from './queryClient';
 
 function StoreProblem({ error, onRetry }) {
   return (
@@ -34,7 +34,7 @@ export function DeviceGate({ children }) {
   useEffect(() => {
     openDevice({ serverUrl, token, member, organisation });
     return () => {
-      closeDevice().then(() => queryClient.clear());
+      closeDevice().then(forgetDeviceQueries);
     };
   }, [serverUrl, token, member, organisation]);
 

@@ -8,6 +8,10 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Forgets what was read from a device that has closed. Former stores are read without one. */
+export const forgetDeviceQueries = () =>
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'leftBehind' });
+
 /** A read that is under way may predate the change, so it is dropped first. */
 export async function refresh(source) {
   await queryClient.cancelQueries({ queryKey: [source] });

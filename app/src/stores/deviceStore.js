@@ -44,11 +44,11 @@ export const openDevice = (session) =>
 
 export const closeDevice = () => inTurn(closeOpenDevice);
 
-/** Reads a store other than the open one. It has no token, so it sends nothing. */
-export const readDevice = (store, read) =>
+/** Lends `work` a store other than the open one. It has no token, so it sends nothing. */
+export const withFormerDevice = (store, work) =>
   inTurn(async () => {
     const device = await deviceFor(store);
-    return read(device).finally(device.close);
+    return work(device).finally(device.close);
   });
 
 /** Erases a store other than the open one. */

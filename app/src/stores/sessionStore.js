@@ -3,10 +3,17 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { defaultServerAddress } from '../native/serverAddress';
 
-const SIGNED_OUT = { token: null, member: null, organisation: null, isCapturingOffline: false };
+const SIGNED_OUT = {
+  token: null,
+  member: null,
+  organisation: null,
+  removedFrom: null,
+  isCapturingOffline: false,
+};
 
 /**
  * Who is signed in. After an expiry the token is gone, and the member stays with their outbox.
+ * After a removal the organisation is gone too, and `removedFrom` is its name.
  * `stores` outlasts sign-out, because the server no longer tells a removed member where they were.
  */
 export const useSession = create(
@@ -18,9 +25,16 @@ export const useSession = create(
 );
 
 export const startSession = ({ serverUrl, token, member, organisation }) =>
-  useSession.setState({ serverUrl, token, member, organisation, isCapturingOffline: false });
+  useSession.setState({ ...SIGNED_OUT, serverUrl, token, member, organisation });
 
-export const expireSession = () => useSession.setState({ token: null });
+/** The server no longer takes the token. Only a member who still has a team may capture on. */
+export function expireSession({ removed }) {
+  const { member, organisation } = useSession.getState();
+  const hasLostTeam = removed && organisation;
+  useSession.setState(
+    hasLostTeam ? { ...SIGNED_OUT, member, removedFrom: organisation.name } : { token: null },
+  );
+}
 
 export const setCapturingOffline = (isCapturingOffline) =>
   useSession.setState({ isCapturingOffline });

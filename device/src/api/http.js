@@ -51,7 +51,7 @@ export function createHttp({ serverUrl, token, onSignedOut, adapter, clock = sys
   });
   http.interceptors.response.use(checkAnswer, explainFailure);
   http.interceptors.response.use(null, (error) => {
-    if (isSignedOut(error)) onSignedOut?.();
+    if (isSignedOut(error)) onSignedOut?.({ removed: error.details.removed === true });
     throw error;
   });
 

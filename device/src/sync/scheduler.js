@@ -139,10 +139,10 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
       return foreground ? now() : undefined;
     },
 
-    noteSignedOut() {
+    noteSignedOut({ removed }) {
       if (state.signedOut) return;
       update({ signedOut: true });
-      emit({ type: 'signedOut' });
+      emit({ type: 'signedOut', removed });
     },
 
     /**

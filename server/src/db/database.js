@@ -3,9 +3,11 @@ import { Refusal } from '@lead-capture/core';
 import { hashToken } from '../services/secrets.js';
 import { openEngine } from './engines/index.js';
 import { migrate } from './migrate.js';
+import { endedAsRemoved } from './queries/accounts.js';
 import { Session } from './session.js';
 
-export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue.');
+export const signedOut = (details) =>
+  new Refusal(401, 'signed_out', 'Sign in to continue.', details);
 
 function needsOrganisation(work) {
   return (session) => {
@@ -41,8 +43,9 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
         tokenHash,
         writing,
       ]);
-      if (!identity) throw signedOut();
-      return new Session(tx, { ...identity, tokenHash });
+      if (identity) return new Session(tx, { ...identity, tokenHash });
+      await tx.exec("SET LOCAL crm.reach = 'system'");
+      throw signedOut({ removed: await endedAsRemoved(new Session(tx), tokenHash) });
     }
     return run(begin, work, { snapshot: !writing });
   }

@@ -1,5 +1,5 @@
 import { isOrganiser, profileSchema, readForm, teamOf } from '@lead-capture/core';
-import { deleteAccountRow, endSessionsOf, renameAccount } from '../db/queries/accounts.js';
+import { deleteAccountRow, endSessionsAsRemoved, renameAccount } from '../db/queries/accounts.js';
 import * as team from '../db/queries/team.js';
 import { retire, saveMembers } from './members.js';
 
@@ -35,7 +35,7 @@ async function leaveOrganisation(session) {
 export async function deleteAccount(session) {
   const { id } = session.account;
   // First, so that a join that is under way either ends before the look-up below or fails.
-  await endSessionsOf(session, id);
+  await endSessionsAsRemoved(session, id);
   await deleteAccountRow(session, id);
   for (const orgId of await team.findMemberships(session, id)) {
     if (await session.enterOrganisation(orgId)) await leaveOrganisation(session);

@@ -10,7 +10,7 @@ import {
   teamOf,
   timelineEntry,
 } from '@lead-capture/core';
-import { detachAccount, endSessionsOf, voidResetCodes } from '../db/queries/accounts.js';
+import { detachAccount, endSessionsAsRemoved, voidResetCodes } from '../db/queries/accounts.js';
 import { saveRecords } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
 import * as team from '../db/queries/team.js';
@@ -98,7 +98,7 @@ export async function removeMember(session, memberId) {
   await retire(session, member, members);
   await team.saveInviteCode(session, newCode());
   await detachAccount(session, member.id);
-  await endSessionsOf(session, member.id);
+  await endSessionsAsRemoved(session, member.id);
 }
 
 export async function giveResetCode(session, memberId) {

@@ -108,6 +108,28 @@ test('an expired session keeps the queue, and capturing goes on until the next s
   assert.equal((await stored('people')).length, 2);
 });
 
+test('a removed member keeps only unsent work, which goes if they join again', async (t) => {
+  const { organiser, sam, id } = await assignToSam(t);
+  await sam.people.create(lead('Ilka'), { image: newCard() });
+  await organiser.api.removeMember(sam.id);
+  const ending = new Promise((resolve) =>
+    sam.subscribe((event) => event.type === 'signedOut' && resolve(event)),
+  );
+  await sam.trySync();
+  assert.equal((await ending).removed, true);
+
+  await sam.keepOnlyUnsent();
+  assert.deepEqual([await sam.names(), await sam.people.timeline(id)], [[], []]);
+  assert.deepEqual([await sam.counts(), await cardsOn(sam)], [{ pending: 1, failed: 0 }, 1]);
+
+  const returned = await signInAgain(t, sam);
+  await returned.api.joinOrganisation({ invite_code: (await organiser.api.team()).invite_code });
+  await sync(returned, organiser);
+  assert.deepEqual(await returned.names(), ['Ilka']);
+  const [ilka] = await organiser.people.list({ kind: 'lead', search: 'Ilka' });
+  assert.ok(ilka.card_image_path);
+});
+
 test('the next person on the phone neither sees nor sends a colleague’s unsent lead', async (t) => {
   const { server, sam, tess, stored } = await setUp(t, { sam: {}, tess: {} });
   await sam.people.create(lead('Noor'));

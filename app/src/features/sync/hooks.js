@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useDevice, useDeviceQuery, useSyncStatus } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
-import { eraseDevice, readDevice } from '../../stores/deviceStore';
+import { eraseDevice, withFormerDevice } from '../../stores/deviceStore';
 import { storesOf, useSession } from '../../stores/sessionStore';
 import { describeDraft, describeItem } from './describeItem';
 
@@ -23,7 +23,8 @@ async function readOutbox(device) {
 export const useOutbox = () =>
   useDeviceQuery(['status', 'outbox'], readOutbox, { subscribed: useIsFocused() });
 
-async function readAllUnsent(device) {
+async function reduceToUnsent(device) {
+  await device.keepOnlyUnsent();
   const names = await readNames(device);
   const { problems, waiting } = await device.outbox.list(Infinity);
   const items = [
@@ -33,11 +34,11 @@ async function readAllUnsent(device) {
   return { organisation: names.organisation, items };
 }
 
-/** A former organisation's records leave the phone, unless the user's own work is among them. */
+/** A former organisation's records leave the phone. Only the user's own unsent work stays. */
 async function sweepFormerStores(member, currentId) {
   const kept = [];
   for (const store of storesOf(member).filter((one) => one.organisation.id !== currentId)) {
-    const unsent = await readDevice(store, readAllUnsent);
+    const unsent = await withFormerDevice(store, reduceToUnsent);
     if (unsent.items.length > 0) kept.push({ store, ...unsent });
     else await eraseDevice(store);
   }

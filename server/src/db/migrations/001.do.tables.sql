@@ -44,6 +44,9 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_by_account ON sessions (account_id);
 
+-- Ended sessions of people who left their team, so that a phone is told however late it asks.
+CREATE TABLE removed_sessions (token_hash text PRIMARY KEY);
+
 -- A removed member stays as an inactive row, so their name and their place under a manager hold.
 CREATE TABLE members (
   org_id uuid NOT NULL REFERENCES organisations ON DELETE CASCADE,

@@ -76,13 +76,13 @@ DO $$
 DECLARE
   name text;
 BEGIN
-  FOREACH name IN ARRAY ARRAY['accounts', 'sessions', 'attempts', 'organisations', 'revisions',
-    'invite_codes', 'members', 'events', 'people', 'follow_ups', 'timeline_entries', 'images',
-    'departures', 'receipts']
+  FOREACH name IN ARRAY ARRAY['accounts', 'sessions', 'removed_sessions', 'attempts',
+    'organisations', 'revisions', 'invite_codes', 'members', 'events', 'people', 'follow_ups',
+    'timeline_entries', 'images', 'departures', 'receipts']
   LOOP
     EXECUTE format('ALTER TABLE %I ENABLE ROW LEVEL SECURITY, FORCE ROW LEVEL SECURITY', name);
     EXECUTE format($policy$CREATE POLICY system ON %I USING ((SELECT reach_is('system')))$policy$, name);
-    CONTINUE WHEN name IN ('accounts', 'sessions', 'attempts');
+    CONTINUE WHEN name IN ('accounts', 'sessions', 'removed_sessions', 'attempts');
     EXECUTE format(
       $policy$CREATE POLICY whole_organisation ON %I
         USING ((SELECT reach_is('organisation')) AND %I = (SELECT my_org()))$policy$,

@@ -87,7 +87,9 @@ async function endSessionsWhere(session, condition, params) {
     `DELETE FROM sessions WHERE ${condition} RETURNING token_hash`,
     params,
   );
-  session.afterCommit('signedOut', { tokenHashes: ended.map(({ token_hash }) => token_hash) });
+  const tokenHashes = ended.map(({ token_hash }) => token_hash);
+  session.afterCommit('signedOut', { tokenHashes });
+  return tokenHashes;
 }
 
 export const endSession = (session, tokenHash) =>
@@ -95,6 +97,19 @@ export const endSession = (session, tokenHash) =>
 
 export const endSessionsOf = (session, accountId, { except = '' } = {}) =>
   endSessionsWhere(session, 'account_id = $1 AND token_hash <> $2', [accountId, except]);
+
+/** Ends the account's sessions in a way that its phones can tell from an expiry. */
+export async function endSessionsAsRemoved(session, accountId) {
+  const tokenHashes = await endSessionsOf(session, accountId);
+  await session.system('INSERT INTO removed_sessions SELECT unnest($1::text[])', [tokenHashes]);
+}
+
+export async function endedAsRemoved(session, tokenHash) {
+  const rows = await session.system('SELECT 1 FROM removed_sessions WHERE token_hash = $1', [
+    tokenHash,
+  ]);
+  return rows.length > 0;
+}
 
 export const endExpiredSessions = (session) => endSessionsWhere(session, 'expires_at < now()');
 

@@ -5,6 +5,7 @@ export const BACKED_UP_TABLES = [
   'invite_codes',
   'accounts',
   'sessions',
+  'removed_sessions',
   'members',
   'events',
   'people',

@@ -1,13 +1,23 @@
 import { signInSchema } from '@lead-capture/core';
 import { Button, GradientHero, Notice, Screen, Stack } from '../../../design-system';
 import { setCapturingOffline, useSession } from '../../../stores/sessionStore';
+import { LeftBehindNotice } from '../../sync';
 import { EmailField, PasswordField, ServerField } from '../components/fields';
 import { FormCard } from '../components/FormCard';
 import { useSessionForm } from '../hooks';
 
 function ExpiryNotice() {
-  const { member, organisation } = useSession();
+  const { member, organisation, removedFrom } = useSession();
   if (!member) return null;
+  if (removedFrom) {
+    return (
+      <Notice
+        tone="warning"
+        title={`You were removed from ${removedFrom}`}
+        message="Its records have left this phone. Sign in to join a team or create your own."
+      />
+    );
+  }
   const captureOffline = {
     label: 'Keep capturing offline',
     variant: 'secondary',
@@ -30,6 +40,7 @@ export function SignInScreen() {
   return (
     <Screen hero={hero}>
       <ExpiryNotice />
+      <LeftBehindNotice />
       <FormCard form={form} submitLabel="Sign in">
         <EmailField control={control} {...form.thenFocus('password')} />
         <PasswordField control={control} returnKeyType="go" onSubmitEditing={submit} />

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { killApp, openedDevice, startApp, tap } from '../../test/screens/startApp';
-import { refresh } from './queryClient';
+import { refresh } from '../../src/app/queryClient';
+import { phone } from '../phone';
+import { killApp, openedDevice, startApp, tap } from './startApp';
 
 afterEach(async () => {
   await killApp();
@@ -33,6 +34,22 @@ test('a screen that crashes offers a restart, which keeps the outbox', async () 
   await screen.findByText('Something went wrong');
   await tap('Restart the app');
   expect(await screen.findByText('1 pending')).toBeOnTheScreen();
+});
+
+test('a removed member is left with their unsent work and no records', async () => {
+  await startApp();
+  const device = openedDevice();
+  await act(() =>
+    device.people.create({ kind: 'lead', first_name: 'Ada', phone: '020 7946 0001' }),
+  );
+  await act(async () => device.sync.noteSignedOut({ removed: true }));
+
+  await screen.findByText('You were removed from Sample Ltd');
+  expect(screen.queryByText('Keep capturing offline')).toBeNull();
+  await tap(/1 unsent change/);
+  await screen.findByText(/Phone: 020 7946 0001/);
+  const [{ sqlite }] = phone.databases.values();
+  expect(sqlite.prepare('SELECT id FROM people').all()).toEqual([]);
 });
 
 test('the invitation goes to the phone’s share sheet', async () => {
