@@ -27,6 +27,15 @@ export function prepareScanning() {
   return prepareRecognition().catch(() => {});
 }
 
+async function read(taken) {
+  const [reading, codes] = await Promise.all([
+    readUpright(taken).catch(() => ({ image: taken.base64, lines: [] })),
+    readCodes(taken).catch(() => []),
+  ]);
+  discardPhoto(taken.uri);
+  return { ...reading, codes };
+}
+
 /**
  * Turns a photo into `{image, lines, codes}` and removes its file. `image` is an upright base64
  * JPEG within the size limits, and is returned even when nothing could be read. `onImage` gets the
@@ -35,10 +44,8 @@ export function prepareScanning() {
 export async function scanPhoto({ uri }, { onImage } = {}) {
   const taken = await fitPhoto(uri).finally(() => discardPhoto(uri));
   await onImage?.(taken.base64);
-  const [reading, codes] = await Promise.all([
-    readUpright(taken).catch(() => ({ image: taken.base64, lines: [] })),
-    readCodes(taken).catch(() => []),
-  ]);
-  discardPhoto(taken.uri);
-  return { ...reading, codes };
+  return read(taken);
 }
+
+/** As `scanPhoto`, for a base64 image that `onImage` was given earlier. */
+export const scanImage = async (image) => read(await fitPhoto(`data:image/jpeg;base64,${image}`));

@@ -49,10 +49,16 @@ function editing(load) {
   };
 }
 
+function pictureOf(source) {
+  if (source.picture) return source.picture;
+  const [, base64] = source.split('data:image/jpeg;base64,');
+  return base64 ? describeImage(base64) : phone.openPicture(source);
+}
+
 export const imageManipulator = {
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
-    manipulate: (source) => editing(() => source.picture ?? phone.openPicture(source)),
+    manipulate: (source) => editing(() => pictureOf(source)),
   },
 };
 

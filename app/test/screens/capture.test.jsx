@@ -22,7 +22,10 @@ async function openCardScan() {
   await tap('Scan card');
 }
 
-afterEach(killApp);
+afterEach(async () => {
+  await killApp();
+  jest.restoreAllMocks();
+});
 
 test('a scanned card becomes a lead with its image, and the torch stays on for the next', async () => {
   phone.showCard(NOOR, { turn: 90 });
@@ -74,7 +77,7 @@ test('a denied camera is explained, and works on return from Settings', async ()
   expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Noor');
 });
 
-test('a photo outlasts an app that is killed while it reads the card', async () => {
+test('a card is read again after the app was killed while reading it', async () => {
   const reading = jest
     .spyOn(recogniser, 'PhotoRecognizer')
     .mockReturnValueOnce(new Promise(() => {}));
@@ -90,13 +93,31 @@ test('a photo outlasts an app that is killed while it reads the card', async () 
   await tap('View card');
   await screen.findByLabelText('Photo of the card');
   await tap('Close');
-  await screen.findByLabelText('First name');
-  fireEvent.changeText(input('First name'), 'Noor');
-  fireEvent.changeText(input('Phone'), '020 7946 0123');
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('noor@brightkeel.example');
+  expect(screen.getAllByText('Scanned')).toHaveLength(5);
   await tap('Save');
-  await screen.findByText('Noor saved');
+  await screen.findByText('Noor Halvorsen saved');
   const [lead] = await leads();
   expect(describeImage(await openedDevice().cards.of(lead)).lines).toEqual(NOOR);
+});
+
+test('a card whose reading never ends is tried twice, and then opens for typing', async () => {
+  const reading = jest.spyOn(recogniser, 'PhotoRecognizer').mockReturnValue(new Promise(() => {}));
+  async function killAndResume(readings) {
+    await waitFor(() => expect(reading).toHaveBeenCalledTimes(readings));
+    await killApp();
+    await startApp();
+    await tap(/1 draft to finish/);
+    await tap(/^Scanned card/);
+  }
+  phone.showCard(NOOR);
+  await openCardScan();
+  await tap('Take photo');
+  await killAndResume(1);
+  await killAndResume(2);
+
+  expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
+  expect(screen.getByRole('button', { name: 'View card' })).toBeOnTheScreen();
 });
 
 test('a draft that cannot be stored is reported, and a failed save loses nothing', async () => {

@@ -1,9 +1,10 @@
 // A Record Form always works on a draft: `{id, kind, values, review}`, with `isScan` and `image` for
 // a card, `contactId` for a contact's new lead, and `before` for an edit. It is stored once touched.
+// A card is stored as soon as it is photographed, and `isUnread` until its text is in `values`.
 import { activeEvent, fullName, IDENTITY_FIELDS, localDay } from '@lead-capture/core';
 import { newId } from '../../native/ids';
 import { changedNames, formValuesOf, pick, withAllowedChoices } from './formValues';
-import { NO_REVIEW } from './scanDraft';
+import { finishReading, NO_REVIEW } from './scanDraft';
 
 const LAST_EVENT = 'last event';
 
@@ -43,7 +44,10 @@ async function editDraft(device, id) {
 
 async function storedDraft(device, id) {
   const stored = await device.drafts.get(id);
-  return stored?.editOf ? editDraft(device, id) : stored && { ...stored, isStored: true };
+  if (!stored) return null;
+  if (stored.editOf) return editDraft(device, id);
+  const draft = stored.isUnread ? await finishReading(device, stored) : stored;
+  return { ...draft, isStored: true };
 }
 
 async function correctionDraft(device, outboxItem) {

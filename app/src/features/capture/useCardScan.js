@@ -1,12 +1,11 @@
-import { readScan } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useDevice, useTeam } from '../../hooks/device';
+import { useDevice } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { tapFeedback } from '../../native/haptics';
 import { prepareScanning, scanPhoto } from '../../native/scan';
 import { newDraft } from './drafts';
-import { withReading } from './scanDraft';
+import { saveReading } from './scanDraft';
 
 /**
  * Takes a photo with `camera` and reads it into a draft, whose id goes to `onRead`. With `retakeId`
@@ -15,7 +14,6 @@ import { withReading } from './scanDraft';
 export function useCardScan(camera, { kind, eventId, retakeId }, onRead) {
   const device = useDevice();
   const navigation = useNavigation();
-  const { country } = useTeam().organisation;
   const [photo, setPhoto] = useState(null);
 
   useEffect(() => {
@@ -25,15 +23,15 @@ export function useCardScan(camera, { kind, eventId, retakeId }, onRead) {
   async function read(taken) {
     const fresh = retakeId ? null : await newDraft(device, { kind, eventId });
     async function onImage(image) {
-      if (fresh) await device.drafts.save({ ...fresh, isScan: true, image });
+      if (fresh) await device.drafts.save({ ...fresh, isScan: true, isUnread: true, image });
       setPhoto(image);
     }
-    const { image, ...seen } = await scanPhoto(taken, { onImage });
+    const scan = await scanPhoto(taken, { onImage });
 
     // After Back, the draft may have been saved or discarded, or be in its form with the old card.
     const draft = await device.drafts.get(retakeId ?? fresh.id);
     if (!draft || (retakeId && !navigation.isFocused())) return;
-    await device.drafts.save({ ...withReading(draft, readScan(seen, { country })), image });
+    await saveReading(device, draft, scan);
     if (navigation.isFocused()) onRead(draft.id);
   }
 
