@@ -19,6 +19,9 @@ const PHOTO = { containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD
 const LIVE_READING = { language: 'latin', frameSkipThreshold: 12 };
 const MIN_CHARACTERS_IN_VIEW = 8;
 
+// Android reports a torch command that a newer one overtook as an error, though the camera runs on.
+const wasOvertaken = (error) => error.message.includes('OperationCanceledException');
+
 const openSettings = () => Linking.openSettings();
 
 export function useCameraAccess() {
@@ -139,7 +142,7 @@ export function CardCamera({
           enableNativeTapToFocusGesture
           onStarted={handleStarted}
           onStopped={() => setStarted(false)}
-          onError={onError}
+          onError={(error) => wasOvertaken(error) || onError?.(error)}
         />
       )}
     </View>

@@ -86,6 +86,14 @@ describe('the camera', () => {
     expect(onError).not.toHaveBeenCalled();
   });
 
+  test('reports a failure, but not a torch command that was overtaken', () => {
+    const { onError } = showCamera();
+    const overtaken = new Error('CameraControl$OperationCanceledException: a new enableTorch');
+    const failure = new Error('The camera is disabled');
+    [overtaken, failure].forEach((error) => phone.events.emit('cameraError', error));
+    expect(onError.mock.calls).toEqual([[failure]]);
+  });
+
   test('leaves a missing torch alone', () => {
     phone.cameras[0].hasTorch = false;
     const { onError, onTorchAvailable } = showCamera({ torch: true });

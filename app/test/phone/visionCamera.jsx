@@ -75,5 +75,9 @@ export function Camera({ device, outputs, isActive, torchMode, onStarted, onStop
     return onStopped();
   });
 
+  useEffect(() => {
+    phone.events.on('cameraError', onError);
+    return () => phone.events.off('cameraError', onError);
+  }, [onError]);
   return <View testID="camera-preview" />;
 }
