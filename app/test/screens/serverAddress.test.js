@@ -1,4 +1,4 @@
-import { serverOrigin } from './serverAddress';
+import { serverOrigin } from '../../src/features/auth/serverAddress';
 
 test.each([
   ['crm.example.com', 'https://crm.example.com'],
