@@ -1,15 +1,16 @@
+import { localDay } from '@lead-capture/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 
-// Both work in the phone's own time zone, so a calendar day never shifts.
+// Midnight in the phone's own time zone, so a calendar day never shifts.
 const toDate = (day) => (day ? parseISO(day) : undefined);
-const toDay = (date) => format(date, 'yyyy-MM-dd');
 
 function pickerProps({ value, minimum, maximum }) {
-  let start = value || toDay(new Date());
+  let start = value || localDay(new Date());
   if (minimum && start < minimum) start = minimum;
   if (maximum && start > maximum) start = maximum;
   return {
@@ -62,7 +63,7 @@ function CalendarDialog({ label, picker, onPick, onClose }) {
 export function DatePicker({ label, value, onChange, minimum, maximum, children }) {
   const [calendarOpen, setCalendarOpen] = useState(false);
   const picker = pickerProps({ value, minimum, maximum });
-  const pick = (date) => onChange(toDay(date));
+  const pick = (date) => onChange(localDay(date));
 
   function open() {
     Keyboard.dismiss();

@@ -4,7 +4,9 @@ import { currencies } from 'countries-list/currencies';
 import countryNames from 'countries-list/minimal/countries.en.min.json';
 import countryToCurrency from 'country-to-currency';
 
-const byLabel = (a, b) => a.label.localeCompare(b.label);
+// On Android, Hermes builds a new collator for every call of localeCompare.
+const collator = new Intl.Collator();
+const byLabel = (a, b) => collator.compare(a.label, b.label);
 
 export const countryName = (country) => countryNames[country];
 
