@@ -1,7 +1,7 @@
 // The words for core's duplicate reasons and merge advice.
 import { fullName, namesDiffer, sameValue } from '@lead-capture/core';
-import { formatDay, formatMoney } from '../../utils/format';
-import { capitalised, FIELD_LABELS } from '../../utils/labels';
+import { fieldText } from '../../utils/fieldText';
+import { FIELD_LABELS } from '../../utils/labels';
 
 export const REASONS = {
   email: 'Same e-mail',
@@ -37,23 +37,12 @@ export function linkNoteOf(candidates) {
   return 'Save anyway keeps both, with the lead linked to the contact.';
 }
 
-const SHOWN_AS = {
-  tags: ({ tags }) => tags.join(', '),
-  event_id: ({ event_id }, names) => names.event(event_id),
-  assignee_id: ({ assignee_id }, names) => names.member(assignee_id),
-  interest: ({ interest }) => capitalised(interest),
-  status: ({ status }) => capitalised(status),
-  next_follow_up: ({ next_follow_up }) => formatDay(next_follow_up),
-  deal_value_cents: ({ deal_value_cents, deal_currency }) =>
-    formatMoney(deal_value_cents, deal_currency),
-};
-
 const rowsOf = (values, isShown, names) =>
   Object.keys(FIELD_LABELS)
     .filter((name) => values[name] != null && isShown(name))
     .map((name) => ({
       label: FIELD_LABELS[name],
-      value: SHOWN_AS[name]?.(values, names) ?? values[name],
+      value: fieldText(name, values[name], { ...names, currency: values.deal_currency }),
     }));
 
 /** A merge as a `summary`, the values that the kept record `gains`, and those `displaced`. */

@@ -1,4 +1,5 @@
 // How the timeline tells each follow-up and each entry that the app wrote.
+import { fieldText } from '../../utils/fieldText';
 import { formatDay, formatMoney, formatTime } from '../../utils/format';
 import { capitalised, FIELD_LABELS } from '../../utils/labels';
 import { FOLLOW_UP_LOOKS, joined } from './labels';
@@ -13,16 +14,14 @@ export const STATUS_ICONS = {
 };
 
 function displacedText(values, { nameOf, eventOf }) {
-  const readable = {
-    event_id: (id) => eventOf(id)?.name ?? 'a deleted event',
-    assignee_id: nameOf,
-    interest: capitalised,
-    next_follow_up: formatDay,
-    deal_value_cents: (amount) => formatMoney(amount, values.deal_currency),
+  const known = {
+    member: nameOf,
+    event: (id) => eventOf(id)?.name ?? 'a deleted event',
+    currency: values.deal_currency,
   };
   return Object.keys(FIELD_LABELS)
     .filter((name) => name in values)
-    .map((name) => `${FIELD_LABELS[name]}: ${readable[name]?.(values[name]) ?? values[name]}`)
+    .map((name) => `${FIELD_LABELS[name]}: ${fieldText(name, values[name], known)}`)
     .join('\n');
 }
 

@@ -1,7 +1,7 @@
 // Puts an outbox item into the words that its author would use.
 import { fullName, IDENTITY_FIELDS } from '@lead-capture/core';
-import { formatDay, formatMoney } from '../../utils/format';
-import { capitalised, FIELD_LABELS } from '../../utils/labels';
+import { fieldText } from '../../utils/fieldText';
+import { FIELD_LABELS } from '../../utils/labels';
 
 const SUMMARIES = {
   'people.update': 'Edit',
@@ -36,38 +36,14 @@ const summaryOf = ({ table, op, payload }) => SUMMARIES[`${table}.${op}`] ?? `Ne
 
 function textOf(name, values, { members, events, organisation }) {
   const value = values[name];
-  const eventOf = (id) => events.find((event) => event.id === id);
-  const nameOf = (id) => members.find((member) => member.id === id)?.display_name;
   if (value == null || value.length === 0) return '(none)';
-
-  switch (name) {
-    case 'type':
-    case 'status':
-    case 'interest':
-      return capitalised(value);
-    case 'done_on':
-    case 'next_date':
-    case 'next_follow_up':
-    case 'start_date':
-    case 'end_date':
-      return formatDay(value);
-    case 'cost_cents':
-    case 'deal_value_cents': {
-      const event = eventOf(values.event_id ?? values.id);
-      const currency = values.deal_currency ?? values.currency ?? event?.currency;
-      return formatMoney(value, currency ?? organisation.currency);
-    }
-    case 'event_id':
-      return eventOf(value)?.name ?? 'A deleted event';
-    case 'assignee_id':
-      return nameOf(value);
-    case 'member_ids':
-      return value.map(nameOf).join(', ');
-    case 'tags':
-      return value.join(', ');
-    default:
-      return value;
-  }
+  const eventOf = (id) => events.find((event) => event.id === id);
+  const event = eventOf(values.event_id ?? values.id);
+  return fieldText(name, value, {
+    member: (id) => members.find((member) => member.id === id)?.display_name,
+    event: (id) => eventOf(id)?.name ?? 'A deleted event',
+    currency: values.deal_currency ?? values.currency ?? event?.currency ?? organisation.currency,
+  });
 }
 
 /** Adds `summary`, and `contents`: everything that was typed, one field to a line. */
