@@ -2,6 +2,7 @@ import { readForm } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { Button, Card, Screen, showToast } from '../../../design-system';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { resolverFor } from '../../../utils/resolver';
 import { ConnectionNotice, useServerChange } from '../../sync';
 
@@ -12,11 +13,12 @@ export function SettingsForm({ title, schema, defaultValues, call, doneMessage, 
     resolver: resolverFor((typed) => readForm(schema, typed)),
     defaultValues,
   });
+  const guard = useLeaveGuard(form.formState.isDirty, { title: 'Discard your changes?' });
   const save = useServerChange((api, values) => api[call](values), {
     form,
     onDone() {
       showToast(doneMessage);
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) guard.leave();
     },
   });
 
@@ -27,6 +29,7 @@ export function SettingsForm({ title, schema, defaultValues, call, doneMessage, 
       footer={<Button label="Save" busy={save.busy} onPress={form.handleSubmit(save.run)} />}
     >
       <Card>{children(form.control)}</Card>
+      {guard.question}
     </Screen>
   );
 }
