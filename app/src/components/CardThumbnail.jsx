@@ -7,7 +7,7 @@ export const useCardSource = (image) =>
   useMemo(() => (image ? { uri: `data:image/jpeg;base64,${image}` } : null), [image]);
 
 /** The middle of a card's photo (a base64 JPEG), which opens full size. */
-export function CardThumbnail({ image, style }) {
+export function CardThumbnail({ image }) {
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
   const source = useCardSource(image);
@@ -16,7 +16,7 @@ export function CardThumbnail({ image, style }) {
       <Touchable
         label="View card"
         onPress={() => setOpen(true)}
-        style={[styles.frame, { backgroundColor: colors.sunken }, style]}
+        style={[styles.frame, { backgroundColor: colors.sunken }]}
       >
         <Image aria-hidden source={source} resizeMode="cover" style={StyleSheet.absoluteFill} />
         <View style={[styles.badge, { backgroundColor: colors.scrim }]}>

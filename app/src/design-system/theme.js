@@ -42,7 +42,7 @@ function navigationTheme(base, { colors, tones }) {
   };
 }
 
-function buildTheme(palette, paperBase, navigationBase) {
+function themeFrom(palette, paperBase, navigationBase) {
   return {
     ...palette,
     dark: paperBase.dark,
@@ -51,8 +51,8 @@ function buildTheme(palette, paperBase, navigationBase) {
   };
 }
 
-export const lightTheme = buildTheme(palettes.light, MD3LightTheme, DefaultTheme);
-export const darkTheme = buildTheme(palettes.dark, MD3DarkTheme, DarkTheme);
+export const lightTheme = themeFrom(palettes.light, MD3LightTheme, DefaultTheme);
+export const darkTheme = themeFrom(palettes.dark, MD3DarkTheme, DarkTheme);
 
 export const ThemeContext = createContext(lightTheme);
 

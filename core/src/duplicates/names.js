@@ -21,7 +21,7 @@ export const wordsOf = (text) =>
     .map((word) => word.replace(/'/g, ''))
     .filter(Boolean);
 
-export const nameWords = (person) => wordsOf(fullName(person)).filter((word) => !TITLES.has(word));
+const nameWords = (person) => wordsOf(fullName(person)).filter((word) => !TITLES.has(word));
 
 /** The company's name without its legal form, or '' when it has none. */
 export function companyCore({ company }) {

@@ -19,7 +19,7 @@ export const IDENTITY_FIELDS = [
 
 const PIPELINE_FIELDS = ['status', 'assignee_id', 'interest', 'deal_value_cents'];
 
-export const LEAD_FIELDS = [
+const LEAD_FIELDS = [
   ...PIPELINE_FIELDS,
   'deal_currency',
   'event_id',

@@ -23,7 +23,6 @@ export function cards({ store, api, clock, newId }) {
   }
 
   return {
-    at,
     /** The record's own card, or null when it has none. */
     async of(person) {
       if (person.card_image_path) return at(person.card_image_path, person.id);

@@ -1,3 +1,4 @@
+import { foldAccents } from '@lead-capture/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RadioMark } from './Icon';
@@ -8,12 +9,7 @@ import { Text } from './Text';
 
 const SEARCHABLE_FROM = 9;
 
-const fold = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
+const fold = (text) => foldAccents(text).trim();
 
 function radioProps(checked) {
   return { role: 'radio', 'aria-checked': checked, trailing: <RadioMark checked={checked} /> };

@@ -50,16 +50,9 @@ function Skeletons({ count, inset }) {
 const holdsNothing = (data) => data === null || data.length === 0;
 
 /** Loading, error, empty or content. Data that is already there outlives a failed refresh. */
-export function QueryView({
-  query,
-  empty,
-  isEmpty = holdsNothing,
-  skeletons = 4,
-  inset,
-  children,
-}) {
+export function QueryView({ query, empty, skeletons = 4, inset, children }) {
   if (query.data !== undefined) {
-    return empty && isEmpty(query.data) ? <EmptyState {...empty} /> : children(query.data);
+    return empty && holdsNothing(query.data) ? <EmptyState {...empty} /> : children(query.data);
   }
   if (!query.isError) return <Skeletons count={skeletons} inset={inset} />;
   return (

@@ -39,7 +39,7 @@ export function showToast(message, { type = 'success', action } = {}) {
   });
 }
 
-function ToastCard({ type, text1: message, isVisible, hide, props: { action } }) {
+function ToastMessage({ type, text1: message, isVisible, hide, props: { action } }) {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const clearance = useClearances((heights) => Math.max(bottomInset, ...Object.values(heights)));
@@ -77,8 +77,8 @@ function ToastCard({ type, text1: message, isVisible, hide, props: { action } })
   );
 }
 
-const renderCard = (toast) => <ToastCard {...toast} />;
-const renderers = { success: renderCard, error: renderCard, info: renderCard };
+const renderMessage = (toast) => <ToastMessage {...toast} />;
+const renderers = { success: renderMessage, error: renderMessage, info: renderMessage };
 
 export function ToastHost() {
   return (

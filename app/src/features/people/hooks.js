@@ -83,10 +83,3 @@ export function useEventOf() {
   const events = useEvents().data;
   return (id) => events?.find((event) => event.id === id);
 }
-
-/** Gives the function that sets `values` on one lead. */
-export function useChangeLead(lead) {
-  const device = useDevice();
-  // Unlike `update`, this leaves an unfinished edit of the lead among the drafts.
-  return (values) => device.people.updateMany([lead.id], () => values);
-}

@@ -1,14 +1,13 @@
 import { allowedMoves, canManage, isClosed, isOpen } from '@lead-capture/core';
 import { useState } from 'react';
 import { OptionSheet, Pill, showToast } from '../../../../design-system';
-import { usePerson, useTeam } from '../../../../hooks/device';
+import { useDevice, usePerson, useTeam } from '../../../../hooks/device';
 import { useAction } from '../../../../hooks/useAction';
 import { successFeedback } from '../../../../native/haptics';
 import { capitalised } from '../../../../utils/labels';
-import { useChangeLead } from '../../hooks';
 import { assigneeOptions, assignmentNews, INTEREST_ICONS } from '../../labels';
 import { STATUS_ICONS } from '../../timelineWords';
-import { ConvertSheet } from './ConvertSheet';
+import { ToContactSheet } from './ToContactSheet';
 import { Hero } from './Hero';
 import { WonSheet } from './WonSheet';
 
@@ -29,14 +28,14 @@ const moveOption = (status) => ({
 /** A lead's hero, with the sheets behind its actions. Only what this user may do is offered. */
 export function LeadTop({ person: lead, onReachOut }) {
   const team = useTeam();
-  const changeLead = useChangeLead(lead);
+  const device = useDevice();
   const contact = usePerson(lead.contact_id).data;
   const [sheet, setSheet] = useState(null);
   const opens = (name) => () => setSheet(name);
   const sheetProps = (name) => ({ visible: sheet === name, onClose: opens(null) });
 
   const change = useAction(async (values, news) => {
-    await changeLead(values);
+    await device.people.update(lead, values);
     successFeedback();
     showToast(`Lead ${news}`);
   });
@@ -101,7 +100,7 @@ export function LeadTop({ person: lead, onReachOut }) {
         onSelect={assign}
       />
       <WonSheet {...sheetProps('won')} lead={lead} />
-      <ConvertSheet {...sheetProps('convert')} lead={lead} contact={contact} />
+      <ToContactSheet {...sheetProps('convert')} lead={lead} contact={contact} />
     </>
   );
 }

@@ -1,14 +1,14 @@
 import { Button, Sheet, showToast } from '../../../../design-system';
+import { useDevice } from '../../../../hooks/device';
 import { useAction } from '../../../../hooks/useAction';
 import { successFeedback } from '../../../../native/haptics';
-import { useChangeLead } from '../../hooks';
 import { useDealValue } from '../../useDealValue';
 
 export function WonSheet({ lead, ...sheet }) {
-  const changeLead = useChangeLead(lead);
+  const device = useDevice();
   const deal = useDealValue(lead, sheet);
   const win = useAction(async () => {
-    await changeLead({ status: 'won', ...deal.read() });
+    await device.people.update(lead, { status: 'won', ...deal.read() });
     sheet.onClose();
     successFeedback();
     showToast('Lead marked won');

@@ -30,7 +30,7 @@ function SameContact({ contact, disabled, onLink }) {
 }
 
 /** `contact` is the one that the lead is linked to already, if any. No second one is made then. */
-export function ConvertSheet({ lead, contact, ...sheet }) {
+export function ToContactSheet({ lead, contact, ...sheet }) {
   const device = useDevice();
   const deal = useDealValue(lead, sheet);
   const search = useSameContacts(lead, { enabled: sheet.visible });
