@@ -17,13 +17,20 @@ import { createScheduler } from './sync/scheduler.js';
 // How old a backup may be for this phone to make up for all that it lacks.
 const RESEND_WINDOW_MS = 60 * 24 * 60 * 60 * 1000;
 
-/** An outbox sent with someone else's token would credit them, or another team, with its leads. */
+/**
+ * An outbox sent with someone else's token would credit them, or another team, with its leads. The
+ * same address under a new id is the same person, whose account a restored backup did not have.
+ */
 async function claimStore(tx, member, organisation) {
   const team = await getMeta(tx, 'team');
-  if (!team) await updateTeam(tx, { memberId: member.id, organisation, members: [member] });
-  else if (team.memberId !== member.id || team.organisation.id !== organisation.id) {
-    throw new Error('The data on this phone belongs to another account.');
+  if (team) {
+    const owner = team.members.find(({ id }) => id === team.memberId);
+    if (owner.email !== member.email || team.organisation.id !== organisation.id) {
+      throw new Error('The data on this phone belongs to another account.');
+    }
+    if (owner.id === member.id) return;
   }
+  await updateTeam(tx, { memberId: member.id, organisation, members: [member] });
 }
 
 /**

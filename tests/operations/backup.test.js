@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { createServerApi } from '@lead-capture/device';
 import {
   edit,
   idsOf,
@@ -15,9 +16,9 @@ import {
   save,
   upload,
 } from '../server/calls.js';
-import { openPhone } from '../support/phone.js';
+import { openPhone, openSqlite } from '../support/phone.js';
 import { postgresSkip } from '../support/postgres.js';
-import { createTeam, startTestServer } from '../support/server.js';
+import { createTeam, PASSWORD, startTestServer } from '../support/server.js';
 import {
   atEnd,
   ENGINES,
@@ -159,6 +160,40 @@ for (const [engine, options] of ENGINES) {
     },
   );
 }
+
+test('someone who joined after the backup signs up again, and their captures return', async (t) => {
+  const { server, file, organiser } = await startWithTeam(t, 'embedded');
+  await server.restart(() => succeeds(['backup', file], server.env));
+  const disk = path.join(newFolder(t), 'phone.db');
+
+  async function joinAndSync(work) {
+    const serverUrl = server.url;
+    const { token } = await createServerApi({ serverUrl }).signUp({
+      email: 'late@team.example',
+      password: PASSWORD,
+      display_name: 'Late Joiner',
+    });
+    const joined = await createServerApi({ serverUrl, token }).joinOrganisation({
+      invite_code: organiser.organisation.invite_code,
+    });
+    const phone = await openPhone({ serverUrl, token, ...joined }, { sql: openSqlite(disk) });
+    await work?.(phone);
+    await phone.sync.setOnline(true);
+    await phone.sync.idle();
+    await phone.close();
+    return joined.member;
+  }
+
+  await joinAndSync((phone) =>
+    phone.people.create({ kind: 'lead', first_name: 'Ada', email: 'ada@visitor.example' }),
+  );
+  await server.restart(() => succeeds(['restore', file, '--force'], server.env));
+  assert.deepEqual(await people(organiser), []);
+
+  const member = await joinAndSync();
+  const returned = (await people(organiser)).map((lead) => [lead.first_name, lead.owner_id]);
+  assert.deepEqual(returned, [['Ada', member.id]]);
+});
 
 test(
   'a running PostgreSQL server is backed up and restored in little memory',

@@ -7,10 +7,6 @@ import { forgetStore, rememberStore } from './sessionStore';
 /** The open device, or the error that kept it from opening. */
 export const useDeviceStore = create(() => ({ device: null, error: null }));
 
-// Each account has its own store, so the next person on the phone neither sees nor sends it.
-// The browser's SQLite takes paths of at most 64 characters.
-const storeName = ({ member, organisation }) => `${member.id}-${organisation.id.slice(0, 8)}.db`;
-
 // Opening, closing and erasing take turns: a store must be closed before it is opened again.
 let turns = Promise.resolve();
 const inTurn = (work) => (turns = turns.then(work, work));
@@ -21,8 +17,8 @@ async function closeOpenDevice() {
   await device?.close();
 }
 
-async function deviceFor(session) {
-  const sql = await openDatabase(storeName(session));
+async function deviceFor({ file, ...session }) {
+  const sql = await openDatabase(file);
   try {
     return await createDevice({ ...session, sql, newId });
   } catch (error) {
@@ -35,8 +31,8 @@ export const openDevice = (session) =>
   inTurn(async () => {
     await closeOpenDevice();
     try {
-      rememberStore(session);
-      useDeviceStore.setState({ device: await deviceFor(session) });
+      const { file } = rememberStore(session);
+      useDeviceStore.setState({ device: await deviceFor({ ...session, file }) });
     } catch (error) {
       useDeviceStore.setState({ error });
     }
@@ -54,6 +50,6 @@ export const withFormerDevice = (store, work) =>
 /** Erases a store other than the open one. */
 export const eraseDevice = (store) =>
   inTurn(async () => {
-    await deleteDatabase(storeName(store));
+    await deleteDatabase(store.file);
     forgetStore(store);
   });

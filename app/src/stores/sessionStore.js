@@ -45,16 +45,28 @@ export const endSession = () => useSession.setState(SIGNED_OUT);
 export const storesOf = (member) =>
   useSession.getState().stores.filter((store) => store.member.id === member.id);
 
-const storesWithout = ({ member, organisation }) =>
-  useSession
-    .getState()
-    .stores.filter(
-      (store) => store.member.id !== member.id || store.organisation.id !== organisation.id,
-    );
+const storesWithout = ({ file }) =>
+  useSession.getState().stores.filter((store) => store.file !== file);
 
+/**
+ * Each account has its own store, so the next person on the phone neither sees nor sends it. It is
+ * found by e-mail address: whoever joined after a restored backup was taken must sign up again, and
+ * still has captures to send.
+ */
 export function rememberStore({ member, organisation }) {
-  const store = { member: { id: member.id }, organisation: { id: organisation.id } };
+  const known = useSession
+    .getState()
+    .stores.find(
+      (store) => store.member.email === member.email && store.organisation.id === organisation.id,
+    );
+  const store = {
+    // The browser's SQLite takes paths of at most 64 characters.
+    file: known?.file ?? `${member.id}-${organisation.id.slice(0, 8)}.db`,
+    member: { id: member.id, email: member.email },
+    organisation: { id: organisation.id },
+  };
   useSession.setState({ stores: [...storesWithout(store), store] });
+  return store;
 }
 
 export const forgetStore = (store) => useSession.setState({ stores: storesWithout(store) });
