@@ -1,8 +1,8 @@
+import { LIMITS } from '@lead-capture/core';
 import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { drawWithin, pixelsOf } from './browser/canvas';
 import { hasPrint } from './browser/print';
-import { MAX_SIDE } from './cardImage';
 import { useReport } from './useReport';
 
 const BACK_CAMERA = { facingMode: 'environment', width: 1920, height: 1440 };
@@ -102,7 +102,7 @@ function useTorch(stream, torch) {
 
 async function takePhoto(video) {
   if (!hasFrame(video)) throw new Error('The camera is not ready yet.');
-  const { canvas } = drawWithin(video, MAX_SIDE);
+  const { canvas } = drawWithin(video, LIMITS.imageSide);
   return { uri: canvas.toDataURL('image/jpeg', 0.95) };
 }
 

@@ -1,9 +1,8 @@
+import { LIMITS } from '@lead-capture/core';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { discardPhoto } from './photoFiles';
 
-export const MAX_SIDE = 1600;
-const MAX_BYTES = 500_000;
-const MAX_BASE64_LENGTH = Math.floor(MAX_BYTES / 3) * 4;
+const MAX_BASE64_LENGTH = Math.floor(LIMITS.imageBytes / 3) * 4;
 const QUALITIES = [0.85, 0.7, 0.5, 0.3, 0.1];
 
 /** Lends `work` the pixels of `source` after `edit`. They are native memory, so are freed at once. */
@@ -32,8 +31,8 @@ async function compress(pixels) {
 
 function shrinkAndCompress(pixels) {
   const { width, height } = pixels;
-  if (Math.max(width, height) <= MAX_SIDE) return compress(pixels);
-  const size = width >= height ? { width: MAX_SIDE } : { height: MAX_SIDE };
+  if (Math.max(width, height) <= LIMITS.imageSide) return compress(pixels);
+  const size = width >= height ? { width: LIMITS.imageSide } : { height: LIMITS.imageSide };
   return withPixels(pixels, (context) => context.resize(size), compress);
 }
 

@@ -50,8 +50,8 @@ function mergedPipeline(kept, other, actor) {
 }
 
 /**
- * What merging `other` into `kept` gives: the `record`, the names of the fields that were `filled`,
- * and the `displaced` values, which go to the timeline so that nothing typed is lost.
+ * What merging `other` into `kept` gives: the `record`, and the `displaced` values, which go to
+ * the timeline so that nothing typed is lost.
  */
 export function planMerge(kept, other, actor) {
   const bothLeads = kept.kind === 'lead' && other.kind === 'lead';
@@ -63,13 +63,11 @@ export function planMerge(kept, other, actor) {
       .filter((id) => id !== kept.id && id !== other.id)
       .slice(-LIMITS.distinctFrom),
   };
-  const filled = [];
   const displaced = {};
 
   for (const name of [...SHARED_FIELDS, ...LEAD_CHOICES]) {
     if (isEmpty(other[name]) || holds(kept, other, name)) continue;
     if (isEmpty(kept[name]) && (bothLeads || SHARED_FIELDS.includes(name))) {
-      filled.push(name);
       record[name] = other[name];
       if (NORMALISED[name]) record[NORMALISED[name]] = other[NORMALISED[name]];
     } else {
@@ -91,7 +89,7 @@ export function planMerge(kept, other, actor) {
   if (record.assignee_id) record.former_assignee_id = null;
   if (record.contact_id === other.id) record.contact_id = null;
   if (kept.kind === 'contact') record.converted_from ??= other.converted_from;
-  return { record, filled, displaced };
+  return { record, displaced };
 }
 
 /** A won lead counts in reports, so it is linked to a contact instead of vanishing into it. */
