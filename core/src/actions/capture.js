@@ -52,17 +52,13 @@ export function capture(rows, payload, context) {
 
   const { kind } = meta;
   const values = readPerson(payload, { current: { kind }, country: context.organisation.country });
-  const record = newPerson(
-    {
-      ...values,
-      id: meta.id,
-      kind,
-      source: meta.source ?? 'manual',
-      distinct_from: meta.distinct_from,
-      created_at: timeOfCapture(meta.created_at, context),
-    },
-    context,
-  );
+  const record = Object.assign(newPerson(values, context), {
+    id: meta.id,
+    kind,
+    source: meta.source ?? 'manual',
+    distinct_from: meta.distinct_from,
+    created_at: timeOfCapture(meta.created_at, context),
+  });
   const person = kind === 'lead' ? asLead(rows, record, meta.contact_id, context) : record;
   const merged = mergeAsChosen(
     rows,

@@ -63,20 +63,20 @@ export function readPerson(input, { current, country, names }) {
   let phoneNorm = null;
 
   function checkWhole(values, unreadable) {
-    const person = { ...current, ...values };
+    const resulting = (name) => (name in values ? values[name] : current[name]);
     const problems = {};
-    if (!person.email && !person.phone) {
+    if (!resulting('email') && !resulting('phone')) {
       problems.email = 'Enter an e-mail address or a phone number.';
     }
     if (values.phone && !unreadable.phone) {
       phoneNorm = normalisePhone(values.phone, country);
       if (!phoneNorm) problems.phone = 'Enter one phone number of 7 to 15 digits.';
     }
-    if (person.kind === 'contact') {
+    if (current.kind === 'contact') {
       for (const name of PIPELINE_FIELDS.filter((pipelineField) => values[pipelineField] != null)) {
         problems[name] = 'A contact has no status, assignee, interest or deal value.';
       }
-    } else if (person.status === 'won' && person.deal_value_cents == null) {
+    } else if (resulting('status') === 'won' && resulting('deal_value_cents') == null) {
       problems.deal_value_cents = 'Enter the deal value. It can be 0.';
     }
     return problems;

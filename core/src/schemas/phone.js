@@ -23,8 +23,11 @@ function splitNumber(text) {
   return { hasPlus: lead.includes('+'), number, rest, isMisread };
 }
 
-function dial({ hasPlus, number }) {
-  if (!hasPlus && !digitsOf(number).startsWith('00')) return digitsOf(number);
+const startsWithExitCode = ({ hasPlus, number }) => !hasPlus && digitsOf(number).startsWith('00');
+
+function dial(parts) {
+  const { hasPlus, number } = parts;
+  if (!hasPlus && !startsWithExitCode(parts)) return digitsOf(number);
   const digits = digitsOf(number).replace(/^00/, '');
   // Italy's leading zero is part of the number, even in brackets.
   if (digits.startsWith('39')) return `+${digits}`;
@@ -42,11 +45,13 @@ const parse = (digits, options) =>
 
 function place(parts, defaultCountry) {
   const usual = parse(dial(parts), { defaultCountry });
-  if (usual?.isValid()) return usual;
   // A leading 00 may be part of the country's own way to dial abroad, such as Australia's 0011.
-  const asDialledThere = !parts.hasPlus && parse(digitsOf(parts.number), { defaultCountry });
-  if (asDialledThere && asDialledThere.isValid()) return asDialledThere;
-  return usual?.isPossible() ? usual : undefined;
+  if (startsWithExitCode(parts) && !usual?.isValid()) {
+    const asDialledThere = parse(digitsOf(parts.number), { defaultCountry });
+    if (asDialledThere?.isValid()) return asDialledThere;
+  }
+  // The length is checked first, because that is far cheaper and nearly always enough.
+  return usual?.isPossible() || usual?.isValid() ? usual : undefined;
 }
 
 /** "022 2345 6789/90" lists a second line by its last digits. */

@@ -1,4 +1,6 @@
 const PLAIN_ASCII = /^[ -~]*$/;
+// Most lines are single-spaced and in Western letters, which cleaning would leave as they are.
+const NEEDS_CLEANING = /[^ -~\u00c0-\u017f]|^ | $| {2}/;
 const INVISIBLE =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
@@ -24,10 +26,10 @@ function printable(text) {
     .normalize('NFC');
 }
 
-export const cleanLine = (text) =>
-  printable(text ?? '')
-    .replace(/\s+/g, ' ')
-    .trim();
+export function cleanLine(text) {
+  const line = text ?? '';
+  return NEEDS_CLEANING.test(line) ? printable(line).replace(/\s+/g, ' ').trim() : line;
+}
 
 // Arabic, Persian, Devanagari, Bengali and Thai digits.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
