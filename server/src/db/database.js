@@ -4,6 +4,7 @@ import { hashToken } from '../services/secrets.js';
 import { openEngine } from './engines/index.js';
 import { migrate } from './migrate.js';
 import { endedAsRemoved } from './queries/accounts.js';
+import { prepared } from './queries/prepared.js';
 import { Session } from './session.js';
 
 export const signedOut = (details) =>
@@ -24,14 +25,17 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
     throw error;
   });
   const notices = new EventEmitter();
+  const setUp = `SET LOCAL ROLE ${role}; SET LOCAL crm.reach = 'system'`;
 
   async function run(begin, work, options) {
     let session;
-    const result = await engine.transaction(async (tx) => {
-      await tx.exec(`SET LOCAL ROLE ${role}; SET LOCAL crm.reach = 'system'`);
-      session = await begin(tx);
-      return work(session);
-    }, options);
+    const result = await engine.transaction(
+      async (tx) => {
+        session = await begin(tx);
+        return work(session);
+      },
+      { ...options, setUp },
+    );
     for (const [name, detail] of session.notices) notices.emit(name, detail);
     return result;
   }
@@ -39,7 +43,7 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
   function asAccount(token, work, { writing = false } = {}) {
     async function begin(tx) {
       const tokenHash = hashToken(token);
-      const [{ identity }] = await tx.query('SELECT act_as($1, $2) AS identity', [
+      const [{ identity }] = await tx.query(prepared('SELECT act_as($1, $2) AS identity'), [
         tokenHash,
         writing,
       ]);

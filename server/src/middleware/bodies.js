@@ -2,7 +2,7 @@ import { Refusal } from '@lead-capture/core';
 import express, { Router } from 'express';
 import multer, { MulterError } from 'multer';
 
-const BYTES = { form: 16 * 1024, push: 8 * 1024 * 1024, image: 500 * 1024 };
+export const BYTES = { form: 16 * 1024, push: 8 * 1024 * 1024, image: 500 * 1024 };
 const MULTIPART_OVERHEAD = 16 * 1024;
 const MOST_JSON_VALUES = 250_000;
 

@@ -1,7 +1,12 @@
 import { createTurns } from '../services/turns.js';
+import { BYTES } from './bodies.js';
 
 // More than one, so that an upload that stalled on dead Wi-Fi does not hold up its own retry.
 const AT_ONCE_PER_ACCOUNT = 4;
+
+// Every route reads this much of a form before it knows the sender.
+const isSmall = (req) =>
+  Number(req.get('Content-Length')) <= BYTES.form && req.is('json') && !req.get('Content-Encoding');
 
 /** False when the sender has gone. The parser never reports a gzipped body that was cut off. */
 function readBody(parser, req, res) {
@@ -13,16 +18,17 @@ function readBody(parser, req, res) {
 }
 
 /**
- * Gives `withLargeBody(parser, handler)`. The body is read only for a member with a valid session,
+ * Gives `withLargeBody(parser, handler)`. A large body is read only for a member with a valid session,
  * and a few at a time, because a few kilobytes of gzip can ask for megabytes of memory.
  */
 export function largeBodies(db) {
   const inTurn = createTurns(AT_ONCE_PER_ACCOUNT);
 
   return (parser, handler) => async (req, res) => {
-    const memberId = await db.read(req.token, ({ actor }) => actor.id);
-    await inTurn(memberId, async () => {
+    async function serve() {
       if (await readBody(parser, req, res)) await handler(req, res);
-    });
+    }
+    if (isSmall(req)) return serve();
+    await inTurn(await db.read(req.token, ({ actor }) => actor.id), serve);
   };
 }

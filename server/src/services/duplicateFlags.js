@@ -1,7 +1,7 @@
 import { createMatchIndex, matchKeys } from '@lead-capture/core';
 import { clearFlags, findSharingKeys } from '../db/queries/matches.js';
 
-const withKeys = (person) => ({ ...person, keys: matchKeys(person) });
+const withKeys = (person) => ({ keys: matchKeys(person), ...person });
 const keysOf = (records) => records.map(({ keys }) => keys);
 const isFlagged = (record) => record.possible_duplicate;
 

@@ -1,7 +1,10 @@
 import { createQueue } from './queue.js';
 
-/** Runs `work(tx)` in one transaction on a pg client that nothing else is using. */
-export async function runTransaction(client, work, { snapshot = false } = {}) {
+/**
+ * Runs `work(tx)` in one transaction on a pg client that nothing else is using. `setUp` is SQL that
+ * travels with its BEGIN.
+ */
+export async function runTransaction(client, work, { snapshot = false, setUp = '' } = {}) {
   const enqueue = createQueue();
   let open = true;
 
@@ -27,9 +30,11 @@ export async function runTransaction(client, work, { snapshot = false } = {}) {
     },
   };
 
-  await send(`BEGIN ISOLATION LEVEL ${snapshot ? 'REPEATABLE READ' : 'READ COMMITTED'}`);
   let result;
   try {
+    await send(
+      `BEGIN ISOLATION LEVEL ${snapshot ? 'REPEATABLE READ' : 'READ COMMITTED'}; ${setUp}`,
+    );
     result = await work(tx);
   } catch (error) {
     // A rollback fails only on a lost connection, which has undone the work already.

@@ -1,5 +1,6 @@
 // One page of the change feed. PostgreSQL writes the JSON, so large pages never become objects here.
 import { jsonColumnList } from './columns.js';
+import { prepared } from './prepared.js';
 
 /** These page by themselves, each from its own position. The small tables come whole. */
 export const PAGED_FEEDS = ['people', 'follow_ups', 'timeline_entries', 'departures'];
@@ -10,14 +11,19 @@ const OUT_OF_SIGHT =
   'NOT EXISTS (SELECT FROM people WHERE org_id = $1 AND id = person_id OFFSET 0)';
 const DELETED = { live: 'deleted_at IS NULL', removedId: 'id', removed: 'deleted_at IS NOT NULL' };
 
-function feed(table, since, { limit = 'ALL', live = 'true', removedId = 'id', removed = 'false' }) {
+// Planning this query costs more than running it. With its numbers hidden from the planner, one plan
+// serves every page.
+const hidden = (param) => `(SELECT ${param}::bigint)`;
+
+function feed(table, since, { limit, live = 'true', removedId = 'id', removed = 'false' }) {
   const record = live === 'false' ? '' : jsonColumnList(table);
   return `
     SELECT '${table}' AS feed, count(*) AS count, max(seq) AS last_seq,
       string_agg((SELECT row_to_json(record)::text FROM (SELECT ${record}) record), ',')
         FILTER (WHERE ${live}) AS records,
       array_agg(${removedId}) FILTER (WHERE seq > $2 AND ${removed}) AS removed
-    FROM (SELECT * FROM ${table} WHERE org_id = $1 AND seq > ${since} ORDER BY seq LIMIT ${limit}) page`;
+    FROM (SELECT * FROM ${table} WHERE org_id = $1 AND seq > ${hidden(since)}
+      ORDER BY seq LIMIT ${limit ? hidden(limit) : 'ALL'}) page`;
 }
 
 const PAGE = [
@@ -36,6 +42,7 @@ const PAGE = [
 
 /** Gives `{count, last_seq, records, removed}` by feed, where `records` is JSON text without brackets. */
 export async function readPage(session, { base, head, positions }, limit) {
-  const rows = await session.own(PAGE, [session.organisation.id, base, limit, head, ...positions]);
+  const params = [session.organisation.id, base, limit, head, ...positions];
+  const rows = await session.own(prepared(PAGE), params);
   return Object.fromEntries(rows.map((row) => [row.feed, row]));
 }

@@ -1,5 +1,6 @@
 import { nameKey } from '@lead-capture/core';
 import { columnList, COLUMNS, NEXT_SEQ } from './columns.js';
+import { prepared } from './prepared.js';
 
 const orgId = (session) => session.organisation.id;
 
@@ -45,12 +46,12 @@ export async function saveRecords(session, table, records) {
   if (records.length === 0) return;
   const isPeople = table === 'people';
   const columns = isPeople ? [...COLUMNS.people, 'name_key'] : COLUMNS[table];
-  const rows = isPeople ? records.map((row) => ({ ...row, name_key: nameKey(row) })) : records;
+  const rows = isPeople ? records.map((row) => ({ name_key: nameKey(row), ...row })) : records;
   await session.wide(
-    `INSERT INTO ${table} (${columns.join(', ')})
+    prepared(`INSERT INTO ${table} (${columns.join(', ')})
      SELECT ${columns.join(', ')} FROM json_populate_recordset(null::${table}, $1::json)
      ON CONFLICT (org_id, id) DO UPDATE
-     SET ${[...columns, 'seq'].map((name) => `${name} = excluded.${name}`).join(', ')}`,
+     SET ${[...columns, 'seq'].map((name) => `${name} = excluded.${name}`).join(', ')}`),
     [JSON.stringify(rows)],
   );
 }

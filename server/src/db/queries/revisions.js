@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { prepared } from './prepared.js';
 
 /** A revision is the feed's position at a commit, and a random mark that no other history shares. */
 export const headOf = (revision) => Number.parseInt(revision, 10);
@@ -8,12 +9,12 @@ export const REVISION_PATTERN = '\\d{1,15}-[0-9a-f]{12}';
 /** Ends a write: records its revision, and tells `memberIds` to pull once it has committed. */
 export async function publish(session, memberIds) {
   const [{ revision }] = await session.wide(
-    `WITH added AS (
+    prepared(`WITH added AS (
        INSERT INTO revisions (org_id, revision) VALUES ($1, nextval('change_seq') || '-' || $2)
        RETURNING revision
      )
      UPDATE organisations SET revision = added.revision FROM added WHERE id = $1
-     RETURNING added.revision`,
+     RETURNING added.revision`),
     [session.organisation.id, randomBytes(6).toString('hex')],
   );
   session.organisation.revision = revision;
@@ -22,9 +23,9 @@ export async function publish(session, memberIds) {
 
 export async function isKnownRevision(session, revision) {
   if (revision === session.organisation.revision) return true;
-  const rows = await session.own('SELECT FROM revisions WHERE org_id = $1 AND revision = $2', [
-    session.organisation.id,
-    revision,
-  ]);
+  const rows = await session.own(
+    prepared('SELECT FROM revisions WHERE org_id = $1 AND revision = $2'),
+    [session.organisation.id, revision],
+  );
   return rows.length > 0;
 }

@@ -1,4 +1,5 @@
 import { columnList, NEXT_SEQ } from './columns.js';
+import { prepared } from './prepared.js';
 
 const orgId = (session) => session.organisation.id;
 
@@ -59,9 +60,10 @@ export function listMembers(session) {
 
 /** Only what the rules need, since every write reads it. */
 export function listReportingLines(session) {
-  return session.wide('SELECT id, role, manager_id, active FROM members WHERE org_id = $1', [
-    orgId(session),
-  ]);
+  return session.wide(
+    prepared('SELECT id, role, manager_id, active FROM members WHERE org_id = $1'),
+    [orgId(session)],
+  );
 }
 
 /** Makes these members' phones pull afresh, because what they may see has changed. */
