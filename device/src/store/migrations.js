@@ -31,6 +31,8 @@ export const MIGRATIONS = [
    -- Lists, filters and searches read this index alone, and never the wide rows.
    CREATE INDEX people_list ON people (kind, created_at, id, status, interest, due, flagged,
      owner_id, assignee_id, event_id, tags, words, digits);
+   -- Counting a kind reads this, which is a twentieth of the size.
+   CREATE INDEX people_by_kind ON people (kind);
    CREATE INDEX people_by_email ON people (email_norm) WHERE email_norm IS NOT NULL;
    CREATE INDEX people_by_phone ON people (phone_tail) WHERE phone_tail IS NOT NULL;
    CREATE INDEX people_by_name ON people (loose_name) WHERE loose_name IS NOT NULL;
@@ -72,6 +74,9 @@ export const MIGRATIONS = [
    CREATE TRIGGER outbox_drops_subjects AFTER DELETE ON outbox BEGIN
      DELETE FROM outbox_subjects WHERE position = old.position;
    END;
+
+   -- What the answers to pushes said, until a pull has brought those records.
+   CREATE TABLE versions_heard (id TEXT PRIMARY KEY, version INTEGER) WITHOUT ROWID;
 
    -- Card images as base64: the upload queue and the cache. One is uploaded for person_id and shown
    -- on holder_id; they differ when the capture was merged as it was saved.

@@ -1,5 +1,10 @@
 import { MIGRATIONS } from './migrations.js';
 
+// Large pages suit rows of a kilobyte, and the cache holds the list index of 100,000 people. With a
+// write-ahead log a commit is one flush instead of four. The browser has none, and keeps its journal.
+const SETTINGS = `PRAGMA page_size = 16384; PRAGMA cache_size = -32000;
+  PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 16000000`;
+
 /**
  * Takes turns on the one SQLite connection, so a read never sees half of a transaction.
  * `sql` is `{exec, run, all, close}`.
@@ -27,6 +32,7 @@ export async function openStore(sql) {
       }
     });
 
+  await sql.exec(SETTINGS);
   await write(async () => {
     const [{ user_version: version }] = await sql.all('PRAGMA user_version');
     if (version > MIGRATIONS.length) {

@@ -37,15 +37,17 @@ export async function outline(tx, states) {
   return rows.map(withSubjects);
 }
 
-export async function getItems(tx, ids) {
+async function readItems(tx, condition, params, limit = -1) {
   const rows = await tx.all(
-    `SELECT *, ${SUBJECTS} AS subjects FROM outbox WHERE id IN ${LIST} ORDER BY position`,
-    [list(ids)],
+    `SELECT position, id, table_name AS "table", op, payload, length(payload) AS characters, label,
+       state, attempts, last_error, created_at, ${SUBJECTS} AS subjects
+     FROM outbox WHERE ${condition} ORDER BY position LIMIT ?`,
+    [...params, limit],
   );
-  return rows.map(({ table_name, payload, ...row }) =>
-    withSubjects({ ...row, table: table_name, payload: JSON.parse(payload) }),
-  );
+  return rows.map((row) => ({ ...withSubjects(row), payload: JSON.parse(row.payload) }));
 }
+
+export const getItems = (tx, ids) => readItems(tx, `id IN ${LIST}`, [list(ids)]);
 
 /** The server drops a reference to an event that it lacks, so these must not overtake theirs. */
 async function idsAwaitingEvent(tx, unsent) {
@@ -78,6 +80,16 @@ export async function sendable(tx) {
     if (item.state === 'queued') held.push(item);
   }
   return { ready, held };
+}
+
+/** The first `count` items that may go now. */
+export async function nextItems(tx, count) {
+  const holdsBack = await tx.all(
+    "SELECT 1 FROM outbox WHERE state IN ('failed', 'refused') LIMIT 1",
+  );
+  // Usually nothing is held back, and a long queue need not be read whole for each batch.
+  if (holdsBack.length === 0) return readItems(tx, "state = 'queued'", [], count);
+  return getItems(tx, idsOf((await sendable(tx)).ready.slice(0, count)));
 }
 
 // The next three serve both queues: `queue` is the table outbox or images.

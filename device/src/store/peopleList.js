@@ -30,8 +30,9 @@ const withoutApostrophes = (text) => text.replace(/'/g, '');
 /** The `words` column. "Eco-Energy" and "EcoEnergy" both hold "energy", so each spelling is kept. */
 export function searchableWords({ first_name, last_name, company, email }) {
   const words = withoutApostrophes(foldAccents([first_name, last_name, company, email].join(' ')));
-  const respelt = words.split(' ').filter((word) => foldSpelling(word) !== word);
-  return [foldSpelling(words), ...respelt].join(' ');
+  const folded = foldSpelling(words);
+  if (folded === words) return words;
+  return [folded, ...words.split(' ').filter((word) => foldSpelling(word) !== word)].join(' ');
 }
 
 /** The `tags` column: `[folded, as typed]` pairs, since SQLite folds only ASCII letters. */

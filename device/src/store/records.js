@@ -7,7 +7,7 @@ import { insertRows, list, LIST } from './sql.js';
 export const VERSIONED_TABLES = ['people', 'events'];
 export const HISTORY_TABLES = ['follow_ups', 'timeline_entries'];
 
-function personColumns(person) {
+function personRow({ doc: person, confirmed }) {
   const { phone, phone_norm } = person;
   return {
     id: person.id,
@@ -29,17 +29,16 @@ function personColumns(person) {
     loose_name: looseNameKey(person),
     contact_id: person.contact_id,
     merged_into: person.merged_into,
+    confirmed,
+    doc: JSON.stringify(person),
   };
 }
 
+const eventRow = ({ doc, confirmed }) => ({ id: doc.id, confirmed, doc: JSON.stringify(doc) });
+
 /** `versions` are `{doc, confirmed}`. */
 export function saveVersions(tx, table, versions) {
-  const rows = versions.map(({ doc, confirmed }) =>
-    Object.assign(table === 'people' ? personColumns(doc) : { id: doc.id }, {
-      confirmed,
-      doc: JSON.stringify(doc),
-    }),
-  );
+  const rows = versions.map(table === 'people' ? personRow : eventRow);
   return insertRows(tx, `INSERT OR REPLACE INTO ${table}`, rows);
 }
 

@@ -1,4 +1,5 @@
 import { forgetReports } from '../records/reports.js';
+import { buildDeferredIndexes, deferIndexes } from '../store/bulkLoad.js';
 import { sweepLeftovers } from '../store/leftovers.js';
 import { noteRevision, setMeta, updateTeam } from '../store/meta.js';
 import { settleAccepted } from '../store/outbox.js';
@@ -35,6 +36,7 @@ function isCoveredBy(page, rowIds) {
 }
 
 async function finishPull(tx, now) {
+  await buildDeferredIndexes(tx);
   await forgetVersionsHeard(tx);
   await removeDeleted(tx);
   await sweepLeftovers(tx);
@@ -47,6 +49,7 @@ export async function applyPage(tx, page, { isFresh, now, newId }) {
   if (isFresh) {
     await removeAllRecords(tx);
     await forgetReports(tx);
+    if (page.more) await deferIndexes(tx);
   }
   const team = { organisation, members: changes.members, isWhole: isFresh };
   const teamChanged = await updateTeam(tx, team);

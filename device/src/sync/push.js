@@ -1,7 +1,7 @@
 import { LIMITS } from '@lead-capture/core';
 import { NetworkError } from '../api/errors.js';
 import { getRevisions, noteRevision } from '../store/meta.js';
-import { getItems, sendable, setState } from '../store/outbox.js';
+import { nextItems, setState } from '../store/outbox.js';
 import { rebase } from '../store/overlay.js';
 import { removeRecords } from '../store/records.js';
 import { idsOf } from '../store/sql.js';
@@ -19,9 +19,8 @@ function fit(items, room) {
   let characters = 0;
   const fitting = [];
   for (const item of items) {
-    const { length } = JSON.stringify(item.payload);
-    if (fitting.length > 0 && characters + length > room) break;
-    characters += length;
+    if (fitting.length > 0 && characters + item.characters > room) break;
+    characters += item.characters;
     fitting.push(item);
   }
   return { items: fitting, characters };
@@ -45,9 +44,8 @@ function toWire(items, versionOf) {
 
 /** The next items to send, as stored and as they travel. Null when nothing can be sent. */
 async function nextBatch(tx, room) {
-  const { ready } = await sendable(tx);
-  if (ready.length === 0) return null;
-  const candidates = await getItems(tx, idsOf(ready.slice(0, LIMITS.pushItems)));
+  const candidates = await nextItems(tx, LIMITS.pushItems);
+  if (candidates.length === 0) return null;
   const { items, characters } = fit(candidates, room);
   const updatedIds = items.filter(({ op }) => op === 'update').map(({ payload }) => payload.id);
   const wire = toWire(items, await knownVersions(tx, updatedIds));
