@@ -1,9 +1,8 @@
-import { useEffect, useState } from 'react';
-import { Image, Keyboard, StatusBar, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Image, StatusBar, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, space, useTheme } from '../design-system';
+import { Dialog, IconButton, Overlay, Row, space, useTheme } from '../design-system';
 
 const WHOLE = { scale: 1, x: 0, y: 0 };
 const MOST_ZOOM = 5;
@@ -45,12 +44,7 @@ function ZoomableCard({ source, onClose }) {
   const transform = [{ translateX: view.x }, { translateY: view.y }, { scale: view.scale }];
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label="Card"
-      style={[styles.fill, { backgroundColor: colors.viewfinder }]}
-    >
+    <Dialog label="Card" style={[styles.fill, { backgroundColor: colors.viewfinder }]}>
       <StatusBar barStyle="light-content" />
       <GestureDetector gesture={gestures}>
         <View style={styles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
@@ -80,34 +74,28 @@ function ZoomableCard({ source, onClose }) {
         />
         <IconButton variant="overlay" icon="close" label="Close" onPress={onClose} />
       </Row>
-    </View>
+    </Dialog>
   );
 }
 
 /** A card's photo over the whole screen: pinch, double-tap or use the buttons to zoom. */
 export function CardViewer({ visible, source, onClose }) {
-  useEffect(() => {
-    if (visible) Keyboard.dismiss();
-  }, [visible]);
-
   return (
-    <Portal>
-      <Modal
-        visible={visible}
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.window}
-        contentContainerStyle={styles.surface}
-      >
-        <ZoomableCard source={source} onClose={onClose} />
-      </Modal>
-    </Portal>
+    <Overlay
+      visible={visible}
+      onClose={onClose}
+      style={styles.window}
+      contentContainerStyle={styles.surface}
+    >
+      <ZoomableCard source={source} onClose={onClose} />
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   window: { marginTop: 0, marginBottom: 0 },
-  surface: { flex: 1 },
+  // On iOS, Paper passes a height on to its inner layer, but not `flex`.
+  surface: { height: '100%' },
   fill: { flex: 1, overflow: 'hidden' },
   controls: { position: 'absolute', alignSelf: 'center' },
 });

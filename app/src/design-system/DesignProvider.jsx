@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { BeneathOverlays } from './components/Overlay';
 import { ToastHost } from './components/Toast';
 import { darkTheme, lightTheme, ThemeContext } from './theme';
 import { fontFiles } from './tokens/typography';
@@ -18,7 +19,7 @@ export function DesignProvider({ children }) {
         <ThemeContext.Provider value={theme}>
           <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
           <PaperProvider theme={theme.paper}>
-            {fontsLoaded || fontError ? children : null}
+            <BeneathOverlays>{fontsLoaded || fontError ? children : null}</BeneathOverlays>
           </PaperProvider>
           <ToastHost />
         </ThemeContext.Provider>

@@ -1,3 +1,4 @@
+export { useBrowserBack } from './browserControls';
 export { DesignProvider } from './DesignProvider';
 export { useTheme } from './theme';
 export { column, radius, shadow, size, space } from './tokens/metrics';
@@ -7,7 +8,7 @@ export { ActionSquare, Button, IconButton } from './components/Button';
 export { Card, Section } from './components/Card';
 export { Chip, ChipGroup } from './components/Chip';
 export { Field } from './components/Field';
-export { ProgressBar, StatTile } from './components/Figures';
+export { StatTile } from './components/Figures';
 export {
   FormChoiceField,
   FormDateField,
@@ -19,7 +20,8 @@ export { Icon, IconTile, RadioMark } from './components/Icon';
 export { Row, Stack } from './components/Layout';
 export { Notice } from './components/Notice';
 export { OptionSheet } from './components/OptionSheet';
-export { ChoiceField, DateField, SelectField } from './components/PickerFields';
+export { Dialog, Overlay } from './components/Overlay';
+export { DateField, SelectField } from './components/PickerFields';
 export { Pill } from './components/Pill';
 export { EmptyState, QueryView } from './components/QueryView';
 export { DetailRow, MenuRow } from './components/Rows';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { column, Icon, radius, shadow, space, Text, Touchable, useTheme } from '../design-system';
 import { tapFeedback } from '../native/haptics';
 
-const CENTRE_ROUTE = 'CaptureTab';
+const RAISED_ROUTE = 'CaptureTab';
 const PILL_HEIGHT = 30;
 const DISC_SIZE = 52;
 
@@ -20,7 +20,7 @@ function Tab({ icon, label, focused, raised, onPress }) {
       aria-selected={focused}
       label={label}
       onPress={onPress}
-      style={raised ? styles.centreTab : styles.tab}
+      style={styles.tab}
     >
       <View collapsable={false} style={[styles.pill, holder]}>
         <Icon name={icon} size={raised ? 26 : 22} color={raised ? 'onFill' : ink} />
@@ -57,14 +57,12 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         icon={tabBarIcon}
         label={title}
         focused={focused}
-        raised={route.name === CENTRE_ROUTE}
+        raised={route.name === RAISED_ROUTE}
         onPress={() => open(route, focused)}
       />
     );
   });
-  const centre = state.routes.findIndex((route) => route.name === CENTRE_ROUTE);
 
-  // Two sides of equal width keep Capture under the same thumb whatever tabs a role has.
   return (
     <View
       role="navigation"
@@ -75,22 +73,16 @@ export function TabBar({ state, descriptors, navigation, insets }) {
       ]}
     >
       <View role="tablist" style={[column, styles.tabs]}>
-        <View style={styles.side}>{tabs.slice(0, centre)}</View>
-        {tabs[centre]}
-        <View style={styles.side}>{tabs.slice(centre + 1)}</View>
+        {tabs}
       </View>
     </View>
   );
 }
 
-const tab = { alignItems: 'center', gap: space.xxs, paddingVertical: space.sm };
-
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   tabs: { flexDirection: 'row' },
-  side: { flex: 1, flexDirection: 'row' },
-  tab: { ...tab, flex: 1 },
-  centreTab: { ...tab, width: '20%' },
+  tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
   pill: {
     width: DISC_SIZE,
     height: PILL_HEIGHT,

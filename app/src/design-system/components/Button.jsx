@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useInk, useTheme } from '../theme';
 import { radius, size, space } from '../tokens/metrics';
+import { MOST_BAR_SCALE } from '../tokens/typography';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,7 +27,13 @@ export function Button({ label, variant = 'primary', icon, busy, compact, style,
     >
       {busy ? <ActivityIndicator aria-hidden size={18} color={spinnerColor} /> : null}
       {icon && !busy ? <Icon name={icon} color={ink} /> : null}
-      <Text variant="strong" color={ink} center style={styles.label}>
+      <Text
+        variant="strong"
+        color={ink}
+        center
+        maxFontSizeMultiplier={MOST_BAR_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,14 +1,23 @@
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import { radius, size, space } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
+import { RevealContext } from './ScrollArea';
 import { Text } from './Text';
 
 /** The label above any input, and its error or hint beneath. */
-export function Field({ id, label, error, hint, highlighted, style, children }) {
+export function Field({ id, label, error, hint, highlighted, focused, style, children }) {
+  const frame = useRef(null);
+  const reveal = useContext(RevealContext);
+  // Focusing shows the input alone, which can leave its error under the save bar.
+  useEffect(() => {
+    if (focused && error) reveal(frame.current);
+  }, [focused, error, reveal]);
+
   return (
-    <Stack gap="xs" style={style}>
+    <Stack ref={frame} gap="xs" style={style}>
       <Row wrap style={styles.labels}>
         <Text variant="label" color={error ? 'danger' : 'muted'}>
           {label}

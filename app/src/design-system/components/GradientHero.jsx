@@ -32,7 +32,13 @@ export function GradientHero({ icon = 'card-account-details-outline', title, sub
       </View>
       <View style={[column, styles.content, { paddingTop: top + space.xxxl }]}>
         <IconTile icon={icon} size={52} />
-        <Text role="heading" variant="display" color="onFill" style={styles.title}>
+        <Text
+          role="heading"
+          variant="display"
+          color="onFill"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </Text>
         <Text color="onFill">{subtitle}</Text>

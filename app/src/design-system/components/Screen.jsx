@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme';
 import { column, size, space } from '../tokens/metrics';
+import { MOST_BAR_SCALE } from '../tokens/typography';
 import { useBottomInset } from '../useBottomInset';
 import { IconButton } from './Button';
 import { Row } from './Layout';
@@ -29,12 +30,17 @@ function Header({ title, subtitle, actions, large, onBack }) {
           role="heading"
           variant={large ? 'title' : 'subheading'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MOST_BAR_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MOST_BAR_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,21 +1,29 @@
-import { useRef } from 'react';
+import { createContext, useCallback, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 import { space } from '../tokens/metrics';
 
+/** `reveal(view)` scrolls the nearest ScrollArea down until the view's lower edge shows. */
+export const RevealContext = createContext(() => {});
+
 /** A scroll view that brings the focused field back into view when the keyboard shrinks it. */
-export function ScrollArea(props) {
+export function ScrollArea({ children, ...props }) {
   const scrollView = useRef(null);
   const offset = useRef(0);
+  const windowHeight = useRef(0);
+
+  const reveal = useCallback((view) => {
+    const scrollToShow = (x, y, width, height) => {
+      const needed = y + height + space.xxxl - windowHeight.current;
+      if (needed > offset.current) scrollView.current?.scrollTo({ y: needed });
+    };
+    // Measuring fails when the view is in another scroll area, which then reveals it.
+    view.measureLayout(scrollView.current.getInnerViewRef(), scrollToShow, () => {});
+  }, []);
 
   function revealFocusedField({ nativeEvent: { layout } }) {
+    windowHeight.current = layout.height;
     const input = Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
-    if (!input) return;
-    const reveal = (x, y, width, height) => {
-      const needed = y + height + space.xxxl - layout.height;
-      if (needed > offset.current) scrollView.current.scrollTo({ y: needed });
-    };
-    // Measuring fails when the field is in another scroll area, which then reveals it.
-    input.measureLayout(scrollView.current.getInnerViewRef(), reveal, () => {});
+    if (input) reveal(input);
   }
 
   return (
@@ -29,6 +37,8 @@ export function ScrollArea(props) {
       }}
       onLayout={revealFocusedField}
       {...props}
-    />
+    >
+      <RevealContext.Provider value={reveal}>{children}</RevealContext.Provider>
+    </ScrollView>
   );
 }

@@ -1,11 +1,12 @@
-import { memo, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import { column, radius, space } from '../tokens/metrics';
+import { MOST_BAR_SCALE } from '../tokens/typography';
 import { useBottomInset } from '../useBottomInset';
 import { Button, IconButton } from './Button';
 import { Row } from './Layout';
+import { Dialog, Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 import { useToastClearance } from './Toast';
@@ -17,10 +18,8 @@ function Panel({ visible, title, subtitle, header, footer, onClose, children }) 
   useToastClearance(visible ? bottomInset + footerHeight : 0);
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
+    <Dialog
+      label={title}
       style={[styles.panel, { backgroundColor: colors.raised, paddingBottom: bottomInset }]}
     >
       <Row style={styles.heading}>
@@ -28,7 +27,7 @@ function Panel({ visible, title, subtitle, header, footer, onClose, children }) 
           role="heading"
           aria-level={2}
           variant="heading"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MOST_BAR_SCALE}
           style={styles.title}
         >
           {title}
@@ -48,7 +47,7 @@ function Panel({ visible, title, subtitle, header, footer, onClose, children }) 
           {footer}
         </View>
       ) : null}
-    </View>
+    </Dialog>
   );
 }
 
@@ -57,24 +56,15 @@ const SteadyPanel = memo(Panel, (previous, next) => !next.visible);
 
 /** Renders outside the navigator: call navigation hooks in the owner, not in the sheet's content. */
 export function Sheet(props) {
-  const { visible, onClose } = props;
-
-  useEffect(() => {
-    if (visible) Keyboard.dismiss();
-  }, [visible]);
-
   return (
-    <Portal>
-      <Modal
-        visible={visible}
-        onDismiss={onClose}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.window}
-        contentContainerStyle={[column, styles.surface]}
-      >
-        <SteadyPanel {...props} />
-      </Modal>
-    </Portal>
+    <Overlay
+      visible={props.visible}
+      onClose={props.onClose}
+      style={styles.window}
+      contentContainerStyle={[column, styles.surface]}
+    >
+      <SteadyPanel {...props} />
+    </Overlay>
   );
 }
 

@@ -23,7 +23,7 @@ export function TextField({
   const passwordProps = { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false };
 
   return (
-    <Field {...{ id, label, error, hint, highlighted, style }}>
+    <Field {...{ id, label, error, hint, highlighted, focused, style }}>
       <FieldBox error={error} focused={focused} highlighted={highlighted}>
         {input.multiline ? null : <FieldIcon name={icon} />}
         <BareInput

@@ -19,6 +19,9 @@ export const families = {
   display: 'SpaceGrotesk_700Bold',
 };
 
+/** How far text grows where it stays on screen, so that large text leaves room for the content. */
+export const MOST_BAR_SCALE = 1.5;
+
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
 export const textVariants = {
