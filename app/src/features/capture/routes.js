@@ -14,7 +14,10 @@ export const showStep = (navigation, name, params) =>
 
 /** Shows a saved record. Back then leads to its list, or to the screen that opened the form. */
 export function showRecord(navigation, record, wasEdit) {
-  const routes = routesBeneath(navigation);
+  const { isLastDraft } = navigation.getState().routes.at(-1).params;
+  const routes = routesBeneath(navigation).filter(
+    ({ name }) => !(isLastDraft && name === 'Drafts'),
+  );
   const detail = { name: 'PersonDetail', params: { id: record.id } };
   const opener = routes.at(-1);
   if (opener.name === 'Capture') {

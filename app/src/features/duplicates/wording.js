@@ -28,11 +28,13 @@ export const cautionsOf = ({ cautions }, names) =>
 
 export const mergeLabel = ({ linksOnly }, label) => (linksOnly ? 'Link to contact' : label);
 
+/** One person as both a lead and a contact, such as a customer who came back. */
+export const isLeadAndContact = ({ kept, other }) =>
+  kept.kind !== other.kind && !namesDiffer(kept, other);
+
 /** Save anyway links a lead and a contact that are one person, unless the lead has its contact. */
 export function linkNoteOf(candidates) {
-  const pair = candidates.find(
-    ({ kept, other }) => kept.kind !== other.kind && !namesDiffer(kept, other),
-  );
+  const pair = candidates.find(isLeadAndContact);
   if (!pair || pair.kept.contact_id || pair.other.contact_id) return null;
   return 'Save anyway keeps both, with the lead linked to the contact.';
 }

@@ -1,20 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardThumbnail } from '../../../components/CardThumbnail';
 import { Button, Notice, Row, Stack, Text } from '../../../design-system';
 
+const WORDS_WIDTH = 112;
+
 /** The photo beside how its reading went. Small, so that the fields stay in view. */
 export function ScannedCard({ image, review, onRetake }) {
+  const { fontScale } = useWindowDimensions();
   const hint =
     Object.keys(review.read).length > 0
       ? 'Check the highlighted fields.'
       : 'No details could be read. Type them in, or retake the photo.';
   return (
     <Stack>
-      <Row gap="md">
+      <Row wrap gap="md">
         <View style={styles.photo}>
           <CardThumbnail image={image} />
         </View>
-        <Stack gap="xs" style={styles.words}>
+        <Stack gap="xs" style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
           <Text variant="caption" color="muted">
             {hint}
           </Text>
@@ -38,6 +41,6 @@ export function ScannedCard({ image, review, onRetake }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 3 },
-  words: { flex: 2 },
+  photo: { flexGrow: 3, flexBasis: 160 },
+  words: { flexGrow: 2 },
 });

@@ -26,7 +26,13 @@ export function Viewfinder({ photo, children, ...state }) {
       <Row role="status" style={[styles.guidance, { backgroundColor: colors.viewfinder }]}>
         {state.isReading ? <ActivityIndicator aria-hidden size={16} color={colors.onFill} /> : null}
         {isGood ? <Icon name="check-circle" size={16} color="onFill" /> : null}
-        <Text aria-live="polite" variant="label" color="onFill" style={styles.words}>
+        <Text
+          aria-live="polite"
+          variant="label"
+          color="onFill"
+          maxFontSizeMultiplier={1.3}
+          style={styles.words}
+        >
           {guidance(state)}
         </Text>
       </Row>

@@ -55,7 +55,12 @@ export function DraftsScreen({ navigation }) {
               <DraftRow
                 key={draft.id}
                 draft={draft}
-                onOpen={() => navigation.push('RecordForm', { draftId: draft.id })}
+                onOpen={() =>
+                  navigation.push('RecordForm', {
+                    draftId: draft.id,
+                    isLastDraft: drafts.length === 1,
+                  })
+                }
                 onDiscard={() => setUnwanted(draft)}
               />
             ))}

@@ -4,7 +4,7 @@ import { Button, Notice, Row, Sheet, showToast, Stack } from '../../../design-sy
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { successFeedback } from '../../../native/haptics';
-import { mergeLabel } from '../wording';
+import { isLeadAndContact, mergeLabel } from '../wording';
 import { Candidate } from './Candidate';
 import { MergePreview } from './MergePreview';
 
@@ -42,7 +42,7 @@ function Matches({ person, matches }) {
   });
   const dismiss = useAction(async ({ record }) => {
     await device.people.dismissDuplicate(person.id, [record.id]);
-    showToast('Marked as not a duplicate');
+    showToast('Both records are kept');
   });
 
   return (
@@ -60,8 +60,8 @@ function Matches({ person, matches }) {
             />
             <Button
               compact
-              variant="quiet"
-              label="Not a duplicate"
+              variant={isLeadAndContact(match) && !match.recommended ? 'primary' : 'quiet'}
+              label={isLeadAndContact(match) ? 'Keep both' : 'Not a duplicate'}
               disabled={dismiss.busy}
               onPress={() => dismiss.run(match)}
             />

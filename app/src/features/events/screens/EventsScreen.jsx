@@ -17,7 +17,7 @@ export function EventsScreen({ navigation }) {
     icon: 'calendar-star',
     title: 'No events yet',
     message: canCreate
-      ? 'Add a fair to tag its leads and see what it brings in.'
+      ? 'Add a fair to tag its leads and see its return.'
       : 'Fairs show here once an organiser adds them.',
     action: canCreate ? { label: 'Add an event', icon: 'plus', onPress: create } : undefined,
   };

@@ -17,19 +17,19 @@ export function EventFigures({ figures }) {
   const elsewhere = won_elsewhere.map((total) => formatMoney(total.cents, total.currency));
   return (
     <>
-      <Row>
-        <Tile label="ROI" {...roiLook(roi_percent)} />
-      </Row>
       <Row wrap gap="md">
+        <Tile wide label="ROI" {...roiLook(roi_percent)} />
         <Tile icon="account-star-outline" label="Leads captured" value={formatNumber(leads)} />
         <Tile icon="trophy-outline" tone="success" label="Won" value={formatNumber(won_count)} />
         <Tile
+          wide
           icon="cash-plus"
           tone="success"
           label="Won value"
           value={formatMoney(won_cents, currency)}
         />
         <Tile
+          wide
           icon="cash-minus"
           tone="neutral"
           label="Cost"

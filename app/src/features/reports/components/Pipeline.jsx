@@ -6,12 +6,14 @@ import { assigneeRows, tonedRows, totalOf } from '../rows';
 import { BarChart } from './charts';
 import { Tile } from './ReportView';
 
-export function Pipeline({ figures: { by_status, by_assignee, overdue, won } }) {
+/** The Leads list has no date range, so only the figure for `isAllTime` opens it. */
+export function Pipeline({ figures: { by_status, by_assignee, overdue, won }, isAllTime }) {
   const navigation = useNavigation();
   const { organisation, nameOf } = useTeam();
   const statuses = tonedRows(by_status);
   const leads = totalOf(statuses);
   const wonTotals = won.length > 0 ? won : [{ currency: organisation.currency, cents: 0 }];
+  const showOverdue = () => navigation.navigate('Leads', { filters: { due: 'overdue' } });
 
   if (leads === 0) {
     return (
@@ -31,10 +33,11 @@ export function Pipeline({ figures: { by_status, by_assignee, overdue, won } }) 
           label="Overdue follow-ups"
           tone={overdue > 0 ? 'danger' : 'neutral'}
           value={formatNumber(overdue)}
-          onPress={() => navigation.navigate('Leads', { filters: { due: 'overdue' } })}
+          onPress={isAllTime ? showOverdue : undefined}
         />
         {wonTotals.map(({ currency, cents }) => (
           <Tile
+            wide
             key={currency}
             icon="trophy-outline"
             tone="success"

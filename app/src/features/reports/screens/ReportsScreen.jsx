@@ -31,7 +31,9 @@ export function ReportsScreen({ navigation }) {
       refreshControl={useSyncRefresh()}
     >
       <RangePicker preset={choice.preset} range={range} onChange={setChoice} />
-      <ReportView query={query}>{(figures) => <Pipeline figures={figures} />}</ReportView>
+      <ReportView query={query}>
+        {(figures) => <Pipeline figures={figures} isAllTime={!range.from && !range.to} />}
+      </ReportView>
     </Screen>
   );
 }

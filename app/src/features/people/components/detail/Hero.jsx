@@ -1,6 +1,6 @@
 import { fullName } from '@lead-capture/core';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActionSquare, Avatar, Row, Stack, Text } from '../../../../design-system';
+import { ActionSquare, Avatar, Row, space, Stack, Text } from '../../../../design-system';
 import { FOLLOW_UP_LOOKS, joined } from '../../labels';
 import { UnsentPill } from '../UnsentPill';
 
@@ -20,7 +20,7 @@ export function Hero({ person, actions, onReachOut, children }) {
   const squares = [way('call', person.phone), way('email', person.email), ...actions];
 
   return (
-    <Stack>
+    <Stack gap="xs">
       <Stack gap="xs" style={styles.centred}>
         <Avatar name={name} size={64} />
         <Text role="heading" aria-level={2} variant="heading" center selectable style={styles.line}>
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   line: { alignSelf: 'stretch' },
   pills: { justifyContent: 'center' },
   squares: { alignItems: 'flex-start', justifyContent: 'center' },
-  square: { flex: 1, maxWidth: ACTION_WIDTH * 2 },
+  square: { flex: 1, marginTop: space.sm, maxWidth: ACTION_WIDTH * 2 },
 });

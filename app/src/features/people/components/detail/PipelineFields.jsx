@@ -41,7 +41,7 @@ export function PipelineFields({ lead }) {
         />
         {event ? (
           <DetailRow
-            icon="storefront-outline"
+            icon="calendar-star"
             label={FIELD_LABELS.event_id}
             value={event.name}
             onPress={() => navigation.navigate('EventDetail', { id: event.id })}

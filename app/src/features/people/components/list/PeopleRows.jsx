@@ -17,7 +17,7 @@ const idOf = (person) => person.id;
 /** `selection` is null for a user who may not change many at once. */
 export function PeopleRows({ people, filters, selection, onEndReached }) {
   const navigation = useNavigation();
-  const { nameOf } = useTeam();
+  const { me, nameOf } = useTeam();
   const eventOf = useEventOf();
   const today = useToday();
   const { reachOut, offer } = useReachOut();
@@ -32,6 +32,7 @@ export function PeopleRows({ people, filters, selection, onEndReached }) {
     <PersonRow
       person={person}
       assignee={nameOf(person.assignee_id)}
+      captor={person.owner_id === me.id ? null : nameOf(person.owner_id)}
       eventName={eventOf(person.event_id)?.name}
       today={today}
       selected={selection?.ids?.has(person.id)}

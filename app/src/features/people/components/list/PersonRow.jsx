@@ -49,11 +49,12 @@ const LeadPills = ({ lead }) => (
   </>
 );
 
-function LeadFacts({ lead, assignee, today }) {
+function LeadFacts({ lead, assignee, captor, today }) {
   const next = nextStep(lead, today);
   return (
     <Row wrap style={styles.facts}>
       <Fact icon="account-outline" text={assignee ?? 'Unassigned'} />
+      {!assignee && captor ? <Fact icon="camera-plus-outline" text={`By ${captor}`} /> : null}
       {next ? <Fact icon="calendar-clock-outline" {...next} /> : null}
     </Row>
   );
@@ -78,8 +79,18 @@ const Tick = ({ selected }) => (
   </View>
 );
 
-/** `selected` is undefined unless the list is selecting. */
-function Person({ person, assignee, eventName, today, selected, onOpen, onSelect, onReachOut }) {
+/** `selected` is undefined unless the list is selecting. `captor` names a colleague who captured it. */
+function Person({
+  person,
+  assignee,
+  captor,
+  eventName,
+  today,
+  selected,
+  onOpen,
+  onSelect,
+  onReachOut,
+}) {
   const isLead = person.kind === 'lead';
   const isSelecting = selected !== undefined;
   const name = fullName(person);
@@ -126,12 +137,14 @@ function Person({ person, assignee, eventName, today, selected, onOpen, onSelect
                 <UnsentPill unsent={person.unsent} />
                 {eventName ? (
                   <Row style={styles.event}>
-                    <Pill label={eventName} icon="storefront-outline" />
+                    <Pill label={eventName} icon="calendar-star" />
                   </Row>
                 ) : null}
               </Row>
             ) : null}
-            {isLead ? <LeadFacts lead={person} assignee={assignee} today={today} /> : null}
+            {isLead ? (
+              <LeadFacts lead={person} assignee={assignee} captor={captor} today={today} />
+            ) : null}
           </Stack>
         </Card>
       </SwipeRow>
