@@ -48,7 +48,7 @@ describe('the Record Form', { skip: chromiumSkip }, () => {
       return found[0];
     });
 
-  test('staff save a new, unassigned lead of their own with a name and a phone', async (t) => {
+  test('asks for a name and a way to reach them, and a double tap saves once', async (t) => {
     const { sam, office } = await setUp(t);
     const page = await app.open(t, sam);
     await startCapture(page, 'Manual entry');

@@ -13,17 +13,7 @@ import {
   startCapture,
   waitForDetail,
 } from './pages/capture.js';
-import {
-  button,
-  eventually,
-  gone,
-  openPerson,
-  openTab,
-  otherPhone,
-  row,
-  sheet,
-  text,
-} from './pages/people.js';
+import { button, gone, openPerson, openTab, otherPhone, row, sheet, text } from './pages/people.js';
 
 const EMAIL = 'noor@brightkeel.example';
 const NOOR = {
@@ -48,14 +38,6 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     await row(page, name).waitFor();
     return page;
   }
-
-  const leadsAt = (office, count) =>
-    eventually(async () => {
-      await office.settle();
-      const leads = await office.people.list({ kind: 'lead' });
-      assert.equal(leads.length, count);
-      return leads;
-    });
 
   test('offline, a lead merges into the contact with its e-mail, with both sets of tags', async (t) => {
     const { organiser, office } = await setUp(t);
@@ -85,7 +67,7 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     await button(await saveDuplicate(page), 'Merge into existing').dblclick();
     await page.context().setOffline(false);
     await office.assertStored(contact.id, { company: 'Brightkeel', tags: ['partner', 'pumps'] });
-    await leadsAt(office, 0);
+    await office.waitForLeads(0);
   });
 
   test('Save anyway links a lead to the contact, and is not flagged', async (t) => {
@@ -99,7 +81,7 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     await duplicates.getByText('with the lead linked to the contact').waitFor();
     await button(duplicates, 'Save anyway').click();
 
-    const [lead] = await leadsAt(office, 1);
+    const [lead] = await office.waitForLeads(1);
     assert.deepEqual([lead.contact_id, lead.possible_duplicate], [contact.id, false]);
   });
 
@@ -149,7 +131,7 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     await waitForDetail(page);
     await page.getByRole('heading', { name: 'Noor Halvorsen' }).waitFor();
     await office.assertStored(older.id, { notes: 'Wants a demo' });
-    await leadsAt(office, 1);
+    await office.waitForLeads(1);
     await button(page, 'Back').click();
     await row(page, 'Noor Halvorsen').waitFor();
   });
@@ -192,5 +174,19 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     await button(preview, 'Merge records').click();
     await page.getByRole('heading', { name: 'Noor Halvorsen' }).waitFor();
     await office.assertStored(older.id, { job_title: 'Buyer' });
+  });
+
+  test('a customer whom a colleague meets again is kept as both contact and lead', async (t) => {
+    const { organiser, sam, office } = await setUp(t);
+    const contact = await office.addContact('Noor Halvorsen');
+    await office.settle();
+    const stand = await otherPhone(t, sam);
+    const lead = await stand.addLead('Noor Halvorsen');
+    await stand.assertStored(lead.id, { possible_duplicate: true });
+
+    const page = await openWith(t, organiser, 'Noor Halvorsen');
+    await row(page, 'Noor Halvorsen').getByText('By Sam').click();
+    await button(page, 'Keep both').click();
+    await office.assertStored(lead.id, { possible_duplicate: false, distinct_from: [contact.id] });
   });
 });

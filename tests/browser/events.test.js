@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { assertAccessible, useApp } from '../support/browser.js';
 import { chromiumSkip as skip } from '../support/chromium.js';
 import { createTeam } from '../support/server.js';
-import { input, press, submit } from './pages/auth.js';
+import { press, submit } from './pages/auth.js';
+import { field } from './pages/capture.js';
 import { openEvent, openEvents } from './pages/events.js';
 import {
   button,
@@ -56,7 +57,7 @@ test('an organiser adds an event offline, edits it and deletes it', { skip }, as
 
   await openEvent(page, 'Spring Fair');
   await press(page, 'Edit');
-  assert.equal(await input(page, 'Cost').inputValue(), '1000.50');
+  assert.equal(await field(page, 'Cost').inputValue(), '1000.50');
   await phone.events.update(event, { venue: 'Hall 9' });
   const lead = await phone.addLead('Ada Archer', { event_id: event.id });
   await phone.addLead('Ben Baker', { event_id: event.id });

@@ -33,7 +33,7 @@ async function openLead(t, options) {
 const field = (page, label) => screen(page).getByLabel(label, { exact: true });
 
 describe('Log Follow-up', { skip: chromiumSkip }, () => {
-  test('a call with its next date yesterday makes a new lead contacted and overdue', async (t) => {
+  test('a lead is overdue by the phone’s date, until a follow-up clears its next date', async (t) => {
     const timezoneId = 'America/Los_Angeles';
     const { page, phone, lead } = await openLead(t, { timezoneId });
     const yesterday = dayFromToday(-1, timezoneId);

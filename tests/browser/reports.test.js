@@ -16,7 +16,7 @@ async function addWin(phone, name, values, deal) {
 }
 
 test(
-  'acceptance 9: a call with yesterday as its next date shows as overdue, live',
+  'a manager’s figures cover their team, change live and open the overdue leads',
   { skip },
   async (t) => {
     const { mona, sam, organiser } = await createTeam(app.server, {
@@ -98,44 +98,40 @@ test(
   },
 );
 
-test(
-  'acceptance 10: cost 1,000.00 and a win of 3,000.00 give an ROI of 200%',
-  { skip },
-  async (t) => {
-    const { organiser } = await createTeam(app.server);
-    const phone = await otherPhone(t, organiser);
-    const page = await app.open(t, organiser);
-    await openEvents(page);
-    const stopPushing = (route) => route.abort();
-    await page.route('**/sync/push', stopPushing);
-    await addEvent(page, { Name: 'Spring Fair', Cost: '1,000.00' });
-    await openEventReport(page, 'Spring Fair');
-    await text(page, 'This event has not synced yet').waitFor();
-    await page.unroute('**/sync/push', stopPushing);
-    await assertFigures(page, 'ROI: -100%');
+test('an event’s report waits for its sync, and keeps currencies apart', { skip }, async (t) => {
+  const { organiser } = await createTeam(app.server);
+  const phone = await otherPhone(t, organiser);
+  const page = await app.open(t, organiser);
+  await openEvents(page);
+  const stopPushing = (route) => route.abort();
+  await page.route('**/sync/push', stopPushing);
+  await addEvent(page, { Name: 'Spring Fair', Cost: '1,000.00' });
+  await openEventReport(page, 'Spring Fair');
+  await text(page, 'This event has not synced yet').waitFor();
+  await page.unroute('**/sync/push', stopPushing);
+  await assertFigures(page, 'ROI: -100%');
 
-    await phone.settle();
-    const [event] = await phone.events.list();
-    const atFair = { event_id: event.id, interest: 'hot' };
-    await addWin(phone, 'Ada Archer', atFair, { deal_value_cents: 300000 });
-    await assertFigures(page, 'ROI: 200%', 'Won: 1', 'Won value: €3,000.00', 'Hot: 1, 100%');
+  await phone.settle();
+  const [event] = await phone.events.list();
+  const atFair = { event_id: event.id, interest: 'hot' };
+  await addWin(phone, 'Ada Archer', atFair, { deal_value_cents: 300000 });
+  await assertFigures(page, 'ROI: 200%', 'Won: 1', 'Won value: €3,000.00', 'Hot: 1, 100%');
 
-    await addWin(
-      phone,
-      'Ben Baker',
-      { event_id: event.id },
-      { deal_value_cents: 50000, deal_currency: 'GBP' },
-    );
-    await text(page, 'Also won: £500.00').waitFor();
-    await assertFigures(page, 'ROI: 200%', 'Leads captured: 2', 'Not rated: 1, 50%');
-    assert.equal(await page.getByText('covers your team only').count(), 0);
-    await assertAccessible(page);
+  await addWin(
+    phone,
+    'Ben Baker',
+    { event_id: event.id },
+    { deal_value_cents: 50000, deal_currency: 'GBP' },
+  );
+  await text(page, 'Also won: £500.00').waitFor();
+  await assertFigures(page, 'ROI: 200%', 'Leads captured: 2', 'Not rated: 1, 50%');
+  assert.equal(await page.getByText('covers your team only').count(), 0);
+  await assertAccessible(page);
 
-    await phone.events.update(event, { cost_cents: 0 });
-    await assertFigures(page, 'ROI: —');
+  await phone.events.update(event, { cost_cents: 0 });
+  await assertFigures(page, 'ROI: —');
 
-    for (let step = 0; step < 3; step++) await press(page, 'Back');
-    await openTab(page, 'Reports');
-    await assertFigures(page, 'Won value in EUR: €3,000.00', 'Won value in GBP: £500.00');
-  },
-);
+  for (let step = 0; step < 3; step++) await press(page, 'Back');
+  await openTab(page, 'Reports');
+  await assertFigures(page, 'Won value in EUR: €3,000.00', 'Won value in GBP: £500.00');
+});

@@ -6,7 +6,6 @@ import { chromiumSkip as skip } from '../support/chromium.js';
 import { createTeam, PASSWORD } from '../support/server.js';
 import {
   createOrganisation,
-  input,
   openFromMore,
   press,
   signIn,
@@ -14,7 +13,7 @@ import {
   submit,
   waitForHome,
 } from './pages/auth.js';
-import { captureByHand, fillForm, startCapture } from './pages/capture.js';
+import { captureByHand, field, fillForm, startCapture } from './pages/capture.js';
 import { button, eventually, gone, openTab, otherPhone, row, sheet, text } from './pages/people.js';
 import { assertServerHas, banner, isStoredInBrowser, unsentItem } from './pages/sync.js';
 
@@ -36,7 +35,7 @@ test('after an expiry the user captures on, signs in and loses nothing', { skip 
   await sam.api.signOut();
   await page.context().setOffline(false);
   await text(page, 'Your session has ended').waitFor();
-  assert.equal(await input(page, 'E-mail').inputValue(), sam.email);
+  assert.equal(await field(page, 'E-mail').inputValue(), sam.email);
   await assertAccessible(page);
 
   await press(page, 'Keep capturing offline');
@@ -84,8 +83,8 @@ test('a removed member can still read what they never sent', { skip }, async (t)
   await eventually(async () => assert.ok(await isStoredInBrowser(page, 'Half Typed Ltd')));
   await organiser.api.removeMember(sam.member.id);
   await page.context().setOffline(false);
-  await text(page, 'Your session has ended').waitFor();
-  await submit(page, { Password: PASSWORD }, 'Sign in');
+  await text(page, 'You were removed from Sample Ltd').waitFor();
+  assert.equal(await button(page, 'Keep capturing offline').count(), 0);
 
   await banner(page, /2 unsent changes.*no longer a member of Sample Ltd/).click();
   assert.match(await unsentItem(page, 'Ada').innerText(), /Phone: 020 7946 0001\nNotes: Hall 4/);
@@ -93,6 +92,7 @@ test('a removed member can still read what they never sent', { skip }, async (t)
   await assertAccessible(page);
   await press(page, 'Back');
 
+  await submit(page, { Password: PASSWORD }, 'Sign in');
   await createOrganisation(page, 'Sam’s Own');
   await text(page, 'No leads yet').waitFor();
   await openFromMore(page, '2 unsent changes');
@@ -117,8 +117,6 @@ test(
     assert.ok(await isStoredInBrowser(page, 'Quillfeather'));
 
     await organiser.api.removeMember(sam.member.id);
-    await text(page, 'Your session has ended').waitFor();
-    await submit(page, { Password: PASSWORD }, 'Sign in');
     await eventually(async () =>
       assert.equal(await isStoredInBrowser(page, 'Quillfeather'), false),
     );

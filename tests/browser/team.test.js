@@ -5,7 +5,6 @@ import { chromiumSkip as skip } from '../support/chromium.js';
 import { createTeam } from '../support/server.js';
 import { press, submit, waitForHome } from './pages/auth.js';
 import { choose } from './pages/capture.js';
-import { openEventReport } from './pages/reports.js';
 import {
   button,
   gone,
@@ -17,6 +16,7 @@ import {
   text,
   toast,
 } from './pages/people.js';
+import { openEventReport } from './pages/reports.js';
 import { inviteCode, openMember, openTeam, readCode } from './pages/team.js';
 
 const app = useApp();

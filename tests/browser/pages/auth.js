@@ -1,15 +1,14 @@
 // Getting into the app and out of it.
 import { PASSWORD } from '../../support/server.js';
+import { fillForm } from './capture.js';
 import { button, openTab, screen, sheet } from './people.js';
 
-export const input = (page, name) => screen(page).getByRole('textbox', { name, exact: true });
 export const press = (page, name) => button(screen(page), name).click();
 export const waitForHome = (page) => page.getByRole('tab', { name: 'Leads' }).waitFor();
 
-/** Fills in `values` by field label, then presses the button `name`. */
-export async function submit(page, values, name) {
-  for (const [label, text] of Object.entries(values)) await input(page, label).fill(text);
-  await press(page, name);
+export async function submit(page, values, buttonName) {
+  await fillForm(page, values);
+  await press(page, buttonName);
 }
 
 export const signIn = (page, email, password = PASSWORD) =>

@@ -1,14 +1,14 @@
 // Capture, Card Scan, the Record Form and the Duplicate sheet, as a user works them.
 import { after } from 'node:test';
 import { createFakeCamera, renderCard } from '../../support/cardImages.js';
-import { button, gone, openTab, sheet } from './people.js';
+import { button, gone, openTab, screen, sheet } from './people.js';
 
 /** Context options for a phone whose user has allowed the camera. */
 export const WITH_CAMERA = { permissions: ['camera'] };
 
 const UPRIGHT_PHONE = { width: 1440, height: 1920 };
 
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const field = (page, name) => screen(page).getByRole('textbox', { name, exact: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const duplicateSheet = (page) => sheet(page, /^Possible duplicate/);
 
@@ -44,7 +44,7 @@ export async function takePhoto(page) {
 
 /** `values` are texts by field label. */
 export async function fillForm(page, values) {
-  for (const [label, text] of Object.entries(values)) await field(page, label).fill(text);
+  for (const [label, words] of Object.entries(values)) await field(page, label).fill(words);
 }
 
 export async function choose(page, label, option) {

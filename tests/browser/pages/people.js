@@ -159,6 +159,14 @@ export async function otherPhone(t, account) {
         currency: 'EUR',
         ...values,
       }),
+    /** Waits until the server has `count` leads that `counts`. Gives those leads. */
+    waitForLeads: (count, counts = () => true) =>
+      eventually(async () => {
+        await settle();
+        const leads = (await phone.people.list({ kind: 'lead' })).filter(counts);
+        assert.equal(leads.length, count);
+        return leads;
+      }),
     /** Waits until the server's record has `expected` among its values. Gives the record. */
     assertStored: (id, expected) =>
       eventually(async () => {
