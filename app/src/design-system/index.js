@@ -29,7 +29,7 @@ export { Screen } from './components/Screen';
 export { SearchBar } from './components/SearchBar';
 export { Segmented } from './components/Segmented';
 export { ConfirmSheet, Sheet } from './components/Sheet';
-export { SwipeRow } from './components/SwipeRow';
+export { SwipeShortcuts } from './components/SwipeShortcuts';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
 export { TimelineItem } from './components/TimelineItem';

@@ -25,6 +25,12 @@ export function useTeam() {
 export const useEvents = () =>
   useDeviceQuery(['records', 'events'], (device) => device.events.list());
 
+/** Gives the function that finds an event by its id. */
+export function useEventOf() {
+  const events = useEvents().data;
+  return (id) => events?.find((event) => event.id === id);
+}
+
 export const usePerson = (id) =>
   useDeviceQuery(['records', 'person', id], (device) => device.people.get(id), {
     enabled: Boolean(id),

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useTheme } from '../theme';
 import { radius, shadow, space } from '../tokens/metrics';
-import { Row, Stack } from './Layout';
+import { Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,15 +28,12 @@ export function Card({ divided, selected, style, children, ...props }) {
   );
 }
 
-export function Section({ title, action, children }) {
+export function Section({ title, children }) {
   return (
     <Stack gap="sm">
-      <Row style={styles.caption}>
-        <Text role="heading" aria-level={2} variant="overline" color="muted" style={styles.title}>
-          {title}
-        </Text>
-        {action}
-      </Row>
+      <Text role="heading" aria-level={2} variant="overline" color="muted" style={styles.title}>
+        {title}
+      </Text>
       {children}
     </Stack>
   );
@@ -51,6 +48,5 @@ const styles = StyleSheet.create({
     boxShadow: shadow.card,
   },
   divided: { paddingVertical: space.xs, gap: 0 },
-  caption: { paddingLeft: space.xs },
-  title: { flex: 1 },
+  title: { paddingLeft: space.xs },
 });

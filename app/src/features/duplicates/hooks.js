@@ -1,10 +1,10 @@
-import { useEvents, useTeam } from '../../hooks/device';
+import { useEventOf, useTeam } from '../../hooks/device';
 
 export function useNames() {
   const { nameOf } = useTeam();
-  const events = useEvents().data ?? [];
+  const eventOf = useEventOf();
   return {
     member: (id) => nameOf(id) ?? 'a colleague',
-    event: (id) => events.find((event) => event.id === id)?.name ?? 'its event',
+    event: (id) => eventOf(id)?.name ?? 'its event',
   };
 }

@@ -1,7 +1,7 @@
 import { IDENTITY_FIELDS } from '@lead-capture/core';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useDevice, useDeviceQuery, useEvents } from '../../hooks/device';
+import { useDevice, useDeviceQuery } from '../../hooks/device';
 import { useToday } from '../../hooks/useToday';
 
 const PAGE_SIZE = 50;
@@ -76,10 +76,4 @@ export function useSameContacts(lead, { enabled }) {
       .filter(({ kind }) => kind === 'contact');
   }
   return useDeviceQuery(['records', 'same contacts', identity], read, { enabled });
-}
-
-/** Gives the function that finds an event by its id. */
-export function useEventOf() {
-  const events = useEvents().data;
-  return (id) => events?.find((event) => event.id === id);
 }

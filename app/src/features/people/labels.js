@@ -10,8 +10,6 @@ export const FOLLOW_UP_LOOKS = {
   note: { label: 'Note', icon: 'note-text-outline', tone: 'warning' },
 };
 
-export const INTEREST_ICONS = { hot: 'fire', warm: 'white-balance-sunny', cold: 'snowflake' };
-
 export const joined = (parts) => parts.filter(Boolean).join(' · ');
 
 /** `{text, color}` for an open lead's next follow-up, or null when it has none. */

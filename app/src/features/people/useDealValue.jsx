@@ -2,9 +2,8 @@ import { dealCurrency } from '@lead-capture/core';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormAmountField } from '../../components/FormAmountField';
-import { useTeam } from '../../hooks/device';
+import { useEventOf, useTeam } from '../../hooks/device';
 import { amountText, readAmount } from '../../utils/amounts';
-import { useEventOf } from './hooks';
 
 const NAME = 'deal_value_cents';
 

@@ -5,10 +5,11 @@ import { useDevice, usePerson, useTeam } from '../../../../hooks/device';
 import { useAction } from '../../../../hooks/useAction';
 import { successFeedback } from '../../../../native/haptics';
 import { capitalised } from '../../../../utils/labels';
-import { assigneeOptions, assignmentNews, INTEREST_ICONS } from '../../labels';
+import { assigneeOptions, assignmentNews } from '../../labels';
 import { STATUS_ICONS } from '../../timelineWords';
-import { ToContactSheet } from './ToContactSheet';
+import { InterestPill } from '../InterestPill';
 import { Hero } from './Hero';
+import { ToContactSheet } from './ToContactSheet';
 import { WonSheet } from './WonSheet';
 
 const MOVES = {
@@ -78,13 +79,7 @@ export function LeadTop({ person: lead, onReachOut }) {
           aria-label={`Status: ${status}`}
           onPress={canMove ? opens('status') : undefined}
         />
-        {lead.interest ? (
-          <Pill
-            label={capitalised(lead.interest)}
-            tone={lead.interest}
-            icon={INTEREST_ICONS[lead.interest]}
-          />
-        ) : null}
+        <InterestPill interest={lead.interest} />
       </Hero>
       <OptionSheet
         {...sheetProps('status')}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow, Pill, QueryView, Section, Text } from '../../../../design-system';
+import { useEventOf } from '../../../../hooks/device';
 import { formatDay, formatMoney } from '../../../../utils/format';
 import { capitalised } from '../../../../utils/labels';
-import { useEventOf, useLinkedLeads } from '../../hooks';
+import { useLinkedLeads } from '../../hooks';
 import { joined } from '../../labels';
 
 export function LinkedLeads({ contact }) {

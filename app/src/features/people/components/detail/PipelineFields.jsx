@@ -1,11 +1,10 @@
 import { fullName, isOpen } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { Card, DetailRow, Section } from '../../../../design-system';
-import { usePerson, useTeam } from '../../../../hooks/device';
+import { useEventOf, usePerson, useTeam } from '../../../../hooks/device';
 import { useToday } from '../../../../hooks/useToday';
 import { formatMoney } from '../../../../utils/format';
 import { FIELD_LABELS } from '../../../../utils/labels';
-import { useEventOf } from '../../hooks';
 import { nextStep } from '../../labels';
 
 /** What only a lead has. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, QueryView, Section, Text, TimelineItem } from '../../../../design-system';
-import { useTeam } from '../../../../hooks/device';
-import { useEventOf, useTimeline } from '../../hooks';
+import { useEventOf, useTeam } from '../../../../hooks/device';
+import { useTimeline } from '../../hooks';
 import { timelineItems } from '../../timelineWords';
 import { StoredCard } from './StoredCard';
 

@@ -3,10 +3,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../../design-system';
-import { useTeam } from '../../../../hooks/device';
+import { useEventOf, useTeam } from '../../../../hooks/device';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { useToday } from '../../../../hooks/useToday';
-import { useEventOf } from '../../hooks';
 import { useReachOut } from '../../useReachOut';
 import { PersonRow } from './PersonRow';
 

@@ -10,12 +10,13 @@ import {
   size,
   space,
   Stack,
-  SwipeRow,
+  SwipeShortcuts,
   Text,
 } from '../../../../design-system';
 import { tapFeedback } from '../../../../native/haptics';
 import { capitalised } from '../../../../utils/labels';
-import { FOLLOW_UP_LOOKS, INTEREST_ICONS, joined, nextStep } from '../../labels';
+import { FOLLOW_UP_LOOKS, joined, nextStep } from '../../labels';
+import { InterestPill } from '../InterestPill';
 import { UnsentPill } from '../UnsentPill';
 
 const MOST_TAGS = 3;
@@ -39,13 +40,7 @@ function Fact({ icon, text, color = 'muted' }) {
 const LeadPills = ({ lead }) => (
   <>
     <Pill label={capitalised(lead.status)} tone={lead.status} />
-    {lead.interest ? (
-      <Pill
-        label={capitalised(lead.interest)}
-        tone={lead.interest}
-        icon={INTEREST_ICONS[lead.interest]}
-      />
-    ) : null}
+    <InterestPill interest={lead.interest} />
   </>
 );
 
@@ -114,7 +109,7 @@ function Person({
 
   return (
     <View style={styles.row}>
-      <SwipeRow actions={isSelecting ? [] : shortcuts} rowKey={`${person.id} ${isSelecting}`}>
+      <SwipeShortcuts actions={isSelecting ? [] : shortcuts} rowKey={`${person.id} ${isSelecting}`}>
         <Card style={styles.card} onLongPress={onSelect && select} {...behaviour}>
           <View style={styles.untouched}>
             {isSelecting ? <Tick selected={selected} /> : <Avatar name={name} />}
@@ -147,7 +142,7 @@ function Person({
             ) : null}
           </Stack>
         </Card>
-      </SwipeRow>
+      </SwipeShortcuts>
     </View>
   );
 }

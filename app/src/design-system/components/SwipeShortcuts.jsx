@@ -8,7 +8,7 @@ import { SwipingContext } from './Touchable';
 const ACTION_WIDTH = 72;
 
 /** Swiping left reveals shortcuts. `rowKey` closes the row when a list reuses it for another item. */
-export function SwipeRow({ actions, rowKey, children }) {
+export function SwipeShortcuts({ actions, rowKey, children }) {
   const swipeable = useRef(null);
   const [revealed, setRevealed] = useState(false);
 
