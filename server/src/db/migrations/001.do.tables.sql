@@ -120,7 +120,7 @@ CREATE TABLE people (
   possible_duplicate boolean NOT NULL,
   distinct_from uuid[] NOT NULL,
   version int NOT NULL,
-  PRIMARY KEY (org_id, id),
+  PRIMARY KEY (id, org_id),
   CONSTRAINT reachable CHECK (email IS NOT NULL OR phone IS NOT NULL),
   CONSTRAINT lead_has_status CHECK (kind = 'contact' OR status IS NOT NULL),
   CONSTRAINT contact_has_no_pipeline
@@ -128,7 +128,9 @@ CREATE TABLE people (
   CONSTRAINT won_has_value CHECK (status <> 'won' OR deal_value_cents IS NOT NULL),
   CONSTRAINT value_has_currency CHECK ((deal_value_cents IS NULL) = (deal_currency IS NULL))
 );
-CREATE INDEX people_feed ON people (org_id, seq);
+-- Until statistics catch up, the planner takes an organisation for small, and would read all of it
+-- to find one row. So keys start with the id, and only a query that says `seq > 0` gets this index.
+CREATE INDEX people_feed ON people (org_id, seq) WHERE seq > 0;
 CREATE INDEX people_by_email ON people (email_norm) WHERE email_norm IS NOT NULL;
 CREATE INDEX people_by_phone ON people (phone_norm) WHERE phone_norm IS NOT NULL;
 CREATE INDEX people_by_name ON people (name_key) WHERE name_key IS NOT NULL;
@@ -156,11 +158,11 @@ CREATE TABLE follow_ups (
   next_date date,
   created_at timestamptz NOT NULL,
   seq bigint NOT NULL DEFAULT nextval('change_seq'),
-  PRIMARY KEY (org_id, id),
-  FOREIGN KEY (org_id, person_id) REFERENCES people ON DELETE CASCADE
+  PRIMARY KEY (id, org_id),
+  FOREIGN KEY (person_id, org_id) REFERENCES people ON DELETE CASCADE
 );
-CREATE INDEX follow_ups_feed ON follow_ups (org_id, seq);
-CREATE INDEX follow_ups_by_person ON follow_ups (org_id, person_id);
+CREATE INDEX follow_ups_feed ON follow_ups (org_id, seq) WHERE seq > 0;
+CREATE INDEX follow_ups_by_person ON follow_ups (person_id);
 
 -- What the app itself writes on a timeline: status changes, reassignments, merges.
 CREATE TABLE timeline_entries (
@@ -172,11 +174,11 @@ CREATE TABLE timeline_entries (
   detail json NOT NULL,
   created_at timestamptz NOT NULL,
   seq bigint NOT NULL DEFAULT nextval('change_seq'),
-  PRIMARY KEY (org_id, id),
-  FOREIGN KEY (org_id, person_id) REFERENCES people ON DELETE CASCADE
+  PRIMARY KEY (id, org_id),
+  FOREIGN KEY (person_id, org_id) REFERENCES people ON DELETE CASCADE
 );
-CREATE INDEX timeline_entries_feed ON timeline_entries (org_id, seq);
-CREATE INDEX timeline_entries_by_person ON timeline_entries (org_id, person_id);
+CREATE INDEX timeline_entries_feed ON timeline_entries (org_id, seq) WHERE seq > 0;
+CREATE INDEX timeline_entries_by_person ON timeline_entries (person_id);
 
 CREATE TABLE images (
   org_id uuid NOT NULL,
@@ -185,10 +187,10 @@ CREATE TABLE images (
   content_type text NOT NULL,
   sha256 text NOT NULL,
   bytes bytea NOT NULL,
-  PRIMARY KEY (org_id, id),
-  FOREIGN KEY (org_id, person_id) REFERENCES people ON DELETE CASCADE
+  PRIMARY KEY (id, org_id),
+  FOREIGN KEY (person_id, org_id) REFERENCES people ON DELETE CASCADE
 );
-CREATE INDEX images_by_person ON images (org_id, person_id);
+CREATE INDEX images_by_person ON images (person_id);
 ALTER TABLE images ALTER bytes SET STORAGE EXTERNAL;
 
 -- A record stopped being this member's. Whoever saw it only through them must drop it.

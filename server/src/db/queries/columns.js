@@ -27,3 +27,6 @@ export const jsonColumnList = (table) =>
     .join(', ');
 
 export const NEXT_SEQ = "seq = nextval('change_seq')";
+
+/** For a query that reads through an organisation's records, by way of the feed's index. */
+export const THROUGH_ORG = 'org_id = $1 AND seq > 0';

@@ -1,5 +1,5 @@
 // One page of the change feed. PostgreSQL writes the JSON, so large pages never become objects here.
-import { jsonColumnList } from './columns.js';
+import { jsonColumnList, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
 /** These page by themselves, each from its own position. The small tables come whole. */
@@ -22,7 +22,7 @@ function feed(table, since, { limit, live = 'true', removedId = 'id', removed = 
       string_agg((SELECT row_to_json(record)::text FROM (SELECT ${record}) record), ',')
         FILTER (WHERE ${live}) AS records,
       array_agg(${removedId}) FILTER (WHERE seq > $2 AND ${removed}) AS removed
-    FROM (SELECT * FROM ${table} WHERE org_id = $1 AND seq > ${hidden(since)}
+    FROM (SELECT * FROM ${table} WHERE ${THROUGH_ORG} AND seq > ${hidden(since)}
       ORDER BY seq LIMIT ${limit ? hidden(limit) : 'ALL'}) page`;
 }
 

@@ -1,5 +1,5 @@
 import { nameKey } from '@lead-capture/core';
-import { columnList, COLUMNS, NEXT_SEQ } from './columns.js';
+import { columnList, COLUMNS, NEXT_SEQ, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
 const orgId = (session) => session.organisation.id;
@@ -91,7 +91,7 @@ export async function untagEvents(session, eventIds) {
 
 export function findNationalPhones(session) {
   return session.wide(
-    `SELECT id, phone, phone_norm FROM people WHERE org_id = $1 AND phone NOT LIKE '+%'`,
+    `SELECT id, phone, phone_norm FROM people WHERE ${THROUGH_ORG} AND phone NOT LIKE '+%'`,
     [orgId(session)],
   );
 }

@@ -1,5 +1,7 @@
+import { THROUGH_ORG } from './columns.js';
+
 // The row rules limit each report to the reader's scope. A merged record is also a deleted one.
-const LIVE_LEADS = "org_id = $1 AND kind = 'lead' AND deleted_at IS NULL";
+const LIVE_LEADS = `${THROUGH_ORG} AND kind = 'lead' AND deleted_at IS NULL`;
 
 export function countPipeline(session, { today, since, until }) {
   return session.own(

@@ -1,4 +1,4 @@
-import { columnList, NEXT_SEQ } from './columns.js';
+import { columnList, NEXT_SEQ, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
 const orgId = (session) => session.organisation.id;
@@ -78,14 +78,14 @@ export function releaseAssignedLeads(session, memberId) {
   return session.wide(
     `UPDATE people SET assignee_id = NULL, former_assignee_id = $2,
        version = version + 1, updated_at = now(), ${NEXT_SEQ}
-     WHERE org_id = $1 AND assignee_id = $2 RETURNING id`,
+     WHERE ${THROUGH_ORG} AND assignee_id = $2 RETURNING id`,
     [orgId(session), memberId],
   );
 }
 
 export function handOverRecords(session, memberId, heirId) {
   return session.wide(
-    `UPDATE people SET owner_id = $3, ${NEXT_SEQ} WHERE org_id = $1 AND owner_id = $2`,
+    `UPDATE people SET owner_id = $3, ${NEXT_SEQ} WHERE ${THROUGH_ORG} AND owner_id = $2`,
     [orgId(session), memberId, heirId],
   );
 }
