@@ -38,8 +38,8 @@ const eventRow = ({ doc, confirmed }) => ({ id: doc.id, confirmed, doc: JSON.str
 
 /** `versions` are `{doc, confirmed}`. */
 export function saveVersions(tx, table, versions) {
-  const rows = versions.map(table === 'people' ? personRow : eventRow);
-  return insertRows(tx, `INSERT OR REPLACE INTO ${table}`, rows);
+  const toRow = table === 'people' ? personRow : eventRow;
+  return insertRows(tx, `INSERT OR REPLACE INTO ${table}`, versions, toRow);
 }
 
 export const saveConfirmed = (tx, table, records) =>

@@ -9,17 +9,19 @@ export const idsOf = (rows) => rows.map(({ id }) => id);
 
 export const docsOf = (rows) => rows.map(({ doc }) => JSON.parse(doc));
 
-/** Inserts objects that share their keys, many to a statement: each call to SQLite is costly. */
-export async function insertRows(tx, into, rows) {
-  if (rows.length === 0) return;
-  const columns = Object.keys(rows[0]);
-  const placeholders = `(${columns.map(() => '?').join()})`;
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
+/**
+ * Inserts objects that share their keys, many to a statement: each call to SQLite is costly.
+ * `toRow` makes them a statement's worth at a time, so that a large page is not held twice.
+ */
+export async function insertRows(tx, into, values, toRow = (row) => row) {
+  for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
+    const rows = values.slice(start, start + ROWS_PER_STATEMENT).map(toRow);
+    const columns = Object.keys(rows[0]);
+    const placeholders = `(${columns.map(() => '?').join()})`;
     const params = [];
-    for (const row of chunk) for (const column of columns) params.push(row[column] ?? null);
+    for (const row of rows) for (const column of columns) params.push(row[column] ?? null);
     await tx.run(
-      `${into} (${columns.join()}) VALUES ${chunk.map(() => placeholders).join()}`,
+      `${into} (${columns.join()}) VALUES ${rows.map(() => placeholders).join()}`,
       params,
     );
   }

@@ -6,11 +6,10 @@ const FIRST_VERSION = 1;
 
 /** Keeps what a push's answer said of `records`, until a pull has brought them. */
 export const noteVersions = (tx, records) =>
-  insertRows(
-    tx,
-    'INSERT OR REPLACE INTO versions_heard',
-    records.map(({ id, version }) => ({ id, version })),
-  );
+  insertRows(tx, 'INSERT OR REPLACE INTO versions_heard', records, ({ id, version }) => ({
+    id,
+    version,
+  }));
 
 export const forgetVersionsHeard = (tx) => tx.run('DELETE FROM versions_heard');
 
