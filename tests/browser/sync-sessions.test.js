@@ -60,6 +60,7 @@ test(
     await button(sheet(page, 'Sign out?'), 'Sign out').click();
     await button(page, 'Create an account').waitFor();
     assert.equal(await button(page, 'Keep capturing offline').count(), 0);
+    assert.equal(await page.getByText('Ada').count(), 0);
 
     await page.context().setOffline(false);
     await signIn(page, tara.email);

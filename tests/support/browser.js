@@ -60,6 +60,12 @@ export function useApp({ chromiumArgs = () => [] } = {}) {
 }
 
 export async function assertAccessible(page) {
+  // A sheet fades by script, and its contrast is wrong until it has finished.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=modal-surface]')].every(
+      (surface) => getComputedStyle(surface).opacity === '1',
+    ),
+  );
   await page.evaluate(createRequire(import.meta.url)('axe-core').source);
   const violations = await page.evaluate(async () => {
     await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));

@@ -47,10 +47,11 @@ export function useEscapeKey(isOn, onEscape) {
 
 /** When `isAway` ends, gives the focus back to the control that had it at the start. */
 export function useFocusReturn(isAway) {
+  const control = useRef(null);
+  // Not in a cleanup: React would undo that, as it restores the focus after changing the page.
   useLayoutEffect(() => {
-    if (!isAway) return undefined;
-    const control = document.activeElement;
-    return () => control.focus({ preventScroll: true });
+    if (isAway) control.current = document.activeElement;
+    else control.current?.focus({ preventScroll: true });
   }, [isAway]);
 }
 

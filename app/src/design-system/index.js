@@ -33,5 +33,5 @@ export { SwipeShortcuts } from './components/SwipeShortcuts';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
 export { TimelineItem } from './components/TimelineItem';
-export { showToast } from './components/Toast';
+export { hideToast, showToast } from './components/Toast';
 export { Touchable } from './components/Touchable';

@@ -39,6 +39,8 @@ export function showToast(message, { type = 'success', action } = {}) {
   });
 }
 
+export const hideToast = () => Toast.hide();
+
 function ToastMessage({ type, text1: message, isVisible, hide, props: { action } }) {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();

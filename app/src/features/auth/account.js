@@ -1,4 +1,5 @@
 import { createServerApi } from '@lead-capture/device';
+import { hideToast } from '../../design-system';
 import { closeDevice, eraseDevice } from '../../stores/deviceStore';
 import { endSession, expireSession, storesOf, useSession } from '../../stores/sessionStore';
 
@@ -10,6 +11,8 @@ export function accountApi() {
 
 /** Needs no connection: the phone forgets the token whether or not the server hears of it. */
 export function signOut() {
+  // The last toast may name a record, and is not for the next person.
+  hideToast();
   const { serverUrl, token } = useSession.getState();
   endSession();
   if (token)
