@@ -187,6 +187,6 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     const page = await openWith(t, organiser, 'Noor Halvorsen');
     await row(page, 'Noor Halvorsen').getByText('By Sam').click();
     await button(page, 'Keep both').click();
-    await office.assertStored(lead.id, { possible_duplicate: false, distinct_from: [contact.id] });
+    await office.assertStored(lead.id, { possible_duplicate: false, contact_id: contact.id });
   });
 });

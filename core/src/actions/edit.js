@@ -108,8 +108,9 @@ export function edit(rows, payload, context) {
 export function dismissDuplicate(rows, payload, context) {
   const person = rows.reachLive(readId(payload));
   const values = { distinct_from: withSeenRecords(person, payload), possible_duplicate: false };
+  const [linked, ...linkedLeads] = withLink(rows, { ...person, ...values }, payload, context);
   return {
-    people: [revise(person, values, context)],
+    people: [revise(person, linked, context), ...linkedLeads],
     duplicateChecks: person.possible_duplicate ? [person.id] : [],
   };
 }

@@ -115,8 +115,17 @@ export function peopleActions(parts) {
 
     merge: (id, otherId) => commitOne('merge', { id, other_id: otherId }),
 
+    /** As with Save anyway, a lead and a contact of the same person end up linked. */
     dismissDuplicate: (id, otherIds) =>
-      commitOne('dismiss_duplicate', { id, distinct_from: otherIds }),
+      commit(async (tx) => {
+        const person = await getPerson(tx, id);
+        const link_to = person && (await counterpartId(tx, person, otherIds));
+        return act(
+          tx,
+          'dismiss_duplicate',
+          withoutBlanks({ id, distinct_from: otherIds, link_to }),
+        );
+      }),
 
     /** Gives the lead, whose `contact_id` is the contact. `link_to` names an existing contact. */
     convert: (id, { deal_value_cents, deal_currency, link_to } = {}) =>
