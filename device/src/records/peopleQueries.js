@@ -14,6 +14,7 @@ import {
   listIds,
   listPeople,
   listTags,
+  readPage,
   SHOWN,
   shownPeople,
 } from '../store/peopleList.js';
@@ -73,6 +74,8 @@ export function peopleQueries({ store, clock, memberId }) {
   return {
     /** Each record carries `unsent`: 'pending', 'failed' or null. `filters.kind` is required. */
     list: (filters, page) => store.read((tx) => listPeople(tx, filters, context(), page)),
+    /** `{rows, nextOffset}`, and with the first page `matching` and `total`. */
+    page: (filters, offset = 0) => store.read((tx) => readPage(tx, filters, context(), offset)),
     count: (filters) => store.read((tx) => countPeople(tx, filters, context())),
     ids: (filters) => store.read((tx) => listIds(tx, filters, context())),
     get: (id) => store.read((tx) => getPerson(tx, id)),

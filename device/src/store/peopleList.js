@@ -8,6 +8,7 @@ import {
 } from '@lead-capture/core';
 import { PROBLEMS, UNSENT } from './outbox.js';
 
+const PAGE_SIZE = 50;
 const MOST_SEARCH_WORDS = 8;
 const LOOKS_LIKE_NUMBER = /^[\d\s+()./\u2010-\u2015-]+$/;
 const NEWEST = 'created_at DESC, id DESC';
@@ -82,7 +83,7 @@ function where(filters, context) {
   };
 }
 
-export async function listPeople(tx, filters, context, { offset = 0, limit = 50 } = {}) {
+export async function listPeople(tx, filters, context, { offset = 0, limit = PAGE_SIZE } = {}) {
   const { condition, params } = where(filters, context);
   const order = ORDERS[filters.sort ?? 'newest'];
   const rows = await tx.all(
@@ -107,6 +108,17 @@ export async function countPeople(tx, filters, context) {
     params,
   );
   return count;
+}
+
+/** The counts travel with the first page, so that they never describe another list than it. */
+export async function readPage(tx, filters, context, offset) {
+  const rows = await listPeople(tx, filters, context, { offset });
+  const isFull = rows.length === PAGE_SIZE;
+  const page = { rows, nextOffset: isFull ? offset + PAGE_SIZE : null };
+  if (offset > 0) return page;
+  // A short page took a scan of every record to find, and is its own count.
+  const matching = isFull ? await countPeople(tx, filters, context) : rows.length;
+  return { ...page, matching, total: await countPeople(tx, { kind: filters.kind }, context) };
 }
 
 /** The tags in use, the commonest first, each in its commonest spelling. */

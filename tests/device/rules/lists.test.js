@@ -126,3 +126,22 @@ test('each filter, sort and page gives its leads', async (t) => {
   assert.equal(await namesIn(organiser, {}, { offset: 1, limit: 2 }), 'Lost Soon');
   assert.equal(await namesIn(sam, { mine: true, due: 'overdue' }), 'Late');
 });
+
+test('the first page counts the matches and the total, and the last has no next', async (t) => {
+  const phone = await openLonePhone(t);
+  const visitors = Array.from({ length: 51 }, (_, index) => [`Visitor${index}`, {}]);
+  await createAll(phone, { ...Object.fromEntries(visitors), Ada: {} });
+  async function outline(search, offset) {
+    const { rows, ...rest } = await phone.people.page({ ...LEADS, search }, offset);
+    return { shown: rows.length, ...rest };
+  }
+
+  assert.deepEqual(await outline('visitor'), {
+    shown: 50,
+    nextOffset: 50,
+    matching: 51,
+    total: 52,
+  });
+  assert.deepEqual(await outline('visitor', 50), { shown: 1, nextOffset: null });
+  assert.deepEqual(await outline('ada'), { shown: 1, nextOffset: null, matching: 1, total: 52 });
+});

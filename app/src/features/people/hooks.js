@@ -4,16 +4,6 @@ import { useEffect, useState } from 'react';
 import { useDevice, useDeviceQuery } from '../../hooks/device';
 import { useToday } from '../../hooks/useToday';
 
-const PAGE_SIZE = 50;
-
-// The counts travel with the first page, so that they never describe another list than the one shown.
-async function readPage({ people }, filters, offset) {
-  const rows = await people.list(filters, { offset, limit: PAGE_SIZE });
-  if (offset > 0) return { rows };
-  const matching = await people.count(filters);
-  return { rows, matching, total: await people.count({ kind: filters.kind }) };
-}
-
 const joinPages = ({ pages }) => ({ ...pages[0], rows: pages.flatMap((page) => page.rows) });
 
 /**
@@ -24,10 +14,9 @@ export function usePeoplePages(filters) {
   const device = useDevice();
   const query = useInfiniteQuery({
     queryKey: ['records', 'people', filters, useToday()],
-    queryFn: ({ pageParam }) => readPage(device, filters, pageParam),
+    queryFn: ({ pageParam }) => device.people.page(filters, pageParam),
     initialPageParam: 0,
-    getNextPageParam: ({ rows }, _pages, offset) =>
-      rows.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined,
+    getNextPageParam: ({ nextOffset }) => nextOffset,
     select: joinPages,
     placeholderData: keepPreviousData,
   });
