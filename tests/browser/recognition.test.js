@@ -131,7 +131,7 @@ describe('recognition in the browser', { skip: chromiumSkip }, () => {
 
   test('a blank card gives its image and nothing else', async () => {
     const { image, ...read } = await scanCard([]);
-    assert.deepEqual(read, { lines: [], codes: [] });
+    assert.deepEqual(read, { width: 1600, height: 1200, lines: [], codes: [] });
     assert.deepEqual(await sizeOf(image), { width: 1600, height: 1200 });
   });
 
