@@ -1,4 +1,4 @@
-import { MIGRATIONS } from './migrations.js';
+import { upgrade } from './upgrade.js';
 
 // Large pages suit rows of a kilobyte, and the cache holds the list index of 100,000 people. With a
 // write-ahead log a commit is one flush instead of four. The browser has none, and keeps its journal.
@@ -33,15 +33,7 @@ export async function openStore(sql) {
     });
 
   await sql.exec(SETTINGS);
-  await write(async () => {
-    const [{ user_version: version }] = await sql.all('PRAGMA user_version');
-    if (version > MIGRATIONS.length) {
-      throw new Error('The data on this phone belongs to a newer version. Update the app.');
-    }
-    for (const [index, migration] of MIGRATIONS.entries()) {
-      if (index >= version) await sql.exec(`${migration}; PRAGMA user_version = ${index + 1}`);
-    }
-  });
+  await write(upgrade);
 
   return { read, write, close: () => read(() => sql.close()) };
 }
