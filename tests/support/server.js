@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import { createServerApi } from '@lead-capture/device';
 import { readSettings, startServer } from '@lead-capture/server';
+import { newDataFolder } from './dataFolder.js';
 import { createPostgresDatabase } from './postgres.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -13,7 +12,7 @@ async function createStorage(engine) {
     const { url, drop } = await createPostgresDatabase();
     return { env: { DATABASE_URL: url }, drop };
   }
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'lead-capture-'));
+  const folder = await newDataFolder();
   return { env: { DATA_DIR: folder }, drop: () => fs.rmSync(folder, { recursive: true }) };
 }
 
