@@ -1,7 +1,8 @@
 export { runItem, subjectsOf } from './actions/index.js';
 export { dealCurrency } from './actions/leadRules.js';
-export { changesIdentity, newPerson, sameValue, timelineEntry } from './actions/records.js';
+export { changesIdentity, newPerson, sameValue } from './actions/revise.js';
 export { Rows } from './actions/rows.js';
+export { timelineEntry } from './actions/timeline.js';
 export { parseCard, parseContactCode, readScan } from './cards/index.js';
 export { findDuplicates } from './duplicates/findDuplicates.js';
 export { createMatchIndex, matchKeys, nameKey } from './duplicates/match.js';
@@ -20,7 +21,7 @@ export { isDay, localDay } from './schemas/days.js';
 export { normaliseEmail } from './schemas/email.js';
 export { eventFields, readEvent } from './schemas/event.js';
 export { isId, isObject, uniqueIgnoringCase } from './schemas/fields.js';
-export { FOLLOW_UP_TYPES, readFollowUp } from './schemas/followUp.js';
+export { readFollowUp } from './schemas/followUp.js';
 export { emailLink, phoneLink, websiteLink } from './schemas/links.js';
 export { editableAmount, formatAmount, parseAmount } from './schemas/money.js';
 export { IDENTITY_FIELDS, KINDS, personFields, readPerson } from './schemas/person.js';
@@ -33,4 +34,6 @@ export {
   fullName,
   plainLine,
 } from './schemas/text.js';
+export { FOLLOW_UP_TYPES } from './tables/history.js';
+export * from './tables/index.js';
 export * from './team/roles.js';

@@ -1,4 +1,6 @@
 // What users call the values that records store.
+import { labelsOf } from '@lead-capture/core';
+
 export const capitalised = (value) => value[0].toUpperCase() + value.slice(1);
 
 /** Options for statuses or interests, which are also the names of their tones. */
@@ -10,20 +12,4 @@ export const memberOptions = (members) =>
 
 export const eventOptions = (events) => events.map(({ id, name }) => ({ value: id, label: name }));
 
-export const FIELD_LABELS = {
-  first_name: 'First name',
-  last_name: 'Last name',
-  company: 'Company',
-  job_title: 'Job title',
-  email: 'E-mail',
-  phone: 'Phone',
-  website: 'Website',
-  notes: 'Notes',
-  tags: 'Tags',
-  event_id: 'Event',
-  interest: 'Interest',
-  status: 'Status',
-  deal_value_cents: 'Deal value',
-  assignee_id: 'Assignee',
-  next_follow_up: 'Next follow-up',
-};
+export const FIELD_LABELS = labelsOf('people');

@@ -5,7 +5,7 @@ import { distinctFrom, KINDS, readPerson } from '../schemas/person.js';
 import { checkAssignment, wasRemoved, withDealCurrency } from './leadRules.js';
 import { withLink } from './link.js';
 import { mergeInto } from './merge.js';
-import { newPerson } from './records.js';
+import { newPerson } from './revise.js';
 
 const captureFields = {
   id: field.required(field.id('id'), 'id is missing.'),

@@ -4,7 +4,9 @@ import * as field from '../schemas/fields.js';
 import { IDENTITY_FIELDS, personFields } from '../schemas/person.js';
 import { withDealCurrency } from './leadRules.js';
 import { contactOf } from './link.js';
-import { newPerson, pipelineEntries, readId, revise, timelineEntry } from './records.js';
+import { readId } from './payload.js';
+import { newPerson, revise } from './revise.js';
+import { pipelineEntries, timelineEntry } from './timeline.js';
 
 const COPIED_FIELDS = [...IDENTITY_FIELDS, 'email_norm', 'phone_norm', 'tags', 'distinct_from'];
 
@@ -30,7 +32,7 @@ function existingContact(rows, lead, linkTo) {
 
 /** `contact_id` is the id for the new contact. `link_to` names an existing one to use instead. */
 export function convert(rows, payload, context) {
-  const lead = rows.reachLive(readId(payload));
+  const lead = rows.liveTargetOf(readId(payload));
   const newContactId = readId(payload, 'contact_id');
   const options = field.readFields(convertFields, payload);
   if (lead.kind !== 'lead') throw brokenRule('convert', 'This record is already a contact.');

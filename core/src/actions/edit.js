@@ -1,20 +1,12 @@
 import { checkMove, isClosed } from '../leads/status.js';
 import { isObject } from '../schemas/fields.js';
-import { IDENTITY_FIELDS, personFields, readPerson, withoutLeadFields } from '../schemas/person.js';
+import { IDENTITY_FIELDS, readPerson, withoutLeadFields } from '../schemas/person.js';
 import { fullName } from '../schemas/text.js';
 import { checkAssignment, dealCurrency, withDealCurrency } from './leadRules.js';
 import { withLink } from './link.js';
-import {
-  changesIdentity,
-  editedNames,
-  mergeSetEdit,
-  pipelineEntries,
-  readId,
-  revise,
-  sameValue,
-  timelineEntry,
-  withSeenRecords,
-} from './records.js';
+import { editedNames, mergeSetEdit, readId, withSeenRecords } from './payload.js';
+import { changesIdentity, revise, sameValue } from './revise.js';
+import { pipelineEntries, timelineEntry } from './timeline.js';
 
 const TYPED_FIELDS = [
   ...IDENTITY_FIELDS,
@@ -48,12 +40,12 @@ function readChanges(payload, named, person, { organisation }) {
   const wasMerged = named !== person;
   // A record sent back whole repeats values that nobody changed. They must not replace kept ones.
   const asOpened = { ...named, merged_into: null, deleted_at: null };
-  const names = editedNames(payload, asOpened, personFields).filter(
+  const names = editedNames('people', payload, asOpened).filter(
     (name) => !wasMerged || !sameValue(changes[name], named[name]),
   );
   // A lead that became part of a contact has no pipeline left. A win is refused, so it is noticed.
-  const lostItsPipeline = named.kind === 'lead' && changes.status !== 'won';
-  const current = lostItsPipeline ? { ...person, kind: 'lead' } : person;
+  const readsAsLead = named.kind === 'lead' && changes.status !== 'won';
+  const current = readsAsLead ? { ...person, kind: 'lead' } : person;
   return readPerson(changes, { current, country: organisation.country, names });
 }
 
@@ -76,7 +68,7 @@ function lateMergeEntries({ named, person, edited, values }, context) {
 /** `payload.base` holds the notes and tags that the editor saw, so that others' work is kept. */
 export function edit(rows, payload, context) {
   const id = readId(payload);
-  const person = rows.reachLive(id);
+  const person = rows.liveTargetOf(id);
   const named = rows.people.get(id);
   const wasMerged = named !== person;
   const values = readChanges(payload, named, person, context);
@@ -106,7 +98,7 @@ export function edit(rows, payload, context) {
 
 /** "Not a duplicate". The server raises the flag again if a match that was not seen remains. */
 export function dismissDuplicate(rows, payload, context) {
-  const person = rows.reachLive(readId(payload));
+  const person = rows.liveTargetOf(readId(payload));
   const values = { distinct_from: withSeenRecords(person, payload), possible_duplicate: false };
   const [linked, ...linkedLeads] = withLink(rows, { ...person, ...values }, payload, context);
   return {

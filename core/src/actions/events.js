@@ -1,7 +1,9 @@
 import { brokenRule, staleVersion } from '../refusal.js';
-import { eventFields, readEvent } from '../schemas/event.js';
+import { readEvent } from '../schemas/event.js';
+import { blankRecord } from '../tables/index.js';
 import { isOrganiser } from '../team/roles.js';
-import { editedNames, mergeSetEdit, readId, revise } from './records.js';
+import { editedNames, mergeSetEdit, readId } from './payload.js';
+import { revise } from './revise.js';
 
 function checkOrganiser({ actor }) {
   if (!isOrganiser(actor))
@@ -20,14 +22,13 @@ export function createEvent(rows, payload, context) {
   const { actor, organisation, now } = context;
   const values = readEvent({ ...payload, currency: payload.currency ?? organisation.currency });
   const event = {
+    ...blankRecord('events'),
     id,
     org_id: organisation.id,
     ...values,
     member_ids: activeAmong(rows, [actor.id, ...values.member_ids]),
     created_by: actor.id,
     updated_at: now,
-    deleted_at: null,
-    version: 1,
   };
   return { events: [event] };
 }
@@ -36,7 +37,7 @@ export function editEvent(rows, payload, context) {
   checkOrganiser(context);
   const event = rows.liveEvent(readId(payload));
   if (!event) throw brokenRule('deleted', 'This event was deleted meanwhile.');
-  const names = editedNames(payload, event, eventFields);
+  const names = editedNames('events', payload, event);
   const values = readEvent(payload.changes, { current: event, names });
   if (values.member_ids) {
     const merged = mergeSetEdit(event.member_ids, payload.base?.member_ids, values.member_ids);

@@ -1,11 +1,13 @@
 import { nextDateAfter } from '../leads/nextDate.js';
 import { brokenRule } from '../refusal.js';
 import { readFollowUp } from '../schemas/followUp.js';
-import { readId, revise } from './records.js';
+import { blankRecord } from '../tables/index.js';
+import { readId } from './payload.js';
+import { revise } from './revise.js';
 
 export function logFollowUp(rows, payload, context) {
   const id = readId(payload);
-  const person = rows.reachLive(readId(payload, 'person_id'));
+  const person = rows.liveTargetOf(readId(payload, 'person_id'));
   const stored = rows.follow_ups.get(id);
   if (stored?.person_id === person.id) return {};
   if (stored) throw brokenRule('id_taken', 'Another follow-up has this id.');
@@ -13,6 +15,7 @@ export function logFollowUp(rows, payload, context) {
   const values = readFollowUp(payload);
   const doneAt = values.done_at ?? context.now;
   const followUp = {
+    ...blankRecord('follow_ups'),
     id,
     org_id: person.org_id,
     person_id: person.id,

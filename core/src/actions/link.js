@@ -1,5 +1,5 @@
 import * as field from '../schemas/fields.js';
-import { revise } from './records.js';
+import { revise } from './revise.js';
 
 const linkFields = { link_to: field.id('The record to link to') };
 

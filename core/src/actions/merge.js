@@ -1,7 +1,9 @@
 import { byCapture, linksInstead, planMerge } from '../duplicates/mergePlan.js';
 import { brokenRule } from '../refusal.js';
 import { fullName } from '../schemas/text.js';
-import { changesIdentity, pipelineEntries, readId, revise, timelineEntry } from './records.js';
+import { readId } from './payload.js';
+import { changesIdentity, revise } from './revise.js';
+import { pipelineEntries, timelineEntry } from './timeline.js';
 
 function relinkedLeads(rows, kept, other, context) {
   if (other.kind !== 'contact') return [];
@@ -35,7 +37,7 @@ export function mergeInto(rows, kept, other, context) {
 export function merge(rows, payload, context) {
   const ids = [readId(payload), readId(payload, 'other_id')];
   if (ids[0] === ids[1]) throw brokenRule('merge', 'A record cannot be merged with itself.');
-  const [first, second] = ids.map((id) => rows.reachLive(id));
+  const [first, second] = ids.map((id) => rows.liveTargetOf(id));
   if (first.id === second.id) return {};
   if (!rows.canSee(first.id) || !rows.canSee(second.id)) {
     throw brokenRule('merge', "One of the two was merged into a colleague's record meanwhile.");

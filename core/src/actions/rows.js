@@ -1,4 +1,5 @@
 import { brokenRule, noAccess } from '../refusal.js';
+import { RECORD_TABLES } from '../tables/index.js';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
@@ -7,22 +8,19 @@ const byId = (records) => new Map(records.map((record) => [record.id, record]));
  * fills it from PostgreSQL and the phone from SQLite; both then store what `changes()` gives.
  */
 export class Rows {
-  constructor({ people = [], follow_ups = [], events = [], members = [], hiddenIds = [] }) {
-    this.people = byId(people);
-    this.follow_ups = byId(follow_ups);
+  /** Takes the records by table, beside `members` and the ids of people that the actor cannot see. */
+  constructor({ members = [], hiddenIds = [], ...records }) {
+    this.loaded = {};
+    this.changedIds = {};
+    for (const table of RECORD_TABLES) {
+      this[table] = byId(records[table] ?? []);
+      this.loaded[table] = new Map(this[table]);
+      this.changedIds[table] = new Set();
+    }
     this.followUpIds = new Map();
-    follow_ups.forEach((followUp) => this.indexFollowUp(followUp));
-    this.events = byId(events);
-    this.timeline_entries = new Map();
-    this.loaded = { people: byId(people), events: byId(events) };
+    this.follow_ups.forEach((followUp) => this.indexFollowUp(followUp));
     this.members = members;
     this.hiddenIds = new Set(hiddenIds);
-    this.changedIds = {
-      people: new Set(),
-      follow_ups: new Set(),
-      events: new Set(),
-      timeline_entries: new Set(),
-    };
     this.moves = [];
     this.duplicateChecks = new Set();
   }
@@ -45,14 +43,14 @@ export class Rows {
     return person;
   }
 
-  /** As `keptRecord`, for an actor who sees the record that they named. */
-  reach(id) {
+  /** Where work on `id` lands: its `keptRecord`. The actor must see `id`, and may not see that. */
+  targetOf(id) {
     if (!this.canSee(id)) throw noAccess(id);
     return this.keptRecord(id);
   }
 
-  reachLive(id) {
-    const person = this.reach(id);
+  liveTargetOf(id) {
+    const person = this.targetOf(id);
     if (person.deleted_at) throw brokenRule('deleted', 'This record was deleted meanwhile.');
     return person;
   }

@@ -1,21 +1,7 @@
-import { LIMITS } from '../limits.js';
+import { readersOf } from '../tables/index.js';
 import * as field from './fields.js';
 
-const nameText = field.text('The name', LIMITS.name);
-const cost = field.amount('The cost');
-
-export const eventFields = {
-  name(value) {
-    const name = nameText(value);
-    return name?.length >= 2 ? name : field.reject('Enter a name of at least 2 characters.');
-  },
-  venue: field.text('The venue', LIMITS.venue),
-  start_date: field.required(field.day('The start date'), 'Choose a start date.'),
-  end_date: field.required(field.day('The end date'), 'Choose an end date.'),
-  cost_cents: (value) => cost(value) ?? 0,
-  currency: field.required(field.currency, 'Choose a currency.'),
-  member_ids: field.setOf('Members', LIMITS.eventMembers, field.id('A member')),
-};
+export const eventFields = readersOf('events');
 
 /** Reads the fields in `names` (all by default) as changes to `current`. */
 export function readEvent(input, { current, names } = {}) {

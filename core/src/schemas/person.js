@@ -1,57 +1,17 @@
-import { INTERESTS, STATUSES } from '../leads/status.js';
 import { LIMITS } from '../limits.js';
-import { extractEmail, isEmail } from './email.js';
+import { fieldsWith, readersOf } from '../tables/index.js';
 import * as field from './fields.js';
 import { normalisePhone } from './phone.js';
 
 export const KINDS = ['lead', 'contact'];
 
 /** What a card says about a person. A contact made from a lead starts with these. */
-export const IDENTITY_FIELDS = [
-  'first_name',
-  'last_name',
-  'company',
-  'job_title',
-  'email',
-  'phone',
-  'website',
-];
+export const IDENTITY_FIELDS = fieldsWith('people', 'onCard');
 
+const LEAD_FIELDS = fieldsWith('people', 'leadOnly');
 const PIPELINE_FIELDS = ['status', 'assignee_id', 'interest', 'deal_value_cents'];
 
-const LEAD_FIELDS = [
-  ...PIPELINE_FIELDS,
-  'deal_currency',
-  'event_id',
-  'next_follow_up',
-  'contact_id',
-];
-
-const emailText = field.text('The e-mail address', LIMITS.email, extractEmail);
-const notes = field.paragraphs('Notes', LIMITS.notes);
-
-export const personFields = {
-  first_name: field.required(field.text('The first name', LIMITS.name), 'Enter a first name.'),
-  last_name: field.text('The last name', LIMITS.name),
-  company: field.text('The company', LIMITS.company),
-  job_title: field.text('The job title', LIMITS.jobTitle),
-  email(value) {
-    const address = emailText(value);
-    if (address && !isEmail(address)) field.reject('Enter one address, like name@company.com.');
-    return address;
-  },
-  phone: field.text('The phone number', LIMITS.phone),
-  website: field.text('The website', LIMITS.website),
-  notes: (value) => notes(value) ?? '',
-  tags: field.setOf('Tags', LIMITS.tags, field.text('A tag', LIMITS.tag)),
-  event_id: field.id('The event'),
-  interest: field.oneOf('Interest', INTERESTS),
-  status: field.oneOf('The status', STATUSES),
-  deal_value_cents: field.amount('The deal value'),
-  deal_currency: field.currency,
-  assignee_id: field.id('The assignee'),
-  next_follow_up: field.day('The next follow-up'),
-};
+export const personFields = readersOf('people');
 
 export const distinctFrom = field.setOf('Seen records', LIMITS.distinctFrom, field.id('A record'));
 

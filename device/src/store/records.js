@@ -1,11 +1,18 @@
 // Writing people, events and their history, with the columns that lists and checks read.
-import { digitsOf, isOpen, looseNameKey, phoneTail, plainLine } from '@lead-capture/core';
+import {
+  digitsOf,
+  HISTORY_TABLES,
+  isOpen,
+  looseNameKey,
+  phoneTail,
+  plainLine,
+  VERSIONED_TABLES,
+} from '@lead-capture/core';
 import { noteLeftovers } from './leftovers.js';
 import { searchableTags, searchableWords } from './peopleList.js';
 import { insertRows, list, LIST } from './sql.js';
 
-export const VERSIONED_TABLES = ['people', 'events'];
-export const HISTORY_TABLES = ['follow_ups', 'timeline_entries'];
+export { HISTORY_TABLES, VERSIONED_TABLES };
 
 function personRow({ doc: person, confirmed }) {
   const { phone, phone_norm } = person;

@@ -2,7 +2,8 @@ import { PAGED_FEEDS } from '../db/queries/feed.js';
 import { headOf, isKnownRevision, REVISION_PATTERN } from '../db/queries/revisions.js';
 
 // whose scope _ revision when issued _ position up to which the device was whole _ one position a feed
-const CURSOR = new RegExp(`^([0-9a-f.]+)_(${REVISION_PATTERN})((?:_\\d{1,15}){5})$`);
+const NUMBERS = `(?:_\\d{1,15}){${1 + PAGED_FEEDS.length}}`;
+const CURSOR = new RegExp(`^([0-9a-f.]+)_(${REVISION_PATTERN})(${NUMBERS})$`);
 
 const scopeOf = ({ actor }) => `${actor.id.slice(0, 8)}.${actor.scope_version}`;
 

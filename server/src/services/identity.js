@@ -1,4 +1,4 @@
-import { COLUMNS } from '../db/queries/columns.js';
+import { fieldNames } from '@lead-capture/core';
 import { readInviteCode } from '../db/queries/team.js';
 
 const isoInstant = (text) => new Date(text).toISOString();
@@ -12,7 +12,7 @@ export const showOrganisation = ({ id, name, country, currency, created_at }) =>
 });
 
 export const showMember = (member) => ({
-  ...Object.fromEntries(COLUMNS.members.map((name) => [name, member[name]])),
+  ...Object.fromEntries(fieldNames('members').map((name) => [name, member[name]])),
   created_at: isoInstant(member.created_at),
 });
 

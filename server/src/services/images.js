@@ -8,8 +8,8 @@ import {
   timelineEntry,
 } from '@lead-capture/core';
 import { findImage, insertImage, listImages } from '../db/queries/images.js';
+import { actionContext } from './actionContext.js';
 import { loadRows } from './loadRows.js';
-import { actionContext } from './push.js';
 import { sha256 } from './secrets.js';
 import { storeRows } from './storeRows.js';
 
@@ -45,7 +45,7 @@ export async function storeImage(session, personId, bytes) {
   const id = personId.toLowerCase();
   const rows = await loadRows(session, [{ table: 'people', payload: { id } }]);
   // A deleted record takes its image too, since Undo may bring it back.
-  const person = rows.reach(id);
+  const person = rows.targetOf(id);
   const image = {
     id: randomUUID(),
     personId: person.id,

@@ -15,10 +15,10 @@ import { saveRecords } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
 import * as team from '../db/queries/team.js';
 import { notFound, requireOrganiser } from './access.js';
+import { actionContext } from './actionContext.js';
 import { everyone } from './audience.js';
 import { issueResetCode } from './auth.js';
 import { showMember } from './identity.js';
-import { actionContext } from './push.js';
 import { newCode } from './secrets.js';
 
 const isActiveOrganiser = (member) => member.active && isOrganiser(member);

@@ -1,4 +1,4 @@
-import { brokenRule, Refusal } from '@lead-capture/core';
+import { brokenRule, Refusal, TABLES } from '@lead-capture/core';
 import { PAGED_FEEDS, readPage } from '../db/queries/feed.js';
 import { headOf, isKnownRevision } from '../db/queries/revisions.js';
 import { readCursor, startingPoint, writeCursor } from './cursor.js';
@@ -6,7 +6,6 @@ import { showOrganisation } from './identity.js';
 
 const PAGE_SIZE = { usual: 2000, most: 5000 };
 const MOST_REVISIONS = 2;
-const TABLES = ['people', 'follow_ups', 'timeline_entries', 'events', 'members'];
 
 /** Stops a device that has seen writes which a restored backup lacks, so it can send them again. */
 export async function checkHistory(session, revisionsSeen) {
@@ -45,6 +44,6 @@ export async function pullChanges(session, query) {
     organisation: showOrganisation(session.organisation),
     removed: { people: removedFrom('people', 'departures'), events: removedFrom('events') },
   });
-  const changes = TABLES.map((table) => `"${table}":[${page[table]?.records ?? ''}]`);
+  const changes = Object.keys(TABLES).map((table) => `"${table}":[${page[table]?.records ?? ''}]`);
   return `${envelope.slice(0, -1)},"changes":{${changes.join(',')}}}`;
 }

@@ -12,19 +12,13 @@ import {
   subjectsOf,
 } from '@lead-capture/core';
 import { findReceipts, saveReceipts } from '../db/queries/receipts.js';
+import { actionContext } from './actionContext.js';
 import { loadRows } from './loadRows.js';
 import { storeRows } from './storeRows.js';
 
 const ITEM_ID = /^[!-~]{1,100}$/;
 
 const hasId = (item) => isObject(item) && typeof item.id === 'string' && ITEM_ID.test(item.id);
-
-export const actionContext = ({ actor, organisation }) => ({
-  actor,
-  organisation,
-  now: new Date().toISOString(),
-  newId: randomUUID,
-});
 
 /** The person or event that an item works on, if the actor may see it. */
 function subjectOf(rows, item) {

@@ -1,3 +1,4 @@
+import { RECORD_TABLES } from '@lead-capture/core';
 import {
   moveHistory,
   saveDepartures,
@@ -24,7 +25,7 @@ function historyMoves(rows, revised) {
 /** Writes what the actions changed, a few statements for the whole batch, and publishes it. */
 export async function storeRows(session, rows) {
   const unflagged = await settleFlags(session, rows);
-  for (const table of ['events', 'people', 'follow_ups', 'timeline_entries']) {
+  for (const table of RECORD_TABLES) {
     await saveRecords(session, table, rows.changes(table));
   }
 

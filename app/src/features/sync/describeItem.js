@@ -1,7 +1,6 @@
 // Puts an outbox item into the words that its author would use.
-import { fullName, IDENTITY_FIELDS } from '@lead-capture/core';
+import { fullName, IDENTITY_FIELDS, labelsOf, TABLES } from '@lead-capture/core';
 import { fieldText } from '../../utils/fieldText';
-import { FIELD_LABELS } from '../../utils/labels';
 
 const SUMMARIES = {
   'people.update': 'Edit',
@@ -15,21 +14,6 @@ const SUMMARIES = {
   'events.update': 'Edit of an event',
   'events.delete': 'Deletion of an event',
   'images.insert': 'Card photo',
-};
-
-const LABELS = {
-  ...FIELD_LABELS,
-  type: 'Type',
-  outcome: 'Outcome',
-  done_on: 'Date done',
-  next_date: 'Next follow-up',
-  name: 'Name',
-  venue: 'Venue',
-  start_date: 'Start date',
-  end_date: 'End date',
-  cost_cents: 'Cost',
-  currency: 'Currency',
-  member_ids: 'Members',
 };
 
 const summaryOf = ({ table, op, payload }) => SUMMARIES[`${table}.${op}`] ?? `New ${payload.kind}`;
@@ -50,9 +34,9 @@ function textOf(name, values, { members, events, organisation }) {
 export function describeItem(item, names) {
   const typed = item.payload?.changes ?? item.payload ?? {};
   const values = { ...item.form?.before, ...item.payload, ...typed };
-  const contents = Object.keys(LABELS)
-    .filter((name) => name in typed)
-    .map((name) => `${LABELS[name]}: ${textOf(name, values, names)}`)
+  const contents = Object.entries(item.table in TABLES ? labelsOf(item.table) : {})
+    .filter(([name]) => name in typed)
+    .map(([name, label]) => `${label}: ${textOf(name, values, names)}`)
     .join('\n');
   return { ...item, summary: summaryOf(item), contents };
 }
@@ -63,7 +47,7 @@ export function describeDraft({ id, editOf, values, updated_at }, names) {
   const payload = Object.fromEntries(typed.map((name) => [name, values[name]]));
   const label = editOf || fullName(values) || 'Unnamed';
   return {
-    ...describeItem({ id, label, payload, created_at: updated_at }, names),
+    ...describeItem({ id, table: 'people', label, payload, created_at: updated_at }, names),
     summary: 'Draft',
   };
 }

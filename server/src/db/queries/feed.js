@@ -1,21 +1,31 @@
 // One page of the change feed. PostgreSQL writes the JSON, so large pages never become objects here.
+import { PAGED_TABLES, TABLES } from '@lead-capture/core';
 import { jsonColumnList, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
 /** These page by themselves, each from its own position. The small tables come whole. */
-export const PAGED_FEEDS = ['people', 'follow_ups', 'timeline_entries', 'departures'];
+export const PAGED_FEEDS = [...PAGED_TABLES, 'departures'];
 
 const ON_LIVE_PERSON = `EXISTS (
   SELECT FROM people WHERE org_id = $1 AND id = person_id AND deleted_at IS NULL OFFSET 0)`;
 const OUT_OF_SIGHT =
   'NOT EXISTS (SELECT FROM people WHERE org_id = $1 AND id = person_id OFFSET 0)';
-const DELETED = { live: 'deleted_at IS NULL', removedId: 'id', removed: 'deleted_at IS NOT NULL' };
+
+/** Which rows of a table are sent, and which are reported as removed. */
+const SHAPES = {
+  versioned: { live: 'deleted_at IS NULL', removed: 'deleted_at IS NOT NULL' },
+  history: { live: ON_LIVE_PERSON },
+  team: {},
+};
+const DEPARTURES = { live: 'false', removedId: 'person_id', removed: OUT_OF_SIGHT };
 
 // Planning this query costs more than running it. With its numbers hidden from the planner, one plan
 // serves every page.
 const hidden = (param) => `(SELECT ${param}::bigint)`;
 
-function feed(table, since, { limit, live = 'true', removedId = 'id', removed = 'false' }) {
+function feed(table, { live = 'true', removedId = 'id', removed = 'false' }) {
+  const position = PAGED_FEEDS.indexOf(table);
+  const [since, limit] = position < 0 ? ['$4'] : [`$${5 + position}`, '$3'];
   const record = live === 'false' ? '' : jsonColumnList(table);
   return `
     SELECT '${table}' AS feed, count(*) AS count, max(seq) AS last_seq,
@@ -27,17 +37,8 @@ function feed(table, since, { limit, live = 'true', removedId = 'id', removed = 
 }
 
 const PAGE = [
-  feed('people', '$5', { limit: '$3', ...DELETED }),
-  feed('follow_ups', '$6', { limit: '$3', live: ON_LIVE_PERSON }),
-  feed('timeline_entries', '$7', { limit: '$3', live: ON_LIVE_PERSON }),
-  feed('departures', '$8', {
-    limit: '$3',
-    live: 'false',
-    removedId: 'person_id',
-    removed: OUT_OF_SIGHT,
-  }),
-  feed('events', '$4', DELETED),
-  feed('members', '$4', {}),
+  ...Object.entries(TABLES).map(([table, { shape }]) => feed(table, SHAPES[shape])),
+  feed('departures', DEPARTURES),
 ].join(' UNION ALL ');
 
 /** Gives `{count, last_seq, records, removed}` by feed, where `records` is JSON text without brackets. */

@@ -1,5 +1,5 @@
-import { nameKey } from '@lead-capture/core';
-import { columnList, COLUMNS, NEXT_SEQ, THROUGH_ORG } from './columns.js';
+import { fieldNames, nameKey } from '@lead-capture/core';
+import { columnList, NEXT_SEQ, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
 const orgId = (session) => session.organisation.id;
@@ -45,7 +45,7 @@ export async function findEvents(session, ids) {
 export async function saveRecords(session, table, records) {
   if (records.length === 0) return;
   const isPeople = table === 'people';
-  const columns = isPeople ? [...COLUMNS.people, 'name_key'] : COLUMNS[table];
+  const columns = isPeople ? [...fieldNames(table), 'name_key'] : fieldNames(table);
   const rows = isPeople ? records.map((row) => ({ name_key: nameKey(row), ...row })) : records;
   await session.wide(
     prepared(`INSERT INTO ${table} (${columns.join(', ')})

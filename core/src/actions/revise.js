@@ -1,0 +1,27 @@
+// How actions make a record and its next version.
+import { matchKeys, MATCH_REASONS } from '../duplicates/match.js';
+import { blankRecord } from '../tables/index.js';
+
+const BLANK_PERSON = blankRecord('people');
+
+export const sameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+export const newPerson = (values, { actor, organisation, now }) => ({
+  ...BLANK_PERSON,
+  org_id: organisation.id,
+  owner_id: actor.id,
+  created_at: now,
+  updated_at: now,
+  ...values,
+});
+
+/** The next version of `record`, or `record` itself when `values` change nothing. */
+export function revise(record, values, { now }) {
+  if (Object.keys(values).every((name) => sameValue(record[name], values[name]))) return record;
+  return { ...record, ...values, updated_at: now, version: record.version + 1 };
+}
+
+export function changesIdentity(before, after) {
+  const [old, fresh] = [matchKeys(before), matchKeys(after)];
+  return MATCH_REASONS.some((reason) => old[reason] !== fresh[reason]);
+}
