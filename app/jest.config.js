@@ -1,5 +1,5 @@
 // Libraries that ship only ES modules, which Jest must compile.
-const ES_MODULES = ['@shopify/flash-list', 'country-to-currency'];
+const ES_MODULES = ['@exodus/bytes', '@shopify/flash-list', 'country-to-currency'];
 
 // Every test runs twice, as each phone would resolve and run the code.
 function project(platform) {

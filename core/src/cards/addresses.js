@@ -39,3 +39,10 @@ export function isAddress(text, words) {
   const isAllGeography = words.every((word) => is(word, 'place', 'everyday', 'landmark'));
   return count(words, 'place') > 0 && (hasComma || isAllGeography);
 }
+
+/** The postal address among the phrases that no field took, on one line. */
+export const postalAddress = (phrases) =>
+  phrases
+    .filter((phrase) => phrase.isAddress)
+    .map(({ text }) => text)
+    .join(', ');

@@ -27,6 +27,12 @@ export function opensWithDegree(text) {
 
 export const isDegree = (text) => DEGREE_KEYS.has(squash(text));
 
+/** Whether what follows a name's comma is a degree or "Jr.", and so no given name. */
+export function isSuffix(text) {
+  const isSetAsName = /^ ?[A-Z][a-z]{1,2}$/.test(text) && !/phd|[bm]sc|esq/i.test(text);
+  return /^ ?(?:[JS]r\b|II+)/.test(text) || (opensWithDegree(text.trim()) && !isSetAsName);
+}
+
 /** "Ma" and "Do" are surnames where "MA" and "D.O." are degrees. */
 function startsDegrees(tokens, index) {
   const [name, token] = [tokens.slice(0, index).join(' '), tokens[index]];

@@ -96,7 +96,9 @@ export function takeEmails(cardLines) {
   const siteHosts = lines.flatMap(({ text }) => text.match(/www\.[\w.-]{5,}/gi) ?? []).map(hostOf);
   const cuts = lines.map(({ text }) => cutEmails(restoreAtSign(text, siteHosts)));
   return {
-    emails: cuts.flatMap(({ emails }) => emails),
+    emails: cuts.flatMap(({ emails }, index) =>
+      emails.map((text) => ({ text, lines: [lines[index]] })),
+    ),
     lines: lines.map((line, index) => ({ ...line, text: cuts[index].rest })),
   };
 }
@@ -117,13 +119,15 @@ function mendMailbox(email, name) {
 
 /** The addresses with the person's own first. */
 export function rankEmails(emails, name = '') {
-  const scoreOf = ({ email }) =>
+  const scoreOf = ({ text: email }) =>
     weigh([
       [4, true],
       [2, mailboxMatch(name, [email])],
       [-1, SHARED_MAILBOXES.has(email.split('@')[0])],
       [-2, !/@.+\./.test(email)],
     ]);
-  const candidates = emails.map((email) => ({ email }));
-  return ranked(candidates, scoreOf).map(({ email }) => mendMailbox(email, name));
+  return ranked(emails, scoreOf).map((email) => ({
+    ...email,
+    text: mendMailbox(email.text, name),
+  }));
 }

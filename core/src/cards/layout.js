@@ -23,9 +23,9 @@ function tidy(text) {
 
 /** Lines without usable boxes are taken to stand under each other, all of one size. */
 function stacked(lines) {
-  return lines.map(({ text }, index) => ({
-    text,
-    box: { x: 0, y: index * 24, w: text.length * 10, h: 20 },
+  return lines.map((line, index) => ({
+    ...line,
+    box: { x: 0, y: index * 24, w: line.text.length * 10, h: 20 },
   }));
 }
 
@@ -33,8 +33,8 @@ function stacked(lines) {
 function upright(lines) {
   if (lines.filter(isTall).length <= lines.length / 2) return lines;
   const readsLeftwards = lines[0].box.x > lines[lines.length - 1].box.x;
-  return lines.map(({ text, box: { x, y, w, h } }) => ({
-    text,
+  return lines.map(({ box: { x, y, w, h }, ...line }) => ({
+    ...line,
     box: readsLeftwards ? { x: y, y: -x - w, w: h, h: w } : { x: -y - h, y: x, w: h, h: w },
   }));
 }
@@ -47,12 +47,15 @@ function typeSize(line) {
   return height ** 0.65 * letterWidth ** 0.35;
 }
 
-/** Clean lines, each with an upright `box` and a `size` where the card's usual print is 1. */
+/**
+ * Clean lines, each with an upright `box`, a `size` where the card's usual print is 1, and the
+ * engine's own line as its `source`.
+ */
 export function layOut(rawLines) {
   const read = rawLines
     .filter((line) => typeof line?.text === 'string' && line.text.trim())
     .slice(0, MAX_LINES)
-    .map(({ text, box }) => ({ text: tidy(text), box }))
+    .map((source) => ({ text: tidy(source.text), box: source.box, source }))
     .filter(({ text }) => text);
   const hasLayout =
     read.every(({ box }) => isBox(box)) &&
@@ -60,6 +63,17 @@ export function layOut(rawLines) {
   const lines = hasLayout ? upright(read) : stacked(read);
   const usualSize = median(lines.map(typeSize));
   return lines.map((line, index) => ({ ...line, index, size: typeSize(line) / usualSize }));
+}
+
+/** The box around some lines in the picture, if the engine gave boxes. */
+export function boxAround(lines) {
+  const boxes = lines.map(({ source }) => source.box).filter(isBox);
+  if (boxes.length === 0) return undefined;
+  const x = Math.min(...boxes.map((box) => box.x));
+  const y = Math.min(...boxes.map((box) => box.y));
+  const w = Math.max(...boxes.map((box) => box.x + box.w)) - x;
+  const h = Math.max(...boxes.map((box) => box.y + box.h)) - y;
+  return { x, y, w, h };
 }
 
 const overlap = (startA, lengthA, startB, lengthB) =>

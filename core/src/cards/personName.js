@@ -1,12 +1,13 @@
-import { isDegree, stripDegrees, stripHonorifics } from './credentials.js';
+import { isDegree, isSuffix, stripDegrees, stripHonorifics } from './credentials.js';
 import { LETTER, fold, isCapitals, isLowerCase, trimMarks } from './text.js';
-import { isKnownAs, wordsOf } from './words.js';
+import { is, isKnownAs, wordsOf } from './words.js';
 
 const NAME_TOKEN = new RegExp(
   `^[${LETTER}][${LETTER}'’-]*\\.?$|^(?:[${LETTER}]{1,2}\\.)+[${LETTER}]?$`,
 );
 const NICKNAME = / ["“(][^"”()]+["”)](?= [A-Z])/;
 const GENERATION = /^(?:[JS]r\.?|II+|IV)$/i;
+const EAST_ASIAN = /^[\u3040-\u9fff\uac00-\ud7af]+$/;
 const MAX_TOKENS = 6;
 
 export const isInitials = (token) => /^(?:[^. ]{1,2}\.)+[^. ]?$|^[^. ]$/.test(token);
@@ -48,9 +49,27 @@ function unglue(token, emails) {
   return token;
 }
 
+/** Puts "Smith, John" in the order in which it is spoken. */
+function inSpokenOrder(text) {
+  const [, surname, given, rest] = /^([^,]+), ?([^,(]+)(.*)$/.exec(text) ?? [];
+  if (!given || isSuffix(given)) return undefined;
+  const [surnames, givenNames] = [surname.trim().split(' '), stripHonorifics(given).split(' ')];
+  const isOneSurname = surnames.filter((token) => !isParticle(token)).length === 1;
+  const startsGiven = (tokens) => isKnownAs(fold(tokens[0]), 'given');
+  const isPlain = wordsOf(givenNames.join(' ')).every(
+    (word) => word.tags.length === 0 || is(word, 'surname'),
+  );
+  const isInverted = startsGiven(givenNames)
+    ? isOneSurname || !startsGiven(surnames)
+    : isOneSurname && isPlain && givenNames.length < 3;
+  return isInverted ? { text: `${given} ${surname}${rest}`, surnames: surnames.length } : undefined;
+}
+
 /** Reads a text as a person's name, without honorifics and degrees, if it has the form of one. */
 export function readName(printed, emails) {
-  const text = clean(printed);
+  const cleaned = clean(printed);
+  const inverted = inSpokenOrder(stripHonorifics(cleaned));
+  const text = inverted?.text ?? cleaned;
   const bare = stripHonorifics(text);
   const { name, hasDegree, note } = stripDegrees(bare);
   const spaced = spaceDots(name).trim();
@@ -58,16 +77,22 @@ export function readName(printed, emails) {
   const tokens = (wasGlued ? unglue(spaced, emails) : spaced).split(' ').filter(Boolean);
   const isWellFormed =
     tokens.length <= MAX_TOKENS && tokens.every((token) => NAME_TOKEN.test(token));
-  if (!isWellFormed || tokens.every(isInitials) || isDegree(name)) return undefined;
+  if (
+    !isWellFormed ||
+    (tokens.every(isInitials) && !EAST_ASIAN.test(tokens.join(''))) ||
+    isDegree(name)
+  )
+    return undefined;
   return {
     tokens,
     text: tokens.join(' '),
     words: wordsOf(
       tokens.filter((token) => !isInitials(token) || /^m[dD]\.$/i.test(token)).join(' '),
     ),
-    hasHonorific: bare !== text,
+    surnames: inverted?.surnames,
+    hasHonorific: bare !== text || stripHonorifics(cleaned) !== cleaned,
     hasDegree,
-    hasNote: Boolean(note),
+    hasNote: Boolean(note) || (Boolean(inverted) && !isKnownAs(fold(tokens[0]), 'given')),
     wasGlued: wasGlued && tokens.length > 1,
   };
 }
@@ -79,9 +104,12 @@ function properCase(token, index, tokens) {
   const isUndottedInitials = /^(?:II+|IV|(?!NG|JR|SR|MD)[B-DF-HJ-NP-TV-XZ]{2,3})$/.test(token);
   if (/^(?:.\.)*.?$/.test(token) || isUndottedInitials) return token.toUpperCase();
   if (index > 0 && index < tokens.length - 1 && isParticle(token)) return token.toLowerCase();
+  // Turkish has a dotted and a dotless i in both cases, which toLowerCase does not know.
+  const isTurkish = /[İĞŞ]/.test(tokens.join(''));
+  const lower = (letters) =>
+    (isTurkish ? letters.replace(/I/g, 'ı') : letters).replace(/İ/g, 'i').toLowerCase();
   return token
-    .toLowerCase()
-    .replace(/(^|['’.-])(.)/g, (_, mark, letter) => mark + letter.toUpperCase())
+    .replace(/([^'’.-])([^'’.-]*)/g, (_, first, rest) => first.toUpperCase() + lower(rest))
     .replace(/\bMc(.)/, (_, letter) => `Mc${letter.toUpperCase()}`);
 }
 
@@ -98,9 +126,12 @@ function startOfSurname(tokens) {
   return start;
 }
 
-/** The first and last name, in proper case. */
-export function splitName(printedTokens) {
+/** The first and last name, in proper case. In East Asian scripts the surname comes first. */
+export function splitName({ tokens: printedTokens, surnames }) {
   const tokens = printedTokens.map(properCase);
-  const start = startOfSurname(tokens);
+  if (tokens.length > 1 && EAST_ASIAN.test(tokens.join(''))) {
+    return { first_name: tokens.slice(1).join(''), last_name: tokens[0] };
+  }
+  const start = surnames ? Math.max(1, tokens.length - surnames) : startOfSurname(tokens);
   return { first_name: tokens.slice(0, start).join(' '), last_name: tokens.slice(start).join(' ') };
 }

@@ -87,5 +87,5 @@ export function rankPhones(phones, nameLine, country) {
       [1.5, phones.length > 1 && looksMobile(phone, country)],
       [0.4, closeness(phone)],
     ]);
-  return ranked(phones, preference).map(({ text }) => text);
+  return ranked(phones, preference).map((phone) => ({ ...phone, lines: [phone.line] }));
 }

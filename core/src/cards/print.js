@@ -1,12 +1,15 @@
+import { postalAddress } from './addresses.js';
 import { findCompany } from './companies.js';
+import { doubtAbout } from './doubts.js';
 import { rankEmails, takeEmails } from './emails.js';
-import { layOut } from './layout.js';
+import { boxAround, layOut } from './layout.js';
 import { rankNames } from './names.js';
 import { linkNeighbours } from './neighbours.js';
 import { splitName } from './personName.js';
 import { rankPhones, takePhones } from './phones.js';
 import { phrasesOf } from './seams.js';
 import { brandsIn, mailboxBrands } from './resemblance.js';
+import { found } from './text.js';
 import { findTitle } from './titles.js';
 import { isSocialSite, rankWebsites, takeWebsites } from './websites.js';
 
@@ -27,41 +30,52 @@ function chooseIdentity(phrases, clues) {
   return readings.sort((a, b) => b.score - a.score)[0];
 }
 
-/** Reads the printed lines. Gives the fields, and as `spare` the values that no field took. */
+const textsOf = (values) => values.map(({ text }) => text);
+const withLines = (value) => value && { ...value, lines: value.phrases.map(({ line }) => line) };
+
+/**
+ * Reads the printed lines. Gives the `fields` with their `doubts` and `boxes`, all the `phones` and
+ * `emails`, the postal `address`, and as `spare` the other text that no field took.
+ */
 export function readPrint(rawLines, country) {
   const { emails, lines: withoutEmails } = takeEmails(layOut(rawLines));
   const { websites, lines: withoutSites } = takeWebsites(withoutEmails);
   const { phones, lines } = takePhones(withoutSites);
 
-  const sites = websites.map(({ value }) => value);
+  const [addresses, sites] = [textsOf(emails), textsOf(websites)];
   const clues = {
-    emails,
+    emails: addresses,
     brands: brandsIn(
-      emails,
+      addresses,
       sites.filter((site) => !isSocialSite(site)),
     ),
-    mailboxBrands: mailboxBrands(emails),
+    mailboxBrands: mailboxBrands(addresses),
   };
   const phrases = linkNeighbours(phrasesOf(lines, clues), lines);
   const { name, title, company, unused } = chooseIdentity(phrases, clues);
 
-  const [email, ...otherEmails] = rankEmails(emails, name?.text);
-  const [phone, ...otherPhones] = rankPhones(phones, name?.phrases[0].line, country);
-  const [website] = rankWebsites(websites, emails);
+  const rankedEmails = rankEmails(emails, name?.text);
+  const rankedPhones = rankPhones(phones, name?.phrases[0].line, country);
+  const [website] = rankWebsites(websites, addresses);
+  const { first_name, last_name } = name ? splitName(name) : {};
+  const values = Object.entries({
+    first_name: withLines(name && { ...name, text: first_name }),
+    last_name: withLines(name && { ...name, text: last_name }),
+    company: withLines(company),
+    job_title: withLines(title),
+    email: rankedEmails[0],
+    phone: rankedPhones[0],
+    website,
+  }).filter(([, value]) => value?.text);
+  const each = (read) =>
+    found(Object.fromEntries(values.map(([field, value]) => [field, read(value, field)])));
   return {
-    fields: {
-      ...(name && splitName(name.tokens)),
-      company: company?.text,
-      job_title: title?.text,
-      email,
-      phone,
-      website,
-    },
-    spare: [
-      ...otherPhones,
-      ...otherEmails,
-      ...sites.filter((site) => site !== website),
-      ...unused.map(({ text }) => text),
-    ],
+    fields: each(({ text }) => text),
+    doubts: each(doubtAbout),
+    boxes: each((value) => boxAround(value.lines)),
+    phones: textsOf(rankedPhones),
+    emails: textsOf(rankedEmails),
+    address: postalAddress(unused),
+    spare: [...sites, ...textsOf(unused)],
   };
 }

@@ -51,3 +51,7 @@ export function holds(text, part) {
   }
   return false;
 }
+
+/** The entries of an object that have a value. */
+export const found = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value));

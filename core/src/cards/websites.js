@@ -63,7 +63,7 @@ export function takeWebsites(cardLines) {
     }
     const printed = line.text;
     for (let found = find(line.text); found; found = find(line.text)) {
-      websites.push({ value: found.value, isBare: found.isBare });
+      websites.push({ text: found.value, isBare: found.isBare, lines: [line] });
       line.text = found.rest;
     }
     // A bare domain in large type is the company's name too.
@@ -78,13 +78,13 @@ export const isSocialSite = (address) => SOCIAL_SITES.has(ownerLabels(address).p
 /** The addresses that can be the company's site, likeliest first. */
 export function rankWebsites(websites, emails) {
   const mailHosts = emails.map(hostOf);
-  const scoreOf = ({ value, isBare }) =>
+  const scoreOf = ({ text, isBare }) =>
     weigh([
       [3, true],
       [1, !isBare],
-      [2, mailHosts.includes(hostOf(value))],
-      [-4, isSocialSite(value)],
-      [-6, isBare && isMailHost(value)],
+      [2, mailHosts.includes(hostOf(text))],
+      [-4, isSocialSite(text)],
+      [-6, isBare && isMailHost(text)],
     ]);
-  return ranked(websites, scoreOf).map(({ value }) => value);
+  return ranked(websites, scoreOf);
 }

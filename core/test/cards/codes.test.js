@@ -156,6 +156,11 @@ describe('readScan', () => {
     ];
     assert.deepEqual(readScan({ codes: [...codes, codes[0], ' '] }), {
       fields: {},
+      doubts: {},
+      boxes: {},
+      other_phones: [],
+      other_emails: [],
+      address: '',
       unusedLines: [],
       unknownCodes: codes,
     });
