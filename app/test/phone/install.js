@@ -37,6 +37,15 @@ jest.mock('@react-native-community/netinfo/lib/commonjs/internal/nativeModule', 
   removeListeners() {},
 }));
 
+// A phone has no Buffer. Where this library finds one, it takes Expo's TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
+
 AppState.addEventListener = (type, listener) => {
   phone.events.on(`appState:${type}`, listener);
   return { remove: () => phone.events.off(`appState:${type}`, listener) };
