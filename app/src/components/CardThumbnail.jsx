@@ -7,14 +7,14 @@ export const useCardSource = (image) =>
   useMemo(() => (image ? { uri: `data:image/jpeg;base64,${image}` } : null), [image]);
 
 /** The middle of a card's photo (a base64 JPEG), which opens full size. */
-export function CardThumbnail({ image }) {
+export function CardThumbnail({ image, label = 'View card' }) {
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
   const source = useCardSource(image);
   return (
     <>
       <Touchable
-        label="View card"
+        label={label}
         onPress={() => setOpen(true)}
         style={[styles.frame, { backgroundColor: colors.sunken }]}
       >

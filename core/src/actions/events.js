@@ -39,6 +39,7 @@ export function editEvent(rows, payload, context) {
   if (!event) throw brokenRule('deleted', 'This event was deleted meanwhile.');
   const names = editedNames('events', payload, event);
   const values = readEvent(payload.changes, { current: event, names });
+  if (values.tags) values.tags = mergeSetEdit(event.tags, payload.base?.tags, values.tags);
   if (values.member_ids) {
     const merged = mergeSetEdit(event.member_ids, payload.base?.member_ids, values.member_ids);
     values.member_ids = activeAmong(rows, merged);

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits.js';
 import * as field from '../schemas/fields.js';
+import { people } from './people.js';
 
 const nameText = field.text('The name', LIMITS.name);
 const cost = field.amount('The cost');
@@ -31,6 +32,7 @@ export const events = {
       read: field.setOf('Members', LIMITS.eventMembers, field.id('A member')),
       blank: [],
     },
+    tags: people.fields.tags,
     created_by: {},
     updated_at: { derived: true },
     deleted_at: {},

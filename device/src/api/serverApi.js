@@ -47,12 +47,12 @@ export function createServerApi(connection) {
     return withRevision(await request({ url: '/sync', ...options }));
   }
 
-  async function uploadImage(personId, base64, revisions) {
+  async function uploadImage(personId, base64, revisions, side) {
     const response = await request({
       method: 'post',
       url: '/images',
       data: exactBuffer(toByteArray(base64)),
-      params: { person_id: personId },
+      params: { person_id: personId, side },
       headers: { 'Content-Type': 'image/jpeg', ...revisionHeader(revisions) },
       timeout: IMAGE_TIMEOUT_MS,
     });

@@ -1,10 +1,11 @@
-import { addImage, imageAt, imageTakenFor, trimImages } from '../store/images.js';
+import { addImage, imageData, trimImages } from '../store/images.js';
+import { picturesOf } from '../store/pictures.js';
 
 /** Card images as base64: from the phone when it has them, else fetched once and kept. */
 export function cards({ store, api, clock, newId }) {
-  async function at(path, personId) {
-    const stored = await store.read((tx) => imageAt(tx, path));
-    if (stored) return stored;
+  const list = (person) => store.read((tx) => picturesOf(tx, person));
+
+  async function download(path, personId) {
     const data = await api.downloadImage(path);
     await store.write(async (tx) => {
       // The record may have left the phone while its image was on the way.
@@ -23,10 +24,13 @@ export function cards({ store, api, clock, newId }) {
   }
 
   return {
-    /** The record's own card, or null when it has none. */
-    async of(person) {
-      if (person.card_image_path) return at(person.card_image_path, person.id);
-      return (await store.read((tx) => imageTakenFor(tx, person.id))) ?? null;
+    list,
+
+    /** One `picture` of the record's list, by default its own card. Null when it has none. */
+    async of(person, picture) {
+      const wanted = picture ?? (await list(person))[0];
+      if (!wanted) return null;
+      return (await store.read((tx) => imageData(tx, wanted))) ?? download(wanted.path, person.id);
     },
   };
 }

@@ -6,7 +6,7 @@ const pick = (source, names) => Object.fromEntries(names.map((name) => [name, so
 
 const TABLES = {
   people: { fields: personFields, read: readPerson, withBase: ['notes', 'tags'] },
-  events: { fields: eventFields, read: readEvent, withBase: ['member_ids'] },
+  events: { fields: eventFields, read: readEvent, withBase: ['member_ids', 'tags'] },
 };
 
 /** Blank fields are left out, which halves what a weak link has to carry. */

@@ -52,7 +52,7 @@ export function peopleActions(parts) {
     });
   }
 
-  async function createIn(tx, values, { id, image, distinctFrom, mergeInto }) {
+  async function createIn(tx, values, { id, image, backImage, distinctFrom, mergeInto }) {
     const now = clock.now().toISOString();
     const record = await act(
       tx,
@@ -71,14 +71,9 @@ export function peopleActions(parts) {
         merge_into_status: mergeInto?.status,
       }),
     );
-    if (image) {
-      const about = {
-        person_id: id,
-        holder_id: record.id,
-        label: fullName(record),
-        created_at: now,
-      };
-      await addImage(tx, { id: newId(), ...about, state: 'queued', data: image });
+    const about = { person_id: id, holder_id: record.id, label: fullName(record), created_at: now };
+    for (const card of [{ data: image }, { data: backImage, side: 'back' }]) {
+      if (card.data) await addImage(tx, { id: newId(), ...about, state: 'queued', ...card });
     }
     await removeDraft(tx, id);
     return record;
@@ -87,7 +82,7 @@ export function peopleActions(parts) {
   return {
     /**
      * Captures a lead or a contact, and gives the record that holds it. `id` is the draft's, which
-     * makes a second tap on Save harmless. `image` is a base64 JPEG. `distinctFrom` lists the ids
+     * makes a second tap on Save harmless. `image` and `backImage` are base64 JPEGs. `distinctFrom` lists the ids
      * that the Duplicate sheet showed; `mergeInto` is the candidate chosen there.
      */
     create: (values, { id = newId(), ...options } = {}) =>

@@ -13,7 +13,7 @@ export const addImage = (tx, image) => insertRows(tx, 'INSERT INTO images', [ima
 
 export async function nextUpload(tx) {
   const [image] = await tx.all(
-    `SELECT id, person_id, data FROM images WHERE position = (
+    `SELECT id, person_id, side, data FROM images WHERE position = (
        SELECT position FROM images WHERE state = 'queued' AND NOT ${AWAITS_RECORD}
        ORDER BY attempts, position LIMIT 1)`,
   );
@@ -26,18 +26,12 @@ export const markUploaded = (tx, id, path) =>
     [path, id],
   );
 
-export async function imageAt(tx, path) {
-  const [image] = await tx.all('SELECT data FROM images WHERE path = ? LIMIT 1', [path]);
-  return image?.data;
-}
-
-export async function imageTakenFor(tx, personId) {
-  const [image] = await tx.all(
-    `SELECT data FROM images WHERE state <> 'cached'
-       AND holder_id IN (SELECT ? UNION SELECT id FROM people WHERE merged_into = ?)
-     ORDER BY position LIMIT 1`,
-    [personId, personId],
-  );
+/** Of one of `picturesOf`, if the phone has it. */
+export async function imageData(tx, { id = null, path }) {
+  const [image] = await tx.all('SELECT data FROM images WHERE id = ? OR path = ? LIMIT 1', [
+    id,
+    path,
+  ]);
   return image?.data;
 }
 

@@ -16,9 +16,9 @@ async function nextToSend(tx) {
 export function createUploads(parts) {
   const { store, api, emit } = parts;
 
-  async function send({ id, person_id, data, revisions }) {
+  async function send({ id, person_id, side, data, revisions }) {
     try {
-      const { card_image_path, revision } = await api.uploadImage(person_id, data, revisions);
+      const { card_image_path, revision } = await api.uploadImage(person_id, data, revisions, side);
       await store.write(async (tx) => {
         await markUploaded(tx, id, card_image_path);
         await noteRevision(tx, 'images', revision);

@@ -42,8 +42,9 @@ export function recordsController(db) {
     },
 
     async uploadImage(req, res) {
-      const personId = req.body?.person_id ?? req.query.person_id;
-      const work = (session) => storeImage(session, personId, req.file?.buffer ?? req.body);
+      const field = (name) => req.body?.[name] ?? req.query[name];
+      const card = { personId: field('person_id'), side: field('side') };
+      const work = (session) => storeImage(session, card, req.file?.buffer ?? req.body);
       res.json({ card_image_path: await forDevice(db.write, req, res, work) });
     },
 

@@ -14,6 +14,7 @@ import { sha256 } from './secrets.js';
 import { storeRows } from './storeRows.js';
 
 const IMAGES_PER_RECORD = 20;
+const SIDES = ['front', 'back'];
 const SIGNATURES = { 'image/jpeg': 'ffd8ff', 'image/png': '89504e470d0a1a0a' };
 
 const pathOf = (id) => `/images/${id}`;
@@ -26,8 +27,12 @@ function contentTypeOf(bytes) {
   return type;
 }
 
-/** The newest card of a record is its thumbnail. Any other stays on the timeline. */
-function attach(person, path, { isMerged }, context) {
+/** The newest card of a record is its thumbnail. Any other, and a back, is on the timeline. */
+function attach(person, path, { isMerged, side }, context) {
+  if (side === 'back') {
+    const detail = { card_image_path: path, side };
+    return { timeline_entries: [timelineEntry(person, 'image', detail, context)] };
+  }
   const [shown, other] =
     isMerged && person.card_image_path
       ? [person.card_image_path, path]
@@ -40,8 +45,9 @@ function attach(person, path, { isMerged }, context) {
   };
 }
 
-export async function storeImage(session, personId, bytes) {
+export async function storeImage(session, { personId, side = 'front' }, bytes) {
   if (!isId(personId)) throw invalidFields({ person_id: 'person_id must be a UUID.' });
+  if (!SIDES.includes(side)) throw invalidFields({ side: 'side must be front or back.' });
   const id = personId.toLowerCase();
   const rows = await loadRows(session, [{ table: 'people', payload: { id } }]);
   // A deleted record takes its image too, since Undo may bring it back.
@@ -63,7 +69,7 @@ export async function storeImage(session, personId, bytes) {
 
   await insertImage(session, image);
   rows.apply(
-    attach(person, pathOf(image.id), { isMerged: person.id !== id }, actionContext(session)),
+    attach(person, pathOf(image.id), { isMerged: person.id !== id, side }, actionContext(session)),
   );
   await storeRows(session, rows);
   return pathOf(image.id);

@@ -5,7 +5,7 @@ import { showToast } from '../../design-system';
 import { useDevice } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { successFeedback } from '../../native/haptics';
-import { rememberEvent } from './drafts';
+import { saveCapture } from './saveCapture';
 
 function needsCheck({ before, outboxItem }, values) {
   // A corrected item keeps its place in the queue, and the server checks it there.
@@ -14,7 +14,7 @@ function needsCheck({ before, outboxItem }, values) {
 }
 
 async function write(device, draft, values, { distinctFrom, mergeInto }) {
-  const { id, before, outboxItem, image } = draft;
+  const { id, before, outboxItem } = draft;
   if (outboxItem) {
     const corrected = { ...outboxItem.form.values, ...values };
     await device.outbox.revise(outboxItem.id, corrected);
@@ -24,9 +24,7 @@ async function write(device, draft, values, { distinctFrom, mergeInto }) {
     const options = { distinctFrom, mergeWith: mergeInto?.id, draftId: id };
     return device.people.update(before, values, options);
   }
-  if (values.event_id) await rememberEvent(device, values.event_id);
-  const capture = { ...values, source: draft.isScan ? 'scan' : 'manual' };
-  return device.people.create(capture, { id, image, distinctFrom, mergeInto });
+  return saveCapture(device, draft, values, { distinctFrom, mergeInto });
 }
 
 /**

@@ -41,7 +41,6 @@ const APP_ENTRIES = {
     icon: 'call-merge',
     title: `Merged with the ${kind} ${name}`,
     text: displacedText(values, known),
-    cardPath: values.card_image_path,
   }),
   notes: ({ notes }) => ({ icon: 'note-edit-outline', title: 'Earlier notes', text: notes }),
   conversion: () => ({
@@ -49,10 +48,9 @@ const APP_ENTRIES = {
     tone: 'success',
     title: 'Converted to a contact',
   }),
-  image: ({ card_image_path }) => ({
+  image: ({ side }) => ({
     icon: 'card-account-details-outline',
-    title: 'Another business card',
-    cardPath: card_image_path,
+    title: side === 'back' ? 'Back of the card added' : 'Another business card added',
   }),
 };
 

@@ -1,7 +1,8 @@
 import { attempt, invalidFields, readEvent } from '@lead-capture/core';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { FormAmountField } from '../../../components/FormAmountField';
 import { FormCurrencyField } from '../../../components/FormCurrencyField';
+import { TagInput } from '../../../components/TagInput';
 import {
   Button,
   Card,
@@ -10,6 +11,7 @@ import {
   Screen,
   Section,
   showToast,
+  Text,
 } from '../../../design-system';
 import { useAction } from '../../../hooks/useAction';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -24,7 +26,16 @@ function readTyped(typed) {
   throw invalidFields({ ...event.refusal?.fields, ...cost.refusal?.fields });
 }
 
-const asTyped = ({ name, venue, start_date, end_date, cost_cents, currency, member_ids }) => ({
+const asTyped = ({
+  name,
+  venue,
+  start_date,
+  end_date,
+  cost_cents,
+  currency,
+  member_ids,
+  tags,
+}) => ({
   name: name ?? '',
   venue: venue ?? '',
   start_date,
@@ -32,12 +43,14 @@ const asTyped = ({ name, venue, start_date, end_date, cost_cents, currency, memb
   cost_cents: amountText(cost_cents, currency),
   currency,
   member_ids,
+  tags: tags ?? [],
 });
 
 export function EventForm({ title, initial, fixedMemberId, onSave }) {
   const form = useForm({ resolver: resolverFor(readTyped), defaultValues: asTyped(initial) });
   const { control } = form;
   const [currency, start] = useWatch({ control, name: ['currency', 'start_date'] });
+  const tags = useController({ control, name: 'tags' });
   const guard = useLeaveGuard(form.formState.isDirty, { title: 'Discard your changes?' });
   const save = useAction(
     async (values) => {
@@ -84,6 +97,19 @@ export function EventForm({ title, initial, fixedMemberId, onSave }) {
         <Card>
           <FormAmountField control={control} name="cost_cents" label="Cost" currency={currency} />
           <FormCurrencyField control={control} />
+        </Card>
+      </Section>
+      <Section title="At the stand">
+        <Card>
+          <Text variant="caption" color="muted">
+            The event’s tags are one tap on each lead’s form, such as a product or “Wants demo”.
+          </Text>
+          <TagInput
+            label="Tags"
+            value={tags.field.value}
+            error={tags.fieldState.error?.message}
+            onChange={tags.field.onChange}
+          />
         </Card>
       </Section>
       <Section title="Team">

@@ -37,6 +37,7 @@ function EventFacts({ event }) {
         <DetailRow icon="calendar-blank-outline" label="Dates" value={eventDates(event)} />
         <DetailRow icon="map-marker-outline" label="Venue" value={event.venue} />
         <DetailRow icon="cash" label="Cost" value={formatMoney(event.cost_cents, event.currency)} />
+        <DetailRow icon="tag-outline" label="Tags" value={event.tags.join(', ') || null} />
         <DetailRow icon="account-group-outline" label="Members" value={names.join(', ') || null} />
       </Card>
     </>

@@ -3,7 +3,7 @@ import { Card, DetailRow, Pill, Row, Section } from '../../../../design-system';
 import { useTeam } from '../../../../hooks/device';
 import { FIELD_LABELS } from '../../../../utils/labels';
 import { openLink } from '../../useReachOut';
-import { StoredCard } from './StoredCard';
+import { StoredCards } from './StoredCards';
 
 /** What leads and contacts both have. Empty fields are left out. */
 export function PersonFields({ person, onReachOut }) {
@@ -41,7 +41,7 @@ export function PersonFields({ person, onReachOut }) {
           value={nameOf(person.owner_id) ?? 'A former member'}
         />
       </Card>
-      <StoredCard personId={person.id} path={person.card_image_path} />
+      <StoredCards person={person} />
     </Section>
   );
 }

@@ -4,7 +4,6 @@ import { Button, QueryView, Section, Text, TimelineItem } from '../../../../desi
 import { useEventOf, useTeam } from '../../../../hooks/device';
 import { useTimeline } from '../../hooks';
 import { timelineItems } from '../../timelineWords';
-import { StoredCard } from './StoredCard';
 
 const PAGE_SIZE = 20;
 
@@ -16,14 +15,13 @@ function Items({ person, entries }) {
   return (
     <>
       <View>
-        {shown.map(({ id, next, cardPath, ...item }, index) => (
+        {shown.map(({ id, next, ...item }, index) => (
           <TimelineItem key={id} last={index === shown.length - 1} {...item}>
             {next ? (
               <Text variant="label" color="brand">
                 {next}
               </Text>
             ) : null}
-            {cardPath ? <StoredCard personId={person.id} path={cardPath} /> : null}
           </TimelineItem>
         ))}
       </View>
