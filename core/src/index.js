@@ -34,6 +34,8 @@ export {
   fullName,
   plainLine,
 } from './schemas/text.js';
+export { numberPatterns, searchableDigits } from './search/numbers.js';
+export { foldForSearch, searchableWords, wordPatterns } from './search/words.js';
 export { FOLLOW_UP_TYPES } from './tables/history.js';
 export * from './tables/index.js';
 export * from './team/roles.js';

@@ -10,6 +10,7 @@ import {
 import { findLookalikes } from '../store/lookalikes.js';
 import { getTeam } from '../store/meta.js';
 import {
+  countNextUp,
   countPeople,
   listIds,
   listPeople,
@@ -70,14 +71,20 @@ async function duplicatesOf(tx, values, before, now) {
 }
 
 export function peopleQueries({ store, clock, memberId }) {
-  const context = () => ({ memberId, today: localDay(clock.now()) });
+  const listing = (read) => (filters, page) =>
+    store.read(async (tx) => {
+      const { country } = (await getTeam(tx)).organisation;
+      return read(tx, filters, { memberId, today: localDay(clock.now()), country }, page);
+    });
   return {
     /** Each record carries `unsent`: 'pending', 'failed' or null. `filters.kind` is required. */
-    list: (filters, page) => store.read((tx) => listPeople(tx, filters, context(), page)),
-    /** `{rows, nextOffset}`, and with the first page `matching` and `total`. */
-    page: (filters, offset = 0) => store.read((tx) => readPage(tx, filters, context(), offset)),
-    count: (filters) => store.read((tx) => countPeople(tx, filters, context())),
-    ids: (filters) => store.read((tx) => listIds(tx, filters, context())),
+    list: listing(listPeople),
+    /** From an offset: `{rows, nextOffset}`, and with the first page `matching` and `total`. */
+    page: listing(readPage),
+    count: listing(countPeople),
+    /** `{overdue, today, newlyAssigned}` */
+    nextUp: listing(countNextUp),
+    ids: listing(listIds),
     get: (id) => store.read((tx) => getPerson(tx, id)),
     tags: (kinds = KINDS) => store.read((tx) => listTags(tx, kinds)),
     linkedLeads: (contact) => store.read((tx) => linkedLeadsOf(tx, contact)),

@@ -1,21 +1,20 @@
 // Writing people, events and their history, with the columns that lists and checks read.
 import {
-  digitsOf,
   HISTORY_TABLES,
   isOpen,
   looseNameKey,
   phoneTail,
-  plainLine,
+  searchableDigits,
+  searchableWords,
   VERSIONED_TABLES,
 } from '@lead-capture/core';
 import { noteLeftovers } from './leftovers.js';
-import { searchableTags, searchableWords } from './peopleList.js';
+import { searchableTags } from './peopleFilters.js';
 import { insertRows, list, LIST } from './sql.js';
 
 export { HISTORY_TABLES, VERSIONED_TABLES };
 
 function personRow({ doc: person, confirmed }) {
-  const { phone, phone_norm } = person;
   return {
     id: person.id,
     kind: person.deleted_at ? null : person.kind,
@@ -27,11 +26,12 @@ function personRow({ doc: person, confirmed }) {
     event_id: person.event_id,
     due: isOpen(person) ? person.next_follow_up : null,
     flagged: person.possible_duplicate ? 1 : 0,
+    newly_assigned: person.newly_assigned && isOpen(person) ? 1 : 0,
     tags: searchableTags(person.tags),
     words: searchableWords(person),
-    digits: phone ? `${digitsOf(phone_norm)} ${digitsOf(plainLine(phone))}` : '',
+    digits: searchableDigits(person),
     email_norm: person.email_norm,
-    phone_norm,
+    phone_norm: person.phone_norm,
     phone_tail: phoneTail(person),
     loose_name: looseNameKey(person),
     contact_id: person.contact_id,

@@ -26,3 +26,9 @@ export async function insertRows(tx, into, values, toRow = (row) => row) {
     );
   }
 }
+
+/** Joins pieces of SQL, each `[text, ...params]`, into one. */
+export const joinSql = (pieces, operator) => [
+  `(${pieces.map(([text]) => text).join(` ${operator} `)})`,
+  ...pieces.flatMap(([, ...params]) => params),
+];
