@@ -1,4 +1,4 @@
-import { cleanLine, foldSpelling, uniqueIgnoringCase } from '@lead-capture/core';
+import { cleanLine, foldForSearch, uniqueIgnoringCase } from '@lead-capture/core';
 import { useState } from 'react';
 import { Chip, ChipGroup, IconButton, Stack, TextField } from '../design-system';
 import { useDeviceQuery } from '../hooks/device';
@@ -9,7 +9,7 @@ function suggestionsFor(typed, teamTags, chosen) {
   const taken = chosen.map((tag) => tag.toLowerCase());
   return teamTags
     .filter((tag) => !taken.includes(tag.toLowerCase()))
-    .filter((tag) => foldSpelling(tag).includes(foldSpelling(typed)))
+    .filter((tag) => foldForSearch(tag).includes(foldForSearch(typed)))
     .slice(0, MOST_SUGGESTIONS);
 }
 

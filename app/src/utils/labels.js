@@ -1,5 +1,7 @@
 // What users call the values that records store.
-import { labelsOf } from '@lead-capture/core';
+import { foldForSearch, labelsOf } from '@lead-capture/core';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 export const capitalised = (value) => value[0].toUpperCase() + value.slice(1);
 
@@ -10,6 +12,19 @@ export const tonedOptions = (values) =>
 export const memberOptions = (members) =>
   members.map(({ id, display_name }) => ({ value: id, label: display_name }));
 
-export const eventOptions = (events) => events.map(({ id, name }) => ({ value: id, label: name }));
+/** An event's name, with its year when another of `events` shares it, or its day within one year. */
+export function eventLabel({ id, name, start_date }, events) {
+  const folded = foldForSearch(name);
+  const namesakes = events.filter(
+    (other) => other.id !== id && foldForSearch(other.name) === folded,
+  );
+  if (namesakes.length === 0) return name;
+  const year = start_date.slice(0, 4);
+  const sharesYear = namesakes.some((other) => other.start_date.startsWith(year));
+  return `${name} ${sharesYear ? format(parseISO(start_date), 'd MMM yyyy') : year}`;
+}
+
+export const eventOptions = (events) =>
+  events.map((event) => ({ value: event.id, label: eventLabel(event, events) }));
 
 export const FIELD_LABELS = labelsOf('people');

@@ -1,4 +1,4 @@
-import { foldAccents } from '@lead-capture/core';
+import { foldForSearch } from '@lead-capture/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RadioMark } from './Icon';
@@ -8,8 +8,8 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 const SEARCHABLE_FROM = 9;
-
-const fold = (text) => foldAccents(text).trim();
+// Enough for every country. A team's tags have no such bound.
+const MOST_SHOWN = 250;
 
 function radioProps(checked) {
   return { role: 'radio', 'aria-checked': checked, trailing: <RadioMark checked={checked} /> };
@@ -19,7 +19,8 @@ function radioProps(checked) {
 export function OptionSheet({ options, value, onSelect, onClose, ...sheet }) {
   const [search, setSearch] = useState('');
   const isChoice = value !== undefined;
-  const matches = options.filter((option) => fold(option.label).includes(fold(search)));
+  const typed = foldForSearch(search);
+  const matches = options.filter((option) => foldForSearch(option.label).includes(typed));
 
   function close() {
     setSearch('');
@@ -41,7 +42,7 @@ export function OptionSheet({ options, value, onSelect, onClose, ...sheet }) {
         </Text>
       ) : (
         <View role={isChoice ? 'radiogroup' : undefined}>
-          {matches.map((option) => (
+          {matches.slice(0, MOST_SHOWN).map((option) => (
             <MenuRow
               key={String(option.value)}
               icon={option.icon}
@@ -54,6 +55,7 @@ export function OptionSheet({ options, value, onSelect, onClose, ...sheet }) {
           ))}
         </View>
       )}
+      {matches.length > MOST_SHOWN ? <Text color="muted">Search to find the others.</Text> : null}
     </Sheet>
   );
 }

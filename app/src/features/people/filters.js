@@ -1,19 +1,35 @@
 // A list's filters are the device's. A choice is one `{name, value}` of them that can be on or off.
 import { INTERESTS, STATUSES } from '@lead-capture/core';
-import { capitalised } from '../../utils/labels';
+import { formatDay } from '../../utils/format';
+import { capitalised, eventLabel } from '../../utils/labels';
 
 const DUE_LABELS = { overdue: 'Overdue', today: 'Due today', none: 'No next step' };
-const TAKES_MANY = ['statuses', 'interests'];
+const TAKES_MANY = ['statuses', 'interests', 'due'];
+// Choosing one of these ends its rival. No lead is both unassigned and somebody's, and the counts
+// of who is next each stand for a list of their own.
+const RIVALS = {
+  unassigned: 'assigneeId',
+  assigneeId: 'unassigned',
+  newlyAssigned: 'due',
+  due: 'newlyAssigned',
+};
 
 const LABELS = {
   mine: () => 'Mine',
   flagged: () => 'Possible duplicate',
+  newlyAssigned: () => 'Newly assigned',
   due: (when) => DUE_LABELS[when],
   statuses: capitalised,
   interests: capitalised,
   unassigned: () => 'Unassigned',
   assigneeId: (id, { nameOf }) => nameOf(id) ?? 'Former member',
-  eventId: (id, { events }) => events.find((event) => event.id === id)?.name ?? 'Deleted event',
+  eventId(id, { events }) {
+    const event = events.find((other) => other.id === id);
+    return event ? eventLabel(event, events) : 'Deleted event';
+  },
+  capturedBy: (id, { nameOf }) => `By ${nameOf(id) ?? 'a former member'}`,
+  capturedFrom: (day) => `From ${formatDay(day)}`,
+  capturedTo: (day) => `Up to ${formatDay(day)}`,
   tag: (tag) => tag,
 };
 
@@ -45,7 +61,8 @@ export function filterGroups(kind, known) {
     },
     { title: 'Event', choices: choices('eventId', idsOf(known.events)) },
   ];
-  const groups = kind === 'lead' ? [show, ...pipeline, tag] : [tag, show];
+  const captor = { title: 'Captured by', choices: choices('capturedBy', idsOf(known.members)) };
+  const groups = kind === 'lead' ? [show, ...pipeline, tag, captor] : [tag, show];
   return groups.filter((group) => group.choices.length > 0);
 }
 
@@ -57,11 +74,8 @@ export const isChosen = (filters, { name, value }) => valuesOf(filters, name).in
 export function toggled(filters, choice) {
   const { name, value } = choice;
   const wasChosen = isChosen(filters, choice);
-  if (TAKES_MANY.includes(name)) {
-    const others = valuesOf(filters, name).filter((other) => other !== value);
-    return { ...filters, [name]: wasChosen ? others : [...others, value] };
-  }
-  // No lead is both unassigned and somebody's.
-  const rival = { unassigned: { assigneeId: null }, assigneeId: { unassigned: null } }[name];
-  return { ...filters, ...rival, [name]: wasChosen ? null : value };
+  const others = valuesOf(filters, name).filter((other) => other !== value);
+  const [on, off] = TAKES_MANY.includes(name) ? [[...others, value], others] : [value, null];
+  const rival = RIVALS[name] && { [RIVALS[name]]: null };
+  return { ...filters, ...rival, [name]: wasChosen ? off : on };
 }

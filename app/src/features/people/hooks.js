@@ -1,7 +1,8 @@
 import { IDENTITY_FIELDS } from '@lead-capture/core';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDevice, useDeviceQuery } from '../../hooks/device';
+import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useToday';
 
 const joinPages = ({ pages }) => ({ ...pages[0], rows: pages.flatMap((page) => page.rows) });
@@ -19,6 +20,7 @@ export function usePeoplePages(filters) {
     getNextPageParam: ({ nextOffset }) => nextOffset,
     select: joinPages,
     placeholderData: keepPreviousData,
+    enabled: filters.sort !== undefined,
   });
 
   // A sync interrupts a page that is being read, so the wish for it stands until it is here.
@@ -30,6 +32,29 @@ export function usePeoplePages(filters) {
   }, [isWanted, hasNextPage, isFetching, isError, fetchNextPage, data]);
 
   return { query, loadMore: () => setWish({ filters, beyond: data.rows.length }) };
+}
+
+/** `[sort, setSort]`, as this account last chose it. The sort is undefined until it has been read. */
+export function useRememberedSort(kind) {
+  const device = useDevice();
+  const queryClient = useQueryClient();
+  const name = `sort of ${kind}s`;
+  const key = ['records', name];
+  const { data } = useDeviceQuery(key, async () => (await device.preference(name)) ?? 'newest');
+  const { run } = useAction(async (sort) => {
+    queryClient.setQueryData(key, sort);
+    await device.setPreference(name, sort);
+  });
+  return [data, run];
+}
+
+export function useNextUp(filters) {
+  const others = { ...filters, due: null, newlyAssigned: null };
+  return useDeviceQuery(
+    ['records', 'next up', others, useToday()],
+    (device) => device.people.nextUp(others),
+    { placeholderData: keepPreviousData },
+  ).data;
 }
 
 export const useTagsOf = (kind) =>

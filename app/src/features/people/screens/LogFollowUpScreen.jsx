@@ -1,6 +1,7 @@
-import { FOLLOW_UP_TYPES, fullName, invalidFields, readFollowUp } from '@lead-capture/core';
+import { FOLLOW_UP_TYPES, fullName, invalidFields, isOpen, readFollowUp } from '@lead-capture/core';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
+import { NextDateField } from '../../../components/NextDateField';
 import {
   Button,
   Card,
@@ -18,8 +19,8 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useToday } from '../../../hooks/useToday';
 import { successFeedback } from '../../../native/haptics';
 import { newId } from '../../../native/ids';
+import { formatDay } from '../../../utils/format';
 import { resolverFor } from '../../../utils/resolver';
-import { NextDateField } from '../components/NextDateField';
 import { FOLLOW_UP_LOOKS } from '../labels';
 
 const TYPE_OPTIONS = FOLLOW_UP_TYPES.map((value) => ({ value, ...FOLLOW_UP_LOOKS[value] }));
@@ -29,6 +30,19 @@ function readDoneBy(today, typed) {
   const values = readFollowUp({ ...typed, done_on: typed.done_on ?? today });
   if (values.done_on > today) throw invalidFields({ done_on: 'Choose today or an earlier day.' });
   return values;
+}
+
+/** `planned` is the lead's present next date, which stands while it is still to come. */
+function NextDate({ control, planned }) {
+  const { field, fieldState } = useController({ control, name: 'next_date' });
+  return (
+    <NextDateField
+      placeholder={planned > useToday() ? `Stays ${formatDay(planned)}` : 'None'}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  );
 }
 
 export function LogFollowUpScreen({ route }) {
@@ -107,10 +121,10 @@ export function LogFollowUpScreen({ route }) {
           />
         </Card>
       </Section>
-      {person?.kind === 'lead' ? (
+      {person && isOpen(person) ? (
         <Section title="What comes next">
           <Card>
-            <NextDateField control={control} planned={person.next_follow_up} />
+            <NextDate control={control} planned={person.next_follow_up} />
           </Card>
         </Section>
       ) : null}

@@ -10,10 +10,11 @@ import { ActiveFilters } from '../components/list/ActiveFilters';
 import { BulkActions } from '../components/list/BulkActions';
 import { EmptyList } from '../components/list/EmptyList';
 import { FilterButton } from '../components/list/FilterButton';
+import { NextUp } from '../components/list/NextUp';
 import { PeopleRows } from '../components/list/PeopleRows';
 import { SelectAll } from '../components/list/SelectAll';
 import { SortButton } from '../components/list/SortButton';
-import { usePeoplePages } from '../hooks';
+import { usePeoplePages, useRememberedSort } from '../hooks';
 import { useSelection } from '../useSelection';
 
 const TITLES = { lead: 'Leads', contact: 'Contacts' };
@@ -28,11 +29,12 @@ function PeopleListScreen({ kind, navigation, route }) {
   const known = { ...team, events: useEvents().data ?? [] };
   const [filters, setFilters] = useState({});
   const [search, setSearch] = useState('');
-  const [sort, setSort] = useState('newest');
+  const [sort, setSort] = useRememberedSort(kind);
   const wanted = useMemo(() => ({ ...filters, kind, search, sort }), [filters, kind, search, sort]);
   const { query, loadMore } = usePeoplePages(wanted);
   const selection = useSelection();
   const canSelect = kind === 'lead' && canManage(team.me);
+  const showsNextUp = kind === 'lead' && query.data?.total > 0 && !search;
 
   function showOnly(onlyFilters) {
     setFilters(onlyFilters);
@@ -65,7 +67,7 @@ function PeopleListScreen({ kind, navigation, route }) {
             onPress={() => selection.add([])}
           />
         ) : null}
-        {kind === 'lead' ? <SortButton value={sort} onChange={setSort} /> : null}
+        <SortButton kind={kind} value={sort} onChange={setSort} />
         {filterButton}
       </>
     ),
@@ -106,6 +108,7 @@ function PeopleListScreen({ kind, navigation, route }) {
           onChangeText={setSearch}
           style={styles.search}
         />
+        {showsNextUp ? <NextUp filters={filters} onChange={setFilters} /> : null}
         <ActiveFilters filters={filters} known={known} onChange={setFilters} />
       </Stack>
       <QueryView inset query={query}>

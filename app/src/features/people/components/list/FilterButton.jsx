@@ -3,6 +3,7 @@ import {
   Button,
   Chip,
   ChipGroup,
+  DateField,
   IconButton,
   Row,
   Section,
@@ -49,6 +50,22 @@ function FilterGroup({ title, choices, filters, onChange }) {
   );
 }
 
+function CaptureDays({ filters, onChange }) {
+  const { capturedFrom, capturedTo } = filters;
+  const field = (name) => ({
+    clearable: true,
+    placeholder: 'Any day',
+    value: filters[name],
+    onChange: (day) => onChange({ ...filters, [name]: day }),
+  });
+  return (
+    <>
+      <DateField label="Captured from" maximum={capturedTo} {...field('capturedFrom')} />
+      <DateField label="Captured up to" minimum={capturedFrom} {...field('capturedTo')} />
+    </>
+  );
+}
+
 // Mounted only while the sheet is open, so that tags are not counted at every sync.
 function FilterGroups({ kind, known, ...props }) {
   const tags = useTagsOf(kind);
@@ -84,6 +101,7 @@ export function FilterButton({ matching = 0, ...props }) {
       <IconButton icon="tune-variant" label="Filter" count={count} onPress={() => setOpen(true)} />
       <Sheet visible={isOpen} title={`Filter ${kind}s`} footer={footer} onClose={close}>
         <FilterGroups {...props} />
+        {kind === 'lead' ? <CaptureDays filters={filters} onChange={onChange} /> : null}
       </Sheet>
     </>
   );

@@ -8,10 +8,12 @@ const ORDERS = [
     label: 'Next follow-up',
     icon: 'calendar-clock-outline',
     description: 'Overdue first, then the soonest',
+    onlyFor: 'lead',
   },
+  { value: 'name', label: 'Name', icon: 'sort-alphabetical-ascending' },
 ];
 
-export function SortButton({ value, onChange }) {
+export function SortButton({ kind, value, onChange }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -19,7 +21,7 @@ export function SortButton({ value, onChange }) {
       <OptionSheet
         visible={isOpen}
         title="Sort by"
-        options={ORDERS}
+        options={ORDERS.filter(({ onlyFor = kind }) => onlyFor === kind)}
         value={value}
         onSelect={onChange}
         onClose={() => setOpen(false)}
