@@ -1,4 +1,5 @@
 import { createDevice } from '@lead-capture/device';
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { deleteDatabase, openDatabase } from '../native/database';
 import { newId } from '../native/ids';
@@ -8,8 +9,7 @@ import { forgetStore, rememberStore } from './sessionStore';
 export const useDeviceStore = create(() => ({ device: null, error: null }));
 
 // Opening, closing and erasing take turns: a store must be closed before it is opened again.
-let turns = Promise.resolve();
-const inTurn = (work) => (turns = turns.then(work, work));
+const inTurn = pLimit(1);
 
 async function closeOpenDevice() {
   const { device } = useDeviceStore.getState();

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { upgrade } from './upgrade.js';
 
 // Large pages suit rows of a kilobyte, and the cache holds the list index of 100,000 people. With a
@@ -10,13 +11,8 @@ const SETTINGS = `PRAGMA page_size = 16384; PRAGMA cache_size = -32000;
  * `sql` is `{exec, run, all, close}`.
  */
 export async function openStore(sql) {
-  let queue = Promise.resolve();
-
-  function read(work) {
-    const result = queue.then(() => work(sql));
-    queue = result.catch(() => {});
-    return result;
-  }
+  const inTurn = pLimit(1);
+  const read = (work) => inTurn(work, sql);
 
   const write = (work) =>
     read(async () => {

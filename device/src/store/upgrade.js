@@ -1,24 +1,24 @@
-import { newPerson } from '@lead-capture/core';
+import { blankRecord, VERSIONED_TABLES } from '@lead-capture/core';
 import { MIGRATIONS } from './migrations/index.js';
 import { saveVersions } from './records.js';
 
-const PEOPLE_AT_A_TIME = 1000;
+const ROWS_AT_A_TIME = 1000;
 
-const withDefaults = (person) => person && newPerson(person, { actor: {}, organisation: {} });
-
-/** Saves each person again, which fills new fields and works out every derived column and key. */
-async function resavePeople(tx) {
+/** Saves each record again, which fills new fields and works out every derived column and key. */
+async function resave(tx, table) {
+  const blank = blankRecord(table);
+  const filled = (json) => (json === 'null' ? null : { ...blank, ...JSON.parse(json) });
   for (let lastId = ''; ;) {
     const rows = await tx.all(
-      'SELECT id, doc, confirmed FROM people WHERE id > ? ORDER BY id LIMIT ?',
-      [lastId, PEOPLE_AT_A_TIME],
+      `SELECT id, doc, confirmed FROM ${table} WHERE id > ? ORDER BY id LIMIT ?`,
+      [lastId, ROWS_AT_A_TIME],
     );
     if (rows.length === 0) return;
     const versions = rows.map(({ doc, confirmed }) => ({
-      doc: withDefaults(JSON.parse(doc)),
-      confirmed: confirmed && JSON.stringify(withDefaults(JSON.parse(confirmed))),
+      doc: filled(doc),
+      confirmed: confirmed && JSON.stringify(filled(confirmed)),
     }));
-    await saveVersions(tx, 'people', versions);
+    await saveVersions(tx, table, versions);
     lastId = rows.at(-1).id;
   }
 }
@@ -31,6 +31,6 @@ export async function upgrade(tx) {
   }
   if (version === MIGRATIONS.length) return;
   await tx.exec(MIGRATIONS.slice(version).flat().join(';'));
-  await resavePeople(tx);
+  for (const table of VERSIONED_TABLES) await resave(tx, table);
   await tx.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
 }
