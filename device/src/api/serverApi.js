@@ -74,6 +74,8 @@ export function createServerApi(connection) {
     uploadImage,
     downloadImage,
 
+    deletedPeople: () => call('get', '/people/deleted'),
+
     health: () => call('get', '/health'),
     signUp: (values) => call('post', '/auth/signup', values),
     signIn: (values) => call('post', '/auth/signin', values),

@@ -1,7 +1,7 @@
 import { dealCurrency, fullName, localDay, namesDiffer } from '@lead-capture/core';
+import { holdDeleted } from '../store/deleted.js';
 import { addImage } from '../store/images.js';
 import { getTeam } from '../store/meta.js';
-import { saveConfirmed } from '../store/records.js';
 import { docsOf } from '../store/sql.js';
 import { removeDraft } from './drafts.js';
 import { editableValues, updatePayload, withoutBlanks } from './payloads.js';
@@ -79,6 +79,12 @@ export function peopleActions(parts) {
     return record;
   }
 
+  const restore = (deleted) =>
+    commit(async (tx) => {
+      await holdDeleted(tx, deleted);
+      return act(tx, 'restore', { id: deleted.id });
+    });
+
   return {
     /**
      * Captures a lead or a contact, and gives the record that holds it. `id` is the draft's, which
@@ -99,13 +105,18 @@ export function peopleActions(parts) {
         return mergeWith ? act(tx, 'merge', { id: record.id, other_id: mergeWith }) : record;
       }),
 
-    /** Changes many records or none. `valuesFor(record)` gives each one's new values. */
+    /**
+     * Changes many records or none. `valuesFor(record)` gives each one's new values. Gives how many
+     * were still there to change.
+     */
     updateMany: (ids, valuesFor) =>
       commit(async (tx) => {
+        const found = new Set();
         for (const id of ids) {
           const record = await getPerson(tx, id);
-          if (record) await updateIn(tx, record, valuesFor(record));
+          if (record) found.add((await updateIn(tx, record, valuesFor(record))).id);
         }
+        return found.size;
       }),
 
     merge: (id, otherId) => commitOne('merge', { id, other_id: otherId }),
@@ -136,14 +147,11 @@ export function peopleActions(parts) {
     /** Gives the function that undoes it. */
     async remove(id) {
       const deleted = await commitOne('delete', { id });
-      return () =>
-        commit(async (tx) => {
-          // A sync may have taken the deleted row off the phone already.
-          const rows = await tx.all('SELECT 1 FROM people WHERE id = ?', [id]);
-          if (rows.length === 0) await saveConfirmed(tx, 'people', [deleted]);
-          return act(tx, 'restore', { id });
-        });
+      return () => restore(deleted);
     },
+
+    /** Takes a record from the list of the `deleted`. */
+    restore,
 
     /** `done_on` is a calendar day, today by default. `id` makes a second tap harmless. */
     logFollowUp(personId, { type, outcome, done_on, next_date }, { id = newId() } = {}) {

@@ -7,6 +7,7 @@ import {
   newPerson,
   readPerson,
 } from '@lead-capture/core';
+import { listDeleted } from '../store/deleted.js';
 import { findLookalikes } from '../store/lookalikes.js';
 import { getTeam } from '../store/meta.js';
 import {
@@ -86,6 +87,8 @@ export function peopleQueries({ store, clock, memberId }) {
     nextUp: listing(countNextUp),
     ids: listing(listIds),
     get: (id) => store.read((tx) => getPerson(tx, id)),
+    /** What can be restored, given the people of `api.deletedPeople()` if the server was reached. */
+    deleted: (onServer = []) => store.read((tx) => listDeleted(tx, onServer)),
     tags: (kinds = KINDS) => store.read((tx) => listTags(tx, kinds)),
     linkedLeads: (contact) => store.read((tx) => linkedLeadsOf(tx, contact)),
 

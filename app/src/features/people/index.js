@@ -1,6 +1,11 @@
 import { LogFollowUpScreen } from './screens/LogFollowUpScreen';
 import { PersonDetailScreen } from './screens/PersonDetailScreen';
+import { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
 
 export { ContactsScreen, LeadsScreen } from './screens/PeopleListScreen';
 
-export const peopleScreens = { PersonDetail: PersonDetailScreen, LogFollowUp: LogFollowUpScreen };
+export const peopleScreens = {
+  PersonDetail: PersonDetailScreen,
+  LogFollowUp: LogFollowUpScreen,
+  RecentlyDeleted: RecentlyDeletedScreen,
+};

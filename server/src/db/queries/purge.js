@@ -1,7 +1,7 @@
 import { LIMITS } from '@lead-capture/core';
 import { NEXT_SEQ } from './columns.js';
 
-const CUTOFF = `now() - interval '${LIMITS.purgeDays} days'`;
+export const CUTOFF = `now() - interval '${LIMITS.purgeDays} days'`;
 
 export async function findOrganisationsToPurge(session) {
   const rows = await session.system(`

@@ -63,6 +63,12 @@ export function MoreScreen({ navigation }) {
             subtitle={formatCount(members.filter(({ active }) => active).length, 'member')}
             onPress={opens('Team')}
           />
+          <MenuRow
+            icon="delete-restore"
+            title="Recently deleted"
+            subtitle="Restore a lead or a contact"
+            onPress={opens('RecentlyDeleted')}
+          />
           {isOrganiser(me) && (
             <MenuRow
               icon="domain"

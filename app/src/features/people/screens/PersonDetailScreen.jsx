@@ -1,8 +1,6 @@
-import { fullName } from '@lead-capture/core';
 import { useEffect } from 'react';
-import { Button, IconButton, Notice, QueryView, Screen, showToast } from '../../../design-system';
-import { useDevice, usePerson } from '../../../hooks/device';
-import { useAction } from '../../../hooks/useAction';
+import { Button, IconButton, Notice, QueryView, Screen } from '../../../design-system';
+import { usePerson } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { capitalised } from '../../../utils/labels';
 import { PossibleDuplicateCard } from '../../duplicates';
@@ -12,7 +10,10 @@ import { LinkedLeads } from '../components/detail/LinkedLeads';
 import { PersonFields } from '../components/detail/PersonFields';
 import { PipelineFields } from '../components/detail/PipelineFields';
 import { Timeline } from '../components/detail/Timeline';
+import { useDeletion } from '../deletion';
 import { useReachOut } from '../useReachOut';
+
+const DELETED = { icon: 'trash-can-outline', tone: 'neutral', title: 'Moved to Recently deleted' };
 
 function Details({ person, navigation }) {
   const { reachOut, offer } = useReachOut();
@@ -39,7 +40,6 @@ function Details({ person, navigation }) {
 }
 
 export function PersonDetailScreen({ navigation, route }) {
-  const device = useDevice();
   const query = usePerson(route.params.id);
   const person = query.data;
 
@@ -49,25 +49,14 @@ export function PersonDetailScreen({ navigation, route }) {
     if (shownId && shownId !== route.params.id) navigation.setParams({ id: shownId });
   }, [navigation, shownId, route.params.id]);
 
-  const restore = useAction(async (undo, name) => {
-    await undo();
-    showToast(`${name} restored`);
-  });
-  const remove = useAction(async () => {
-    const name = fullName(person);
-    const undo = await device.people.remove(person.id);
-    navigation.goBack();
-    showToast(`${name} deleted`, {
-      action: { label: 'Undo', onPress: () => restore.run(undo, name) },
-    });
-  });
+  const deletion = useDeletion(person);
 
   const go = (screen) => () => navigation.navigate(screen, { personId: person.id });
   const controls = person && {
     actions: (
       <>
         <IconButton icon="pencil-outline" label="Edit" onPress={go('RecordForm')} />
-        <IconButton icon="trash-can-outline" label="Delete" color="danger" onPress={remove.run} />
+        <IconButton icon="trash-can-outline" label="Delete" color="danger" onPress={deletion.run} />
       </>
     ),
     footer: <Button icon="plus" label="Log follow-up" onPress={go('LogFollowUp')} />,
@@ -86,7 +75,7 @@ export function PersonDetailScreen({ navigation, route }) {
       refreshControl={useSyncRefresh()}
       {...controls}
     >
-      <QueryView query={query} empty={gone}>
+      <QueryView query={query} empty={deletion.isDone ? DELETED : gone}>
         {() => <Details person={person} navigation={navigation} />}
       </QueryView>
     </Screen>
