@@ -15,9 +15,9 @@ export function visibleTo(memberId, { people, members }) {
   }
   const isReport = (id) => me.role === 'manager' && reportsToMe(id);
   return people.filter(
-    ({ owner_id, assignee_id, former_assignee_id }) =>
+    ({ owner_id, assignee_id, former_assignee_id, former_owner_id }) =>
       [owner_id, assignee_id].includes(me.id) ||
-      [owner_id, assignee_id, former_assignee_id].some(isReport),
+      [owner_id, assignee_id, former_assignee_id, former_owner_id].some(isReport),
   );
 }
 
@@ -40,7 +40,7 @@ const rowsOf = (table, columns) => `(
 ) AS ${table}`;
 
 const HOLDINGS = `SELECT ${[
-  rowsOf('people', 'id, owner_id, assignee_id, former_assignee_id'),
+  rowsOf('people', 'id, owner_id, assignee_id, former_assignee_id, former_owner_id'),
   rowsOf('members', 'id, role, manager_id, active'),
   rowsOf('images', 'id, person_id'),
   rowsOf('events', 'id'),

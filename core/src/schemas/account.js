@@ -1,5 +1,5 @@
 // Account and team forms. The screens give these to react-hook-form; the server reads bodies with them.
-import { object, string, ValidationError } from 'yup';
+import { number, object, string, ValidationError } from 'yup';
 import { LIMITS } from '../limits.js';
 import { brokenRule, invalidFields } from '../refusal.js';
 import { ROLES } from '../team/roles.js';
@@ -73,6 +73,17 @@ export const memberChangeSchema = object({
     .nullable()
     .test('id', 'The manager must be a UUID.', (value) => value == null || isId(value)),
 });
+
+const count = (label) => {
+  const message = `${label} must be a count.`;
+  return number()
+    .typeError(message)
+    .required(message)
+    .integer(message)
+    .min(0, message)
+    .max(1e9, message);
+};
+export const unfinishedSchema = object({ drafts: count('drafts'), unsent: count('unsent') });
 
 /** The tidied values of `input`, or a refusal that lists each problem by field. */
 export function readForm(schema, input) {

@@ -49,6 +49,7 @@ export const people = {
     deal_value_cents: { label: 'Deal value', read: field.amount('The deal value'), leadOnly: true },
     deal_currency: { read: field.currency, leadOnly: true },
     owner_id: {},
+    former_owner_id: { derived: true },
     assignee_id: { label: 'Assignee', read: field.id('The assignee'), leadOnly: true },
     former_assignee_id: { derived: true },
     next_follow_up: {

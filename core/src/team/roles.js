@@ -25,3 +25,23 @@ export function possibleManagers(member, members) {
   const team = teamOf(member, members);
   return members.filter((other) => other.active && canManage(other) && !team.has(other.id));
 }
+
+/** Who captured a record. It has another owner once they have deleted their account. */
+export const captorOf = (person) => person.former_owner_id ?? person.owner_id;
+
+/**
+ * What deleting `member`'s account comes to. Their records go to `heir`, the longest-standing other
+ * organiser. The last member takes the organisation along, and a sole organiser must hand over first.
+ */
+export function planLeaving(member, members) {
+  const colleagues = members.filter(({ id, active }) => active && id !== member.id);
+  const heir = colleagues.find(isOrganiser);
+  const isLast = colleagues.length === 0;
+  return { heir, isLast, mustHandOver: !heir && !isLast };
+}
+
+/** Those who report to `member`, as they will stand once `member` manages nobody. */
+export const reportsMovedUp = (member, members) =>
+  members
+    .filter(({ manager_id }) => manager_id === member.id)
+    .map((report) => ({ ...report, manager_id: member.manager_id }));

@@ -10,6 +10,11 @@ const withVersionOnly = ({ record, ...result }) => ({
   record: record && { id: record.id, version: record.version },
 });
 
+// Noting a sync is a write, so one that closely follows another is left out.
+const NOTE_SYNC_EVERY_MS = 20_000;
+const isWorthNoting = ({ account, actor }) =>
+  account.is_idle || Date.now() - new Date(actor.last_synced_at) > NOTE_SYNC_EVERY_MS;
+
 export function recordsController(db) {
   /** Runs `work` for a device: checks the revision that it last saw, and answers with the new one. */
   async function forDevice(transaction, req, res, work) {
@@ -17,9 +22,7 @@ export function recordsController(db) {
       await checkHistory(session, req.get(HEADERS.revision));
       return { result: await work(session), session };
     });
-    if (session.account.is_idle || !session.actor.last_synced_at) {
-      await db.asSystem((system) => noteSync(system, session));
-    }
+    if (isWorthNoting(session)) await db.asSystem((system) => noteSync(system, session));
     res.set(HEADERS.revision, session.organisation.revision);
     return result;
   }

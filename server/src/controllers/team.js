@@ -2,6 +2,7 @@ import { listMembers, readInviteCode } from '../db/queries/team.js';
 import { showIdentity } from '../services/identity.js';
 import * as members from '../services/members.js';
 import * as organisations from '../services/organisations.js';
+import { noteUnfinished, withUnfinishedTotals } from '../services/unfinished.js';
 
 export function teamController(db, throttle) {
   const enter = (req, service) =>
@@ -32,10 +33,15 @@ export function teamController(db, throttle) {
 
     async listMembers(req, res) {
       const team = await db.read(req.token, async (session) => ({
-        members: await listMembers(session),
+        members: (await listMembers(session)).map(withUnfinishedTotals),
         invite_code: await readInviteCode(session),
       }));
       res.json(team);
+    },
+
+    async noteUnfinished({ token, params, body }, res) {
+      await db.write(token, (session) => noteUnfinished(session, params.id, body));
+      res.status(204).end();
     },
 
     async changeMember({ token, params, body }, res) {

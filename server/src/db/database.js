@@ -3,7 +3,7 @@ import { Refusal } from '@lead-capture/core';
 import { hashToken } from '../services/secrets.js';
 import { openEngine } from './engines/index.js';
 import { migrate } from './migrate.js';
-import { endedAsRemoved } from './queries/accounts.js';
+import { whyEnded } from './queries/accounts.js';
 import { prepared } from './queries/prepared.js';
 import { Session } from './session.js';
 
@@ -49,7 +49,7 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
       ]);
       if (identity) return new Session(tx, { ...identity, tokenHash });
       await tx.exec("SET LOCAL crm.reach = 'system'");
-      throw signedOut({ removed: await endedAsRemoved(new Session(tx), tokenHash) });
+      throw signedOut(await whyEnded(new Session(tx), tokenHash));
     }
     return run(begin, work, { snapshot: !writing });
   }

@@ -27,6 +27,7 @@ export function apiRoutes(db, { log, signUpsPerHour }) {
     .get('/account', signedIn, accounts.show)
     .patch('/account', signedIn, formBody, accounts.changeProfile)
     .post('/account/password', signedIn, formBody, accounts.changePassword)
+    .put('/account/phones/:id', signedIn, formBody, team.noteUnfinished)
     .delete('/account', signedIn, accounts.remove)
 
     .post('/orgs', signedIn, formBody, team.create)

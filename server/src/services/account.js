@@ -1,4 +1,4 @@
-import { isOrganiser, profileSchema, readForm, teamOf } from '@lead-capture/core';
+import { planLeaving, profileSchema, readForm, teamOf } from '@lead-capture/core';
 import { deleteAccountRow, endSessionsAsRemoved, renameAccount } from '../db/queries/accounts.js';
 import * as team from '../db/queries/team.js';
 import { retire, saveMembers } from './members.js';
@@ -13,18 +13,16 @@ export async function changeProfile(session, body) {
 async function leaveOrganisation(session) {
   const members = await team.listMembers(session);
   const leaver = members.find(({ id }) => id === session.account.id);
-  const colleagues = members.filter((member) => member.active && member !== leaver);
-  if (colleagues.length === 0) return team.deleteOrganisation(session);
+  const { heir, isLast } = planLeaving(leaver, members);
+  if (isLast) return team.deleteOrganisation(session);
 
-  const heir = colleagues.find(isOrganiser);
   if (heir) {
     await team.handOverRecords(session, leaver.id, heir.id);
-    const seesChange = (manager) =>
-      manager.role === 'manager' &&
-      [leaver, heir].some(({ id }) => teamOf(manager, members).has(id));
+    const seesHeir = (manager) =>
+      manager.role === 'manager' && teamOf(manager, members).has(heir.id);
     await team.renewScopes(
       session,
-      colleagues.filter(seesChange).map(({ id }) => id),
+      members.filter(seesHeir).map(({ id }) => id),
     );
   }
   // With no heir this refuses: the organisation would be left without an organiser.
@@ -35,7 +33,7 @@ async function leaveOrganisation(session) {
 export async function deleteAccount(session) {
   const { id } = session.account;
   // First, so that a join that is under way either ends before the look-up below or fails.
-  await endSessionsAsRemoved(session, id);
+  await endSessionsAsRemoved(session, id, { deleted: true });
   await deleteAccountRow(session, id);
   for (const orgId of await team.findMemberships(session, id)) {
     if (await session.enterOrganisation(orgId)) await leaveOrganisation(session);

@@ -75,9 +75,11 @@ export async function changePassword(db, throttle, token, body) {
   );
 }
 
+/** A code from the server's command has no giver but its own account. */
 export async function issueResetCode(session, accountId) {
   const code = newCode();
-  return { code, expires_at: await accounts.saveResetCode(session, accountId, hashToken(code)) };
+  const stored = { codeHash: hashToken(code), giverId: session.account?.id ?? accountId };
+  return { code, expires_at: await accounts.saveResetCode(session, accountId, stored) };
 }
 
 async function signInWithCode(db, { email, code, password }) {

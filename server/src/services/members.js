@@ -7,10 +7,11 @@ import {
   memberChangeSchema,
   possibleManagers,
   readForm,
+  reportsMovedUp,
   teamOf,
   timelineEntry,
 } from '@lead-capture/core';
-import { detachAccount, endSessionsAsRemoved, voidResetCodes } from '../db/queries/accounts.js';
+import { detachAccount, endSessionsAsRemoved, keepResetCodesFrom } from '../db/queries/accounts.js';
 import { saveRecords } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
 import * as team from '../db/queries/team.js';
@@ -33,12 +34,13 @@ function scopeOf(member, members) {
 export async function saveMembers(session, members, changed) {
   const before = new Map(members.map((member) => [member.id, member]));
   const after = [...new Map([...before, ...changed.map((member) => [member.id, member])]).values()];
-  if (!after.some(isActiveOrganiser)) {
+  const organiserIds = after.filter(isActiveOrganiser).map(({ id }) => id);
+  if (organiserIds.length === 0) {
     throw brokenRule('sole_organiser', 'Make someone else an organiser first.');
   }
   // A code that a former organiser gave out would still let them into someone else's account.
-  if (after.filter(isActiveOrganiser).length < members.filter(isActiveOrganiser).length) {
-    await voidResetCodes(session, session.organisation.id);
+  if (organiserIds.length < members.filter(isActiveOrganiser).length) {
+    await keepResetCodesFrom(session, organiserIds);
   }
   const rescoped = after.filter(
     (member) => !isDeepStrictEqual(scopeOf(before.get(member.id), members), scopeOf(member, after)),
@@ -50,11 +52,6 @@ export async function saveMembers(session, members, changed) {
   );
   await publish(session, everyone(after));
 }
-
-const reportsMovedUp = (member, members) =>
-  members
-    .filter(({ manager_id }) => manager_id === member.id)
-    .map((report) => ({ ...report, manager_id: member.manager_id }));
 
 async function findForOrganiser(session, memberId) {
   requireOrganiser(session);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   brokenRule,
+  isOrganiser,
   joinSchema,
   normalisePhone,
   organisationChangeSchema,
@@ -87,5 +88,7 @@ export async function renewInviteCode(session) {
   requireOrganiser(session);
   const code = newCode();
   await team.saveInviteCode(session, code);
+  const members = await team.listReportingLines(session);
+  await publish(session, everyone(members.filter(isOrganiser)));
   return code;
 }

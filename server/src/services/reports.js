@@ -14,28 +14,25 @@ import { notFound, requireManager } from './access.js';
 
 const sum = (groups, name) => groups.reduce((total, group) => total + group[name], 0);
 
+const having = (groups, name, value) => groups.filter((group) => group[name] === value);
+
 const countBy = (groups, name, values) =>
-  Object.fromEntries(
-    values.map((value) => [
-      value,
-      sum(
-        groups.filter((group) => group[name] === value),
-        'count',
-      ),
-    ]),
-  );
+  Object.fromEntries(values.map((value) => [value, sum(having(groups, name, value), 'count')]));
 
 const distinct = (groups, name) => [...new Set(groups.map((group) => group[name]))].sort();
 
-const wonGroups = (groups) => groups.filter(({ status }) => status === 'won');
+/** `[{[name], count}]`, the most first. */
+const rankBy = (groups, name) =>
+  distinct(groups, name)
+    .map((value) => ({ [name]: value, count: sum(having(groups, name, value), 'count') }))
+    .sort((a, b) => b.count - a.count);
+
+const wonGroups = (groups) => having(groups, 'status', 'won');
 
 const wonByCurrency = (groups) =>
   distinct(wonGroups(groups), 'deal_currency').map((currency) => ({
     currency,
-    cents: sum(
-      wonGroups(groups).filter((group) => group.deal_currency === currency),
-      'cents',
-    ),
+    cents: sum(having(wonGroups(groups), 'deal_currency', currency), 'cents'),
   }));
 
 function readRange(query) {
@@ -67,17 +64,11 @@ function readRange(query) {
 export async function pipelineReport(session, query) {
   requireManager(session);
   const groups = await countPipeline(session, readRange(query));
-  const byAssignee = distinct(groups, 'assignee_id').map((assignee_id) => ({
-    assignee_id,
-    count: sum(
-      groups.filter((group) => group.assignee_id === assignee_id),
-      'count',
-    ),
-  }));
   return {
     by_status: countBy(groups, 'status', STATUSES),
-    by_assignee: byAssignee.sort((a, b) => b.count - a.count),
+    by_assignee: rankBy(groups, 'assignee_id'),
     overdue: sum(groups.filter(isOpen), 'past_due'),
+    possible_duplicates: sum(groups, 'flagged'),
     won: wonByCurrency(groups),
   };
 }
@@ -91,13 +82,17 @@ export async function eventReport(session, eventId) {
   const won = wonByCurrency(groups);
   const { cost_cents, currency } = event;
   const won_cents = won.find((total) => total.currency === currency)?.cents ?? 0;
+  const leads = sum(groups, 'count');
   return {
-    leads: sum(groups, 'count'),
+    leads,
+    by_captor: rankBy(groups, 'captor_id'),
+    possible_duplicates: sum(groups, 'flagged'),
     interest: countBy(groups, 'interest', INTERESTS),
     won_count: sum(wonGroups(groups), 'count'),
     won_cents,
     won_elsewhere: won.filter((total) => total.currency !== currency),
     cost_cents,
+    cost_per_lead_cents: leads === 0 ? null : Math.round(cost_cents / leads),
     currency,
     roi_percent:
       cost_cents === 0 ? null : Math.round((10_000 * (won_cents - cost_cents)) / cost_cents) / 100,

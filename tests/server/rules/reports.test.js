@@ -92,6 +92,7 @@ function tally(leads, keyOf, amountOf = () => 1) {
 }
 const withoutZeros = (counts) =>
   Object.fromEntries(Object.entries(counts).filter(([, count]) => count));
+const flagged = (leads) => leads.filter((lead) => lead.possible_duplicate);
 const wonValues = (leads) =>
   tally(
     leads.filter(({ status }) => status === 'won'),
@@ -119,6 +120,7 @@ async function checkPipeline(program, leads, { from, to, today, tz }) {
     ),
     tally(inRange, (lead) => lead.assignee_id),
   );
+  assert.equal(report.possible_duplicates, flagged(inRange).length);
   assert.equal(report.overdue, open.filter(({ next_follow_up: day }) => day && day < today).length);
   assert.deepEqual(
     tally(
@@ -142,6 +144,13 @@ async function checkEvent(program, leads, event) {
   );
   assert.equal(report.won_count, atEvent.filter(({ status }) => status === 'won').length);
   assert.equal(report.won_cents, cents);
+  assert.equal(report.possible_duplicates, flagged(atEvent).length);
+  assert.deepEqual(
+    Object.fromEntries(report.by_captor.map(({ captor_id, count }) => [captor_id, count])),
+    tally(atEvent, (lead) => lead.owner_id),
+  );
+  const each = atEvent.length === 0 ? null : Math.round(event.cost_cents / atEvent.length);
+  assert.equal(report.cost_per_lead_cents, each);
   assert.ok(
     Math.abs(report.roi_percent - (100 * (cents - event.cost_cents)) / event.cost_cents) < 0.01,
   );
@@ -173,6 +182,7 @@ test('both reports equal a plain count over the rows that the reader may see', a
     fate: fc.constantFrom('kept', 'kept', 'deleted', 'merged', 'converted'),
     values: fc.record({
       status: fc.constantFrom(...STATUSES),
+      phone: fc.constantFrom(null, null, '020 7946 0123'),
       interest: fc.constantFrom(null, 'hot', 'warm', 'cold'),
       event_id: fc.constantFrom(null, ...events.map(({ id }) => id)),
       deal_value_cents: fc.nat(),

@@ -48,19 +48,23 @@ export function deleteAccountRow(session, id) {
   return session.system('DELETE FROM accounts WHERE id = $1', [id]);
 }
 
-export async function saveResetCode(session, id, codeHash) {
+export async function saveResetCode(session, id, { codeHash, giverId }) {
   const [{ reset_expires_at }] = await session.system(
-    `UPDATE accounts SET reset_code_hash = $2, reset_expires_at = now() + ${RESET_CODE_LIFE}
+    `UPDATE accounts SET reset_code_hash = $2, reset_code_giver = $3,
+       reset_expires_at = now() + ${RESET_CODE_LIFE}
      WHERE id = $1 RETURNING reset_expires_at`,
-    [id, codeHash],
+    [id, codeHash, giverId],
   );
   return reset_expires_at;
 }
 
-export function voidResetCodes(session, orgId) {
+/** Voids the organisation's codes that neither one of `giverIds` nor the server's command gave. */
+export function keepResetCodesFrom(session, giverIds) {
   return session.system(
-    'UPDATE accounts SET reset_code_hash = NULL WHERE org_id = $1 AND reset_code_hash IS NOT NULL',
-    [orgId],
+    `UPDATE accounts SET reset_code_hash = NULL
+     WHERE org_id = $1 AND reset_code_hash IS NOT NULL
+       AND (reset_code_giver = ANY ($2::uuid[] || id)) IS NOT TRUE`,
+    [session.organisation.id, giverIds],
   );
 }
 
@@ -99,16 +103,21 @@ export const endSessionsOf = (session, accountId, { except = '' } = {}) =>
   endSessionsWhere(session, 'account_id = $1 AND token_hash <> $2', [accountId, except]);
 
 /** Ends the account's sessions in a way that its phones can tell from an expiry. */
-export async function endSessionsAsRemoved(session, accountId) {
+export async function endSessionsAsRemoved(session, accountId, { deleted = false } = {}) {
   const tokenHashes = await endSessionsOf(session, accountId);
-  await session.system('INSERT INTO removed_sessions SELECT unnest($1::text[])', [tokenHashes]);
+  await session.system('INSERT INTO removed_sessions SELECT unnest($1::text[]), $2', [
+    tokenHashes,
+    deleted,
+  ]);
 }
 
-export async function endedAsRemoved(session, tokenHash) {
-  const rows = await session.system('SELECT 1 FROM removed_sessions WHERE token_hash = $1', [
-    tokenHash,
-  ]);
-  return rows.length > 0;
+/** Whether a session ended because its member left the team, and because they deleted the account. */
+export async function whyEnded(session, tokenHash) {
+  const [row] = await session.system(
+    'SELECT account_deleted FROM removed_sessions WHERE token_hash = $1',
+    [tokenHash],
+  );
+  return { removed: Boolean(row), deleted: row?.account_deleted ?? false };
 }
 
 export const endExpiredSessions = (session) => endSessionsWhere(session, 'expires_at < now()');

@@ -24,7 +24,7 @@ export async function clearFlags(session, ids) {
   return session.wide(
     `UPDATE people SET possible_duplicate = false, ${NEXT_SEQ}
      WHERE org_id = $1 AND id = ANY ($2::uuid[])
-     RETURNING owner_id, assignee_id, former_assignee_id`,
+     RETURNING owner_id, assignee_id, former_assignee_id, former_owner_id`,
     [session.organisation.id, ids],
   );
 }

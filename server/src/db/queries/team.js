@@ -52,7 +52,7 @@ export async function findMemberships(session, accountId) {
 
 export function listMembers(session) {
   return session.wide(
-    `SELECT ${columnList('members')}, last_synced_at FROM members WHERE org_id = $1
+    `SELECT ${columnList('members')}, last_synced_at, unfinished FROM members WHERE org_id = $1
      ORDER BY created_at, id`,
     [orgId(session)],
   );
@@ -64,6 +64,14 @@ export function listReportingLines(session) {
     prepared('SELECT id, role, manager_id, active FROM members WHERE org_id = $1'),
     [orgId(session)],
   );
+}
+
+export function saveUnfinished(session, phones) {
+  return session.wide('UPDATE members SET unfinished = $3 WHERE org_id = $1 AND id = $2', [
+    orgId(session),
+    session.actor.id,
+    JSON.stringify(phones),
+  ]);
 }
 
 /** Makes these members' phones pull afresh, because what they may see has changed. */
@@ -85,7 +93,8 @@ export function releaseAssignedLeads(session, memberId) {
 
 export function handOverRecords(session, memberId, heirId) {
   return session.wide(
-    `UPDATE people SET owner_id = $3, ${NEXT_SEQ} WHERE ${THROUGH_ORG} AND owner_id = $2`,
+    `UPDATE people SET owner_id = $3, former_owner_id = coalesce(former_owner_id, $2), ${NEXT_SEQ}
+     WHERE ${THROUGH_ORG} AND owner_id = $2`,
     [orgId(session), memberId, heirId],
   );
 }
