@@ -164,7 +164,7 @@ test('deleting an account gives its records to the organiser and erases the addr
   );
   assert.equal((await ok(organiser, 'GET /sync')).changes.follow_ups.length, 1);
   const page = await ok(mona, `GET /sync?since=${forMona.cursor}`);
-  assert.deepEqual([page.reset, idsOf(page.changes.people)], [true, idsOf(assigned)]);
+  assert.deepEqual(idsOf(page.changes.people), idsOf([owned, ...assigned]));
   assert.deepEqual(await tablesHolding(sam.email), []);
   assert.equal((await call(sam, 'GET /account')).status, 401);
   await ok(anonymous(server), 'POST /auth/signup', {
