@@ -3,6 +3,7 @@ export { dealCurrency } from './actions/leadRules.js';
 export { changesIdentity, newPerson, sameValue } from './actions/revise.js';
 export { Rows } from './actions/rows.js';
 export { timelineEntry } from './actions/timeline.js';
+export { groupOf, timesOf } from './actions/times.js';
 export { parseCard, parseContactCode, readScan } from './cards/index.js';
 export { findDuplicates } from './duplicates/findDuplicates.js';
 export { createMatchIndex, matchKeys, nameKey } from './duplicates/match.js';
@@ -39,3 +40,4 @@ export { foldForSearch, searchableWords, wordPatterns } from './search/words.js'
 export { FOLLOW_UP_TYPES } from './tables/history.js';
 export * from './tables/index.js';
 export * from './team/roles.js';
+export { holdersOf, sightOf } from './team/sight.js';

@@ -19,7 +19,9 @@ export class Refusal extends Error {
   }
 }
 
-export const brokenRule = (code, message) => new Refusal(422, code, message);
+/** `field` names the one field that the rule is about, so that the rest can be sent without it. */
+export const brokenRule = (code, message, field) =>
+  new Refusal(422, code, message, field && { field });
 
 export const invalidFields = (fields) =>
   new Refusal(422, 'invalid', Object.values(fields)[0], { fields });

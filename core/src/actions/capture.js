@@ -6,6 +6,7 @@ import { checkAssignment, wasRemoved, withDealCurrency } from './leadRules.js';
 import { withLink } from './link.js';
 import { mergeInto } from './merge.js';
 import { newPerson } from './revise.js';
+import { notAfterNow } from './times.js';
 
 const captureFields = {
   id: field.required(field.id('id'), 'id is missing.'),
@@ -17,12 +18,6 @@ const captureFields = {
   distinct_from: distinctFrom,
   merge_into_id: field.id('The record to merge into'),
 };
-
-// A device's clock may run ahead, and nothing can have happened later than now. Captures that must
-// take the server's time keep the order of their batch, since a merge keeps the older record.
-function timeOfCapture(claimed, { now, itemsAfter = 0 }) {
-  return claimed && claimed <= now ? claimed : new Date(Date.parse(now) - itemsAfter).toISOString();
-}
 
 // A capture outlives whatever it pointed to while it waited in the outbox.
 function asLead(rows, person, contactId, context) {
@@ -57,7 +52,7 @@ export function capture(rows, payload, context) {
     kind,
     source: meta.source ?? 'manual',
     distinct_from: meta.distinct_from,
-    created_at: timeOfCapture(meta.created_at, context),
+    created_at: notAfterNow(meta.created_at, context),
   });
   const person = kind === 'lead' ? asLead(rows, record, meta.contact_id, context) : record;
   const merged = mergeAsChosen(

@@ -6,7 +6,8 @@ import { withDealCurrency } from './leadRules.js';
 import { contactOf } from './link.js';
 import { readId } from './payload.js';
 import { newPerson, revise } from './revise.js';
-import { pipelineEntries, timelineEntry } from './timeline.js';
+import { declinedEntries, pipelineEntries, timelineEntry } from './timeline.js';
+import { isSuperseded, timed } from './times.js';
 
 const COPIED_FIELDS = [...IDENTITY_FIELDS, 'email_norm', 'phone_norm', 'tags', 'distinct_from'];
 
@@ -17,12 +18,36 @@ const convertFields = {
 };
 
 function asWon(rows, lead, { deal_value_cents, deal_currency }, context) {
-  if (!isOpen(lead)) return lead;
+  if (!isOpen(lead) || isSuperseded(lead, 'status', context)) return lead;
   if (deal_value_cents == null) {
     throw invalidFields({ deal_value_cents: 'Enter the deal value. It can be 0.' });
   }
   const won = { ...lead, status: 'won', deal_value_cents, deal_currency };
-  return withDealCurrency(rows, won, context);
+  return withDealCurrency(rows, { ...won, ...timed(lead, ['status'], context) }, context);
+}
+
+/** The entry for a win at the offered value, unless `lead` is won at it. */
+function unappliedWin(rows, lead, { deal_value_cents, deal_currency }, context) {
+  if (deal_value_cents == null) return [];
+  const win = withDealCurrency(rows, { ...lead, deal_value_cents, deal_currency }, context);
+  const isApplied =
+    lead.status === 'won' &&
+    lead.deal_value_cents === deal_value_cents &&
+    lead.deal_currency === (deal_currency ?? lead.deal_currency);
+  const values = { status: 'won', deal_value_cents, deal_currency: win.deal_currency };
+  return isApplied ? [] : declinedEntries(lead, values, context);
+}
+
+/** What the sender's phone writes to the contact that it made goes to the record `keptId`. */
+const forwardedTo = (keptId, contact, { now }) => ({
+  ...contact,
+  merged_into: keptId,
+  deleted_at: now,
+});
+
+function contactFrom(lead, id, context) {
+  const copied = Object.fromEntries(COPIED_FIELDS.map((name) => [name, lead[name]]));
+  return newPerson({ ...copied, id, kind: 'contact', source: lead.source }, context);
 }
 
 function existingContact(rows, lead, linkTo) {
@@ -32,20 +57,24 @@ function existingContact(rows, lead, linkTo) {
 
 /** `contact_id` is the id for the new contact. `link_to` names an existing one to use instead. */
 export function convert(rows, payload, context) {
-  const lead = rows.liveTargetOf(readId(payload));
+  const id = readId(payload);
+  const lead = rows.targetToAddTo(id);
   const newContactId = readId(payload, 'contact_id');
   const options = field.readFields(convertFields, payload);
+  const isIdFree = !rows.people.has(newContactId);
+  if (!rows.canSee(lead.id)) {
+    const contact = contactFrom(rows.people.get(id), newContactId, context);
+    return {
+      people: isIdFree && !options.link_to ? [forwardedTo(lead.id, contact, context)] : [],
+      timeline_entries: unappliedWin(rows, lead, options, context),
+    };
+  }
   if (lead.kind !== 'lead') throw brokenRule('convert', 'This record is already a contact.');
 
   const existing = existingContact(rows, lead, options.link_to);
-  const isIdFree = !rows.people.has(newContactId);
   if (!existing && !isIdFree) throw brokenRule('id_taken', 'Another record has this id.');
 
-  const copied = Object.fromEntries(COPIED_FIELDS.map((name) => [name, lead[name]]));
-  const contact = newPerson(
-    { ...copied, id: newContactId, kind: 'contact', source: lead.source },
-    context,
-  );
+  const contact = contactFrom(lead, newContactId, context);
   const contactId = existing?.id ?? newContactId;
   // A lead converts once, so a repeat that arrives late cannot win a lead that was reopened.
   const isRepeat = Boolean(lead.converted_at && contactOf(rows, lead));
@@ -58,10 +87,13 @@ export function convert(rows, payload, context) {
   if (!existing) {
     people.push({ ...contact, converted_from: lead.id });
   } else if (isIdFree && !options.link_to) {
-    // Another phone converted first. What this one writes to its own contact goes to that one.
-    people.push({ ...contact, merged_into: contactId, deleted_at: context.now });
+    // Another phone converted first.
+    people.push(forwardedTo(contactId, contact, context));
   }
-  const entries = pipelineEntries(lead, converted, context);
+  const entries = [
+    ...pipelineEntries(lead, converted, context),
+    ...unappliedWin(rows, converted, options, context),
+  ];
   if (!isRepeat) entries.push(timelineEntry(lead, 'conversion', {}, context));
   return { people, timeline_entries: entries, duplicateChecks: existing ? [] : [newContactId] };
 }

@@ -1,20 +1,19 @@
 import { checkMove, isClosed } from '../leads/status.js';
-import { isObject } from '../schemas/fields.js';
-import { IDENTITY_FIELDS, readPerson, withoutLeadFields } from '../schemas/person.js';
-import { fullName } from '../schemas/text.js';
+import { brokenRule } from '../refusal.js';
+import { readPerson, withoutLeadFields } from '../schemas/person.js';
 import { checkAssignment, dealCurrency, withDealCurrency } from './leadRules.js';
 import { withLink } from './link.js';
-import { editedNames, mergeSetEdit, readId, withSeenRecords } from './payload.js';
+import { editedNames, readId, seenValues, withSeenRecords } from './payload.js';
+import { reconcile } from './reconcile.js';
 import { changesIdentity, revise, sameValue } from './revise.js';
-import { pipelineEntries, timelineEntry } from './timeline.js';
+import { declinedEntries, pipelineEntries, replacedEntries } from './timeline.js';
 
-const TYPED_FIELDS = [
-  ...IDENTITY_FIELDS,
-  'event_id',
-  'interest',
-  'deal_value_cents',
-  'next_follow_up',
-];
+function checkDealStands(lead, values, seen) {
+  const isNewValue = values.deal_value_cents != null && !('status' in values);
+  if (!isNewValue || lead.status === 'won' || lead.status === seen.status) return;
+  const message = 'This lead is no longer won, so it takes no deal value.';
+  throw brokenRule('not_won', message, 'deal_value_cents');
+}
 
 function withLeadRules(rows, lead, values, context) {
   const edited = { ...lead, ...values };
@@ -37,11 +36,10 @@ function withLeadRules(rows, lead, values, context) {
 /** Reads the changes to `named`, the record that the editor had open, as changes to `person`. */
 function readChanges(payload, named, person, { organisation }) {
   const { changes } = payload;
-  const wasMerged = named !== person;
   // A record sent back whole repeats values that nobody changed. They must not replace kept ones.
   const asOpened = { ...named, merged_into: null, deleted_at: null };
   const names = editedNames('people', payload, asOpened).filter(
-    (name) => !wasMerged || !sameValue(changes[name], named[name]),
+    (name) => !named.merged_into || !sameValue(changes[name], seenValues(payload, named)[name]),
   );
   // A lead that became part of a contact has no pipeline left. A win is refused, so it is noticed.
   const readsAsLead = named.kind === 'lead' && changes.status !== 'won';
@@ -49,33 +47,27 @@ function readChanges(payload, named, person, { organisation }) {
   return readPerson(changes, { current, country: organisation.country, names });
 }
 
-/** What an edit of a merged record pushed out of the kept one, or could not put there. */
-function lateMergeEntries({ named, person, edited, values }, context) {
-  const displaced = {};
-  for (const name of TYPED_FIELDS.filter((typed) => typed in values)) {
-    const lost = edited[name] === values[name] ? person[name] : values[name];
-    if (lost != null && lost !== edited[name]) displaced[name] = lost;
-  }
-  if ('deal_value_cents' in displaced) {
-    displaced.deal_currency =
-      person.deal_currency ?? dealCurrency({ ...named, ...values }, null, context.organisation);
-  }
-  if (Object.keys(displaced).length === 0) return [];
-  const detail = { name: fullName(named), kind: named.kind, values: displaced };
-  return [timelineEntry(edited, 'merge', detail, context)];
+/** The entry for those of the `typed` values that are not on `person`. */
+function unappliedEntries(rows, { named, person, typed }, names, context) {
+  const values = Object.fromEntries(names.map((name) => [name, typed[name]]));
+  const event = rows.liveEvent(named.event_id);
+  values.deal_currency = dealCurrency({ ...named, ...typed }, event, context.organisation);
+  return declinedEntries(person, values, context);
 }
 
-/** `payload.base` holds the notes and tags that the editor saw, so that others' work is kept. */
 export function edit(rows, payload, context) {
   const id = readId(payload);
-  const person = rows.liveTargetOf(id);
+  const person = rows.targetToAddTo(id);
   const named = rows.people.get(id);
-  const wasMerged = named !== person;
-  const values = readChanges(payload, named, person, context);
-  const seen = { ...(wasMerged && named), ...(isObject(payload.base) && payload.base) };
-  if (values.tags) values.tags = mergeSetEdit(person.tags, seen.tags, values.tags);
-  values.distinct_from = withSeenRecords(person, payload);
+  const isHidden = !rows.canSee(person.id);
+  const typed = readChanges(payload, named, isHidden ? named : person, context);
+  const unapplied = (names) => unappliedEntries(rows, { named, person, typed }, names, context);
+  if (isHidden) return { timeline_entries: unapplied(Object.keys(typed)) };
 
+  const seen = seenValues(payload, named);
+  const { values, superseded } = reconcile('people', person, { typed, seen }, context);
+  values.distinct_from = withSeenRecords(person, payload);
+  if (person.kind === 'lead') checkDealStands(person, values, seen);
   const checked =
     person.kind === 'lead'
       ? withLeadRules(rows, person, values, context)
@@ -83,22 +75,25 @@ export function edit(rows, payload, context) {
   const [linked, ...linkedLeads] = withLink(rows, checked, payload, context);
   const edited = revise(person, linked, context);
 
-  const entries = pipelineEntries(person, edited, context);
-  if (wasMerged) entries.push(...lateMergeEntries({ named, person, edited, values }, context));
-  const sawNotes = seen.notes === undefined || seen.notes === person.notes;
-  if (!sawNotes && !edited.notes.includes(person.notes)) {
-    entries.push(timelineEntry(edited, 'notes', { notes: person.notes }, context));
-  }
+  const leftOut = Object.keys(typed).filter(
+    (name) =>
+      !sameValue(edited[name], typed[name]) && (superseded.includes(name) || edited[name] === null),
+  );
   return {
     people: edited === person ? linkedLeads : [edited, ...linkedLeads],
-    timeline_entries: entries,
+    timeline_entries: [
+      ...pipelineEntries(person, edited, context),
+      ...replacedEntries(person, edited, seen, context),
+      ...unapplied(leftOut),
+    ],
     duplicateChecks: changesIdentity(person, edited) ? [edited.id] : [],
   };
 }
 
 /** "Not a duplicate". The server raises the flag again if a match that was not seen remains. */
 export function dismissDuplicate(rows, payload, context) {
-  const person = rows.liveTargetOf(readId(payload));
+  const person = rows.targetToAddTo(readId(payload));
+  if (!rows.canSee(person.id)) return {};
   const values = { distinct_from: withSeenRecords(person, payload), possible_duplicate: false };
   const [linked, ...linkedLeads] = withLink(rows, { ...person, ...values }, payload, context);
   return {

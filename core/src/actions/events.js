@@ -2,7 +2,8 @@ import { brokenRule, staleVersion } from '../refusal.js';
 import { readEvent } from '../schemas/event.js';
 import { blankRecord } from '../tables/index.js';
 import { isOrganiser } from '../team/roles.js';
-import { editedNames, mergeSetEdit, readId } from './payload.js';
+import { editedNames, readId, seenValues } from './payload.js';
+import { reconcile } from './reconcile.js';
 import { revise } from './revise.js';
 
 function checkOrganiser({ actor }) {
@@ -38,12 +39,10 @@ export function editEvent(rows, payload, context) {
   const event = rows.liveEvent(readId(payload));
   if (!event) throw brokenRule('deleted', 'This event was deleted meanwhile.');
   const names = editedNames('events', payload, event);
-  const values = readEvent(payload.changes, { current: event, names });
-  if (values.tags) values.tags = mergeSetEdit(event.tags, payload.base?.tags, values.tags);
-  if (values.member_ids) {
-    const merged = mergeSetEdit(event.member_ids, payload.base?.member_ids, values.member_ids);
-    values.member_ids = activeAmong(rows, merged);
-  }
+  const typed = readEvent(payload.changes, { current: event, names });
+  const seen = seenValues(payload, event);
+  const { values } = reconcile('events', event, { typed, seen }, context);
+  if (values.member_ids) values.member_ids = activeAmong(rows, values.member_ids);
   return { events: [revise(event, values, context)] };
 }
 

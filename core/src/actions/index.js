@@ -9,6 +9,7 @@ import { createEvent, deleteEvent, editEvent } from './events.js';
 import { logFollowUp } from './followUp.js';
 import { merge } from './merge.js';
 import { remove, restore } from './remove.js';
+import { timesOf } from './times.js';
 
 const ACTIONS = new Map([
   ['people.insert', capture],
@@ -41,7 +42,7 @@ export function runItem(rows, item, context) {
   if (!action)
     throw brokenRule('unknown_item', 'The server does not know this table or operation.');
   if (!isObject(item.payload)) throw brokenRule('invalid', 'The payload must be an object.');
-  return action(rows, item.payload, context);
+  return action(rows, item.payload, { ...context, ...timesOf(item, context) });
 }
 
 /** The ids of the people or the event that an item works on, its main subject first. */

@@ -5,9 +5,14 @@ export const wasRemoved = (rows, memberId) =>
   rows.members.some(({ id, active }) => id === memberId && !active);
 
 export function checkAssignment(rows, assigneeId, actor) {
-  if (!canManage(actor)) throw brokenRule('assign', 'Only a manager can assign a lead.');
+  if (!canManage(actor))
+    throw brokenRule('assign', 'Only a manager can assign a lead.', 'assignee_id');
   if (assigneeId && !assignableMembers(actor, rows.members).some(({ id }) => id === assigneeId)) {
-    throw brokenRule('assign', 'You can assign a lead only to an active member of your team.');
+    throw brokenRule(
+      'assign',
+      'You can assign a lead only to an active member of your team.',
+      'assignee_id',
+    );
   }
 }
 

@@ -39,8 +39,5 @@ export function merge(rows, payload, context) {
   if (ids[0] === ids[1]) throw brokenRule('merge', 'A record cannot be merged with itself.');
   const [first, second] = ids.map((id) => rows.liveTargetOf(id));
   if (first.id === second.id) return {};
-  if (!rows.canSee(first.id) || !rows.canSee(second.id)) {
-    throw brokenRule('merge', "One of the two was merged into a colleague's record meanwhile.");
-  }
   return mergeInto(rows, ...byCapture(first, second), context);
 }

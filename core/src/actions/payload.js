@@ -31,12 +31,5 @@ export function editedNames(table, { changes }, current) {
   return names.filter((name) => editable.includes(name));
 }
 
-/** Applies to `current` only what the editor added to, or removed from, the set that they saw. */
-export function mergeSetEdit(current, seen, edited) {
-  if (!Array.isArray(seen)) return edited;
-  const [before, after] = [new Set(seen), new Set(edited)];
-  return field.uniqueIgnoringCase([
-    ...current.filter((value) => after.has(value) || !before.has(value)),
-    ...edited.filter((value) => !before.has(value)),
-  ]);
-}
+/** The values that an editor started from. With no `base`, their version vouches for `record`. */
+export const seenValues = ({ base }, record) => (field.isObject(base) ? base : record);

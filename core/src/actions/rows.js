@@ -49,10 +49,18 @@ export class Rows {
     return this.keptRecord(id);
   }
 
-  liveTargetOf(id) {
+  /** The live target of work that only adds, which a merge may have put out of the actor's sight. */
+  targetToAddTo(id) {
     const person = this.targetOf(id);
     if (person.deleted_at) throw brokenRule('deleted', 'This record was deleted meanwhile.');
     return person;
+  }
+
+  /** The live target of work that changes it or copies from it. */
+  liveTargetOf(id) {
+    const person = this.targetToAddTo(id);
+    if (this.canSee(person.id)) return person;
+    throw brokenRule('merge', "This record was merged into a colleague's meanwhile.");
   }
 
   /** A live record in sight, or undefined: for references that may have gone meanwhile. */

@@ -1,4 +1,6 @@
-const timeOrder = (followUp) => followUp.done_at + followUp.id;
+// A stored follow-up may be dated after its own arrival, by a clock that ran ahead.
+const timeOrder = ({ done_at, created_at, id }) =>
+  (created_at < done_at ? created_at : done_at) + id;
 
 function step(nextDate, followUp) {
   if (followUp.next_date) return followUp.next_date;

@@ -20,8 +20,12 @@ export function allowedMoves(lead, actor) {
 export function checkMove(lead, status, actor) {
   if (allowedMoves(lead, actor).includes(status)) return;
   if (!isClosed(lead)) {
-    throw brokenRule('status_move', 'An open lead can only be marked qualified, won or lost.');
+    throw brokenRule(
+      'status_move',
+      'An open lead can only be marked qualified, won or lost.',
+      'status',
+    );
   }
   const remedy = canManage(actor) ? 'Reopen it first.' : 'Only a manager can reopen it.';
-  throw brokenRule('status_move', `This lead is already ${lead.status}. ${remedy}`);
+  throw brokenRule('status_move', `This lead is already ${lead.status}. ${remedy}`, 'status');
 }

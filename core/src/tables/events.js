@@ -34,6 +34,7 @@ export const events = {
     },
     tags: people.fields.tags,
     created_by: {},
+    field_times: { derived: true },
     updated_at: { derived: true },
     deleted_at: {},
     version: { derived: true, blank: 1 },

@@ -66,6 +66,7 @@ export const people = {
     possible_duplicate: { derived: true, blank: false },
     distinct_from: { derived: true, blank: [] },
     created_at: {},
+    field_times: { derived: true },
     updated_at: { derived: true },
     deleted_at: {},
     version: { derived: true, blank: 1 },

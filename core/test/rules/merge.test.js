@@ -98,7 +98,7 @@ test('an edit of a merged record goes to the kept one, and what it replaces stay
     [kept.id, kept.company, kept.job_title, kept.notes, kept.tags],
     [older.id, 'Holm', 'Buyer', 'Second', ['a', 'b', 'c']],
   );
-  assert.deepEqual(office.entries('merge')[1].values, { company: 'Tarn' });
+  assert.deepEqual(office.entries('replaced')[0].values, { company: 'Tarn' });
   assert.deepEqual(office.entries('notes'), [{ notes: 'First' }]);
 });
 
@@ -108,7 +108,7 @@ test('an edit of a lead that became part of a contact keeps its text, but cannot
   office.merge(contact, lead);
   const kept = office.edit(lead, { notes: 'Call in May', interest: 'hot', status: 'qualified' });
   assert.deepEqual([kept.notes, kept.interest, kept.status], ['Call in May', null, null]);
-  assert.deepEqual(office.entries('merge')[1].values, { interest: 'hot' });
+  assert.deepEqual(office.entries('declined')[0].values, { interest: 'hot', status: 'qualified' });
   assert.throws(() => office.edit(lead, inStatus('won')), { status: 422 });
 });
 

@@ -17,7 +17,7 @@ const organisation = { id: randomUUID(), country: 'GB', currency: 'EUR' };
 /** Runs actions over one set of rows, a second apart. */
 export function openOffice() {
   const rows = new Rows({ members: [organiser, manager, staff] });
-  let time = Date.parse('2027-03-01T09:00:00Z');
+  let time = Date.parse('2027-05-01T09:00:00Z');
 
   function run(table, op, payload, actor = organiser) {
     const now = new Date((time += 1000)).toISOString();

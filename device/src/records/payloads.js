@@ -5,8 +5,8 @@ const differ = (a, b) => !(isBlank(a) && isBlank(b)) && !sameValue(a, b);
 const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
 
 const TABLES = {
-  people: { fields: personFields, read: readPerson, withBase: ['notes', 'tags'] },
-  events: { fields: eventFields, read: readEvent, withBase: ['member_ids', 'tags'] },
+  people: { fields: personFields, read: readPerson },
+  events: { fields: eventFields, read: readEvent },
 };
 
 /** Blank fields are left out, which halves what a weak link has to carry. */
@@ -24,19 +24,17 @@ export const editableValues = (table, values) =>
 
 /**
  * An update of only the fields that the user changed from `before`, the record as they saw it, so
- * that a colleague's changes to other fields stand. Null when nothing changed.
+ * that a colleague's changes to other fields stand. `base` is what those fields held. Null when nothing changed.
  */
 export function updatePayload(table, before, values, { country }) {
-  const { read, withBase } = TABLES[table];
+  const { read } = TABLES[table];
   const touched = Object.keys(editableValues(table, values)).filter((name) =>
     differ(before[name], values[name]),
   );
   const cleaned = read(values, { current: before, country, names: touched });
   const names = touched.filter((name) => differ(before[name], cleaned[name]));
   if (names.length === 0) return null;
-  const base = pick(
-    before,
-    withBase.filter((name) => names.includes(name)),
-  );
+  // A deal value means something only with the status that it was entered for.
+  const base = pick(before, names.includes('deal_value_cents') ? [...names, 'status'] : names);
   return { id: before.id, changes: pick(cleaned, names), base };
 }

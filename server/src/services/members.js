@@ -8,7 +8,7 @@ import {
   possibleManagers,
   readForm,
   reportsMovedUp,
-  teamOf,
+  sightOf,
   timelineEntry,
 } from '@lead-capture/core';
 import { detachAccount, endSessionsAsRemoved, keepResetCodesFrom } from '../db/queries/accounts.js';
@@ -24,12 +24,6 @@ import { newCode } from './secrets.js';
 
 const isActiveOrganiser = (member) => member.active && isOrganiser(member);
 
-function scopeOf(member, members) {
-  if (!member?.active) return 'nothing';
-  if (isOrganiser(member)) return 'everything';
-  return canManage(member) ? teamOf(member, members) : new Set([member.id]);
-}
-
 /** Stores `changed` over `members`, and resets the phones of all whose scope that alters. */
 export async function saveMembers(session, members, changed) {
   const before = new Map(members.map((member) => [member.id, member]));
@@ -42,9 +36,8 @@ export async function saveMembers(session, members, changed) {
   if (organiserIds.length < members.filter(isActiveOrganiser).length) {
     await keepResetCodesFrom(session, organiserIds);
   }
-  const rescoped = after.filter(
-    (member) => !isDeepStrictEqual(scopeOf(before.get(member.id), members), scopeOf(member, after)),
-  );
+  const [old, fresh] = [sightOf(members), sightOf(after)];
+  const rescoped = after.filter(({ id }) => !isDeepStrictEqual(old.scopeOf(id), fresh.scopeOf(id)));
   await saveRecords(session, 'members', changed);
   await team.renewScopes(
     session,

@@ -10,6 +10,7 @@ import {
   runItem,
   staleVersion,
   subjectsOf,
+  timesOf,
 } from '@lead-capture/core';
 import { findReceipts, saveReceipts } from '../db/queries/receipts.js';
 import { actionContext } from './actionContext.js';
@@ -53,7 +54,7 @@ function applyItem(rows, item, { applied, repeatedSubjects }, context) {
   }
   checkVersion(rows, item, repeatedSubjects);
   rows.apply(runItem(rows, item, context));
-  applied.add(item.id);
+  applied.set(item.id, timesOf(item, context).firstAppliedAt ?? context.now);
 }
 
 /** A follow-up may change its lead, whose new version the sender needs for its next edit. */
@@ -67,9 +68,9 @@ function storedBy(rows, item) {
   };
 }
 
-function resultOf(rows, item, refusal) {
+function resultOf(rows, item, refusal, applied) {
   const id = typeof item?.id === 'string' ? item.id : null;
-  if (!refusal) return { id, status: 200, ...storedBy(rows, item) };
+  if (!refusal) return { id, status: 200, applied_at: applied.get(id), ...storedBy(rows, item) };
   const record = refusal.status === 409 ? subjectOf(rows, item) : undefined;
   return { id, status: refusal.status, record, error: refusal };
 }
@@ -87,7 +88,7 @@ export async function pushItems(session, items) {
   );
   const rows = await loadRows(session, identified);
 
-  const applied = new Set(receipts);
+  const applied = new Map(receipts);
   const repeatedSubjects = new Set(
     identified.filter(({ id }) => receipts.has(id)).flatMap(subjectsOf),
   );
@@ -97,12 +98,12 @@ export async function pushItems(session, items) {
     return attempt(() => applyItem(rows, item, { applied, repeatedSubjects }, inBatch)).refusal;
   });
 
-  const newlyApplied = [...applied].filter((id) => !receipts.has(id));
+  const newlyApplied = [...applied].filter(([id]) => !receipts.has(id));
   if (newlyApplied.length > 0) {
     await saveReceipts(session, newlyApplied);
     await storeRows(session, rows);
   }
-  return items.map((item, index) => resultOf(rows, item, refusals[index]));
+  return items.map((item, index) => resultOf(rows, item, refusals[index], applied));
 }
 
 export async function mergePeople(session, id, otherId) {

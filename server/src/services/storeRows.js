@@ -1,23 +1,17 @@
-import { RECORD_TABLES } from '@lead-capture/core';
-import {
-  moveHistory,
-  saveDepartures,
-  saveRecords,
-  untagEvents,
-  visibleIds,
-} from '../db/queries/records.js';
+import { holdersOf, RECORD_TABLES, sameValue, sightOf } from '@lead-capture/core';
+import { moveHistory, saveDepartures, saveRecords, untagEvents } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
 import { everyone, watchersOf } from './audience.js';
 import { settleFlags } from './duplicateFlags.js';
 
-const holderOf = (person) => person.assignee_id ?? person.former_assignee_id;
+const isHeldAnew = (before, after) => !sameValue(holdersOf(before), holdersOf(after));
 
 function historyMoves(rows, revised) {
   const merges = rows.moves.map(({ from }) => ({ from, to: rows.keptRecord(from).id }));
   // A record that enters someone's scope must bring its whole timeline, however old.
   const arrivals = revised
     .filter(({ after }) => !after.deleted_at)
-    .filter(({ before, after }) => before.deleted_at || before.assignee_id !== after.assignee_id)
+    .filter(({ before, after }) => before.deleted_at || isHeldAnew(before, after))
     .map(({ after }) => ({ from: after.id, to: after.id }));
   return [...merges, ...arrivals];
 }
@@ -33,14 +27,16 @@ export async function storeRows(session, rows) {
   const revised = people
     .map((after) => ({ before: rows.stored(after.id), after }))
     .filter(({ before }) => before);
-  const handedOn = revised.filter(
-    ({ before, after }) => holderOf(before) && holderOf(before) !== holderOf(after),
-  );
+  const handedOn = revised.filter(({ before, after }) => isHeldAnew(before, after));
   const events = rows.changes('events');
   await moveHistory(session, historyMoves(rows, revised));
   await saveDepartures(
     session,
-    handedOn.map(({ before }) => ({ person_id: before.id, member_id: holderOf(before) })),
+    handedOn.flatMap(({ before, after }) =>
+      holdersOf(before)
+        .filter((id, place) => id && id !== holdersOf(after)[place])
+        .map((member_id) => ({ person_id: before.id, member_id })),
+    ),
   );
   await untagEvents(
     session,
@@ -58,7 +54,8 @@ export async function storeRows(session, rows) {
   const { members } = rows;
   await publish(session, events.length > 0 ? everyone(members) : watchersOf(touched, members));
 
-  const handedOnIds = handedOn.map(({ after }) => after.id);
-  const stillVisible = await visibleIds(session, handedOnIds);
-  handedOnIds.filter((id) => !stillVisible.has(id)).forEach((id) => rows.hiddenIds.add(id));
+  const { canSee } = sightOf(members);
+  for (const { after } of handedOn) {
+    if (!canSee(session.actor.id, after)) rows.hiddenIds.add(after.id);
+  }
 }

@@ -90,6 +90,7 @@ test('a pulled record can be sent back whole, as an edit or as a new record', as
       email_norm: email,
       version: 2,
       updated_at: record.updated_at,
+      field_times: { email: record.updated_at },
     });
 
     const copy = await staff.create({ ...pulled, id: randomUUID() });
@@ -221,8 +222,9 @@ test('two merges of one pair end with the older record, which takes late work', 
   );
 
   const kept = await outsider.find(older);
-  assert.deepEqual([kept.tags, kept.company, kept.job_title], [['a', 'b'], 'Tarn', 'Buyer']);
-  const { follow_ups } = (await outsider.get('/sync')).changes;
+  assert.deepEqual([kept.tags, kept.company, kept.job_title], [['a', 'b'], 'Tarn', null]);
+  const { follow_ups, timeline_entries } = (await outsider.get('/sync')).changes;
+  assert.deepEqual(timeline_entries.at(-1).detail, { values: { job_title: 'Buyer' } });
   assert.deepEqual(follow_ups.map(({ outcome }) => outcome).sort(), ['After', 'Before']);
   assert.equal(await organiser.find(newer), undefined);
 });

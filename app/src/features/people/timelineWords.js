@@ -25,6 +25,10 @@ function displacedText(values, { nameOf, eventOf }) {
     .join('\n');
 }
 
+const dealText = (deal) => formatMoney(deal.deal_value_cents, deal.deal_currency);
+
+const unknownEntry = () => ({ icon: 'update', title: 'Update the app to read this entry' });
+
 const APP_ENTRIES = {
   status: ({ from, to, deal_value_cents, deal_currency }) => ({
     icon: STATUS_ICONS[to],
@@ -40,6 +44,22 @@ const APP_ENTRIES = {
   merge: ({ name, kind, values }, known) => ({
     icon: 'call-merge',
     title: `Merged with the ${kind} ${name}`,
+    text: displacedText(values, known),
+  }),
+  deal_value: ({ from, to }) => ({
+    icon: 'cash-edit',
+    title: to.deal_value_cents === null ? 'Deal value removed' : `Deal value now ${dealText(to)}`,
+    text: `Was ${dealText(from)}`,
+  }),
+  replaced: ({ values }, known) => ({
+    icon: 'history',
+    title: 'Replaced by another change',
+    text: displacedText(values, known),
+  }),
+  declined: ({ values }, known) => ({
+    icon: 'tray-remove',
+    tone: 'warning',
+    title: 'Entered, but not applied',
     text: displacedText(values, known),
   }),
   notes: ({ notes }) => ({ icon: 'note-edit-outline', title: 'Earlier notes', text: notes }),
@@ -86,7 +106,7 @@ export function timelineItems(person, entries, { nameOf, eventOf }) {
     tone: 'neutral',
     ...(entry.isFollowUp
       ? followUpWords(entry, person)
-      : APP_ENTRIES[entry.type](entry.detail, known)),
+      : (APP_ENTRIES[entry.type] ?? unknownEntry)(entry.detail, known)),
     meta: meta(
       entry.isFollowUp ? formatDay(entry.done_on) : formatTime(entry.at),
       entry.author_id,

@@ -1,16 +1,24 @@
 import { prepared } from './prepared.js';
 
+/** Gives, by id, when each of the items that were applied was. */
 export async function findReceipts(session, itemIds) {
   const rows = await session.own(
-    'SELECT item_id FROM receipts WHERE item_id = ANY ($1::text[]) AND member_id = $2 AND org_id = $3',
+    'SELECT item_id, applied_at FROM receipts WHERE item_id = ANY ($1::text[]) AND member_id = $2 AND org_id = $3',
     [itemIds, session.actor.id, session.organisation.id],
   );
-  return new Set(rows.map(({ item_id }) => item_id));
+  return new Map(rows.map(({ item_id, applied_at }) => [item_id, applied_at]));
 }
 
-export function saveReceipts(session, itemIds) {
+/** `receipts` are `[item id, time]`. */
+export function saveReceipts(session, receipts) {
   return session.wide(
-    prepared('INSERT INTO receipts (org_id, member_id, item_id) SELECT $1, $2, unnest($3::text[])'),
-    [session.organisation.id, session.actor.id, itemIds],
+    prepared(`INSERT INTO receipts (org_id, member_id, item_id, applied_at)
+      SELECT $1, $2, * FROM unnest($3::text[], $4::timestamptz[])`),
+    [
+      session.organisation.id,
+      session.actor.id,
+      receipts.map(([id]) => id),
+      receipts.map(([, time]) => time),
+    ],
   );
 }
