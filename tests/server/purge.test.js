@@ -75,3 +75,15 @@ test('the server purges by itself', async () => {
   await until('the record is gone', async () => (await rowsAbout(lead))[0] === 0);
   assert.deepEqual(await rowsAbout(lead), [0, 0, 0]);
 });
+
+test('a deleted record is offered for 30 days, whether or not the purge has run', async () => {
+  const { organiser } = await createTeam(server);
+  const [old, recent] = await save(organiser, newLead(), newLead());
+  await deleteLongAgo(organiser, old, 31);
+  await deleteLongAgo(organiser, recent, 29);
+  const listed = (await ok(organiser, 'GET /people/deleted')).people;
+  assert.deepEqual(
+    listed.map(({ id }) => id),
+    [recent.id],
+  );
+});

@@ -32,7 +32,7 @@ const FILTERS = {
   unassigned: () => ['assignee_id IS NULL'],
   eventId: (id) => ['event_id = ?', id],
   mine: (_, { memberId }) => ['coalesce(assignee_id, owner_id) = ?', memberId],
-  capturedBy: (id) => ['owner_id = ?', id],
+  capturedBy: (id) => ['captor_id = ?', id],
   capturedFrom: (day) => ['created_at >= ?', startOf(day)],
   capturedTo: (day) => ['created_at < ?', startOf(day, 1)],
   due: (whens, { today }) =>

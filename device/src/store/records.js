@@ -1,5 +1,6 @@
 // Writing people, events and their history, with the columns that lists and checks read.
 import {
+  captorOf,
   HISTORY_TABLES,
   isOpen,
   looseNameKey,
@@ -22,6 +23,7 @@ function personRow({ doc: person, confirmed }) {
     status: person.status,
     interest: person.interest,
     owner_id: person.owner_id,
+    captor_id: captorOf(person),
     assignee_id: person.assignee_id,
     event_id: person.event_id,
     due: isOpen(person) ? person.next_follow_up : null,

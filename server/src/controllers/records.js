@@ -1,5 +1,6 @@
 import { HEADERS } from '@lead-capture/core';
 import { noteSync } from '../db/queries/accounts.js';
+import { listDeleted } from '../db/queries/deleted.js';
 import { readImage, storeImage } from '../services/images.js';
 import { checkHistory, pullChanges } from '../services/pull.js';
 import { mergePeople, pushItems } from '../services/push.js';
@@ -37,6 +38,10 @@ export function recordsController(db) {
     async pull(req, res) {
       const work = (session) => pullChanges(session, req.query);
       res.type('json').send(await forDevice(db.read, req, res, work));
+    },
+
+    async listDeleted({ token }, res) {
+      res.json({ people: await db.read(token, listDeleted) });
     },
 
     async merge({ token, params, body }, res) {

@@ -17,7 +17,7 @@ export function apiRoutes(db, { log, signUpsPerHour }) {
   const withLargeBody = largeBodies(db);
 
   return Router()
-    .use(['/sync', '/members'], compression({ level: 1 }))
+    .use(['/sync', '/members', '/people'], compression({ level: 1 }))
     .get('/health', healthController(db, log))
 
     .post('/auth/signup', formBody, accounts.signUp)
@@ -41,6 +41,7 @@ export function apiRoutes(db, { log, signUpsPerHour }) {
 
     .get('/sync', signedIn, records.pull)
     .post('/sync/push', signedIn, withLargeBody(pushBody, records.push))
+    .get('/people/deleted', signedIn, records.listDeleted)
     .post('/people/:id/merge', signedIn, formBody, records.merge)
     .post('/images', signedIn, withLargeBody(imageBody, records.uploadImage))
     .get('/images/:id', signedIn, records.showImage)

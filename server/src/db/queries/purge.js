@@ -18,7 +18,7 @@ export async function purgeOldRows(session) {
     `UPDATE people SET contact_id = NULL, ${NEXT_SEQ}
      WHERE org_id = $1 AND deleted_at IS NULL
        AND contact_id IN (SELECT id FROM people WHERE org_id = $1 AND deleted_at < ${CUTOFF})
-     RETURNING owner_id, assignee_id, former_assignee_id`,
+     RETURNING owner_id, assignee_id, former_assignee_id, former_owner_id`,
     params,
   );
   await session.wide(

@@ -1,3 +1,4 @@
+import { captorOf } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef } from 'react';
@@ -31,7 +32,7 @@ export function PeopleRows({ people, filters, selection, onEndReached }) {
     <PersonRow
       person={person}
       assignee={nameOf(person.assignee_id)}
-      captor={person.owner_id === me.id ? null : nameOf(person.owner_id)}
+      captor={captorOf(person) === me.id ? null : nameOf(captorOf(person))}
       eventName={eventOf(person.event_id)?.name}
       today={today}
       selected={selection?.ids?.has(person.id)}
