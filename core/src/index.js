@@ -26,7 +26,7 @@ export { readFollowUp } from './schemas/followUp.js';
 export { emailLink, phoneLink, websiteLink } from './schemas/links.js';
 export { editableAmount, formatAmount, parseAmount } from './schemas/money.js';
 export { IDENTITY_FIELDS, KINDS, personFields, readPerson } from './schemas/person.js';
-export { dialledDigits, isCountry, normalisePhone } from './schemas/phone.js';
+export { dialledDigits, isCountry, needsCountryCode, normalisePhone } from './schemas/phone.js';
 export {
   cleanLine,
   digitsOf,

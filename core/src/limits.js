@@ -4,6 +4,8 @@ export const LIMITS = {
   jobTitle: 200,
   email: 254,
   phone: 60,
+  otherEmails: 10,
+  otherPhones: 10,
   website: 500,
   notes: 4000,
   tag: 60,

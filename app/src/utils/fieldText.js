@@ -1,6 +1,7 @@
 import { formatDay, formatMoney } from './format';
 import { capitalised } from './labels';
 
+const listed = (values) => values.join(', ');
 const member = (id, known) => known.member(id);
 const amount = (minorUnits, known) => formatMoney(minorUnits, known.currency);
 
@@ -18,7 +19,9 @@ const WRITERS = {
   event_id: (id, known) => known.event(id),
   assignee_id: member,
   member_ids: (ids, known) => ids.map((id) => member(id, known)).join(', '),
-  tags: (tags) => tags.join(', '),
+  tags: listed,
+  other_emails: listed,
+  other_phones: listed,
 };
 
 /** A stored value as users read it. `known` is `{member(id), event(id), currency}`. */

@@ -46,7 +46,11 @@ export function capture(rows, payload, context) {
   if (rows.people.has(meta.id)) throw rows.canSee(meta.id) ? staleVersion() : noAccess(meta.id);
 
   const { kind } = meta;
-  const values = readPerson(payload, { current: { kind }, country: context.organisation.country });
+  const values = readPerson(payload, {
+    current: { kind },
+    country: context.organisation.country,
+    wasAccepted: Boolean(meta.created_at),
+  });
   const record = Object.assign(newPerson(values, context), {
     id: meta.id,
     kind,

@@ -9,13 +9,22 @@ const AFTER_A_NAME = /^[^<>[\]@]*(?:@[^<>[\]@,;]*)?[<[]([^<>[\]]*)[>\]][\s.,;]*$
 const BEFORE_A_REMARK = /^(\S+) \([^()@]*\)$/;
 const LABEL = /^[^\s@:]{1,10}(?: [^\s@:]{1,10})? ?: ?/;
 const WRAPPED = /^["'(“„‘«](.*)["')”“’»]$/;
+const MISPLACED_MARK = /^\.|\.\.|\.@|@(?:.*\.)?-|@.*-(?:\.|$)/;
+
+function unescaped(address) {
+  try {
+    return decodeURIComponent(address);
+  } catch {
+    return address;
+  }
+}
 
 /** The bare address in what was typed or pasted, in its own case. */
 export function extractEmail(text) {
   const line = plainLine(text);
   return (AFTER_A_NAME.exec(line)?.[1] ?? line)
     .trim()
-    .replace(/^mailto: ?([^?]*).*$/i, (_, address) => address.replace('%40', '@'))
+    .replace(/^mailto: ?([^?]*).*$/i, (_, address) => unescaped(address))
     .replace(LABEL, '')
     .replace(/ ?@ ?/, '@')
     .replace(/[.,;]$/, '')
@@ -27,3 +36,9 @@ export function extractEmail(text) {
 export const normaliseEmail = (text) => extractEmail(text).toLowerCase() || null;
 
 export const isEmail = (address) => ADDRESS.test(address);
+
+/** A Turkish keyboard's capital İ has no ASCII lower case, so mail to it bounces. */
+export const deliverableForm = (address) => address.replace(/İ/g, 'I').replace(/i\u0307/g, 'i');
+
+/** A dot or a hyphen stands where no mail server takes it. */
+export const wouldBounce = (address) => MISPLACED_MARK.test(address);

@@ -1,4 +1,5 @@
-import { dialledDigits } from './phone.js';
+import { deliverableForm } from './email.js';
+import { dialledDigits, numberToDial } from './phone.js';
 
 const HOST_AND_PATH = /^[^\s/:@?#\\.]+\.[^\s/:@?#\\]+(?::\d+)?(?:[/?#]\S*)?$/;
 
@@ -8,10 +9,11 @@ export function websiteLink(website) {
   return HOST_AND_PATH.test(rest) ? `${scheme.toLowerCase()}://${rest}` : null;
 }
 
-export const emailLink = (email) => `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
+export const emailLink = (email) =>
+  `mailto:${deliverableForm(email).split('@').map(encodeURIComponent).join('@')}`;
 
-/** A number that could not be placed in a country is dialled as it was typed. */
-export function phoneLink({ phone, phone_norm }) {
-  const dialled = dialledDigits(phone);
-  return `tel:${phone_norm === `+${dialled}` ? dialled : phone_norm}`;
+/** `country` serves a number that has no `phone_norm`. One that fits no country is dialled as typed. */
+export function phoneLink({ phone, phone_norm }, country) {
+  const wasPlaced = phone_norm && phone_norm !== `+${dialledDigits(phone)}`;
+  return `tel:${wasPlaced ? phone_norm : numberToDial(phone, country)}`;
 }

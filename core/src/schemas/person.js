@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { fieldsWith, readersOf } from '../tables/index.js';
+import { wouldBounce } from './email.js';
 import * as field from './fields.js';
 import { normalisePhone } from './phone.js';
 
@@ -15,11 +16,21 @@ export const personFields = readersOf('people');
 
 export const distinctFrom = field.setOf('Seen records', LIMITS.distinctFrom, field.id('A record'));
 
+const NOT_A_NUMBER = 'Enter one phone number of 7 to 15 digits.';
+const WOULD_BOUNCE = 'This address would bounce: a dot or a hyphen is out of place.';
+
+/** The entries of a field that `current` does not hold yet. What it holds is never in the way. */
+function freshEntries(value, current) {
+  const held = [current.email, current.phone, current.other_emails, current.other_phones].flat();
+  return [value].flat().filter((entry) => entry && !held.includes(entry));
+}
+
 /**
  * Reads the fields in `names` (all by default) as changes to `current`, and adds the normalised
- * e-mail and phone. A new record's `current` is just its `{kind}`.
+ * e-mail and phone. A new record's `current` is just its `{kind}`. An address that
+ * `wasAccepted` when its owner was still there to ask is not refused for a misplaced dot.
  */
-export function readPerson(input, { current, country, names }) {
+export function readPerson(input, { current, country, names, wasAccepted }) {
   let phoneNorm = null;
 
   function checkWhole(values, unreadable) {
@@ -30,7 +41,17 @@ export function readPerson(input, { current, country, names }) {
     }
     if (values.phone && !unreadable.phone) {
       phoneNorm = normalisePhone(values.phone, country);
-      if (!phoneNorm) problems.phone = 'Enter one phone number of 7 to 15 digits.';
+      if (!phoneNorm) problems.phone = NOT_A_NUMBER;
+    }
+    const has = (name, isWrong) =>
+      values[name]?.length > 0 &&
+      !unreadable[name] &&
+      freshEntries(values[name], current).some(isWrong);
+    if (has('other_phones', (phone) => !normalisePhone(phone, country))) {
+      problems.other_phones = NOT_A_NUMBER;
+    }
+    for (const name of wasAccepted ? [] : ['email', 'other_emails']) {
+      if (has(name, wouldBounce)) problems[name] = WOULD_BOUNCE;
     }
     if (current.kind === 'contact') {
       for (const name of PIPELINE_FIELDS.filter((pipelineField) => values[pipelineField] != null)) {

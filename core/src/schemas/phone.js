@@ -1,4 +1,5 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry } from 'libphonenumber-js';
+import { parse, placeAfterExitCode, placeInternational, placeWithoutPlus } from './phonePlacing.js';
 import { digitsOf, plainLine } from './text.js';
 
 const FEWEST_DIGITS = 7;
@@ -13,6 +14,8 @@ const PARTS = /^(\D*)(\d(?:[\d )[\]./_·•\u2010-\u2015\u2212\u30fc-]|\((?=[\d 
 const MORE_DIGITS_UNLABELLED = /^[,;:*~\\] ?\d/;
 const MISREAD_DIGIT = /^[oilsb|]+\d/i;
 const LAST_LETTER_MISREAD = /\d[oilsb|]$/i;
+// Mexico's old 1, Argentina's 9 and Brazil's ninth digit are written by some and left out by others.
+const OPTIONAL_MOBILE_DIGIT = /^(\+52)1(?=\d{10}$)|^(\+54)9(?=\d{10}$)|^(\+55\d\d)9(?=[6-9]\d{7}$)/;
 
 export const isCountry = isSupportedCountry;
 
@@ -40,18 +43,11 @@ export const dialledDigits = (text) => dial(splitNumber(text));
 /** The digits that follow the number itself, or ''. */
 export const extensionOf = (text) => digitsOf(splitNumber(text).rest);
 
-const parse = (digits, options) =>
-  parsePhoneNumberFromString(digits, { ...options, extract: false });
-
-function place(parts, defaultCountry) {
-  const usual = parse(dial(parts), { defaultCountry });
-  // A leading 00 may be part of the country's own way to dial abroad, such as Australia's 0011.
-  if (startsWithExitCode(parts) && !usual?.isValid()) {
-    const asDialledThere = parse(digitsOf(parts.number), { defaultCountry });
-    if (asDialledThere?.isValid()) return asDialledThere;
-  }
-  // The length is checked first, because that is far cheaper and nearly always enough.
-  return usual?.isPossible() || usual?.isValid() ? usual : undefined;
+function place(parts, country) {
+  if (parts.hasPlus) return placeInternational(dial(parts));
+  return startsWithExitCode(parts)
+    ? placeAfterExitCode(parts.number, dial(parts), country)
+    : placeWithoutPlus(parts.number, country);
 }
 
 /** "022 2345 6789/90" lists a second line by its last digits. */
@@ -62,10 +58,11 @@ function placeFirstLine(parts, defaultCountry) {
   return first.nationalNumber.length >= DIGITS_OF_A_WHOLE_LINE ? first : undefined;
 }
 
-/** E.164 as read in `country`, or null. A number that fits no plan keeps its 7 to 15 digits. */
-export function normalisePhone(text, country) {
+/** `{norm, isPlaced, dialled}`, or null when the text is not one number. */
+function readNumber(text, country) {
   const parts = splitNumber(text);
-  const digits = digitsOf(dial(parts));
+  const dialled = dial(parts);
+  const digits = digitsOf(dialled);
   const hasSecondNumber = digitsOf(parts.rest).length >= FEWEST_DIGITS;
   if (digits.length < FEWEST_DIGITS || hasSecondNumber || parts.isMisread) return null;
 
@@ -73,11 +70,31 @@ export function normalisePhone(text, country) {
   const region = code && isSupportedCountry(code) ? code : undefined;
   const placed = placeFirstLine(parts, region) ?? place(parts, region);
   // A comma after a whole number dials an extension. After part of one, it is a slip.
-  if (MORE_DIGITS_UNLABELLED.test(parts.rest) && !placed?.isValid()) return null;
-  const number = placed?.number ?? `+${digits}`;
-  const { length } = digitsOf(number);
-  return length >= FEWEST_DIGITS && length <= MOST_DIGITS ? number : null;
+  const isWhole = () => digits.length >= DIGITS_OF_A_WHOLE_LINE || placed?.isValid();
+  if (MORE_DIGITS_UNLABELLED.test(parts.rest) && !isWhole()) return null;
+  const norm = placed?.number ?? `+${digits}`;
+  const { length } = digitsOf(norm);
+  if (length < FEWEST_DIGITS || length > MOST_DIGITS) return null;
+  return { norm, isPlaced: Boolean(placed), dialled };
 }
+
+/** E.164 as read in `country`, or null. A number that fits no plan keeps its 7 to 15 digits. */
+export const normalisePhone = (text, country) => readNumber(text, country)?.norm ?? null;
+
+/** What to dial: a number that could not be placed in a country stays as it was typed. */
+export function numberToDial(text, country) {
+  const number = readNumber(text, country);
+  return number?.isPlaced ? number.norm : dialledDigits(text);
+}
+
+/** True for a number that is accepted, but has no country code and is not one of `country`. */
+export function needsCountryCode(text, country) {
+  const number = readNumber(text, country);
+  return Boolean(number) && !number.isPlaced && !number.dialled.startsWith('+');
+}
+
+/** Equal for the normalised numbers that reach one phone. */
+export const lineOf = (norm) => norm.replace(OPTIONAL_MOBILE_DIGIT, '$1$2$3');
 
 /** Whether `typed`, dialled inside the country of the E.164 number `target`, reaches it. */
 export function reachesAtHome(typed, target) {

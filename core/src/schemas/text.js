@@ -67,4 +67,17 @@ export const foldSpelling = (text) => foldAccents(text).replace(/([aou])e/g, '$1
 
 export const digitsOf = (text) => (text ?? '').replace(/\D/g, '');
 
-export const fullName = (person) => [person.first_name, person.last_name].filter(Boolean).join(' ');
+const EAST_ASIAN =
+  /^[\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\uf900-\ufaff\u{20000}-\u{3134f}]+$/u;
+// Katakana alone spells a foreign name, which keeps its own order.
+const KATAKANA = /^[\u30a0-\u30ff]+$/;
+
+/** Written in Chinese, Japanese or Korean characters, which need no spaces between names. */
+export const isEastAsian = (text) => EAST_ASIAN.test(text);
+
+/** Chinese, Japanese and Korean names put the family name first. */
+export function fullName({ first_name, last_name }) {
+  if (!first_name || !last_name) return first_name || last_name || '';
+  const joined = last_name + first_name;
+  return isEastAsian(joined) && !KATAKANA.test(joined) ? joined : `${first_name} ${last_name}`;
+}

@@ -1,9 +1,12 @@
 import { INTERESTS, STATUSES } from '../leads/status.js';
 import { LIMITS } from '../limits.js';
-import { extractEmail, isEmail } from '../schemas/email.js';
+import { deliverableForm, extractEmail, isEmail } from '../schemas/email.js';
 import * as field from '../schemas/fields.js';
 
-const emailText = field.text('The e-mail address', LIMITS.email, extractEmail);
+const emailText = field.text('The e-mail address', LIMITS.email, (typed) =>
+  deliverableForm(extractEmail(typed)),
+);
+const phoneText = field.text('The phone number', LIMITS.phone);
 const notesText = field.paragraphs('Notes', LIMITS.notes);
 
 function readEmail(value) {
@@ -34,8 +37,18 @@ export const people = {
     },
     email: { label: 'E-mail', read: readEmail, onCard: true },
     email_norm: { derived: true },
-    phone: { label: 'Phone', read: field.text('The phone number', LIMITS.phone), onCard: true },
+    phone: { label: 'Phone', read: phoneText, onCard: true },
     phone_norm: { derived: true },
+    other_emails: {
+      label: 'Other e-mails',
+      read: field.setOf('Other e-mail addresses', LIMITS.otherEmails, readEmail),
+      blank: [],
+    },
+    other_phones: {
+      label: 'Other phones',
+      read: field.setOf('Other phone numbers', LIMITS.otherPhones, phoneText),
+      blank: [],
+    },
     website: { label: 'Website', read: field.text('The website', LIMITS.website), onCard: true },
     notes: { label: 'Notes', read: (value) => notesText(value) ?? '', blank: '' },
     tags: {

@@ -29,6 +29,59 @@ test('a pasted e-mail address gives the bare address', () => {
   assert.equal(read({ email: 'O’Neil+fair@müller.example' }).email, "O'Neil+fair@müller.example");
 });
 
+test('an address is stored in a form that can be delivered', () => {
+  assert.equal(read({ email: 'mailto:rory%2Bexpo@fen.example' }).email, 'rory+expo@fen.example');
+  assert.equal(read({ email: 'mailto:100%@fen.example' }).email, '100%@fen.example');
+  assert.equal(read({ email: 'SELİN@DERMAK.EXAMPLE' }).email_norm, 'selin@dermak.example');
+});
+
+test('an address that would bounce is refused, unless it is saved already', () => {
+  const locals = ['rory..keane', '.rory', 'rory.'].map((local) => `${local}@fen.example`);
+  for (const email of [...locals, 'rory@-fen.example', 'rory@mail.fen-.example']) {
+    assert.deepEqual(
+      problems(() => read({ email })),
+      ['email'],
+      email,
+    );
+    assert.deepEqual(
+      problems(() => read({ other_emails: [email] })),
+      ['other_emails'],
+      email,
+    );
+    const readSaved = (options) => core.readPerson({ ...VALID, email }, options).email;
+    assert.equal(readSaved({ current: { kind: 'lead', email } }), email);
+    assert.equal(readSaved({ current: { kind: 'lead' }, wasAccepted: true }), email);
+  }
+  assert.equal(read({ email: 'r.-k-@xn--bcher-kva.example' }).email, 'r.-k-@xn--bcher-kva.example');
+});
+
+test('further numbers and addresses are read like the first, and kept as typed', () => {
+  const values = read({
+    other_phones: [' 020 7946 0123', '', '020 7946 0123'],
+    other_emails: ['Noor <Noor@holm.example>', 'noor@holm.example'],
+  });
+  assert.deepEqual(values.other_phones, ['020 7946 0123']);
+  assert.deepEqual(values.other_emails, ['Noor@holm.example']);
+  assert.deepEqual(
+    problems(() => read({ other_phones: ['12345'], other_emails: ['noor'] })).sort(),
+    ['other_emails', 'other_phones'],
+  );
+});
+
+test('Chinese, Japanese and Korean names are shown family name first', () => {
+  const names = [
+    ['晓岚', '欧阳'],
+    ['さくら', '森川'],
+    ['서윤', '한'],
+    ['ジョン', 'スミス'],
+    ['Lin', '王'],
+  ];
+  assert.deepEqual(
+    names.map(([first_name, last_name]) => core.fullName({ first_name, last_name })),
+    ['欧阳晓岚', '森川さくら', '한서윤', 'ジョン スミス', 'Lin 王'],
+  );
+});
+
 test('what is not one address is refused, not guessed', () => {
   for (const email of [
     'noor',

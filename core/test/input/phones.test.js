@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getCountries, getExampleNumber } from 'libphonenumber-js';
 import examples from 'libphonenumber-js/mobile/examples';
-import { normalisePhone, phoneLink } from '../../src/index.js';
+import { needsCountryCode, normalisePhone, phoneLink } from '../../src/index.js';
 
 const LONDON = '+442079460123';
 
@@ -107,7 +107,48 @@ test('what is not one whole number is refused, not guessed', () => {
   readsAll(unreadable.map((typed) => [typed, 'GB', null]));
 });
 
-test('a number that could not be placed is dialled as typed', () => {
-  assert.equal(phoneLink({ phone: '020 7946 0123 x4', phone_norm: LONDON }), `tel:${LONDON}`);
-  assert.equal(phoneLink({ phone: '555 0123', phone_norm: '+5550123' }), 'tel:5550123');
+test('a country code without its plus gets no second one', () => {
+  readsAll([
+    ['49 171 3920045', 'DE', '+491713920045'],
+    ['491713920045', 'GB', '+491713920045'],
+    ['44 (0)20 7946 0812', 'DE', '+442079460812'],
+    ['447700900123', 'GB', '+447700900123'],
+    ['1-212-555-0147', 'DE', '+12125550147'],
+    ['33 1 99 00 12 34', 'US', '+33199001234'],
+    ['49 99123-4567', 'BR', '+5549991234567'],
+    ['171 3920045', 'DE', '+491713920045'],
+    ['98765 43210', 'IN', '+919876543210'],
+  ]);
+});
+
+test("a country's own exit code is read before the usual one", () => {
+  readsAll([
+    ['0011 353 22 12345', 'AU', '+3532212345'],
+    ['001 415 555 0134', 'AU', '+14155550134'],
+    ['001 44 20 7946 0123', 'TH', LONDON],
+    ['0081 90 1234 5678', 'KR', '+819012345678'],
+  ]);
+});
+
+test("another country's national number gets a hint and no code, and is dialled as typed", () => {
+  const outcome = (phone, country) => [
+    phoneLink({ phone, phone_norm: normalisePhone(phone, country) }),
+    needsCountryCode(phone, country),
+  ];
+  for (const [phone, country, link, hint] of [
+    ['(415) 555-0134', 'GB', 'tel:4155550134', true],
+    ['(207) 555-0134', 'GB', 'tel:2075550134', true],
+    ['(212) 555-0147', 'DE', 'tel:2125550147', true],
+    ['352-555-0147', 'FR', 'tel:3525550147', true],
+    ['06 12 34 56 78', 'GB', 'tel:0612345678', true],
+    ['98765 43210', 'US', 'tel:9876543210', true],
+    ['555 0123', 'GB', 'tel:5550123', true],
+    ['020 7946 0123 x4', 'GB', `tel:${LONDON}`, false],
+    ['07700 900123', 'GB', 'tel:+447700900123', false],
+    ['44 20 7946 0123', 'GB', `tel:${LONDON}`, false],
+    ['+999 1234 5678', 'GB', 'tel:+99912345678', false],
+  ]) {
+    assert.deepEqual(outcome(phone, country), [link, hint], phone);
+  }
+  assert.equal(phoneLink({ phone: '020 7946 0123' }, 'GB'), `tel:${LONDON}`);
 });
