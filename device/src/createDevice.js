@@ -8,30 +8,12 @@ import { outboxReview } from './records/outboxReview.js';
 import { peopleActions } from './records/peopleActions.js';
 import { peopleQueries } from './records/peopleQueries.js';
 import { reports } from './records/reports.js';
+import { claimStore } from './store/claimStore.js';
+import { tidyUp } from './store/expiry.js';
 import { keepOnlyUnsent } from './store/formerMember.js';
-import { getMeta, getTeam, setMeta, updateTeam } from './store/meta.js';
+import { getMeta, getTeam, setMeta } from './store/meta.js';
 import { openStore } from './store/openStore.js';
-import { pruneSettled } from './store/outbox.js';
 import { createScheduler } from './sync/scheduler.js';
-
-// How old a backup may be for this phone to make up for all that it lacks.
-const RESEND_WINDOW_MS = 60 * 24 * 60 * 60 * 1000;
-
-/**
- * An outbox sent with someone else's token would credit them, or another team, with its leads. The
- * same address under a new id is the same person, whose account a restored backup did not have.
- */
-async function claimStore(tx, member, organisation) {
-  const team = await getMeta(tx, 'team');
-  if (team) {
-    const owner = team.members.find(({ id }) => id === team.memberId);
-    if (owner.email !== member.email || team.organisation.id !== organisation.id) {
-      throw new Error('The data on this phone belongs to another account.');
-    }
-    if (owner.id === member.id) return;
-  }
-  await updateTeam(tx, { memberId: member.id, organisation, members: [member] });
-}
 
 /**
  * One account's phone, without its screens. It holds no module state, so a test can run many.
@@ -48,14 +30,12 @@ export async function createDevice({
   adapter,
   openSocket = openLiveSocket,
 }) {
-  const store = await openStore(sql);
-  await store.write(async (tx) => {
-    await claimStore(tx, member, organisation);
-    await pruneSettled(tx, new Date(clock.now() - RESEND_WINDOW_MS).toISOString());
-  });
-
   const listeners = new Set();
   const emit = (event) => listeners.forEach((listener) => listener(event));
+  const store = await openStore(sql, { onDamage: (error) => emit({ type: 'damaged', error }) });
+  await store.write((tx) => claimStore(tx, member, organisation));
+  await tidyUp(store, clock.now());
+
   const api = createServerApi({
     serverUrl,
     token,
@@ -99,9 +79,9 @@ export async function createDevice({
     setPreference: (name, value) => store.write((tx) => setMeta(tx, `preference ${name}`, value)),
 
     /**
-     * Events by `type`: records (with `fromServer` after a pull), drafts, status, conflict (with
-     * `label`), noAccess, and signedOut (with `removed` when the member has left the team). Gives
-     * the function that unsubscribes.
+     * Events by `type`: records (with `fromServer` after a pull), synced, drafts, status, conflict
+     * (with `label`), noAccess, damaged (with `error`), and signedOut (with `removed` when the member
+     * has left the team). Gives the function that unsubscribes.
      */
     subscribe(listener) {
       listeners.add(listener);

@@ -2,14 +2,13 @@ import { NO_ACCESS_MESSAGE } from '@lead-capture/core';
 import { AppState } from 'react-native';
 import { showToast } from '../design-system';
 import { watchConnection } from '../native/network';
+import { useDeviceStore } from '../stores/deviceStore';
 import { expireSession } from '../stores/sessionStore';
 import { refresh } from './queryClient';
 
 const REACTIONS = {
-  records({ fromServer }) {
-    ['records', 'drafts', 'status'].forEach(refresh);
-    if (fromServer) refresh('server');
-  },
+  records: () => ['records', 'drafts', 'status'].forEach(refresh),
+  synced: () => refresh('server'),
   drafts: () => refresh('drafts'),
   status: () => refresh('status'),
   conflict: ({ label }) =>
@@ -18,6 +17,7 @@ const REACTIONS = {
     }),
   noAccess: () => showToast(NO_ACCESS_MESSAGE, { type: 'error' }),
   signedOut: expireSession,
+  damaged: ({ error }) => useDeviceStore.setState({ error }),
 };
 
 /** Ties the device to the screens, the network and the app's focus. Gives the function that unties it. */

@@ -6,6 +6,7 @@ import { isSignedOut, NetworkError } from './errors.js';
 
 export const TIMEOUT_MS = 15_000;
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT', 'ERR_CANCELED'];
+const STATUS = { noRoom: 507, networkSignIn: 511 };
 
 export const headerOf = (response, name) => response.headers[name.toLowerCase()];
 
@@ -18,17 +19,18 @@ function errorBody({ data, config }) {
   }
 }
 
+const explainStranger = ({ status }) =>
+  status >= 500 && status !== STATUS.networkSignIn
+    ? `The server is down or restarting (error ${status} from a proxy).`
+    : 'Something other than your server answered, such as a Wi-Fi sign-in page.';
+
 // A Wi-Fi sign-in page or a proxy can answer with any status. Only our server's word counts.
 function checkAnswer(response) {
-  if (!headerOf(response, HEADERS.server)) {
-    throw new NetworkError(
-      'Something other than your server answered, such as a Wi-Fi sign-in page.',
-    );
-  }
+  if (!headerOf(response, HEADERS.server)) throw new NetworkError(explainStranger(response));
   if (response.status < 300) return response;
   const error = errorBody(response);
-  if (response.status >= 500 || !error?.code) {
-    throw new NetworkError('The server has a problem. Try again soon.', { answered: true });
+  if ((response.status >= 500 && response.status !== STATUS.noRoom) || !error?.code) {
+    throw new NetworkError('The server has a problem.', { answered: true });
   }
   const { code, message, ...details } = error;
   throw new Refusal(response.status, code, message, details);

@@ -1,4 +1,5 @@
-import { addImage, imageData, trimImages } from '../store/images.js';
+import { expireImages } from '../store/expiry.js';
+import { cacheImage, imageData } from '../store/images.js';
 import { picturesOf } from '../store/pictures.js';
 
 /** Card images as base64: from the phone when it has them, else fetched once and kept. */
@@ -7,18 +8,10 @@ export function cards({ store, api, clock, newId }) {
 
   async function download(path, personId) {
     const data = await api.downloadImage(path);
+    const now = clock.now();
     await store.write(async (tx) => {
-      // The record may have left the phone while its image was on the way.
-      const holders = await tx.all('SELECT 1 FROM people WHERE id = ?', [personId]);
-      if (holders.length === 0) return;
-      const about = {
-        person_id: personId,
-        holder_id: personId,
-        label: '',
-        created_at: clock.now().toISOString(),
-      };
-      await addImage(tx, { id: newId(), ...about, path, state: 'cached', data });
-      await trimImages(tx, 'cached');
+      await cacheImage(tx, personId, { id: newId(), path, data, created_at: now.toISOString() });
+      await expireImages(tx, now);
     });
     return data;
   }

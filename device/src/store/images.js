@@ -1,7 +1,6 @@
 // An image's states are an outbox item's (queued, failed, refused), then `sent`; or `cached`.
+import { noteLeftovers } from './leftovers.js';
 import { insertRows } from './sql.js';
-
-const STORED_IMAGES_KEPT = { cached: 300, sent: 1000 };
 
 /** True for an image whose record has not reached the server yet. */
 export const AWAITS_RECORD = `EXISTS (
@@ -20,11 +19,24 @@ export async function nextUpload(tx) {
   return image;
 }
 
-export const markUploaded = (tx, id, path) =>
-  tx.run(
-    "UPDATE images SET state = 'sent', path = ?, attempts = 0, last_error = NULL WHERE id = ?",
+const isOnPhone = async (tx, personId) =>
+  (await tx.all('SELECT 1 FROM people WHERE id = ?', [personId])).length > 0;
+
+export async function markUploaded(tx, id, path) {
+  const [image] = await tx.all(
+    `UPDATE images SET state = 'sent', path = ?, attempts = 0, last_error = NULL
+     WHERE id = ? RETURNING holder_id`,
     [path, id],
   );
+  if (image && !(await isOnPhone(tx, image.holder_id))) await noteLeftovers(tx);
+}
+
+/** Keeps a downloaded image, unless its record left the phone while it was on the way. */
+export async function cacheImage(tx, personId, image) {
+  if (!(await isOnPhone(tx, personId))) return;
+  const about = { person_id: personId, holder_id: personId, label: '', state: 'cached' };
+  await addImage(tx, { ...image, ...about });
+}
 
 /** Of one of `picturesOf`, if the phone has it. */
 export async function imageData(tx, { id = null, path }) {
@@ -33,12 +45,4 @@ export async function imageData(tx, { id = null, path }) {
     path,
   ]);
   return image?.data;
-}
-
-export async function trimImages(tx, state) {
-  await tx.run(
-    `DELETE FROM images WHERE position IN (
-       SELECT position FROM images WHERE state = ? ORDER BY position DESC LIMIT -1 OFFSET ?)`,
-    [state, STORED_IMAGES_KEPT[state]],
-  );
 }

@@ -1,18 +1,26 @@
 import pLimit from 'p-limit';
+import { explainStoreError, isDamaged } from './storeErrors.js';
 import { upgrade } from './upgrade.js';
 
+// The file shrinks as rows are deleted. A new file must be told so before its first write.
 // Large pages suit rows of a kilobyte, and the cache holds the list index of 100,000 people. With a
 // write-ahead log a commit is one flush instead of four. The browser has none, and keeps its journal.
-const SETTINGS = `PRAGMA page_size = 16384; PRAGMA cache_size = -32000;
+export const SETTINGS = `PRAGMA page_size = 16384; PRAGMA auto_vacuum = FULL; PRAGMA cache_size = -32000;
   PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 16000000`;
 
 /**
  * Takes turns on the one SQLite connection, so a read never sees half of a transaction.
  * `sql` is `{exec, run, all, close}`.
  */
-export async function openStore(sql) {
+export async function openStore(sql, { onDamage } = {}) {
   const inTurn = pLimit(1);
-  const read = (work) => inTurn(work, sql);
+
+  const read = (work) =>
+    inTurn(work, sql).catch((cause) => {
+      const error = explainStoreError(cause);
+      if (isDamaged(error)) onDamage?.(error);
+      throw error;
+    });
 
   const write = (work) =>
     read(async () => {
@@ -28,7 +36,7 @@ export async function openStore(sql) {
       }
     });
 
-  await sql.exec(SETTINGS);
+  await read(() => sql.exec(SETTINGS));
   await write(upgrade);
 
   return { read, write, close: () => read(() => sql.close()) };

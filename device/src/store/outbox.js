@@ -12,7 +12,6 @@ export const UNSENT = "('queued', 'failed', 'refused')";
 export const OVERLAID = "('queued', 'failed', 'refused', 'accepted')";
 export const PROBLEMS = "('failed', 'refused', 'denied')";
 
-const SETTLED_ITEMS_KEPT = 20_000;
 const SUBJECTS =
   '(SELECT group_concat(record_id) FROM outbox_subjects WHERE position = outbox.position)';
 
@@ -101,11 +100,11 @@ export const setState = (tx, queue, ids, state, lastError = null) =>
     list(ids),
   ]);
 
-/** Gives the most attempts that any of them has now used. */
-export async function countAttempt(tx, queue, ids, lastError) {
+/** `cost` is 1, or 0 for a free try. Gives the most attempts that any of them has now used. */
+export async function countAttempt(tx, queue, ids, lastError, cost) {
   const rows = await tx.all(
-    `UPDATE ${queue} SET attempts = attempts + 1, last_error = ?,
-       state = CASE WHEN attempts + 1 >= ${MAX_ATTEMPTS} THEN 'failed' ELSE state END
+    `UPDATE ${queue} SET attempts = attempts + ${cost}, last_error = ?,
+       state = CASE WHEN attempts + ${cost} >= ${MAX_ATTEMPTS} THEN 'failed' ELSE state END
      WHERE state = 'queued' AND id IN ${LIST} RETURNING attempts`,
     [lastError, list(ids)],
   );
@@ -125,10 +124,3 @@ export async function settleAccepted(tx, hasArrived) {
   if (items.length > 0) await setState(tx, 'outbox', idsOf(items), 'settled');
   return items.flatMap(({ subjects }) => subjects);
 }
-
-export const pruneSettled = (tx, olderThan) =>
-  tx.run(
-    `DELETE FROM outbox WHERE state = 'settled'
-       AND (created_at < ? OR position <= (SELECT max(position) FROM outbox) - ${SETTLED_ITEMS_KEPT})`,
-    [olderThan],
-  );

@@ -1,5 +1,3 @@
-const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
-
 /** Runs `task` one at a time. A call during a run makes it run once more, and waits for that. */
 export function createLoop(task) {
   let running = null;
@@ -24,30 +22,5 @@ export function createLoop(task) {
       return running;
     },
     idle: () => running,
-  };
-}
-
-/** Calls `retry` after the wait that a number of failed attempts has earned. */
-export function createBackoff(clock, retry) {
-  let timer = null;
-
-  function cancel() {
-    if (timer) clock.clearTimeout(timer);
-    timer = null;
-  }
-
-  return {
-    get isWaiting() {
-      return timer !== null;
-    },
-    wait(attempts) {
-      cancel();
-      const delay = RETRY_DELAYS_MS[Math.min(attempts, RETRY_DELAYS_MS.length) - 1];
-      timer = clock.setTimeout(() => {
-        timer = null;
-        retry();
-      }, delay);
-    },
-    cancel,
   };
 }

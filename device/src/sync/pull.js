@@ -5,7 +5,7 @@ import { createBatchSize } from './batchSize.js';
 const PAGE_SIZE = { most: 2000, least: 25 };
 
 /** Gives `pull()`, which fetches pages until the phone is level with the server. */
-export function createPull({ store, api, clock, newId, emit, onProgress }) {
+export function createPull({ store, api, clock, newId, emit, onReceived }) {
   const size = createBatchSize(clock, PAGE_SIZE);
 
   function fetchPage(since, revisions) {
@@ -13,7 +13,7 @@ export function createPull({ store, api, clock, newId, emit, onProgress }) {
     return size.measure(limit, () => api.pull({ since, limit }, revisions));
   }
 
-  return async function pull() {
+  return async function pull({ onProgress }) {
     const [cursor, revisions] = await store.read(async (tx) => [
       await getMeta(tx, 'cursor'),
       await getRevisions(tx),
@@ -32,7 +32,8 @@ export function createPull({ store, api, clock, newId, emit, onProgress }) {
       const now = clock.now().toISOString();
       const changed = await store.write((tx) => applyPage(tx, page, { isFresh, now, newId }));
       received += page.changes.people.length;
-      onProgress(page.more ? received : null);
+      onProgress();
+      onReceived(page.more ? received : null);
       if (changed) emit({ type: 'records', fromServer: true });
     }
   };

@@ -80,8 +80,9 @@ async function recordAnswers(tx, answers, newId) {
 export function createPush(parts) {
   const { store, api, clock, newId, emit } = parts;
   const size = createBatchSize(clock, BATCH_SIZE);
+  const conflictedIds = new Set();
 
-  async function send({ items, characters, wire, revisions }) {
+  async function send({ items, characters, wire, revisions }, isFree) {
     try {
       const { results, revision } = await size.measure(characters, () => api.push(wire, revisions));
       if (!items.every(({ id }, index) => results?.[index]?.id === id)) {
@@ -89,7 +90,7 @@ export function createPush(parts) {
       }
       return { answers: items.map((item, index) => ({ ...results[index], item })), revision };
     } catch (error) {
-      await chargeFailure(parts, 'outbox', idsOf(items), error);
+      await chargeFailure(parts, 'outbox', idsOf(items), error, { isFree });
       throw error;
     }
   }
@@ -97,20 +98,26 @@ export function createPush(parts) {
   function announce(answers) {
     emit({ type: 'records' });
     if (answers.some(isDenied)) emit({ type: 'noAccess' });
-    const conflict = answers.find(isConflict);
-    if (conflict) emit({ type: 'conflict', label: conflict.item.label });
+    // A conflict is news only once the change has gone in after all.
+    for (const answer of answers) {
+      if (isConflict(answer)) conflictedIds.add(answer.id);
+      else if (answer.status === STATUS.applied && conflictedIds.delete(answer.id)) {
+        emit({ type: 'conflict', label: answer.item.label });
+      }
+    }
   }
 
-  return async function drain() {
+  return async function drain({ isFree, onProgress }) {
     let roundsWithoutProgress = 0;
     while (roundsWithoutProgress < MOST_ROUNDS_WITHOUT_PROGRESS) {
       const batch = await store.read((tx) => nextBatch(tx, size.value));
       if (!batch) return;
-      const { answers, revision } = await send(batch);
+      const { answers, revision } = await send(batch, isFree);
       await store.write(async (tx) => {
         await noteRevision(tx, 'records', revision);
         await recordAnswers(tx, answers, newId);
       });
+      onProgress();
       announce(answers);
       roundsWithoutProgress = answers.every(staysQueued) ? roundsWithoutProgress + 1 : 0;
     }

@@ -1,131 +1,120 @@
-// When to push, pull and upload. Records take turns in one loop; images have their own.
+// When to push, pull and upload. Pushes and pulls take turns in one loop; images have their own.
 import { isHistoryLost } from '../api/errors.js';
 import { countUnsent } from '../records/outboxReview.js';
 import { getMeta } from '../store/meta.js';
 import { MAX_ATTEMPTS, requeueFailed } from '../store/outbox.js';
-import { createBackoff, createLoop } from './loop.js';
-import { createPresence } from './presence.js';
+import { createChangeListener } from './changeListener.js';
+import { createLoop } from './loop.js';
 import { createPull } from './pull.js';
 import { createPush } from './push.js';
 import { resendEverything } from './recovery.js';
+import { createRetriedStep } from './retriedStep.js';
 import { createUploads } from './uploads.js';
 
 export function createScheduler(parts, { openSocket, isSignedIn }) {
   const { store, clock, emit } = parts;
-  const state = {
-    online: false,
-    signedOut: !isSignedIn,
-    syncing: false,
-    received: null,
-    lastError: null,
-  };
+  const state = { online: false, signedOut: !isSignedIn, syncing: false, received: null };
   let isForeground = true;
   let isStopped = false;
-  let pushAttempts = 0;
-  let pullFailures = 0;
 
   const canSync = () => state.online && !state.signedOut && !isStopped;
+  const changes = createLoop(syncChanges);
+  const images = createLoop(syncImages);
   const stepParts = {
     ...parts,
     isOnline: () => state.online,
-    onProgress(received) {
-      pullFailures = 0;
-      update({ received });
-    },
+    onReceived: (received) => update({ received }),
   };
-  const steps = {
-    push: createPush(stepParts),
-    pull: createPull(stepParts),
-    upload: createUploads(stepParts),
-  };
-  const records = createLoop(syncRecords);
-  const images = createLoop(syncImages);
-  // Each wait ends in a sync of records, which finds out whether the server answers again.
-  const backoffs = {
-    push: createBackoff(clock, records.run),
-    pull: createBackoff(clock, records.run),
-    upload: createBackoff(clock, records.run),
-  };
-  // An item that has used up its attempts is out of the way, and holds up no newer one.
-  const isPushWaiting = () => backoffs.push.isWaiting && pushAttempts < MAX_ATTEMPTS;
-  const setPresence = createPresence({ clock, openSocket, onConnect: now, onChanged: records.run });
+  // Each wait ends in a sync of changes, whose pull finds out whether the server answers again.
+  const retried = (create) =>
+    createRetriedStep(create(stepParts), { clock, canSync, onDue: changes.run });
+  const [push, pull, upload] = [createPush, createPull, createUploads].map(retried);
+  const steps = { push, pull, upload };
+  const listener = createChangeListener({
+    clock,
+    openSocket,
+    isWorkStuck: () => Boolean(push.failure || upload.failure),
+    onChanged: changes.run,
+  });
 
-  function update(changes) {
-    Object.assign(state, changes);
-    setPresence(canSync() && isForeground);
+  // An item that has used up its attempts is out of the way, and holds up no newer one.
+  const isPushWaiting = () => Boolean(push.nextTryAt) && !(push.failure.attempts >= MAX_ATTEMPTS);
+  const skipWaits = () => Object.values(steps).forEach((step) => step.skipWait());
+
+  function update(changed) {
+    Object.assign(state, changed);
+    listener.setOn(canSync() && isForeground);
     emit({ type: 'status' });
   }
 
-  /** Gives the step's failure, having arranged the next try. */
-  async function runStep(name) {
-    backoffs[name].cancel();
-    try {
-      await steps[name]();
-      return null;
-    } catch (error) {
-      if (name !== 'upload' && isHistoryLost(error)) throw error;
-      const attempts = name === 'pull' ? ++pullFailures : (error.attempts ?? 1);
-      if (name === 'push') pushAttempts = attempts;
-      if (canSync()) backoffs[name].wait(attempts);
-      return error;
-    }
-  }
-
-  /** The server answers, so what failed for want of an answer goes again. */
-  async function resumeFailed() {
-    if ((await store.read(countUnsent)).failed === 0) return;
-    if (await store.write((tx) => requeueFailed(tx, 'outbox'))) records.run();
-    if (!backoffs.upload.isWaiting) await store.write((tx) => requeueFailed(tx, 'images'));
+  /** The server has just answered, so what waits or has failed need not wait any longer. */
+  async function pushAgain() {
+    const hadFailed = await store.write((tx) => requeueFailed(tx, 'outbox'));
+    if ((hadFailed || push.failure) && (await push.run({ isFree: true }))) changes.run();
   }
 
   async function pushThenPull() {
-    const pushFailure = isPushWaiting() ? null : await runStep('push');
-    if (!canSync()) return pushFailure;
-    const pullFailure = await runStep('pull');
-    if (!pushFailure && !pullFailure) await resumeFailed();
-    images.run();
-    return pushFailure ?? pullFailure;
+    const hasJustFailed = !isPushWaiting() && !(await push.run());
+    if (!canSync() || isHistoryLost(push.failure)) return;
+    if (!(await pull.run())) return;
+    emit({ type: 'synced' });
+    if (!hasJustFailed) await pushAgain();
   }
 
   // Until this is stored the server goes on refusing, so a kill before it loses nothing.
-  async function recoverFrom(error) {
-    if (!isHistoryLost(error)) throw error;
+  async function recoverLostHistory() {
     await store.write(resendEverything);
+    push.failure = pull.failure = null;
     now();
-    return null;
   }
 
-  async function syncRecords() {
+  async function syncChanges() {
     if (!canSync()) return;
     update({ syncing: true });
-    const failure = await pushThenPull()
-      .catch(recoverFrom)
-      .catch((error) => error);
-    update({ syncing: false, received: null, lastError: failure?.message ?? null });
+    try {
+      await pushThenPull();
+      if ([push.failure, pull.failure].some(isHistoryLost)) await recoverLostHistory();
+      else images.run();
+    } catch (error) {
+      pull.failure = error;
+    }
+    update({ syncing: false, received: null });
   }
 
   async function syncImages() {
-    if (canSync() && !backoffs.upload.isWaiting) await runStep('upload');
+    const isWaiting = Boolean(upload.nextTryAt);
+    const wasToldToWait = upload.failure?.details?.retry_after;
+    if (!canSync() || (isWaiting && (pull.failure || wasToldToWait))) return;
+    await upload.run({ isFree: isWaiting, withFailed: !pull.failure });
+    update({});
   }
 
   async function now() {
-    Object.values(backoffs).forEach((backoff) => backoff.cancel());
-    await records.run();
+    skipWaits();
+    await changes.run();
   }
 
-  async function idle() {
-    while (records.idle() || images.idle()) await (records.idle() ?? images.idle());
+  function trouble() {
+    const [name, step] = Object.entries(steps).find(([, { failure }]) => failure) ?? [];
+    return {
+      failedStep: name ?? null,
+      lastError: step?.failure.message ?? null,
+      nextTryAt: step?.nextTryAt ?? null,
+    };
   }
 
   return {
-    /** "Sync now": skips any wait. Resolves when records are done; a failure shows in `status`. */
+    /** "Sync now": skips any wait. Resolves when changes are done; a failure shows in `status`. */
     now,
+
     /** Resolves when no request is under way. */
-    idle,
+    async idle() {
+      while (changes.idle() || images.idle()) await (changes.idle() ?? images.idle());
+    },
 
     /** After a save. A wait that failures have earned still holds, or saving would use up attempts. */
     soon() {
-      if (!isPushWaiting()) records.run();
+      if (!isPushWaiting()) changes.run();
     },
 
     setOnline(online) {
@@ -146,20 +135,21 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
     },
 
     /**
-     * `{pending, failed, online, signedOut, syncing, received, lastSyncedAt, lastError}`.
-     * `received` counts records during a pull of several pages.
+     * `{pending, failed, online, signedOut, syncing, received, lastSyncedAt}`, and while a step fails
+     * `{failedStep, lastError, nextTryAt}`. `received` counts records during a pull of several pages.
      */
     status: () =>
       store.read(async (tx) => ({
         ...(await countUnsent(tx)),
         lastSyncedAt: await getMeta(tx, 'lastSyncedAt'),
         ...state,
+        ...trouble(),
       })),
 
     stop() {
       isStopped = true;
-      setPresence(false);
-      Object.values(backoffs).forEach((backoff) => backoff.cancel());
+      listener.setOn(false);
+      skipWaits();
     },
   };
 }

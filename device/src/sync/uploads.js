@@ -1,7 +1,7 @@
-import { markUploaded, nextUpload, trimImages } from '../store/images.js';
-import { noteLeftovers } from '../store/leftovers.js';
+import { expireImages } from '../store/expiry.js';
+import { markUploaded, nextUpload } from '../store/images.js';
 import { getRevisions, noteRevision } from '../store/meta.js';
-import { setState } from '../store/outbox.js';
+import { requeueFailed, setState } from '../store/outbox.js';
 import { chargeFailure } from './attempts.js';
 
 const FINAL_STATUSES = [403, 413, 415, 422];
@@ -14,34 +14,31 @@ async function nextToSend(tx) {
 
 /** Gives `upload()`, which sends each card whose record has arrived. A failure carries its `attempts`. */
 export function createUploads(parts) {
-  const { store, api, emit } = parts;
+  const { store, api, clock, emit } = parts;
 
-  async function send({ id, person_id, side, data, revisions }) {
+  async function send({ id, person_id, side, data, revisions }, isFree) {
     try {
       const { card_image_path, revision } = await api.uploadImage(person_id, data, revisions, side);
       await store.write(async (tx) => {
         await markUploaded(tx, id, card_image_path);
         await noteRevision(tx, 'images', revision);
-        await trimImages(tx, 'sent');
-        const holders = await tx.all(
-          'SELECT 1 FROM images JOIN people ON people.id = holder_id WHERE images.id = ?',
-          [id],
-        );
-        if (holders.length === 0) await noteLeftovers(tx);
+        await expireImages(tx, clock.now());
       });
     } catch (error) {
       if (FINAL_STATUSES.includes(error.status)) {
         await store.write((tx) => setState(tx, 'images', [id], 'refused', error.message));
         return;
       }
-      await chargeFailure(parts, 'images', [id], error);
+      await chargeFailure(parts, 'images', [id], error, { isFree });
       throw error;
     }
   }
 
-  return async function upload() {
+  return async function upload({ isFree, withFailed, onProgress }) {
+    if (withFailed) await store.write((tx) => requeueFailed(tx, 'images'));
     for (let image; (image = await store.read(nextToSend));) {
-      await send(image);
+      await send(image, isFree);
+      onProgress();
       emit({ type: 'status' });
     }
   };

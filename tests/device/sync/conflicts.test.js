@@ -20,7 +20,7 @@ test('a record and its outbox item are stored together or not at all', async (t)
   await phone.disk.exec(
     "CREATE TRIGGER disk_full BEFORE INSERT ON outbox BEGIN SELECT raise(ABORT, 'disk is full'); END",
   );
-  await assert.rejects(phone.people.create(lead('Noor')), /disk is full/);
+  await assert.rejects(phone.people.create(lead('Noor')), /phone is full/);
   assert.deepEqual(await phone.names(), []);
 });
 

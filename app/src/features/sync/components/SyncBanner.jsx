@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Notice } from '../../../design-system';
 import { useSyncStatus } from '../../../hooks/device';
 import { setCapturingOffline } from '../../../stores/sessionStore';
-import { standingOf } from '../standing';
+import { describeStatus } from '../describeStatus';
 
 // An online save, or the app's start, is over by then and never moves the list.
 const QUIET_MS = 3000;
@@ -28,10 +28,10 @@ function useIsWorthShowing(hasNews, isSureToLast) {
 export function SyncBanner() {
   const navigation = useNavigation();
   const status = useSyncStatus();
-  const standing = status && standingOf(status);
-  const isShown = useIsWorthShowing(Boolean(standing), Boolean(standing) && willLast(status));
+  const notice = status && describeStatus(status);
+  const isShown = useIsWorthShowing(Boolean(notice), Boolean(notice) && willLast(status));
   if (!isShown) return null;
 
   const open = () => (status.signedOut ? setCapturingOffline(false) : navigation.navigate('Sync'));
-  return <Notice {...standing} onPress={open} />;
+  return <Notice {...notice} onPress={open} />;
 }

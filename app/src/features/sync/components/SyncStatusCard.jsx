@@ -4,15 +4,16 @@ import { useDevice, useSyncStatus } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { setCapturingOffline } from '../../../stores/sessionStore';
 import { formatTime } from '../../../utils/format';
-import { standingOf } from '../standing';
+import { describeStatus } from '../describeStatus';
 
 const ALL_WELL = { tone: 'success', icon: 'cloud-check-outline', title: 'Up to date' };
 
 async function syncAndReport(device) {
   await device.sync.now();
-  const { online, lastError, failed, pending } = await device.sync.status();
+  const { online, failedStep, lastError, failed, pending } = await device.sync.status();
   if (!online) throw new Error('You are offline. Sync starts by itself when you are back.');
-  if (lastError) throw new Error(lastError);
+  // Cards are only now being tried again, and the card above will say how that went.
+  if (lastError && failedStep !== 'upload') throw new Error(lastError);
   if (failed + pending === 0) showToast('Everything is synced');
 }
 
@@ -22,7 +23,7 @@ export function SyncStatusCard({ onPress }) {
   const syncNow = useAction(() => syncAndReport(device));
   if (!status) return null;
 
-  const { message, ...standing } = standingOf(status) ?? ALL_WELL;
+  const { message, ...notice } = describeStatus(status) ?? ALL_WELL;
   const lastSync = status.lastSyncedAt
     ? `Last synced ${formatTime(status.lastSyncedAt)}`
     : 'Not synced yet';
@@ -33,7 +34,7 @@ export function SyncStatusCard({ onPress }) {
   return (
     <Card style={styles.card}>
       <MenuRow
-        {...standing}
+        {...notice}
         subtitle={message ? `${message}\n${lastSync}` : lastSync}
         onPress={onPress}
       />

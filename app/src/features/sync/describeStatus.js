@@ -1,4 +1,7 @@
+import { format } from 'date-fns/format';
 import { formatCount } from '../../utils/format';
+
+const STEP_FAILURES = { push: 'Not sent', pull: 'Not up to date', upload: 'Cards are waiting' };
 
 const countsOf = ({ failed, pending }) =>
   [
@@ -8,8 +11,20 @@ const countsOf = ({ failed, pending }) =>
     .filter(Boolean)
     .join(' · ');
 
+function failureOf({ failedStep, lastError, nextTryAt, failed }) {
+  // It goes sooner if the server is seen to answer.
+  const nextTry = nextTryAt ? `Next try by ${format(nextTryAt, 'HH:mm:ss')}.` : 'Trying again now.';
+  return {
+    tone: failed > 0 ? 'danger' : 'warning',
+    icon: failed > 0 ? 'cloud-alert-outline' : 'cloud-sync-outline',
+    name: STEP_FAILURES[failedStep],
+    detail: `${lastError} ${nextTry}`,
+  };
+}
+
 /** `name` is the state in a word or two, and `detail` what follows from it. */
-function stateOf({ signedOut, failed, online, received, lastError, lastSyncedAt, pending }) {
+function stateOf(status) {
+  const { signedOut, failed, online, received, failedStep, lastSyncedAt, pending } = status;
   if (signedOut) {
     return {
       tone: 'warning',
@@ -18,6 +33,7 @@ function stateOf({ signedOut, failed, online, received, lastError, lastSyncedAt,
       detail: 'Sign in to send your work.',
     };
   }
+  if (online && failedStep && received === null) return failureOf(status);
   if (failed > 0) {
     return {
       tone: 'danger',
@@ -34,7 +50,7 @@ function stateOf({ signedOut, failed, online, received, lastError, lastSyncedAt,
       detail: 'Your work is saved on this phone.',
     };
   }
-  if (received !== null || !(lastSyncedAt || lastError)) {
+  if (received !== null || !lastSyncedAt) {
     return {
       tone: 'info',
       icon: 'cloud-download-outline',
@@ -42,14 +58,6 @@ function stateOf({ signedOut, failed, online, received, lastError, lastSyncedAt,
       detail: received
         ? `${formatCount(received, 'record')} so far.`
         : 'You can capture meanwhile.',
-    };
-  }
-  if (lastError) {
-    return {
-      tone: 'warning',
-      icon: 'cloud-sync-outline',
-      name: 'Will try again',
-      detail: lastError,
     };
   }
   if (pending > 0) {
@@ -64,7 +72,7 @@ function stateOf({ signedOut, failed, online, received, lastError, lastSyncedAt,
 }
 
 /** How sync stands, as `{tone, icon, title, message}`. Null when all is well. */
-export function standingOf(status) {
+export function describeStatus(status) {
   const state = stateOf(status);
   if (!state) return null;
   const { name, detail, ...look } = state;
