@@ -25,6 +25,7 @@ const EXPECTED = {
   'GET /account':                   [401, 401,    200, 200,     200,  200,  200,    200],
   'PATCH /account':                 [401, 401,    200, 200,     200,  200,  200,    200],
   'POST /account/password':         [401, 401,    204, 204,     204,  204,  204,    204],
+  'PUT /account/phones/:id':        [401, 401,    403, 204,     204,  204,  204,    204],
   'PATCH /orgs/current':            [401, 401,    403, 200,     403,  403,  403,    200],
   'POST /orgs/current/invite-code': [401, 401,    403, 200,     403,  403,  403,    200],
   'GET /members':                   [401, 401,    403, 200,     200,  200,  200,    200],
@@ -68,6 +69,7 @@ before(async () => {
     outsider: (await createTeam(server)).organiser,
   };
   ids = {
+    account: lead.id,
     members: target.member.id,
     people: lead.id,
     images: image.split('/').pop(),
@@ -76,6 +78,7 @@ before(async () => {
   bodies = {
     'PATCH /account': { display_name: 'Renamed' },
     'POST /account/password': { current_password: PASSWORD, password: PASSWORD },
+    'PUT /account/phones/:id': { drafts: 1, unsent: 0 },
     'PATCH /orgs/current': { name: 'Renamed' },
     'PATCH /members/:id': { role: 'manager' },
     'POST /sync/push': { items: [] },

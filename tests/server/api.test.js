@@ -154,6 +154,7 @@ test('reports give their figures', async () => {
     by_status: { new: 1, contacted: 0, qualified: 0, won: 1, lost: 0 },
     by_assignee: [{ assignee_id: null, count: 2 }],
     overdue: 1,
+    possible_duplicates: 0,
     won: [{ currency: 'EUR', cents: 300_000 }],
   });
   const report = await ok(organiser, `GET /reports/events/${fair.id}`);
