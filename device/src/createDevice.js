@@ -1,6 +1,7 @@
 import { createServerApi } from './api/serverApi.js';
 import { openLiveSocket } from './api/socket.js';
 import { systemClock } from './clock.js';
+import { captures } from './records/captures.js';
 import { cards } from './records/cards.js';
 import { drafts } from './records/drafts.js';
 import { events } from './records/events.js';
@@ -62,6 +63,7 @@ export async function createDevice({
     events: events(parts),
     drafts: drafts(parts),
     cards: cards(parts),
+    captures: captures(parts),
     outbox: outboxReview(parts),
     reports: reports(parts),
     sync,
