@@ -12,8 +12,14 @@ export const queryClient = new QueryClient({
 export const forgetDeviceQueries = () =>
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'leftBehind' });
 
-/** A read that is under way may predate the change, so it is dropped first. */
+/**
+ * A read that is under way may predate the change, so another follows it. One of the store is
+ * dropped. One of the server is left to end: it is slow, and steady changes would drop every one.
+ */
 export async function refresh(source) {
-  await queryClient.cancelQueries({ queryKey: [source] });
-  await queryClient.invalidateQueries({ queryKey: [source] });
+  const reads = { queryKey: [source] };
+  const readAgain = () => queryClient.invalidateQueries(reads, { cancelRefetch: false });
+  if (source !== 'server') await queryClient.cancelQueries(reads);
+  else if (queryClient.isFetching(reads)) await readAgain();
+  await readAgain();
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDeviceStore } from '../stores/deviceStore';
+import { withLabels } from '../utils/labels';
 
 export const useDevice = () => useDeviceStore((state) => state.device);
 
@@ -13,12 +14,17 @@ export function useDeviceQuery(key, read, options) {
   return useQuery({ queryKey: key, queryFn: () => read(device), ...freshness, ...options });
 }
 
-export const useTeamQuery = () => useDeviceQuery(['records', 'team'], (device) => device.team());
+export async function readTeam(device) {
+  const team = await device.team();
+  return { ...team, members: withLabels(team.members) };
+}
+
+export const useTeamQuery = () => useDeviceQuery(['records', 'team'], readTeam);
 
 /** `{me, organisation, members, nameOf(id)}`. It is loaded before any screen shows. */
 export function useTeam() {
   const team = useTeamQuery().data;
-  const nameOf = (id) => team.members.find((member) => member.id === id)?.display_name;
+  const nameOf = (id) => team.members.find((member) => member.id === id)?.label;
   return { ...team, nameOf };
 }
 

@@ -27,3 +27,9 @@ export const formatPercent = (percent) => `${formatNumber(percent)}%`;
 
 export const formatCount = (count, noun, nouns = `${noun}s`) =>
   `${formatNumber(count)} ${count === 1 ? noun : nouns}`;
+
+/** "2 drafts and 1 unsent change", or '' when there is none of either. */
+export const formatUnfinished = ({ drafts, unsent }) =>
+  [drafts && formatCount(drafts, 'draft'), unsent && formatCount(unsent, 'unsent change')]
+    .filter(Boolean)
+    .join(' and ');

@@ -9,8 +9,17 @@ export const capitalised = (value) => value[0].toUpperCase() + value.slice(1);
 export const tonedOptions = (values) =>
   values.map((value) => ({ value, label: capitalised(value), tone: value }));
 
-export const memberOptions = (members) =>
-  members.map(({ id, display_name }) => ({ value: id, label: display_name }));
+/** Gives each member a `label`: their name, with their address when a colleague shares the name. */
+export function withLabels(members) {
+  const names = members.map(({ display_name }) => foldForSearch(display_name));
+  return members.map((member, index) => {
+    const isShared = names.indexOf(names[index]) !== names.lastIndexOf(names[index]);
+    const { display_name, email } = member;
+    return { ...member, label: isShared && email ? `${display_name} (${email})` : display_name };
+  });
+}
+
+export const memberOptions = (members) => members.map(({ id, label }) => ({ value: id, label }));
 
 /** An event's name, with its year when another of `events` shares it, or its day within one year. */
 export function eventLabel({ id, name, start_date }, events) {

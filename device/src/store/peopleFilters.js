@@ -28,6 +28,7 @@ const FILTERS = {
   kind: (kind) => ['kind = ?', kind],
   statuses: (statuses) => isOneOf('status', statuses),
   interests: (interests) => isOneOf('interest', interests),
+  unrated: () => ['interest IS NULL'],
   assigneeId: (id) => ['assignee_id = ?', id],
   unassigned: () => ['assignee_id IS NULL'],
   eventId: (id) => ['event_id = ?', id],

@@ -6,7 +6,7 @@ export async function assertFigures(page, ...phrases) {
   for (const phrase of phrases) await screen(page).getByLabel(phrase, { exact: true }).waitFor();
 }
 
-export const overdueTile = (page, count) => button(screen(page), `${count} Overdue follow-ups`);
+export const overdueTile = (page, count) => button(screen(page), `Overdue follow-ups: ${count}`);
 
 /** From Events. */
 export async function openEventReport(page, name) {

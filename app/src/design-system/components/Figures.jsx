@@ -18,16 +18,16 @@ export function StatTile({ icon, label, value, tone = 'brand', wide, ...props })
   return (
     <Card style={wide ? styles.wide : [styles.tile, { minWidth }]} {...props}>
       <IconTile icon={icon} tone={tone} size={wide ? 48 : 36} />
-      <View>
+      <View style={styles.texts}>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
         <Text
           variant="title"
           maxFontSizeMultiplier={1.5}
           color={tone === 'danger' ? 'danger' : 'text'}
         >
           {value}
-        </Text>
-        <Text variant="caption" color="muted">
-          {label}
         </Text>
       </View>
     </Card>
@@ -36,5 +36,6 @@ export function StatTile({ icon, label, value, tone = 'brand', wide, ...props })
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignSelf: 'stretch' },
+  texts: { flexShrink: 1 },
   wide: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -2,6 +2,7 @@ import { createServerApi } from '@lead-capture/device';
 import { hideToast } from '../../design-system';
 import { closeDevice, eraseDevice } from '../../stores/deviceStore';
 import { endSession, expireSession, storesOf, useSession } from '../../stores/sessionStore';
+import { sendChange, unlessItHappened } from '../sync';
 
 /** The server's calls for whoever is signed in, with or without an organisation. */
 export function accountApi() {
@@ -21,9 +22,22 @@ export function signOut() {
       .catch(() => {});
 }
 
+/** Changing the new password to itself works only if it is in force, and harms nothing. */
+export function changePassword(api, values) {
+  const again = { ...values, current_password: values.password };
+  const isInForce = () => api.changePassword(again).then(() => true);
+  return api.changePassword(values).catch(unlessItHappened(isInForce));
+}
+
 export async function deleteAccount() {
   const { member } = useSession.getState();
-  await accountApi().deleteAccount();
+  const api = accountApi();
+  const isGone = () =>
+    api.account().then(
+      () => false,
+      (error) => error.details?.deleted,
+    );
+  await sendChange(api, () => api.deleteAccount().catch(unlessItHappened(isGone)));
   endSession();
   await closeDevice();
   for (const store of storesOf(member)) await eraseDevice(store);

@@ -2,7 +2,7 @@ import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
-export { signOut } from './account';
+export { changePassword, signOut } from './account';
 export { DeleteAccountSheet } from './components/DeleteAccountSheet';
 export {
   NameField,

@@ -23,3 +23,8 @@ export const useLeadCountsByStatus = (eventId) =>
       })),
     ),
   ).data ?? [];
+
+export const useWonLeads = (eventId) =>
+  useDeviceQuery(['records', 'event wins', eventId], (device) =>
+    device.people.list({ kind: 'lead', eventId, statuses: ['won'] }, { limit: -1 }),
+  ).data ?? [];

@@ -10,6 +10,8 @@ const TAKES_MANY = ['statuses', 'interests', 'due'];
 const RIVALS = {
   unassigned: 'assigneeId',
   assigneeId: 'unassigned',
+  unrated: 'interests',
+  interests: 'unrated',
   newlyAssigned: 'due',
   due: 'newlyAssigned',
 };
@@ -21,6 +23,7 @@ const LABELS = {
   due: (when) => DUE_LABELS[when],
   statuses: capitalised,
   interests: capitalised,
+  unrated: () => 'Not rated',
   unassigned: () => 'Unassigned',
   assigneeId: (id, { nameOf }) => nameOf(id) ?? 'Former member',
   eventId(id, { events }) {
@@ -54,7 +57,7 @@ export function filterGroups(kind, known) {
   const pipeline = [
     { title: 'Next follow-up', choices: choices('due', Object.keys(DUE_LABELS)) },
     { title: 'Status', choices: choices('statuses', STATUSES) },
-    { title: 'Interest', choices: choices('interests', INTERESTS) },
+    { title: 'Interest', choices: [...choices('interests', INTERESTS), ...choices('unrated')] },
     {
       title: 'Assignee',
       choices: [...choices('unassigned'), ...choices('assigneeId', idsOf(members))],

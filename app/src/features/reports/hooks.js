@@ -7,16 +7,16 @@ const RETRY_MS = 15_000;
 // A server that comes back with nothing new sends no change, so old figures ask again themselves.
 const untilCurrent = ({ state }) => (state.data?.isCurrent && !state.error ? false : RETRY_MS);
 
-const useReport = (key, read) =>
+const useFigures = (key, read) =>
   useDeviceQuery(['server', ...key], read, {
     subscribed: useIsFocused(),
     refetchInterval: untilCurrent,
   });
 
 export const usePipelineReport = ({ name, from, to }, today) =>
-  useReport(['pipeline', name, today], (device) =>
+  useFigures(['pipeline', name, today], (device) =>
     device.reports.pipeline(name, { from, to, today, tz: deviceLocale().timeZone }),
   );
 
 export const useEventReport = (id) =>
-  useReport(['event', id], (device) => device.reports.event(id));
+  useFigures(['event', id], (device) => device.reports.event(id));

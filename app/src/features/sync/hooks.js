@@ -1,4 +1,3 @@
-import { NetworkError } from '@lead-capture/device';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useDevice, useDeviceQuery, useSyncStatus } from '../../hooks/device';
@@ -6,6 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { eraseDevice, withFormerDevice } from '../../stores/deviceStore';
 import { storesOf, useSession } from '../../stores/sessionStore';
 import { describeDraft, describeItem } from './describeItem';
+import { sendChange } from './sendChange';
 
 const readNames = async (device) => ({
   ...(await device.team()),
@@ -65,10 +65,7 @@ export function useIsConnected() {
 export function useServerChange(change, { onDone, ...options } = {}) {
   const device = useDevice();
   return useAction(async (...args) => {
-    const answer = await change(device.api, ...args).catch((error) => {
-      if (!(error instanceof NetworkError) || error.answered) throw error;
-      throw new Error(`${error.message} This change needs a connection.`);
-    });
+    const answer = await sendChange(device.api, () => change(device.api, ...args));
     await device.sync.now();
     onDone?.(answer);
   }, options);

@@ -1,15 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeviceQuery } from '../../hooks/device';
-import { formatAgo } from '../../utils/format';
+import { formatAgo, formatUnfinished } from '../../utils/format';
+
+// A colleague's sync that changes nothing sends no notice.
+const ASK_AGAIN_MS = 20_000;
 
 /** What only the server knows of the team: `{members, invite_code}`, with each member's last sync. */
-export const useServerTeam = () => useDeviceQuery(['server', 'team'], ({ api }) => api.team());
+export const useServerTeam = () =>
+  useDeviceQuery(['server', 'team'], ({ api }) => api.team(), {
+    subscribed: useIsFocused(),
+    refetchInterval: ASK_AGAIN_MS,
+  });
 
-/** Gives the function that says when a member last synced, or null when that is not known. */
-export function useLastSynced() {
-  const members = useServerTeam().data?.members ?? [];
+/**
+ * Gives the function that words a member's `lastSynced` and, if they had any then, their
+ * `unfinished` work. Neither is there while the server has not answered.
+ */
+export function useSyncNews() {
+  // Reading all of the query renders again at each answer, so that "just now" ages.
+  const { data } = { ...useServerTeam() };
   return (id) => {
-    const member = members.find((one) => one.id === id);
-    if (!member) return null;
-    return member.last_synced_at ? `Synced ${formatAgo(member.last_synced_at)}` : 'Never synced';
+    const member = data?.members.find((one) => one.id === id);
+    if (!member) return {};
+    const { last_synced_at: at, unfinished } = member;
+    return {
+      lastSynced: at ? `Synced ${formatAgo(at)}` : 'Never synced',
+      unfinished: formatUnfinished(unfinished),
+    };
   };
 }

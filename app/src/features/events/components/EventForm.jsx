@@ -17,6 +17,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { amountText, readAmount } from '../../../utils/amounts';
 import { resolverFor } from '../../../utils/resolver';
+import { CurrencyWarning } from './CurrencyWarning';
 import { MembersField } from './MembersField';
 
 function readTyped(typed) {
@@ -46,7 +47,8 @@ const asTyped = ({
   tags: tags ?? [],
 });
 
-export function EventForm({ title, initial, fixedMemberId, onSave }) {
+/** `saved` is the event that is being edited, if there is one. */
+export function EventForm({ title, initial, saved, onSave }) {
   const form = useForm({ resolver: resolverFor(readTyped), defaultValues: asTyped(initial) });
   const { control } = form;
   const [currency, start] = useWatch({ control, name: ['currency', 'start_date'] });
@@ -97,6 +99,7 @@ export function EventForm({ title, initial, fixedMemberId, onSave }) {
         <Card>
           <FormAmountField control={control} name="cost_cents" label="Cost" currency={currency} />
           <FormCurrencyField control={control} />
+          {saved ? <CurrencyWarning event={saved} currency={currency} /> : null}
         </Card>
       </Section>
       <Section title="At the stand">
@@ -114,7 +117,7 @@ export function EventForm({ title, initial, fixedMemberId, onSave }) {
       </Section>
       <Section title="Team">
         <Card>
-          <MembersField control={control} fixedId={fixedMemberId} />
+          <MembersField control={control} />
         </Card>
       </Section>
       {guard.question}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Card, MenuRow, Pill, Row, Section, space } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
+import { useOpenLeads } from '../../../hooks/useOpenLeads';
 import { formatCount } from '../../../utils/format';
 import { capitalised } from '../../../utils/labels';
 import { useLeadCount, useLeadCountsByStatus } from '../hooks';
@@ -15,12 +16,10 @@ function titleFor(me) {
 export function EventLeads({ event: { id } }) {
   const navigation = useNavigation();
   const { me } = useTeam();
+  const openLeads = useOpenLeads({ eventId: id });
   const total = useLeadCount(id);
   const byStatus = useLeadCountsByStatus(id).filter(({ count }) => count > 0);
   if (total === undefined) return null;
-
-  const openLeads = () =>
-    navigation.popTo('Home', { screen: 'Leads', params: { filters: { eventId: id } } });
 
   return (
     <Section title={titleFor(me)}>
@@ -28,7 +27,7 @@ export function EventLeads({ event: { id } }) {
         <MenuRow
           icon="account-star-outline"
           title={formatCount(total, 'lead')}
-          onPress={openLeads}
+          onPress={() => openLeads({})}
         />
         {byStatus.length > 0 && (
           <Row wrap gap="xs" style={styles.statuses}>

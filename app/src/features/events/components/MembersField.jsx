@@ -2,8 +2,7 @@ import { useController } from 'react-hook-form';
 import { Chip, ChipGroup, Field } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 
-/** `fixedId` is a member who cannot be left out: the creator of a new event. */
-export function MembersField({ control, fixedId }) {
+export function MembersField({ control }) {
   const members = useTeam().members.filter(({ active }) => active);
   const { field, fieldState } = useController({ control, name: 'member_ids' });
   const isChosen = (id) => field.value.includes(id);
@@ -19,14 +18,8 @@ export function MembersField({ control, fixedId }) {
       error={fieldState.error?.message}
     >
       <ChipGroup label="Members">
-        {members.map(({ id, display_name }) => (
-          <Chip
-            key={id}
-            label={display_name}
-            selected={isChosen(id)}
-            disabled={id === fixedId}
-            onPress={() => toggle(id)}
-          />
+        {members.map(({ id, label }) => (
+          <Chip key={id} label={label} selected={isChosen(id)} onPress={() => toggle(id)} />
         ))}
       </ChipGroup>
     </Field>

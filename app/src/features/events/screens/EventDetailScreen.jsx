@@ -23,7 +23,7 @@ function EventFacts({ event }) {
   const today = useToday();
   const names = useTeam()
     .members.filter(({ id, active }) => active && event.member_ids.includes(id))
-    .map(({ display_name }) => display_name);
+    .map(({ label }) => label);
   return (
     <>
       <Stack gap="sm" style={styles.hero}>

@@ -11,12 +11,18 @@ function NewEvent() {
   const { me, organisation } = useTeam();
   const today = useToday();
   const { currency } = organisation;
+
+  // An event starts with its creator among its members, so one who stays at home then leaves it.
+  async function create(values) {
+    const event = await device.events.create(values);
+    if (!values.member_ids.includes(me.id)) await device.events.update(event, values);
+  }
+
   return (
     <EventForm
       title="New event"
       initial={{ start_date: today, end_date: today, currency, member_ids: [me.id] }}
-      fixedMemberId={me.id}
-      onSave={(values) => device.events.create(values)}
+      onSave={create}
     />
   );
 }
@@ -38,6 +44,7 @@ function EditEvent({ id }) {
     <EventForm
       title="Edit event"
       initial={before.current}
+      saved={before.current}
       onSave={(values) => device.events.update(before.current, values)}
     />
   );

@@ -6,15 +6,15 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { resolverFor } from '../../../utils/resolver';
 import { ConnectionNotice, useServerChange } from '../../sync';
 
-/** A screen that sends one form to the server's call named `call`. `children` gets `control`. */
-export function SettingsForm({ title, schema, defaultValues, call, doneMessage, children }) {
+/** A screen that sends one form with `send(api, values)`. `children` gets `control`. */
+export function SettingsForm({ title, schema, defaultValues, send, doneMessage, children }) {
   const navigation = useNavigation();
   const form = useForm({
     resolver: resolverFor((typed) => readForm(schema, typed)),
     defaultValues,
   });
   const guard = useLeaveGuard(form.formState.isDirty, { title: 'Discard your changes?' });
-  const save = useServerChange((api, values) => api[call](values), {
+  const save = useServerChange(send, {
     form,
     onDone() {
       showToast(doneMessage);

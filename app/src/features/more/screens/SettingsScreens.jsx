@@ -1,8 +1,15 @@
 import { changePasswordSchema, organisationSchema, profileSchema } from '@lead-capture/core';
+import { useState } from 'react';
 import { DetailRow, Text } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useSession } from '../../../stores/sessionStore';
-import { NameField, NewPasswordField, OrganisationFields, PasswordField } from '../../auth';
+import {
+  changePassword,
+  NameField,
+  NewPasswordField,
+  OrganisationFields,
+  PasswordField,
+} from '../../auth';
 import { SettingsForm } from '../components/SettingsForm';
 
 export function ProfileScreen() {
@@ -13,7 +20,7 @@ export function ProfileScreen() {
       title="Profile"
       schema={profileSchema}
       defaultValues={{ display_name: me.display_name }}
-      call="changeProfile"
+      send={(api, values) => api.changeProfile(values)}
       doneMessage="Profile saved"
     >
       {(control) => (
@@ -33,7 +40,7 @@ export function PasswordScreen() {
       title="Change password"
       schema={changePasswordSchema}
       defaultValues={{ current_password: '', password: '' }}
-      call="changePassword"
+      send={changePassword}
       doneMessage="Password changed"
     >
       {(control) => (
@@ -49,12 +56,16 @@ export function PasswordScreen() {
 
 export function OrganisationSettingsScreen() {
   const { name, country, currency } = useTeam().organisation;
+  const [opened] = useState({ name, country, currency });
+  // Only what the user changed is sent, so a colleague's change of another field holds.
+  const changesOf = (values) =>
+    Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== opened[field]));
   return (
     <SettingsForm
       title="Organisation"
       schema={organisationSchema}
-      defaultValues={{ name, country, currency }}
-      call="changeOrganisation"
+      defaultValues={opened}
+      send={(api, values) => api.changeOrganisation(changesOf(values))}
       doneMessage="Organisation saved"
     >
       {(control) => <OrganisationFields control={control} />}

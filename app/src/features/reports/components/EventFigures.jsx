@@ -1,8 +1,10 @@
 import { Notice, Row, Text } from '../../../design-system';
+import { useTeam } from '../../../hooks/device';
+import { useOpenLeads } from '../../../hooks/useOpenLeads';
 import { formatMoney, formatNumber, formatPercent } from '../../../utils/format';
-import { interestRows } from '../rows';
-import { SplitChart } from './charts';
-import { Tile } from './ReportView';
+import { captorRows, interestRows } from '../rows';
+import { BarChart, SplitChart } from './charts';
+import { DuplicatesNotice, Tile } from './ReportView';
 
 function roiLook(percent) {
   if (percent === null) return { value: '—', icon: 'percent-outline', tone: 'neutral' };
@@ -12,15 +14,30 @@ function roiLook(percent) {
     : { value, icon: 'trending-up', tone: 'success' };
 }
 
-export function EventFigures({ figures }) {
+export function EventFigures({ eventId, figures }) {
+  const { nameOf } = useTeam();
+  const open = useOpenLeads({ eventId });
   const { leads, won_count, won_cents, won_elsewhere, cost_cents, currency, roi_percent } = figures;
+  // A report that the phone has kept for offline use may lack these.
+  const { by_captor = [], cost_per_lead_cents: costPerLead } = figures;
   const elsewhere = won_elsewhere.map((total) => formatMoney(total.cents, total.currency));
   return (
     <>
       <Row wrap gap="md">
         <Tile wide label="ROI" {...roiLook(roi_percent)} />
-        <Tile icon="account-star-outline" label="Leads captured" value={formatNumber(leads)} />
-        <Tile icon="trophy-outline" tone="success" label="Won" value={formatNumber(won_count)} />
+        <Tile
+          icon="account-star-outline"
+          label="Leads captured"
+          value={formatNumber(leads)}
+          onPress={() => open({})}
+        />
+        <Tile
+          icon="trophy-outline"
+          tone="success"
+          label="Won"
+          value={formatNumber(won_count)}
+          onPress={() => open({ statuses: ['won'] })}
+        />
         <Tile
           wide
           icon="cash-plus"
@@ -29,11 +46,16 @@ export function EventFigures({ figures }) {
           value={formatMoney(won_cents, currency)}
         />
         <Tile
-          wide
           icon="cash-minus"
           tone="neutral"
           label="Cost"
           value={formatMoney(cost_cents, currency)}
+        />
+        <Tile
+          icon="account-cash-outline"
+          tone="neutral"
+          label="Cost per lead"
+          value={costPerLead == null ? '—' : formatMoney(costPerLead, currency)}
         />
       </Row>
       <Text variant="caption" color="muted">
@@ -48,7 +70,13 @@ export function EventFigures({ figures }) {
           message={`Won value and ROI count only the deals in ${currency}.`}
         />
       ) : null}
-      <SplitChart title="Interest" rows={interestRows(figures)} />
+      <DuplicatesNotice count={figures.possible_duplicates} onOpen={open} />
+      {leads > 0 ? (
+        <SplitChart title="Interest" rows={interestRows(figures)} onOpen={open} />
+      ) : null}
+      {by_captor.length > 0 ? (
+        <BarChart title="Captured by" rows={captorRows(by_captor, nameOf)} onOpen={open} />
+      ) : null}
     </>
   );
 }

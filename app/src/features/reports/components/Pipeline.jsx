@@ -1,19 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { EmptyState, Row } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
+import { useOpenLeads } from '../../../hooks/useOpenLeads';
 import { formatMoney, formatNumber } from '../../../utils/format';
-import { assigneeRows, tonedRows, totalOf } from '../rows';
+import { assigneeRows, statusRows, totalOf } from '../rows';
 import { BarChart } from './charts';
-import { Tile } from './ReportView';
+import { DuplicatesNotice, Tile } from './ReportView';
 
-/** The Leads list has no date range, so only the figure for `isAllTime` opens it. */
-export function Pipeline({ figures: { by_status, by_assignee, overdue, won }, isAllTime }) {
-  const navigation = useNavigation();
+export function Pipeline({ figures, range }) {
+  const { by_status, by_assignee, overdue, won } = figures;
   const { organisation, nameOf } = useTeam();
-  const statuses = tonedRows(by_status);
+  const open = useOpenLeads({ capturedFrom: range.from, capturedTo: range.to });
+  const statuses = statusRows(by_status);
   const leads = totalOf(statuses);
   const wonTotals = won.length > 0 ? won : [{ currency: organisation.currency, cents: 0 }];
-  const showOverdue = () => navigation.navigate('Leads', { filters: { due: 'overdue' } });
 
   if (leads === 0) {
     return (
@@ -27,13 +26,18 @@ export function Pipeline({ figures: { by_status, by_assignee, overdue, won }, is
   return (
     <>
       <Row wrap gap="md">
-        <Tile icon="account-star-outline" label="Leads" value={formatNumber(leads)} />
+        <Tile
+          icon="account-star-outline"
+          label="Leads"
+          value={formatNumber(leads)}
+          onPress={() => open({})}
+        />
         <Tile
           icon="clock-alert-outline"
           label="Overdue follow-ups"
           tone={overdue > 0 ? 'danger' : 'neutral'}
           value={formatNumber(overdue)}
-          onPress={isAllTime ? showOverdue : undefined}
+          onPress={() => open({ due: ['overdue'] })}
         />
         {wonTotals.map(({ currency, cents }) => (
           <Tile
@@ -46,8 +50,9 @@ export function Pipeline({ figures: { by_status, by_assignee, overdue, won }, is
           />
         ))}
       </Row>
-      <BarChart funnel title="Pipeline" rows={statuses} />
-      <BarChart title="Leads by assignee" rows={assigneeRows(by_assignee, nameOf)} />
+      <DuplicatesNotice count={figures.possible_duplicates} onOpen={open} />
+      <BarChart funnel title="Pipeline" rows={statuses} onOpen={open} />
+      <BarChart title="Leads by assignee" rows={assigneeRows(by_assignee, nameOf)} onOpen={open} />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { DateField, Segmented, Stack, Text } from '../../../design-system';
-import { describeRange, PRESETS } from '../ranges';
+import { DateField, Segmented, Stack } from '../../../design-system';
+import { PRESETS } from '../ranges';
 
 /** `range` is what the present choice comes to. Custom starts from it. */
 export function RangePicker({ preset, range, onChange }) {
@@ -29,9 +29,6 @@ export function RangePicker({ preset, range, onChange }) {
           <DateField clearable label="To" placeholder="Today" value={to} onChange={setTo} />
         </>
       ) : null}
-      <Text variant="caption" color="muted">
-        Leads captured {describeRange(range)}, as they stand now
-      </Text>
     </Stack>
   );
 }

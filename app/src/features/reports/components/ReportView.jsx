@@ -5,10 +5,28 @@ import { formatCount, formatTime } from '../../../utils/format';
 
 /** A tile that a screen reader reads as one phrase. */
 export function Tile({ label, value, ...props }) {
-  const naming = props.onPress
-    ? {}
-    : { accessible: true, role: 'img', 'aria-label': `${label}: ${value}` };
-  return <StatTile label={label} value={value} {...naming} {...props} />;
+  const naming = { accessible: true, 'aria-label': `${label}: ${value}` };
+  return (
+    <StatTile
+      {...{ label, value }}
+      role={props.onPress ? 'button' : 'img'}
+      {...naming}
+      {...props}
+    />
+  );
+}
+
+export function DuplicatesNotice({ count, onOpen }) {
+  if (!count) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="account-multiple-outline"
+      title={formatCount(count, 'possible duplicate')}
+      message="These figures may count a person twice."
+      onPress={() => onOpen({ flagged: true })}
+    />
+  );
 }
 
 function OldFiguresNotice({ at }) {
@@ -24,7 +42,7 @@ function OldFiguresNotice({ at }) {
   );
 }
 
-/** Shows `children(figures)`, and their time when they are not live. */
+/** Shows `children(figures, staleSince)`, where the latter is their time when they are not live. */
 export function ReportView({ query, children }) {
   if (!query.data && query.error instanceof NetworkError) {
     return (
@@ -39,12 +57,15 @@ export function ReportView({ query, children }) {
   }
   return (
     <QueryView query={query}>
-      {({ figures, at, isCurrent }) => (
-        <>
-          {isCurrent && !query.error ? null : <OldFiguresNotice at={at} />}
-          {children(figures)}
-        </>
-      )}
+      {({ figures, at, isCurrent }) => {
+        const staleSince = isCurrent && !query.error ? null : at;
+        return (
+          <>
+            {staleSince ? <OldFiguresNotice at={at} /> : null}
+            {children(figures, staleSince)}
+          </>
+        );
+      }}
     </QueryView>
   );
 }

@@ -1,7 +1,17 @@
 // The shapes only illustrate. Every number is also text, which is what a screen reader gets.
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Card, radius, Row, Section, space, Stack, Text, useTheme } from '../../../design-system';
+import {
+  Card,
+  Icon,
+  radius,
+  Row,
+  Section,
+  space,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../design-system';
 import { formatNumber, formatPercent } from '../../../utils/format';
 import { totalOf } from '../rows';
 
@@ -10,11 +20,11 @@ const THICK = 24;
 // So that one lead among thousands can still be seen.
 const LEAST_PERCENT = 1.5;
 
-/** `parts` are `{tone, from, width}`, in percent of the track. */
-function Track({ parts, height, corner = 0 }) {
-  const { colors, tones } = useTheme();
+/** `parts` are `{tone, from, width}`, in percent of the whole width. */
+function Bar({ parts, height, corner = 0 }) {
+  const { tones } = useTheme();
   return (
-    <View aria-hidden style={[styles.track, { backgroundColor: colors.sunken }]}>
+    <View aria-hidden style={styles.bar}>
       <Svg width="100%" height={height}>
         {parts.map(({ tone, from, width }) => (
           <Rect
@@ -31,43 +41,55 @@ function Track({ parts, height, corner = 0 }) {
   );
 }
 
-function Figure({ row: { label, count, tone }, total, withKey }) {
+/** A count that opens its leads. */
+function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, children }) {
   const { tones } = useTheme();
   const share = formatPercent(total === 0 ? 0 : Math.round((100 * count) / total));
   return (
-    <Row accessible role="img" aria-label={`${label}: ${formatNumber(count)}, ${share}`}>
-      {withKey ? <View style={[styles.key, { backgroundColor: tones[tone].chart }]} /> : null}
-      <Text style={styles.label}>{label}</Text>
-      <Text variant="strong">{formatNumber(count)}</Text>
-      <Text variant="caption" color="muted" style={styles.share}>
-        {share}
-      </Text>
-    </Row>
+    <Touchable
+      label={`${label}: ${formatNumber(count)}, ${share}`}
+      onPress={() => onOpen(filters)}
+      style={styles.figure}
+    >
+      <Row>
+        {withKey ? <View style={[styles.key, { backgroundColor: tones[tone].chart }]} /> : null}
+        <Text numberOfLines={2} style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="strong">{formatNumber(count)}</Text>
+        <Text variant="caption" color="muted" style={styles.share}>
+          {share}
+        </Text>
+        <Icon name="chevron-right" />
+      </Row>
+      {children}
+    </Touchable>
   );
 }
 
-/** A bar for each of `rows`, which are `{key, label, count, tone}`. A funnel's bars are centred. */
-export function BarChart({ title, rows, funnel }) {
+/** A bar for each of `rows`, which come from `rows.js`. A funnel's bars are centred. */
+export function BarChart({ title, rows, funnel, onOpen }) {
   const total = totalOf(rows);
   const most = Math.max(...rows.map(({ count }) => count));
 
   function barOf({ count, tone }) {
-    const width = count === 0 ? 0 : Math.max(LEAST_PERCENT, (100 * count) / most);
+    const width = Math.max(LEAST_PERCENT, (100 * count) / most);
     return { tone, width, from: funnel ? (100 - width) / 2 : 0 };
   }
 
   return (
     <Section title={title}>
-      <Card>
+      <Card style={styles.chart}>
         {rows.map((row) => (
-          <Stack key={row.key} gap="xs">
-            <Figure row={row} total={total} />
-            <Track
-              parts={[barOf(row)]}
-              height={funnel ? THICK : THIN}
-              corner={funnel ? radius.sm : THIN / 2}
-            />
-          </Stack>
+          <Figure key={row.key} row={row} total={total} onOpen={onOpen}>
+            {row.count > 0 ? (
+              <Bar
+                parts={[barOf(row)]}
+                height={funnel ? THICK : THIN}
+                corner={funnel ? radius.sm : THIN / 2}
+              />
+            ) : null}
+          </Figure>
         ))}
       </Card>
     </Section>
@@ -75,9 +97,9 @@ export function BarChart({ title, rows, funnel }) {
 }
 
 /** One bar, split among `rows`. */
-export function SplitChart({ title, rows }) {
+export function SplitChart({ title, rows, onOpen }) {
   const total = totalOf(rows);
-  const percentOf = (count) => (100 * count) / (total || 1);
+  const percentOf = (count) => (100 * count) / total;
   const parts = rows.map(({ tone, count }, index) => ({
     tone,
     from: percentOf(totalOf(rows.slice(0, index))),
@@ -85,10 +107,10 @@ export function SplitChart({ title, rows }) {
   }));
   return (
     <Section title={title}>
-      <Card>
-        <Track parts={parts} height={THICK} />
+      <Card style={styles.chart}>
+        <Bar parts={parts} height={THICK} />
         {rows.map((row) => (
-          <Figure withKey key={row.key} row={row} total={total} />
+          <Figure withKey key={row.key} row={row} total={total} onOpen={onOpen} />
         ))}
       </Card>
     </Section>
@@ -96,8 +118,11 @@ export function SplitChart({ title, rows }) {
 }
 
 const styles = StyleSheet.create({
-  track: { overflow: 'hidden', borderRadius: radius.sm },
+  chart: { gap: space.xs },
+  bar: { overflow: 'hidden', borderRadius: radius.sm },
+  figure: { justifyContent: 'center', gap: space.xs, paddingVertical: space.xxs },
   key: { width: space.md, height: space.md, borderRadius: radius.full },
-  label: { flex: 1 },
+  // Without a least width, a name with no spaces would push the figures out of the card.
+  label: { flex: 1, minWidth: 0 },
   share: { minWidth: space.xxxl + space.xs, textAlign: 'right' },
 });

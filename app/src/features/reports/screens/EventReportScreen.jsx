@@ -23,9 +23,11 @@ function Report({ id }) {
   return (
     <>
       {isOrganiser(me) ? null : (
-        <Notice message="This report covers your team only. The cost is that of the whole event." />
+        <Notice message="This report covers your team only. The cost is that of the whole event, also in ROI and the cost per lead." />
       )}
-      <ReportView query={query}>{(figures) => <EventFigures figures={figures} />}</ReportView>
+      <ReportView query={query}>
+        {(figures) => <EventFigures eventId={id} figures={figures} />}
+      </ReportView>
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { isOrganiser } from '@lead-capture/core';
+import { isOrganiser, localDay } from '@lead-capture/core';
 import { useState } from 'react';
-import { IconButton, Screen } from '../../../design-system';
+import { IconButton, Screen, Text } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useToday } from '../../../hooks/useToday';
@@ -8,7 +8,7 @@ import { Pipeline } from '../components/Pipeline';
 import { RangePicker } from '../components/RangePicker';
 import { ReportView } from '../components/ReportView';
 import { usePipelineReport } from '../hooks';
-import { rangeOf } from '../ranges';
+import { describeRange, rangeOf } from '../ranges';
 
 export function ReportsScreen({ navigation }) {
   const { me, organisation } = useTeam();
@@ -32,7 +32,19 @@ export function ReportsScreen({ navigation }) {
     >
       <RangePicker preset={choice.preset} range={range} onChange={setChoice} />
       <ReportView query={query}>
-        {(figures) => <Pipeline figures={figures} isAllTime={!range.from && !range.to} />}
+        {(figures, staleSince) => {
+          // "Today" and "Week" meant other days when old figures were read.
+          const covered = staleSince ? rangeOf(choice, localDay(new Date(staleSince))) : range;
+          return (
+            <>
+              <Text variant="caption" color="muted">
+                Leads captured {describeRange(covered)}, as they{' '}
+                {staleSince ? 'stood then' : 'stand now'}
+              </Text>
+              <Pipeline figures={figures} range={covered} />
+            </>
+          );
+        }}
       </ReportView>
     </Screen>
   );

@@ -28,7 +28,9 @@ export function InviteCard() {
   const [isAsking, setAsking] = useState(false);
 
   const share = useAction(async () => {
-    const { isCopied } = await shareText(invitation(organisation, serverUrl, code));
+    // Another organiser may have renewed the code while this phone was not listening.
+    const latest = isConnected ? (await refetch()).data.invite_code : code;
+    const { isCopied } = await shareText(invitation(organisation, serverUrl, latest));
     if (isCopied) showToast('Invitation copied');
   });
   const renew = useServerChange((api) => api.renewInviteCode().then(() => refetch()), {

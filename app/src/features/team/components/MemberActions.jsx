@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button, ConfirmSheet, Notice, Sheet, showToast, Stack } from '../../../design-system';
 import { formatTime } from '../../../utils/format';
 import { useIsConnected, useServerChange } from '../../sync';
+import { useServerTeam } from '../hooks';
 import { Code } from './Code';
 
 function PasswordCode({ member, disabled }) {
@@ -33,15 +34,22 @@ function PasswordCode({ member, disabled }) {
   );
 }
 
-function Removal({ member, lastSynced, disabled }) {
+function Removal({ member, news: { lastSynced, unfinished }, disabled }) {
   const navigation = useNavigation();
   const [isAsking, setAsking] = useState(false);
+  const { refetch } = useServerTeam();
   const remove = useServerChange((api) => api.removeMember(member.id), {
     onDone() {
-      showToast(`${member.display_name} removed`);
+      showToast(`${member.label} removed`);
       navigation.popTo('Team');
     },
   });
+
+  function ask() {
+    refetch();
+    setAsking(true);
+  }
+
   return (
     <>
       <Button
@@ -49,12 +57,12 @@ function Removal({ member, lastSynced, disabled }) {
         icon="account-remove-outline"
         label="Remove from team"
         disabled={disabled}
-        onPress={() => setAsking(true)}
+        onPress={ask}
       />
       <ConfirmSheet
         danger
         visible={isAsking}
-        title={`Remove ${member.display_name}?`}
+        title={`Remove ${member.label}?`}
         message="They are signed out at once. Their leads become unassigned, anyone who reports to them moves up a level, and the invite code is renewed."
         confirmLabel="Remove"
         busy={remove.busy}
@@ -64,7 +72,11 @@ function Removal({ member, lastSynced, disabled }) {
         <Notice
           tone="warning"
           title={lastSynced}
-          message="Leads that their phone has not sent yet will not reach the team. Ask them to sync first."
+          message={
+            unfinished
+              ? `Their phone then held ${unfinished}, which will not reach the team. Ask them to finish and sync first.`
+              : 'Leads that their phone has not sent yet will not reach the team. Ask them to sync first.'
+          }
         />
       </ConfirmSheet>
     </>

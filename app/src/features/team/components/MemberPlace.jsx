@@ -5,6 +5,7 @@ import { Card, ConfirmSheet, SelectField, showToast } from '../../../design-syst
 import { useTeam } from '../../../hooks/device';
 import { capitalised, memberOptions } from '../../../utils/labels';
 import { useIsConnected, useServerChange } from '../../sync';
+import { roleQuestion } from '../roleQuestion';
 
 const ROLE_SCOPES = {
   organiser: 'Sees everything, and runs the team and its events',
@@ -17,14 +18,15 @@ const ROLE_OPTIONS = ROLES.map((role) => ({
   description: ROLE_SCOPES[role],
 }));
 
-/** A member's role and reporting line. Each choice is sent at once. */
+/** A member's role and reporting line. Each choice is sent by itself. */
 export function MemberPlace({ member }) {
   const navigation = useNavigation();
-  const { me, members } = useTeam();
-  const [ownNewRole, setOwnNewRole] = useState(null);
+  const team = useTeam();
+  const { me, members } = team;
+  const [asked, setAsked] = useState(null);
   const change = useServerChange((api, values) => api.changeMember(member.id, values), {
     onDone(answer) {
-      showToast(`${member.display_name} updated`);
+      showToast(`${member.label} updated`);
       if (answer.member.id === me.id && answer.member.role !== me.role) navigation.popTo('Team');
     },
   });
@@ -32,13 +34,14 @@ export function MemberPlace({ member }) {
 
   function chooseRole(role) {
     if (role === member.role) return;
-    if (member.id === me.id) setOwnNewRole(role);
+    const question = roleQuestion(member, role, team);
+    if (question) setAsked({ role, question });
     else change.run({ role });
   }
 
-  function stepDown() {
-    change.run({ role: ownNewRole });
-    setOwnNewRole(null);
+  function confirmRole() {
+    change.run({ role: asked.role });
+    setAsked(null);
   }
 
   return (
@@ -66,13 +69,11 @@ export function MemberPlace({ member }) {
         />
       </Card>
       <ConfirmSheet
-        danger
-        visible={Boolean(ownNewRole)}
-        title="Stop being an organiser?"
-        message="Only another organiser can give you the role back."
-        confirmLabel="Change my role"
-        onConfirm={stepDown}
-        onClose={() => setOwnNewRole(null)}
+        danger={asked?.role !== 'organiser'}
+        visible={Boolean(asked)}
+        {...asked?.question}
+        onConfirm={confirmRole}
+        onClose={() => setAsked(null)}
       />
     </>
   );

@@ -4,12 +4,12 @@ import { ConnectionNotice } from '../../sync';
 import { MemberActions } from '../components/MemberActions';
 import { MemberCard } from '../components/MemberCard';
 import { MemberPlace } from '../components/MemberPlace';
-import { useLastSynced } from '../hooks';
+import { useSyncNews } from '../hooks';
 
 export function MemberScreen({ route }) {
   const { me, members } = useTeam();
   const member = members.find(({ id }) => id === route.params.id);
-  const lastSynced = useLastSynced()(member.id);
+  const news = useSyncNews()(member.id);
 
   if (!member.active) {
     return (
@@ -20,9 +20,9 @@ export function MemberScreen({ route }) {
   }
   return (
     <Screen title="Member" subtitle={member.email} banner={<ConnectionNotice />}>
-      <MemberCard member={member} lastSynced={lastSynced} />
+      <MemberCard member={member} news={news} />
       <MemberPlace member={member} />
-      {member.id === me.id ? null : <MemberActions member={member} lastSynced={lastSynced} />}
+      {member.id === me.id ? null : <MemberActions member={member} news={news} />}
     </Screen>
   );
 }

@@ -5,14 +5,14 @@ import { formatCount } from '../../../utils/format';
 import { ConnectionNotice } from '../../sync';
 import { InviteCard } from '../components/InviteCard';
 import { MemberCard } from '../components/MemberCard';
-import { useLastSynced } from '../hooks';
+import { useSyncNews } from '../hooks';
 
 const byRoleAndName = (a, b) =>
-  ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.display_name.localeCompare(b.display_name);
+  ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.label.localeCompare(b.label);
 
 export function TeamScreen({ navigation }) {
   const { me, members } = useTeam();
-  const lastSynced = useLastSynced();
+  const newsOf = useSyncNews();
   const current = members.filter(({ active }) => active).sort(byRoleAndName);
   const canChange = isOrganiser(me);
 
@@ -28,7 +28,7 @@ export function TeamScreen({ navigation }) {
           <MemberCard
             key={member.id}
             member={member}
-            lastSynced={lastSynced(member.id)}
+            news={newsOf(member.id)}
             onPress={canChange ? () => navigation.navigate('Member', { id: member.id }) : undefined}
           />
         ))}
