@@ -1,5 +1,5 @@
 // Photographs of invented business cards, drawn by Chromium.
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import qrcode from 'qrcode-generator';
@@ -113,7 +113,9 @@ export async function renderCard(browser, lines, options = {}) {
  */
 export async function createFakeCamera(jpeg) {
   const file = path.join(await mkdtemp(path.join(tmpdir(), 'lead-capture-camera-')), 'card.mjpeg');
-  const show = (picture) => writeFile(file, picture);
+  // An open camera has the file mapped into memory, so it is replaced and not rewritten.
+  const show = (picture) =>
+    writeFile(`${file}.new`, picture).then(() => rename(`${file}.new`, file));
   await show(jpeg);
   return {
     args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${file}`],
