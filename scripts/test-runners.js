@@ -1,55 +1,58 @@
-// Each runner gives `{passed, failed, skips: [reason]}`.
+// Each runner gives `{passed, failed, skips: [reason], output}`.
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { ROOT, runNode, runNpm } from './processes.js';
 
-const FILE_TIMEOUT_MS = 10 * 60_000;
+const FILE_TIMEOUT_MS = 20 * 60_000;
 
 /** Runs a test program that writes a JSON report. A crash counts as a failure, report or not. */
 async function collect(run, toTally = (report) => report) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'lead-capture-report-'));
-  const reportFile = path.join(folder, 'report.json');
-  const code = await run(reportFile);
+  const [reportFile, outputFile] = ['report.json', 'output'].map((name) => path.join(folder, name));
+  const descriptor = fs.openSync(outputFile, 'a');
+  const code = await run(reportFile, ['ignore', descriptor, descriptor]);
+  fs.closeSync(descriptor);
   const report = fs.existsSync(reportFile) && fs.readFileSync(reportFile, 'utf8');
+  const output = fs.readFileSync(outputFile, 'utf8');
   fs.rmSync(folder, { recursive: true });
 
-  if (!report) return { passed: 0, failed: 1, skips: [] };
-  const tally = toTally(JSON.parse(report));
-  return { ...tally, failed: tally.failed || (code === 0 ? 0 : 1) };
+  const tally = report ? toTally(JSON.parse(report)) : { passed: 0, failed: 1, skips: [] };
+  return { ...tally, failed: tally.failed || (code === 0 ? 0 : 1), output };
 }
 
+/** The longest first, since they tend to take longest and should not be left to run alone. */
 export function findTestFiles(folder) {
-  const root = path.resolve(ROOT, folder);
-  if (!fs.existsSync(root)) return [];
+  const sizeOf = (file) => fs.statSync(path.resolve(ROOT, file)).size;
   return fs
-    .readdirSync(root, { recursive: true })
+    .readdirSync(path.resolve(ROOT, folder), { recursive: true })
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => path.join(folder, name))
-    .sort();
+    .sort((a, b) => sizeOf(b) - sizeOf(a));
 }
 
-export function runNodeTests(files, { env, stdio, concurrency }) {
-  return collect((reportFile) =>
+export function runTestFile(file, env) {
+  return collect((reportFile, stdio) =>
     runNode(
       [
         '--test',
-        `--test-concurrency=${concurrency}`,
         `--test-timeout=${FILE_TIMEOUT_MS}`,
         '--test-reporter=spec',
         '--test-reporter-destination=stdout',
         `--test-reporter=${new URL('./tally-reporter.js', import.meta.url)}`,
         `--test-reporter-destination=${reportFile}`,
-        ...files,
+        file,
       ],
       { env, stdio },
     ),
   );
 }
 
-export function runJest() {
+export function runJest(platform) {
+  const flags = ['--runInBand', `--selectProjects=${platform}`, '--json'];
   return collect(
-    (reportFile) => runNpm(['test', '-w', 'app', '--', '--json', `--outputFile=${reportFile}`]),
+    (reportFile, stdio) =>
+      runNpm(['test', '-w', 'app', '--', ...flags, `--outputFile=${reportFile}`], { stdio }),
     (report) => ({
       passed: report.numPassedTests,
       failed: report.numFailedTests + report.numRuntimeErrorTestSuites,

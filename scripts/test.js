@@ -2,21 +2,21 @@
 import os from 'node:os';
 import { fail } from './processes.js';
 import { buildWebApp, install } from './setup.js';
-import { findTestFiles, runJest, runNodeTests } from './test-runners.js';
+import { findTestFiles, runJest, runTestFile } from './test-runners.js';
 
-const CORES = Math.min(os.availableParallelism(), 4);
+const CORES = Math.min(os.availableParallelism(), 8);
 
+// All files share one queue, so that no core waits for a suite's last file. The slow come first.
 const SUITES = [
-  { name: 'core', folder: 'core/test' },
+  { name: 'app', platforms: ['android', 'ios'] },
+  { name: 'simulation', folder: 'tests/simulation', cluster: true },
+  { name: 'browser', folder: 'tests/browser', browser: true, web: true },
+  { name: 'operations', folder: 'tests/operations', cluster: true },
+  { name: 'tooling', folder: 'scripts/test', web: true },
   { name: 'server:embedded', folder: 'tests/server', engine: 'embedded' },
   { name: 'server:postgres', folder: 'tests/server', engine: 'postgres', cluster: true },
   { name: 'device', folder: 'tests/device' },
-  { name: 'simulation', folder: 'tests/simulation', cluster: true },
-  { name: 'operations', folder: 'tests/operations', cluster: true },
-  // Each file runs a server and a browser, which want a core each.
-  { name: 'browser', folder: 'tests/browser', browser: true, concurrency: Math.ceil(CORES / 2) },
-  { name: 'app', jest: true },
-  { name: 'tooling', folder: 'scripts/test' },
+  { name: 'core', folder: 'core/test' },
 ];
 
 function chooseSuites(names) {
@@ -28,49 +28,67 @@ function chooseSuites(names) {
   return SUITES.filter((suite) => !names.length || names.some((name) => answersTo(suite, name)));
 }
 
-const skipped = (reason) => ({ passed: 0, failed: 0, skips: [reason] });
+const skipping = (reason) => [
+  { title: reason, run: () => ({ passed: 0, failed: 0, skips: [reason], output: '' }) },
+];
 
-async function runSuite({ folder, engine, cluster, browser, jest, concurrency = CORES }) {
-  if (jest) return runJest();
-  const files = findTestFiles(folder);
-  if (files.length === 0) return skipped(`${folder} has no tests`);
+/** A suite's jobs, each `{title, run}`. `webBuilt` is the promise of the browser app. */
+async function jobsOf({ folder, engine, cluster, browser, web, platforms }, webBuilt) {
+  if (platforms) return platforms.map((title) => ({ title, run: () => runJest(title) }));
 
   const env = engine ? { TEST_ENGINE: engine } : {};
   if (cluster) {
     const { postgresSkip, postgresClusterUrl } = await import('../tests/support/postgres.js');
     if (!postgresSkip) env.TEST_DATABASE_URL = await postgresClusterUrl();
-    else if (engine === 'postgres') return skipped(postgresSkip);
+    else if (engine === 'postgres') return skipping(postgresSkip);
   }
   if (browser) {
     const { chromiumSkip } = await import('../tests/support/chromium.js');
-    if (chromiumSkip) return skipped(chromiumSkip);
-    await buildWebApp();
+    if (chromiumSkip) return skipping(chromiumSkip);
   }
-  return runNodeTests(files, { env, concurrency });
+  return findTestFiles(folder).map((file) => ({
+    title: file,
+    async run() {
+      if (web) await webBuilt;
+      return runTestFile(file, env);
+    },
+  }));
 }
 
-const counts = ({ passed, failed, skips }) =>
-  `${passed} passed, ${failed} failed, ${skips.length} skipped`;
+function counts(results) {
+  const total = (count) => results.reduce((sum, result) => sum + count(result), 0);
+  const [passed, failed] = [total((one) => one.passed), total((one) => one.failed)];
+  return `${passed} passed, ${failed} failed, ${total((one) => one.skips.length)} skipped`;
+}
+
+function summarise(name, results) {
+  const failures = results.filter(({ failed }) => failed).map(({ title }) => `failed: ${title}`);
+  const skips = new Set(results.flatMap((result) => result.skips.map((why) => `skipped: ${why}`)));
+  return [`${name.padEnd(16)} ${counts(results)}`, ...failures, ...skips].join('\n  ');
+}
 
 const suites = chooseSuites(process.argv.slice(2));
 await install({ dev: true });
 
-const total = { passed: 0, failed: 0, skips: [] };
-const summary = [];
+const webBuilt = suites.some(({ web }) => web) && buildWebApp();
+const queue = [];
 for (const suite of suites) {
-  console.log(`\n=== ${suite.name} ===`);
-  const started = Date.now();
-  const tally = await runSuite(suite);
-  const seconds = Math.round((Date.now() - started) / 1000);
-
-  total.passed += tally.passed;
-  total.failed += tally.failed;
-  total.skips.push(...tally.skips);
-  summary.push(`${suite.name.padEnd(16)} ${counts(tally)} (${seconds} s)`);
-  for (const reason of new Set(tally.skips)) summary.push(`${''.padEnd(16)} skipped: ${reason}`);
+  queue.push(...(await jobsOf(suite, webBuilt)).map((job) => ({ ...job, suite })));
 }
 
-const skippedInCi = Boolean(process.env.CI) && total.skips.length > 0;
+const results = [];
+async function work() {
+  for (let job; (job = queue.shift());) {
+    const result = { ...job, ...(await job.run()) };
+    console.log(`\n=== ${job.suite.name}: ${job.title} ===\n${result.output}`);
+    results.push(result);
+  }
+}
+await Promise.all([webBuilt, ...Array.from({ length: CORES }, work)]);
+
+const resultsOf = (suite) => results.filter((result) => result.suite === suite);
+const summary = suites.map((suite) => summarise(suite.name, resultsOf(suite)));
+const skippedInCi = Boolean(process.env.CI) && results.some(({ skips }) => skips.length > 0);
 if (skippedInCi) summary.push('In CI a skipped test is a failure.');
-console.log(`\n${summary.join('\n')}\n\n${counts(total)}`);
-process.exitCode = total.failed > 0 || skippedInCi ? 1 : 0;
+console.log(`\n${summary.join('\n')}\n\n${counts(results)}`);
+process.exitCode = results.some(({ failed }) => failed) || skippedInCi ? 1 : 0;

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import { findTestFiles, runNodeTests } from '../test-runners.js';
+import { findTestFiles, runTestFile } from '../test-runners.js';
 
 test('the tally counts passes, failures, crashed files and skips', async (t) => {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'lead-capture-tally-'));
@@ -19,10 +19,11 @@ test('the tally counts passes, failures, crashed files and skips', async (t) => 
      describe('absent', { skip: 'no browser' }, () => test('never runs', () => {}));`,
   );
 
-  const tally = await runNodeTests(findTestFiles(folder), {
-    concurrency: 1,
-    stdio: 'ignore',
-    env: { NODE_TEST_CONTEXT: undefined }, // or Node would refuse to run tests within a test
-  });
-  assert.deepEqual(tally, { passed: 1, failed: 2, skips: ['no browser'] });
+  const env = { NODE_TEST_CONTEXT: undefined }; // or Node would refuse to run tests within a test
+  const [mixed, crash] = await Promise.all(
+    findTestFiles(folder).map((file) => runTestFile(file, env)),
+  );
+  assert.deepEqual([mixed.passed, mixed.failed, mixed.skips], [1, 1, ['no browser']]);
+  assert.deepEqual([crash.passed, crash.failed], [0, 1]);
+  assert.match(crash.output, /at import/);
 });
