@@ -6,6 +6,7 @@ const POSTCODES = [
   /\b[a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2}\b/, // British
   /\b[a-z]\d[a-z] ?\d[a-z]\d\b/, // Canadian
   /^(?:[a-z]{1,2}-)?\d{4} [a-z]/,
+  /\b\d{4}-\d{3}\b|\b\d{3}-\d{4}\b/, // Portuguese and Japanese
 ];
 const HOUSE_NUMBER = /^\d+(?:[a-z]|st|nd|rd|th)?$|\d{3}|^(?:suite|plot|flat|no)\d/;
 const NUMBERED_STREET = /^\d+[a-z]? \D+ \D|\D{4} \d+[a-z]?(?:\/\d+)?$/i;
@@ -22,7 +23,10 @@ export function isAddress(text, words) {
   if (hasNumber && (hasComma || count(words, 'street', 'landmark', 'place') > 0)) return true;
 
   // "Mill Road Bakery" is a business, and "Lois Lane" a person.
-  const hasStreet = words.some((word) => is(word, 'street') && !is(word, 'surname'));
+  const isAbbreviation = (word) => word.key.length < 4 && !/[\d.,]/.test(text);
+  const hasStreet = words.some(
+    (word) => is(word, 'street') && !is(word, 'surname') && !isAbbreviation(word),
+  );
   const endsAsBusiness = is(words[words.length - 1], 'organisation', 'trade', 'role');
   if (
     hasStreet &&

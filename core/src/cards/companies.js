@@ -1,15 +1,15 @@
 import { groupCompanyLines, isGeneric, isList, wordsIn } from './companyLines.js';
-import { opensWithDegree } from './credentials.js';
+import { opensWithDegree, stripDegrees } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
-import { isSlogan } from './phrases.js';
+import { isSlogan, joined } from './phrases.js';
 import { brandMatch } from './resemblance.js';
-import { clamp, fold, isLowerCase, lastOf, squash, trimMarks } from './text.js';
+import { blur, clamp, fold, isLowerCase, lastOf, squash, trimMarks } from './text.js';
 import { namesRole } from './titles.js';
 import { endOfLegalForm } from './vocabulary/legalForms.js';
 import { count, is } from './words.js';
 
 const REMARK =
-  /^\(|^by |\b(?:(?:unit|division|subsidiary|member|part) of|iso ?\d|an? .* company$|formerly|licen[cs])/i;
+  /^\(|^by |\b(?:(?:unit|division|subsidiary|member|part) of|iso ?\d|an? .* company$|formerly|licen[cs]|hours\b|horario|offnungszeiten|cam ?scanner)/i;
 const PUBLIC_BODY = /^(?:government|govt\.?|city|county|state) of |. office$/i;
 
 /** Whether the logo's word comes back in another line, as it does in the legal name. */
@@ -19,6 +19,15 @@ function isEchoed(parts, phrases) {
   );
   const others = phrases.filter((phrase) => !parts.includes(phrase) && !phrase.isAddress);
   return wordsIn(others).some(({ key }) => key === own?.key);
+}
+
+/** Whether it only says what the logo above it is, or what the doctor above it does. */
+function isDescription(parts, phrases) {
+  const [{ above, line }, words] = [parts[0], wordsIn(parts)];
+  if (!above || !words.every((word) => isGeneric(word) || is(word, 'everyday'))) return false;
+  if (!phrases.includes(above))
+    return stripDegrees(above.text).hasDegree && count(words, 'organisation') === 0;
+  return !above.isAddress && above.line.size > 1.25 * line.size && !above.words.every(isGeneric);
 }
 
 function scoreOf({ parts, text }, phrases, clues) {
@@ -50,6 +59,7 @@ function scoreOf({ parts, text }, phrases, clues) {
     [0.7, saysWhatItIs && last.below?.isAddress],
     [-0.01, first.line.index],
     [-2.5, !hasOwnName],
+    [-2.5, !isBrand && !hasLegalForm && isDescription(parts, phrases)],
     [-7, first.isAddress],
     [-4, !isBrand && !hasLegalForm && isSlogan(text, words)],
     [-3, !isOrganisation && namesRole(first)],
@@ -65,12 +75,20 @@ function scoreOf({ parts, text }, phrases, clues) {
     [-0.7, Math.max(0, words.length - 6)],
     [-1.5, letters < 4 && brand === 0],
     [-2.5, !isBrand && /\d{3}|:/.test(text)],
-    [-5, REMARK.test(text)],
+    [-5, REMARK.test(fold(text))],
     [-2, !saysWhatItIs && !namesTrade && brand < 0.5 && size < 1.5 && is(words[0], 'given')],
     [-2, !hasLegalForm && !isBrand && first.line.text.split(/[•·]/).length > 2],
     [-2, !saysWhatItIs && first.above?.isAddress],
     [-3, !saysWhatItIs && !isBrand && opensWithDegree(text)],
   ]);
+}
+
+/** A logo's mark is read as a letter before the name that the domain gives. */
+function withoutLogoMark(text, { brands }) {
+  const [, mark, name] = /^(\S) (\S{4}.*)$/.exec(text) ?? [];
+  const startsBrand = (start) =>
+    brands.some((brand) => brand.startsWith(blur(squash(start)).slice(0, 4)));
+  return mark && startsBrand(name) && !startsBrand(text) ? name : text;
 }
 
 function tidy(text) {
@@ -84,7 +102,7 @@ function tidy(text) {
 export function findCompany(phrases, clues) {
   const candidates = groupCompanyLines(phrases, clues).map((parts) => ({
     parts,
-    text: parts.map((part) => part.text).join(' '),
+    text: withoutLogoMark(joined(parts), clues),
   }));
   const [best] = ranked(candidates, (candidate) => scoreOf(candidate, phrases, clues));
   return best && { text: tidy(best.text), phrases: best.parts, score: best.score };

@@ -1,14 +1,17 @@
 import { isTight, sizeRatio } from './neighbours.js';
 import { brandMatch } from './resemblance.js';
-import { isCapitals, isLowerCase, lastOf } from './text.js';
+import { fold, isCapitals, isLowerCase, lastOf } from './text.js';
 import { namesRole } from './titles.js';
 import { BUSINESS_TAGS, count, is } from './words.js';
 
 const MAX_LINES = 3;
 const MAX_WORDS = 8;
 const DISPLAY_SIZE = 1.2;
+// These legal forms stand before the name.
+const LEADING_FORM = /^(?:cong ?ty|cty)\b/;
 
 export const wordsIn = (parts) => parts.flatMap((part) => part.words);
+const keysIn = (parts) => wordsIn(parts).map(({ key }) => key);
 export const isGeneric = (word) => is(word, ...BUSINESS_TAGS, 'connector', 'legal');
 export const isList = (text) => text.split(',').length > 2;
 
@@ -30,11 +33,13 @@ const isSetAlike = (a, b) =>
 
 function cannotContinue(parts, next) {
   const last = lastOf(parts);
-  const keys = wordsIn(parts).map(({ key }) => key);
+  const keys = keysIn(parts);
   return (
     !couldBePart(last) ||
     !couldBePart(next) ||
-    (last.hasLegalForm && !(next.hasLegalForm && isDescriptor(next))) ||
+    (last.hasLegalForm &&
+      !LEADING_FORM.test(fold(parts[0].text)) &&
+      !(next.hasLegalForm && isDescriptor(next))) ||
     count(next.words, 'unit') > 0 ||
     next.words.some((word) => keys.includes(word.key) && !is(word, 'connector'))
   );
@@ -46,6 +51,21 @@ function sizeRatioNeeded(words, last) {
   return count(words, 'trade') > 0 ? 0.7 : 0.45;
 }
 
+/** Whether `parts` are the first line of the name that ends, with its legal form, in `next`. */
+function startsLegalName(parts, next, brands) {
+  const [{ above }, last, words] = [parts[0], lastOf(parts), wordsIn(parts)];
+  if (sizeRatio(last, next) < 0.75 || count(words, 'unit') > 0) return false;
+  if (brandMatch(words, brands) > 0.5 && brandMatch(next.words, brands) < 0.3)
+    return words.length > 1;
+  const startsBlock =
+    !above ||
+    !isTight(above, parts[0]) ||
+    above.words.every(({ key }) => keysIn([last, next]).includes(key));
+  const isHalf =
+    count(words, 'organisation', 'trade') > 0 || is(next.words[0], 'everyday', ...BUSINESS_TAGS);
+  return startsBlock && isHalf;
+}
+
 /** Whether a company name that has come as far as `parts` runs on into `next`. */
 function continues(parts, next, { brands }) {
   if (cannotContinue(parts, next)) return false;
@@ -55,7 +75,10 @@ function continues(parts, next, { brands }) {
   const ratio = sizeRatio(last, next);
   if (is(lastOf(words), 'connector') || /^(?:&|and |of |for )/i.test(next.text)) return true;
   if (isDescriptor(next) && next.hasLegalForm) return true;
-  if (joined.length > MAX_WORDS) return false;
+  if (last.runsOn === '-' && isLowerCase(next.text[0])) return true;
+  if (LEADING_FORM.test(fold(parts.map(({ text }) => text).join(' '))) && words.every(isGeneric))
+    return true;
+  if (joined.length - count(joined, 'legal', 'connector') > MAX_WORDS) return false;
 
   const addsKind = count(next.words, 'organisation') > 0 && count(words, 'organisation') === 0;
   if (isDescriptor(next) && addsKind && ratio > 0.35 && !isLowerCase(next.text)) return true;
@@ -70,7 +93,8 @@ function continues(parts, next, { brands }) {
     brandMatch(words, brands) === 1
       ? isWordy || isLowerCase(next.text)
       : isWordy && !isDescriptor(next) && !isSetAlike(last, next);
-  if (next.hasLegalForm || isTagline) return false;
+  if (next.hasLegalForm) return !isBeside && startsLegalName(parts, next, brands);
+  if (isTagline) return false;
   const namesTrade =
     next.words.length < 5 && 2 * next.words.filter(isGeneric).length >= next.words.length;
   if (namesTrade && ratio > sizeRatioNeeded(words, last)) return true;

@@ -1,7 +1,8 @@
-import { lastOf } from './text.js';
+import { blur, isOneEditApart, lastOf } from './text.js';
 import { COUNTRY_ENDINGS, GENERIC_ENDINGS, MAIL_HOSTS } from './vocabulary/internet.js';
 
 const SECOND_LEVEL = ['co', 'com', 'ac', 'org', 'net', 'edu', 'gov', 'go', 'ad', 'ne', 'or', 'nic'];
+const COMMONEST_MAIL_HOSTS = ['gmail', 'yahoo', 'hotmail', 'outlook', 'rediffmail'];
 const UNBROKEN_DOMAIN = /^[a-z0-9-]+(?:\.[a-z0-9-]+)*/i;
 const BROKEN_DOMAIN =
   /^(?:[a-z0-9-]+(?: ?[.,] ?| )){1,3}?[a-z]{2,4}\b(?:\.[a-z]{2,3}\b)*(?![@:-])/i;
@@ -10,19 +11,20 @@ const GLUED_LABEL =
 const GLUED_WORD = /^(.+\.(?:com|org|net))(?:\.?[A-Z][a-z]{2,}|[\d.-]+)$/;
 const MISREAD_ENDINGS = [
   [/[.,] ?(?:c0m|c[o0]rn|con)(?![a-z0-9.])/gi, '.com'],
+  [/\.(?:cam|cem|cm|oom|eom|comm|cor)$/gi, '.com'],
   [/\.c0\./gi, '.co.'],
   [/\.0rg/gi, '.org'],
-  [/\.p[I1]\b/g, '.pl'],
+  [/\.([pn])[I1i]\b/g, '.$1l'],
   [/([a-z0-9])(?: ?[.,:;] ?| )(com|org|net|edu|gov|co(?= ?[.,] ?[a-z]{2}\b))\b/gi, '$1.$2'],
   [
-    /(\.(?:com?|org|net|edu|gov|ac)) ?[.,] ?(in|uk|pl|au|jp|za|nz|br|tr|sg|cn|vn)\b(?![.@])/gi,
+    /(\.(?:com?|org|net|edu|gov|ac)) ?[.,] ?(in|uk|pl|au|jp|za|nz|br|tr|sg|cn|vn|mx|ar|pt|my|hk|tw)\b(?![.@])/gi,
     '$1.$2',
   ],
   [/(\.(?:co|ac)) (in|uk|jp|za|nz)\b/gi, '$1.$2'],
 ];
 
 export const isEnding = (label) => GENERIC_ENDINGS.has(label) || COUNTRY_ENDINGS.has(label);
-const isWhole = (domain) =>
+export const isWhole = (domain) =>
   domain.includes('.') && isEnding(lastOf(domain.toLowerCase().split('.')));
 
 /** The host of a website or e-mail address, in lower case and without "www". */
@@ -41,6 +43,15 @@ export function ownerLabels(address) {
 }
 
 export const isMailHost = (address) => MAIL_HOSTS.has(lastOf(ownerLabels(address)));
+
+/** Mends "gmall.com". These hosts are so common that a near miss is one of them. */
+export function mendMailHost(domain) {
+  const [label, ...endings] = domain.split('.');
+  const isNear = (host) =>
+    blur(label) === blur(host) ||
+    (label.length > 3 && !MAIL_HOSTS.has(label) && isOneEditApart(label, host));
+  return [COMMONEST_MAIL_HOSTS.find(isNear) ?? label, ...endings].join('.');
+}
 
 /**
  * Reads the domain at the start of a text, and gives it with the `rest` of the text. It bridges the

@@ -1,17 +1,17 @@
-import { hostOf, readDomain } from './domains.js';
+import { hostOf, mendMailHost, readDomain } from './domains.js';
 import { ranked, weigh } from './evidence.js';
 import { lineAbove, lineBelow } from './layout.js';
 import { mailboxMatch } from './resemblance.js';
 import { fold, isLowerCase, squash } from './text.js';
-import { SHARED_MAILBOXES } from './vocabulary/internet.js';
+import { MAIL_HOSTS, SHARED_MAILBOXES } from './vocabulary/internet.js';
 import { isKnownAs } from './words.js';
 
 const LABEL =
-  /(?<![a-z])(?:e[ .-]{0,2}ma[il1]{2}(?: ?-?id\b)?|mail(?: ?id)?(?=[ :;])|courriel|e-?posta?(?![a-z]))[ :;.-]*(?=[a-z0-9])/;
+  /(?<![a-z])(?:e[ .-]{0,2}ma[il1]{2}(?: ?-?id\b)?|ma[il1]{2}(?: ?id)?(?=[ :;])|courriel|correo|e-?posta?(?![a-z]))[ :;.-]*(?=[a-z0-9])/;
 const MAILBOX = /[a-z0-9][\w.+'-]*$/;
 const PIECE_OF_MAILBOX = /(?<![^ :])([a-z][\w.-]*[a-z0-9]|[a-z])(?: ?([._,-]) ?| )$/;
-const BEFORE_MAIL_HOST =
-  /([a-z0-9]) ?[(©&QO]? ?((?:gmail|yahoo|hotmail|rediffmail|outlook)\.[a-z]{2})/;
+const MAIL_HOST = `(?:${[...MAIL_HOSTS].filter((host) => host.length > 5).join('|')}|gmail|yahoo)\\.[a-z]{2}`;
+const BEFORE_MAIL_HOST = new RegExp(`([a-z0-9]) ?(?:[(©&QO]|(?<=\\d)[ae])? ?(${MAIL_HOST})`);
 const BEFORE_DOMAIN = /(?: ?[[(]at?[\])] ?|(?<=[a-z0-9])©)(?=[a-z0-9-]+\.[a-z])/i;
 
 /** Puts back an "@" that was spelt out or read as something else. */
@@ -70,7 +70,7 @@ function cutEmails(text) {
   const next = cutEmails(isAddress ? rest : text.slice(at + 1).replace(/^[\w.]*/, ''));
   if (!isAddress) return { emails: next.emails, rest: `${text.slice(0, at)} | ${next.rest}` };
   return {
-    emails: [`${found.mailbox}@${domain.toLowerCase()}`, ...next.emails],
+    emails: [`${found.mailbox}@${mendMailHost(domain.toLowerCase())}`, ...next.emails],
     rest: `${text.slice(0, found.start)} | ${next.rest}`,
   };
 }
@@ -85,7 +85,9 @@ function rejoin(lines) {
     const lower = startsLate ? line : lineBelow(line, lines, 1);
     const isFirstHalf = /(?:^|[ :])[a-z][\w.@-]+$/.test(upper?.text ?? '');
     const isSecondHalf = /^(?!www)@?[\w.-]*\.[a-z]{2,7}$|^com$/i.test(lower?.text ?? '');
-    if (isFirstHalf && isSecondHalf) [upper.text, lower.text] = [upper.text + lower.text, ''];
+    if (!isFirstHalf || !isSecondHalf) continue;
+    Object.assign(upper, { text: upper.text + lower.text, runsOnto: lower });
+    lower.text = '';
   }
 }
 
@@ -97,24 +99,24 @@ export function takeEmails(cardLines) {
   const cuts = lines.map(({ text }) => cutEmails(restoreAtSign(text, siteHosts)));
   return {
     emails: cuts.flatMap(({ emails }, index) =>
-      emails.map((text) => ({ text, lines: [lines[index]] })),
+      emails.map((text) => ({ text, lines: [lines[index], lines[index].runsOnto ?? []].flat() })),
     ),
     lines: lines.map((line, index) => ({ ...line, text: cuts[index].rest })),
   };
 }
 
-/** Mends what the printed name shows to be a misreading: a zero for an "o", a glued "E" label. */
-function mendMailbox(email, name) {
-  const [mailbox, domain] = email.split('@');
-  const nameKey = squash(name);
-  const mended = mailbox.replace(/[a-z0]{3,}/g, (part) => {
-    const withLetters = part.replace(/0/g, 'o');
-    return nameKey.includes(withLetters) ? withLetters : part;
-  });
-  const unlabelled = mended.replace(/^e\.?/, '');
-  const startsWithName = (text) => squash(text).startsWith(nameKey.slice(0, 3));
-  const hasGluedLabel = !/(?:^| )e/i.test(fold(name)) && name && startsWithName(unlabelled);
-  return `${hasGluedLabel ? unlabelled : mended}@${domain}`;
+/** Drops an icon or a label "E" that was read as the first letter before the person's name. */
+function withoutIcon(email, name) {
+  const parts = fold(name)
+    .split(/[ .-]+/)
+    .filter(Boolean);
+  const [, letter, rest] = /^(.)\.?(.*)$/.exec(email);
+  const isInitial = parts.some((part) => part.startsWith(letter));
+  const [first, second] = rest.split(/[._@-]/);
+  const isWholeName =
+    parts.some((part) => part.length > 2 && part === first) && parts.includes(second);
+  const isLabel = letter === 'e' && name && squash(rest).startsWith(squash(name).slice(0, 3));
+  return !isInitial && (isLabel || isWholeName) ? rest : email;
 }
 
 /** The addresses with the person's own first. */
@@ -128,6 +130,6 @@ export function rankEmails(emails, name = '') {
     ]);
   return ranked(emails, scoreOf).map((email) => ({
     ...email,
-    text: mendMailbox(email.text, name),
+    text: withoutIcon(email.text, name),
   }));
 }

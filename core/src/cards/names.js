@@ -5,7 +5,7 @@ import { ranked, weigh } from './evidence.js';
 import { isTight, sizeRatio } from './neighbours.js';
 import { isInitials, readName } from './personName.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
-import { clamp, isCapitals, isLowerCase, lastOf, squash } from './text.js';
+import { blur, clamp, isCapitals, isLowerCase, lastOf, squash } from './text.js';
 import { namesFunction, namesRole } from './titles.js';
 import { BUSINESS_TAGS, count, is } from './words.js';
 
@@ -37,6 +37,7 @@ function scoreOfWording({ tokens, words, text, hasHonorific, hasDegree, hasNote,
     [-4.5, count(others, ...NOT_NAME_TAGS)],
     [-2, count(everyday, 'everyday', 'place', 'landmark')],
     [-1.5, others.some((word) => isLowerCase(word.text))],
+    [-1.5, tokens.length === 1 && known === 0 && isLowerCase(text[0])],
     [-3, /['’]s\b/i.test(text)],
     [-2, (known === 0 || tokens.length === 1) && spelt.every((token) => token.length < 4)],
     [-6, BLESSING.test(text)],
@@ -91,10 +92,13 @@ function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues)
   const isLargest = others.every((other) => /\d/.test(other.text) || other.line.size <= size);
   const hasOnlySizeToGoBy =
     isLargest && brand === 0 && !isInLongerName && words.every(({ tags }) => tags.length === 0);
-  const inAddress = hasDegree ? isAddress(text, words) : first.isAddress;
+  const inAddress =
+    hasDegree && !/\d{4}/.test(first.text) ? isAddress(text, words) : first.isAddress;
+  const makesBrand = (other) => clues.brands.includes(blur(key + squash(other.text)));
   return weigh([
     [tokens.length > 1 ? 6 : 4.5, mailbox],
     [mayOwnDomain ? -1 : -3.5, brand],
+    [-4, tokens.length === 1 && !titleFollows && others.some(makesBrand)],
     [-2.5, isInLongerName],
     [-3, tokens.length > 2 && endsInLogo],
     [-2, isInList(first, last)],

@@ -1,5 +1,5 @@
 import { isAddress } from './addresses.js';
-import { fold, trimMarks } from './text.js';
+import { fold, isLowerCase, trimMarks } from './text.js';
 import { endOfLegalForm } from './vocabulary/legalForms.js';
 import { count, is, wordsOf } from './words.js';
 
@@ -25,8 +25,21 @@ export function describe(printed) {
     hasLegalForm,
     isAddress: readsAsAddress && !hasLegalForm,
     isSlogan: !hasLegalForm && isSlogan(text, words),
-    runsOn: /[,/-]\s*$/.test(printed),
+    runsOn: /([,/-])\s*$/.exec(printed)?.[1],
   };
+}
+
+/** The text of phrases that are the lines of one name or title. */
+export function joined(phrases) {
+  return phrases.reduce((text, phrase, index) => {
+    const mark = phrases[index - 1]?.runsOn;
+    if (!text) return phrase.text;
+    const isBrokenWord =
+      mark === '-' && isLowerCase(phrase.text[0]) && !is(phrase.words[0], 'connector');
+    // A logo's edge beside the second line reads as a bar.
+    const rest = phrase.text.replace(/^[Il] (?=[A-Z][a-z])/, '');
+    return isBrokenWord ? text + rest : `${text}${mark === ',' ? ',' : ''} ${rest}`;
+  }, '');
 }
 
 /** Whether a phrase is only a label, or an icon that was read as a letter. */

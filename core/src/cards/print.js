@@ -1,81 +1,61 @@
 import { postalAddress } from './addresses.js';
-import { findCompany } from './companies.js';
-import { doubtAbout } from './doubts.js';
+import { countriesOf } from './countries.js';
+import { doubtsAbout } from './doubts/index.js';
 import { rankEmails, takeEmails } from './emails.js';
+import { chooseIdentity } from './identity.js';
 import { boxAround, layOut } from './layout.js';
-import { rankNames } from './names.js';
 import { linkNeighbours } from './neighbours.js';
-import { splitName } from './personName.js';
 import { rankPhones, takePhones } from './phones.js';
-import { phrasesOf } from './seams.js';
 import { brandsIn, mailboxBrands } from './resemblance.js';
-import { found } from './text.js';
-import { findTitle } from './titles.js';
+import { phrasesOf } from './seams.js';
+import { accentsFor } from './spelling/accents.js';
+import { crossCheck } from './spelling/crossCheck.js';
+import { found, mapValues, squash } from './text.js';
 import { isSocialSite, rankWebsites, takeWebsites } from './websites.js';
 
-const NAMES_TRIED = 3;
-
-const except = (phrases, field) => phrases.filter((phrase) => !field?.phrases.includes(phrase));
-
-/** A logo can pass for a name and a name for a company, so the three are chosen together. */
-function chooseIdentity(phrases, clues) {
-  const readings = [...rankNames(phrases, clues).slice(0, NAMES_TRIED), undefined].map((name) => {
-    const unnamed = except(phrases, name);
-    const title = findTitle(unnamed, name, clues);
-    const untitled = except(unnamed, title);
-    const company = findCompany(untitled, clues);
-    const score = (name?.score ?? 0) + 0.2 * (title?.score ?? 0) + 0.6 * (company?.score ?? 0);
-    return { name, title, company, unused: except(untitled, company), score };
-  });
-  return readings.sort((a, b) => b.score - a.score)[0];
-}
-
 const textsOf = (values) => values.map(({ text }) => text);
-const withLines = (value) => value && { ...value, lines: value.phrases.map(({ line }) => line) };
 
 /**
- * Reads the printed lines. Gives the `fields` with their `doubts` and `boxes`, all the `phones` and
- * `emails`, the postal `address`, and as `spare` the other text that no field took.
+ * Reads the printed lines. Gives the `fields` with their `doubts` and `boxes`, the further `phones`
+ * and `emails`, the postal `address`, and as `spare` the other text that no field took.
  */
 export function readPrint(rawLines, country) {
-  const { emails, lines: withoutEmails } = takeEmails(layOut(rawLines));
+  const cardLines = layOut(rawLines);
+  const { emails, lines: withoutEmails } = takeEmails(cardLines);
   const { websites, lines: withoutSites } = takeWebsites(withoutEmails);
   const { phones, lines } = takePhones(withoutSites);
 
-  const [addresses, sites] = [textsOf(emails), textsOf(websites)];
+  const [mailAddresses, sites] = [textsOf(emails), textsOf(websites)];
+  const addresses = [...mailAddresses, ...sites];
   const clues = {
-    emails: addresses,
+    emails: mailAddresses,
     brands: brandsIn(
-      addresses,
+      mailAddresses,
       sites.filter((site) => !isSocialSite(site)),
     ),
-    mailboxBrands: mailboxBrands(addresses),
+    mailboxBrands: mailboxBrands(mailAddresses),
   };
   const phrases = linkNeighbours(phrasesOf(lines, clues), lines);
-  const { name, title, company, unused } = chooseIdentity(phrases, clues);
+  const countries = countriesOf({ phones: textsOf(phones), addresses, lines });
+  const withAccents = accentsFor({ phrases, countries, addresses });
+  const { identity, name, unused } = chooseIdentity(phrases, clues);
 
-  const rankedEmails = rankEmails(emails, name?.text);
-  const rankedPhones = rankPhones(phones, name?.phrases[0].line, country);
-  const [website] = rankWebsites(websites, addresses);
-  const { first_name, last_name } = name ? splitName(name) : {};
-  const values = Object.entries({
-    first_name: withLines(name && { ...name, text: first_name }),
-    last_name: withLines(name && { ...name, text: last_name }),
-    company: withLines(company),
-    job_title: withLines(title),
-    email: rankedEmails[0],
-    phone: rankedPhones[0],
-    website,
-  }).filter(([, value]) => value?.text);
-  const each = (read) =>
-    found(Object.fromEntries(values.map(([field, value]) => [field, read(value, field)])));
+  const [email, ...otherEmails] = rankEmails(emails, name?.text);
+  const [phone, ...otherPhones] = rankPhones(phones, name?.phrases[0].line, { countries, country });
+  const [website] = rankWebsites(websites, mailAddresses, countries);
+  const spelt = mapValues(identity, (value) => ({ ...value, text: withAccents(value.text) }));
+  const cardText = textsOf(cardLines).map(squash).join(' ');
+  const values = crossCheck(found({ ...spelt, email, phone, website }), cardText);
   return {
-    fields: each(({ text }) => text),
-    doubts: each(doubtAbout),
-    boxes: each((value) => boxAround(value.lines)),
-    phones: textsOf(rankedPhones),
-    emails: textsOf(rankedEmails),
-    address: postalAddress(unused),
-    spare: [...sites, ...textsOf(unused)],
+    fields: mapValues(values, ({ text }) => text),
+    doubts: doubtsAbout(values, { lines, cardText, countries, country }),
+    boxes: found(mapValues(values, (value) => boxAround(value.lines))),
+    phones: textsOf(otherPhones),
+    emails: textsOf(otherEmails),
+    address: withAccents(postalAddress(unused)),
+    spare: [
+      ...textsOf(websites.filter(({ text }) => text !== website?.printed)),
+      ...textsOf(unused).map(withAccents),
+    ],
   };
 }

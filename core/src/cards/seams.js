@@ -1,7 +1,8 @@
 import { isInitials, readName } from './personName.js';
 import { describe, saysNothing } from './phrases.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
-import { fold, isLowerCase, trimMarks } from './text.js';
+import { mendLookalikes } from './spelling/lookalikes.js';
+import { fold, isCapitals, isLowerCase, trimMarks } from './text.js';
 import { endOfLegalForm } from './vocabulary/legalForms.js';
 import { BUSINESS_TAGS, count, is, wordsOf } from './words.js';
 
@@ -43,7 +44,8 @@ function endsNameOrCompany(head, tail, clues) {
   const rest = describe(tail);
   if (hasRole(rest.words) && !rest.hasLegalForm) {
     const startsTitle = isMarked || is(rest.words[0], 'role', 'rank', 'function', 'trade');
-    return startsTitle && looksPersonal(head, clues, true);
+    const isSetOff = isMarked || isCapitals(head) !== isCapitals(rest.words[0].text);
+    return startsTitle && looksPersonal(head, clues, isSetOff);
   }
   if (!isMarked || STARTS_WITH_LEGAL_FORM.test(tail)) return false;
   if (looksCorporate(tail, clues)) return looksPersonal(head, clues, false);
@@ -84,14 +86,18 @@ function splitAtSeams(text, clues, seamsLeft = 2) {
   return parts ? [trimMarks(parts[0]), ...splitAtSeams(parts[1], clues, seamsLeft - 1)] : [text];
 }
 
+/** "Home" is a label in small print, and part of a name in large. */
+const isLogoWord = ({ text }, line) =>
+  line.size > 1.5 && /^[A-Za-z]{4,}$/.test(text) && text === line.text;
+
 /** Cuts what is left of the lines into phrases, each of which can be one field. */
 export function phrasesOf(lines, clues) {
   const phrases = lines.flatMap((line) =>
-    line.text
+    mendLookalikes(line.text)
       .split(/[|•·]|(?<=[a-z]) I (?=[a-z])/, MAX_PARTS_OF_LINE)
       .flatMap((part) => splitAtSeams(part.trim(), clues))
       .map(describe)
-      .filter((phrase) => !saysNothing(phrase))
+      .filter((phrase) => !saysNothing(phrase) || isLogoWord(phrase, line))
       .map((phrase, place) => ({ ...phrase, line, place })),
   );
   return phrases.slice(0, MAX_PHRASES);

@@ -7,6 +7,8 @@ export const LETTER =
 const NOT_WORDY = new RegExp(`[^${LETTER}0-9]`, 'g');
 
 function foldLetter(letter) {
+  // Decomposing would cut a Korean syllable down to its first sound.
+  if (letter >= '\u3040') return letter;
   const base = letter.toLowerCase().normalize('NFD')[0];
   return LETTERS_WITHOUT_BASE[base] ?? base;
 }
@@ -55,3 +57,6 @@ export function holds(text, part) {
 /** The entries of an object that have a value. */
 export const found = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
+
+export const mapValues = (object, map) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value, key)]));

@@ -1,9 +1,11 @@
 import { ranked, weigh } from './evidence.js';
 import { distance } from './layout.js';
-import { isTight } from './neighbours.js';
-
+import { isTight, sizeRatio } from './neighbours.js';
+import { joined } from './phrases.js';
 import { brandMatch } from './resemblance.js';
-import { lastOf, trimMarks } from './text.js';
+import { restoreJobWords } from './spelling/jobWords.js';
+import { isLowerCase, lastOf, trimMarks } from './text.js';
+import { UNFINISHED } from './vocabulary/jobs.js';
 import { BUSINESS_TAGS, count, is } from './words.js';
 
 const ENDS_AS_OCCUPATION = /.{3}(?:er|or|ist|ian|eur|eute|log|ista)$/;
@@ -16,7 +18,7 @@ export function namesRole(phrase) {
   const { words } = phrase;
   const roles = words.filter(
     (word, index) =>
-      is(word, 'role') &&
+      (is(word, 'role') || (index > 0 && word === lastOf(words) && word.key === 'professional')) &&
       !(index === 0 && is(word, 'honorific') && count(words, 'given', 'surname') > 0) &&
       !(index === 1 && words.length === 2 && is(words[0], 'given')) &&
       !(word.key === 'head' && /^(?:office|quarter)/.test(words[index + 1]?.key)),
@@ -82,21 +84,30 @@ function scoreOf(phrase, name, clues) {
 function continues(upper, lower) {
   if (!isPlain(upper) || !isPlain(lower) || !isTight(upper, lower)) return false;
   if (is(lastOf(upper.words), 'connector') && lastOf(upper.words).text !== 'I') return true;
-  if (/^(?:&|and |of |for |ds\.|für )/.test(lower.text)) return true;
+  if (/^(?:&|(?:and|of|for|für|und|de|da|do|e|y|et|ve|i|w) |ds\.)/.test(lower.text)) return true;
   const onlyQualifies = upper.words.every((word) => is(word, 'rank', 'function'));
   if (onlyQualifies && !namesRole(upper) && namesRole(lower) && lower.words.length < 3) return true;
+  if (upper.runsOn === '-' && isLowerCase(lower.text[0])) return true;
+  const isOneSetting =
+    sizeRatio(upper, lower) > 0.75 && count([...upper.words, ...lower.words], 'organisation') === 0;
+  const breaksOff =
+    UNFINISHED.has(lastOf(upper.words).key) && count(lower.words, ...BUSINESS_TAGS) > 0;
+  const leadsToRole =
+    lower.words.length === 1 && namesRole(lower) && !namesRole(upper) && is(upper.words[0], 'rank');
+  if (isOneSetting && (breaksOff || leadsToRole)) return true;
   const isDepartment = lower.words.every((word) => is(word, ...BUSINESS_TAGS, 'connector'));
   return upper.runsOn && isDepartment && count(lower.words, 'organisation') === 0;
 }
 
 function tidy(text) {
   return trimMarks(
-    text
+    restoreJobWords(text)
       .replace(/^(?:title|designation|position) ?: ?/i, '')
       .replace(
         /[ ,(-]+(?:nr |ca )?(?:lic|licen[cs]e|licencji|dre|bre|nmls)\b\W*(?:no\W*)?\w*\d.*$/i,
         '',
       )
+      .replace(/(?<=[a-z]{3})[ ,(]+(?:[BM]\. ?(?:E|A|Sc|Tech|Com)\b|Ph\.? ?D\b|MBA\b).*$/, '')
       .replace(/([a-z]{3})(?=[A-Z][a-z]{2})/g, '$1 ')
       .replace(/^\((.*)\)$/, '$1'),
   );
@@ -119,5 +130,5 @@ export function findTitle(phrases, name, clues) {
   if (twin && parts.length === 1) {
     return { text: tidy(`${phrase.text} | ${twin.text}`), phrases: [phrase, twin], score };
   }
-  return { text: tidy(parts.map((part) => part.text).join(' ')), phrases: parts, score };
+  return { text: tidy(joined(parts)), phrases: parts, score };
 }

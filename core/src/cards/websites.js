@@ -1,4 +1,4 @@
-import { hostOf, isEnding, isMailHost, ownerLabels, readDomain } from './domains.js';
+import { hostOf, isEnding, isMailHost, isWhole, ownerLabels, readDomain } from './domains.js';
 import { ranked, weigh } from './evidence.js';
 import { lineBelow } from './layout.js';
 import { fold, isCapitals } from './text.js';
@@ -41,6 +41,7 @@ function findBare(line) {
   const isNamed = /[a-z]/.test(owner) && owner.length > (text === domain ? 1 : 2);
   if (!isEnding(ending) || !isWrittenAsDomain || !isNamed) return undefined;
   if (isKnownAs(owner, 'label', 'honorific', 'landmark', 'street')) return undefined;
+  if (/e-?mail\W*$/i.test(text.slice(0, end - domain.length))) return undefined;
   if (endOfLegalForm(fold(text)) > end) return undefined;
   const path = PATH.exec(text.slice(end))?.[0] ?? '';
   return {
@@ -75,8 +76,21 @@ export function takeWebsites(cardLines) {
 
 export const isSocialSite = (address) => SOCIAL_SITES.has(ownerLabels(address).pop());
 
+/** An address whose last letters were lost gets them from the e-mail, or the likeliest ending. */
+function completed(site, mailHosts, countries) {
+  const host = hostOf(site.text);
+  const endings = ['com', ...countries.map((country) => country.toLowerCase())];
+  const guesses = endings.map((ending) => `${host.replace(/\.[a-z]{0,2}$/, '')}.${ending}`);
+  const whole =
+    !isWhole(host) &&
+    site.text.endsWith(host) &&
+    [...mailHosts, ...guesses].find((each) => each.startsWith(host));
+  const text = whole ? site.text.replace(host, whole) : site.text;
+  return { ...site, text, printed: site.text, isCompleted: whole && !mailHosts.includes(whole) };
+}
+
 /** The addresses that can be the company's site, likeliest first. */
-export function rankWebsites(websites, emails) {
+export function rankWebsites(websites, emails, countries) {
   const mailHosts = emails.map(hostOf);
   const scoreOf = ({ text, isBare }) =>
     weigh([
@@ -86,5 +100,5 @@ export function rankWebsites(websites, emails) {
       [-4, isSocialSite(text)],
       [-6, isBare && isMailHost(text)],
     ]);
-  return ranked(websites, scoreOf);
+  return ranked(websites, scoreOf).map((site) => completed(site, mailHosts, countries));
 }

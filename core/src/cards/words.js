@@ -1,43 +1,16 @@
-import { LETTER, blur, fold, isOneEditApart, listOf } from './text.js';
-import { EVERYDAY, EVERYDAY_SHAPE } from './vocabulary/everyday.js';
-import { FUNCTIONS, RANKS, ROLES, UNITS } from './vocabulary/jobs.js';
-import { LABEL_WORDS } from './vocabulary/labels.js';
-import { LEGAL_WORDS } from './vocabulary/legalForms.js';
-import * as people from './vocabulary/people.js';
-import { LANDMARKS, PLACES, STREETS } from './vocabulary/places.js';
-import { CONNECTORS, ORGANISATIONS, PATTER, TRADES } from './vocabulary/trades.js';
+import { LETTER, blur, fold, isOneEditApart, lastOf, listOf } from './text.js';
+import { EVERYDAY_SHAPE } from './vocabulary/everyday.js';
+import { TERMS, tagsByWord } from './vocabulary/index.js';
+import { SURNAME_SHAPE } from './vocabulary/people.js';
 
-const WORDS_BY_TAG = {
-  role: ROLES,
-  rank: RANKS,
-  function: FUNCTIONS,
-  unit: UNITS,
-  organisation: ORGANISATIONS,
-  trade: TRADES,
-  patter: PATTER,
-  everyday: EVERYDAY,
-  connector: CONNECTORS,
-  street: STREETS,
-  landmark: LANDMARKS,
-  place: PLACES,
-  label: LABEL_WORDS,
-  legal: LEGAL_WORDS,
-  given: people.GIVEN_NAMES,
-  surname: people.SURNAMES,
-  honorific: people.HONORIFICS,
-  particle: people.PARTICLES,
-};
 export const BUSINESS_TAGS = ['role', 'rank', 'function', 'unit', 'organisation', 'trade'];
 const LONG_WORD = 8;
+const LONGEST_TERM = 3;
 const COMPOUND_ENDINGS = listOf(
   'strasse strabe straat gatan vagen gasse platz allee nagar chef sjef arzt buro werk',
 );
 const WORD = new RegExp(`[${LETTER}0-9]+(?:['’][${LETTER}]+)?|[&+]`, 'g');
 
-const tagsByWord = new Map();
-for (const [tag, words] of Object.entries(WORDS_BY_TAG)) {
-  for (const word of listOf(words)) tagsByWord.set(word, [...(tagsByWord.get(word) ?? []), tag]);
-}
 const tagsByBlurredWord = new Map([...tagsByWord].map(([word, tags]) => [blur(word), tags]));
 
 export const is = (word, ...tags) => tags.some((tag) => word?.tags.includes(tag));
@@ -60,17 +33,15 @@ function tagsOfPlural(key) {
 
 function tagsOfUnknownWord(key) {
   if (EVERYDAY_SHAPE.test(key)) return ['everyday'];
-  return people.SURNAME_SHAPE.test(key) ? ['surname'] : [];
+  return SURNAME_SHAPE.test(key) ? ['surname'] : [];
 }
 
 function tagsOfMisreadWord(key) {
   if (key.length < 5) return undefined;
-  // The Polish ł is read as t.
-  const asPolishName = key.replace(/t(?=[aou]|$)/, 'l');
-  if (isKnownAs(asPolishName, 'given')) return ['given'];
   if (tagsByBlurredWord.has(blur(key))) return tagsByBlurredWord.get(blur(key));
   if (key.length < LONG_WORD - 1) return undefined;
-  return tagsByWord.get(longBusinessWords.find((word) => isOneEditApart(word, key)));
+  const near = longBusinessWords.filter((word) => isOneEditApart(word, key));
+  return tagsByWord.get(near.find((word) => !isKnownAs(word, 'role')) ?? near[0]);
 }
 
 /** Splits "managingdirector" into vocabulary words, if it is made of nothing else. */
@@ -121,6 +92,27 @@ function readToken(token, start) {
   );
 }
 
+/** The term, such as "San Jose", that the first of some tokens start. */
+function readTerm(text, tokens) {
+  for (let length = tokens.length; length > 1; length -= 1) {
+    const [start, last] = [tokens[0].index, tokens[length - 1]];
+    const printed = text.slice(start, last.index + last[0].length);
+    const term = fold(printed).replace(/[ -]/g, '_');
+    if (!TERMS.has(term)) continue;
+    const key = term.replace(/_/g, '');
+    return { key, text: printed, start, end: start + printed.length, tags: tagsByWord.get(key) };
+  }
+  return undefined;
+}
+
 /** The words of a text, each with its position and what the vocabulary knows about it. */
-export const wordsOf = (text) =>
-  [...text.matchAll(WORD)].flatMap((match) => readToken(match[0], match.index));
+export function wordsOf(text) {
+  const tokens = [...text.matchAll(WORD)];
+  const words = [];
+  tokens.forEach((token, index) => {
+    if (token.index < lastOf(words)?.end) return;
+    const term = readTerm(text, tokens.slice(index, index + LONGEST_TERM));
+    words.push(...(term ? [term] : readToken(token[0], token.index)));
+  });
+  return words;
+}

@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { parseContactCode, readScan } from '../../src/cards/index.js';
-import { linesOf } from './sampleCard.js';
-
-const vCard = (version, ...lines) =>
-  ['BEGIN:VCARD', `VERSION:${version}`, ...lines, 'END:VCARD'].join('\r\n');
+import { parseContactCode } from '../../src/cards/index.js';
+import { vCard } from './sampleCard.js';
 
 describe('parseContactCode', () => {
   test('decodes the quoted-printable names of version 2.1', () => {
@@ -97,72 +94,5 @@ describe('parseContactCode', () => {
     for (const text of ['', 'A-20931', 'https://keldan.example', 'N:Vask;Jorin', vCard('3.0')]) {
       assert.deepEqual(parseContactCode(text), {});
     }
-  });
-});
-
-describe('readScan', () => {
-  const lines = linesOf(`1.5x Noor Halvorsen
-    Buyer
-    Brightkeel Ltd
-    12 Mill Road, Leeds
-    T 020 7946 0555 M 07700 900556 F 020 7946 0557
-    noor@brightkeel.example sales@brightkeel.example`);
-
-  test('offers what no field took, value by value, and never the fax', () => {
-    const { fields, unusedLines, unknownCodes } = readScan({ lines });
-    assert.equal(fields.phone, '07700 900556');
-    assert.deepEqual(unusedLines, [
-      '020 7946 0555',
-      'sales@brightkeel.example',
-      '12 Mill Road, Leeds',
-    ]);
-    assert.deepEqual(unknownCodes, []);
-  });
-
-  test('a contact code wins, the print fills its gaps, and what it displaced is offered', () => {
-    const codes = [vCard('3.0', 'N:Halvorsen;Noor', 'TITLE:Senior Buyer', 'TEL:+44 7700 900999')];
-    const { fields, unusedLines } = readScan({ lines, codes });
-    assert.deepEqual(fields, {
-      first_name: 'Noor',
-      last_name: 'Halvorsen',
-      company: 'Brightkeel Ltd',
-      job_title: 'Senior Buyer',
-      email: 'noor@brightkeel.example',
-      phone: '+44 7700 900999',
-    });
-    assert.deepEqual(unusedLines.slice(0, 2), ['Buyer', '07700 900556']);
-  });
-
-  test("a code's name is not mixed with another printed name", () => {
-    const { fields } = readScan({ lines, codes: ['MECARD:N:Davit;;'] });
-    assert.deepEqual([fields.first_name, fields.last_name], ['Davit', undefined]);
-  });
-
-  test('a plain link fills an empty website only', () => {
-    const codes = ['https://brightkeel.example/en'];
-    const filled = readScan({ lines, codes });
-    assert.deepEqual([filled.fields.website, filled.unknownCodes], [codes[0], []]);
-    const printed = readScan({ lines: linesOf('www.tarn.example'), codes });
-    assert.deepEqual([printed.fields.website, printed.unknownCodes], ['www.tarn.example', codes]);
-  });
-
-  test('badge ids and their links fill nothing and are reported once', () => {
-    const codes = [
-      'A-20931',
-      'https://fair.example/v/20931',
-      'https://fair.example/?id=7',
-      'https://fair.example/xKfQz',
-      'https://badge.fair.example',
-    ];
-    assert.deepEqual(readScan({ codes: [...codes, codes[0], ' '] }), {
-      fields: {},
-      doubts: {},
-      boxes: {},
-      other_phones: [],
-      other_emails: [],
-      address: '',
-      unusedLines: [],
-      unknownCodes: codes,
-    });
   });
 });

@@ -44,3 +44,6 @@ export function withFullName({ first_name, last_name, ...others }) {
   const name = [first_name, last_name].filter(Boolean).join(' ');
   return name ? { name, ...others } : others;
 }
+
+export const vCard = (version, ...lines) =>
+  ['BEGIN:VCARD', `VERSION:${version}`, ...lines, 'END:VCARD'].join('\r\n');

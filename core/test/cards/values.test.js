@@ -85,6 +85,10 @@ readsEach('phone', [
   ['IBAN DE89 3704 0044 0532 0130 00', undefined],
   ['H.No. 12-13-555/14, Tarnaka', undefined],
   ['ISO 9001:2008', undefined],
+  ['CEP: 04555-902', undefined],
+  ['4470-177 Maia', undefined],
+  ['Cep: 0532 555 01 32', '0532 555 01 32'],
+  ['+49 (0j171 5550132', '+49 (0)171 5550132'],
   ['Valid until 31.12.2030', undefined],
 ]);
 
@@ -121,6 +125,9 @@ describe('first and last name', () => {
     ['Wei Ma', 'Wei', 'Ma'],
     ['Thanh Do', 'Thanh', 'Do'],
     ['Ed Ba', 'Ed', 'Ba'],
+    ['Halvorsen, Noor', 'Noor', 'Halvorsen'],
+    ['Halvorsen, Mary Ann', 'Mary Ann', 'Halvorsen'],
+    ['NİLAY DEMİRCİ', 'Nilay', 'Demirci'],
     ['NoorHalvorsen', 'Noor', 'Halvorsen'],
     ['Ольга Верлина', 'Ольга', 'Верлина'],
   ];

@@ -1,9 +1,12 @@
+import { fullName } from '../../schemas/text.js';
 import { weigh } from '../evidence.js';
-import { readName, splitName } from '../personName.js';
+import { splitName } from '../nameParts.js';
+import { readName } from '../personName.js';
 import { found, squash } from '../text.js';
 import { propertiesOf, splitAt } from './properties.js';
 
 const NOT_FOR_CALLS = /fax|faks|pager/i;
+const FIRM = / (?:gmbh|ltda?|lda|inc|llc|corp|limited)\b/i;
 const NAMES_A_FIRM =
   /^(?:X-ABSHOWAS:COMPANY|(?:X-ADDRESSBOOKSERVER-)?KIND:(?:ORG|GROUP|LOCATION))/i;
 
@@ -34,15 +37,15 @@ function nameFrom(structured, formatted = '') {
 }
 
 /** Whether the name is only the firm's, which generators that insist on a name put there. */
-function isFirmsName({ first_name = '', last_name = '' }, organisation, job_title) {
-  const key = squash(first_name + last_name);
-  return (
-    !job_title && [organisation[0], organisation.join('')].some((firm) => squash(firm) === key)
-  );
+function isFirmsName(name, organisation, title) {
+  const isOrganisation = [organisation[0], organisation.join('')]
+    .map(squash)
+    .includes(squash(name));
+  return Boolean(squash(name)) && (isOrganisation ? !title : FIRM.test(name));
 }
 
 /**
- * Reads a vCard, MECARD or BIZCARD. Gives the `fields`, all its `phones` and `emails`, its postal
+ * Reads a vCard, MECARD or BIZCARD. Gives the `fields`, its further `phones` and `emails`, its postal
  * `address`, and as `spare` what else it says.
  */
 export function readContactCode(code) {
@@ -53,31 +56,28 @@ export function readContactCode(code) {
     properties.filter(({ name }) => name === wanted).map(({ value }) => value);
   const values = (wanted) => raw(wanted).map(unescape);
 
-  const phones = values('TEL').map(
+  const [phone, ...phones] = values('TEL').map(
     (tel) => tel.replace(/^tel:/i, '').replace(/;ext=/i, ' ext. ').split(';')[0],
   );
-  const emails = values('EMAIL').map((address) => address.replace(/^mailto:/i, ''));
+  const [email, ...emails] = values('EMAIL').map((address) => address.replace(/^mailto:/i, ''));
   const addresses = raw('ADR')
     .map((value) => partsOf(value).filter(Boolean).join(', '))
     .filter(Boolean);
   const organisation = partsOf(raw('ORG')[0]);
   const [job_title, ...roles] = [...values('TITLE'), ...values('ROLE')];
   const [website, ...links] = values('URL');
-  const isFirm = properties.some(({ name, value }) => NAMES_A_FIRM.test(`${name}:${value.trim()}`));
-  const name = isFirm
-    ? {}
-    : nameFrom(
-        raw('N')[0],
-        raw('FN').find((each) => unescape(each) !== organisation[0]),
-      );
-  const isPerson = !isFirmsName(name, organisation, job_title);
+  const formatted = raw('FN').find((each) => unescape(each) !== organisation[0]);
+  const name = nameFrom(raw('N')[0], formatted);
+  const isFirm =
+    properties.some((each) => NAMES_A_FIRM.test(`${each.name}:${each.value.trim()}`)) ||
+    isFirmsName(fullName(name), organisation, job_title);
   return {
     fields: found({
-      ...(isPerson && name),
-      company: organisation[0] || (isFirm && values('FN')[0]),
+      ...(!isFirm && name),
+      company: organisation[0] || (isFirm && (values('FN')[0] ?? fullName(name))),
       job_title,
-      email: emails[0],
-      phone: phones[0],
+      email,
+      phone,
       website,
     }),
     phones,

@@ -6,7 +6,7 @@ import { lastOf } from '../text.js';
 const MAX_CODE_LENGTH = 8000;
 const VCARD_PROPERTY = /^(?:([\w-]+)\.)?([\w-]+)((?:;(?:"[^"]*"|[^:"])*)?) ?:([\s\S]*)$/;
 const KNOWN_PROPERTY =
-  /^\s+(?:\w+\.)?(?:VERSION|F?N|ORG|TITLE|ROLE|TEL|EMAIL|URL|ADR|NOTE|END|X-[\w-]+)[;:]/i;
+  /^\s+(?:\w+\.)?(?:VERSION|F?N|ORG|TITLE|ROLE|TEL|EMAIL|URL|ADR|NOTE|END|X-[\w-]+) ?[;:]/i;
 const QUOTED_PRINTABLE = /^[^:]*quoted-printable/i;
 const BIZCARD_PROPERTIES = {
   T: ['TITLE'],

@@ -1,81 +1,52 @@
-// All vocabulary is written in lower case, without accents.
+// Vocabulary is in lower case. Words of other languages than English are in ./languages.
+import { setOf } from '../text.js';
 
 /** Words that make a line a job title. */
 export const ROLES = `
-accountant actor actress actuary adjuster administrator adviser advisor advocate aesthetician agent
-agronomist ambassador analyst anchor anesthesiologist animator apprentice appraiser arbitrator
-architect archivist artist assessor assistant associate asst astrologer attache attorney auctioneer
-audiologist auditor author banker barista barrister bartender beautician biologist blogger
-bookkeeper broker buyer candidate captain cardiologist cashier chair chairman chairperson
-chairwoman chancellor chaplain chef chemist chief chiropractor choreographer cinematographer clerk
-clinician coach cofounder collector colorist columnist commander commissioner composer comptroller
-concierge conductor constable consul consultant controller convener convenor coordinator copywriter
-correspondent cosmetologist councillor councilman councilmember counsel counsellor counselor
-creator curator dean delegate dentist dermatologist designer detective developer diabetologist
-dietician dietitian director dispatcher doctor draftsman draughtsman economist editor educator
-electrician endodontist engineer engr entrepreneur esthetician estimator evangelist examiner exec
-executive expert facilitator fellow filmmaker foreman founder freelancer generalist geologist
-governor guru gynaecologist gynecologist hairdresser hairstylist head headmaster headmistress
-historian hod hygienist illustrator incharge inspector installer instructor intern interpreter
-inventor investigator investor journalist judge lawyer lead leader lecturer liaison librarian
-lieutenant machinist maker manager marketer mayor mechanic mediator member mentor merchandiser mgr
-midwife minister musician naturopath negotiator nephrologist neurologist neurosurgeon notary nurse
-nutritionist obstetrician officer oncologist operator ophthalmologist optician optometrist
-organiser organizer originator orthodontist osteopath owner paediatrician paralegal partner pastor
-pathologist pediatrician periodontist pharmacist photographer physician physicist physiotherapist
-pilot planner podiatrist postdoc practitioner president principal producer professor programmer
-promoter prop proprietor proprietress propriter provost psychiatrist psychologist psychotherapist
-publicist publisher purchaser rabbi radiologist realtor receptionist recruiter rector registrar rep
-reporter representative researcher responsible salesman salesperson scholar scientist secretary
-senator sergeant sheriff solicitor sommelier speaker specialist statistician strategist student
-stylist superintendent supervisor surgeon surveyor teacher technician technologist teller tester
+accountant actor actress actuary acupuncturist adjuster administrator adviser advisor advocate
+aesthetician agent agm agronomist ambassador analyst anchor anesthesiologist animator appraiser
+apprentice arbitrator arborist architect archivist artist assistant associate asst astrologer
+attache attorney auctioneer audiologist auditor author avp banker barista barrister bartender bdm
+beautician biologist blogger bookkeeper bookseller broker buyer cameraman candidate captain
+cardiologist caretaker carpenter cashier cco cdo ceo cfo chair chairman chairperson chairwoman
+chancellor chaplain chef chemist chief chiropractor choreographer chro cinematographer cio ciso
+clerk clinician cmd cmo coach cofounder collector colorist columnist commander commissioner
+composer comptroller concierge conductor constable consul consultant controller convener convenor
+coo coordinator copywriter correspondent cosmetician cosmetologist councillor councilman
+councilmember counsel counsellor counselor cpo creator cro cso cto curator cxo dean decorator
+delegate dentist dermatolog dermatologist designer detective developer dgm diabetologist dietician
+dietitian director dispatcher doctor doula draftsman draughtsman draughtsperson economist editor
+educator electrician endodontist engineer engr entrepreneur esthetician estimator evangelist evp
+examiner exec executive expert facilitator fellow filmmaker foreman founder freelancer generalist
+geologist gm governor guru gynaecologist gynecologist hairdresser hairstylist handyman head
+headmaster headmistress headteacher herbalist historian hod host hygienist hypnotherapist
+illustrator incharge inspector installer instructor intern interpreter inventor investigator
+investor journalist judge kam lawyer lead leader lecturer liaison librarian lieutenant lobbyist
+machinist maker manager marketer masseur masseuse mayor mechanic mediator member mentor
+merchandiser mgr midwife minister musician naturopath negotiator nephrologist neurologist
+neurosurgeon notary nurse nutritionist obstetrician officer ombudsman oncologist operator
+ophthalmologist optician optometrist organiser organizer originator orthodontist osteopath owner
+paediatrician panelist paralegal paramedic partner pastor pathologist pediatrician periodontist
+pharmacist photographer physician physicist physiotherapist pilot planner plumber podiatrist
+postdoc practitioner presidenta principal producer professor programmer promoter prop propreitor
+proprieter proprietor proprietory proprietress proprietrix propriter provost psychiatrist
+psychologist psychotherapist publicist publisher purchaser rabbi radiologist realtor receptionist
+recruiter rector registrar rep reporter representative researcher responsible salesman salesperson
+salesrep scholar scientist sde secretary senator sergeant shareholder sheriff solicitor sommelier
+speaker specialist statistician steward stockbroker strateg strategist student stylist
+superintendent supervisor surgeon surveyor svp teacher technician technologist teller tester
 therapist trader trainee trainer translator treasurer trustee tutor underwriter urologist valuer
-veterinarian videographer volunteer webmaster worker writer ceo cfo coo cto cio cmo cco cdo cpo cro
-cso ciso chro vp svp evp avp gm agm dgm cmd bdm kam anwalt apotheker architekt architektin arzt
-arztin assistent assistentin berater beraterin betriebswirt bevollmachtigter direktor direktorin
-doktorand dozent einkaufer entwickler facharzt facharztin fachanwalt fachwirt fotograf
-geschaftsfuhrer geschaftsfuhrerin geschaftsfuehrer geschaftsfuhrung geschaftsleitung gesellschafter
-grunder grunderin gutachter heilpraktiker inh inhaber inhaberin ingenieur ingenieurin kauffrau
-kaufmann konstrukteur koordinator leiter leiterin leitung makler meister mitarbeiter mitarbeiterin
-notar prasident prokurist prokuristin rechtsanwalt rechtsanwaltin redakteur referent referentin
-sachbearbeiter sachbearbeiterin sachverstandiger spezialist techniker verkaufer vertreter
-vorsitzender vorstand wirtschaftsprufer zahnarzt acheteur architecte assistante associe attachee
-avocat avocate charge chargee chercheur conseiller conseillere consultante developpeur directeur
-directrice fondateur fondatrice gerant gerante gestionnaire medecin notaire pdg presidente
-professeur responsable secretaire technicien abogada abogado administrador advogado analista
-arquitecto arquiteto asesor asesora asistente assistente comprador consultor consultora contador
-coordenador coordinador directora diretor diretora ejecutiva ejecutivo encargado engenheiro
-especialista fundador fundadora gerente gestor ingeniera ingeniero jefa jefe profesor propietario
-representante socia socio tecnico vendedor addetto agente amministratore architetto avvocato
-commercialista consulente direttore direttrice fondatore geometra ingegnere progettista
-responsabile titolare adviseur advocaat bedrijfsleider beheerder eigenaar hoofd inkoper leider
-makelaar medewerker ontwikkelaar oprichter verkoper vertegenwoordiger voorzitter adiunkt adwokat
-analityk asystent asystentka czlonek dietetyk doradca dyrektor dziennikarz ekspert fizjoterapeuta
-geodeta grafik handlowiec informatyk inspektor instruktor inzynier kierownik konstruktor konsultant
-konsultantka kosmetolog ksiegowa ksiegowy kupiec lekarz lektor logistyk menadzer menedzer naczelnik
-notariusz opiekun optometrysta pelnomocnik posrednik prawnik prezes programista projektant
-prokurent przedstawiciel psycholog radca redaktor rzecznik rzeczoznawca specjalista specjalistka
-sprzedawca stomatolog szef technik technolog tlumacz trener wiceprezes wlasciciel wlascicielka
-wspolwlasciciel wtasciciel zarzadca zastepca advokat ansvarig ansvarlig asiantuntija grundare
-ingenjor ingenior johtaja konsulent konsult ledare leder paallikko radgivare radgiver saljare
-selger sjef vd baskan baskani direktoru koordinatoru mudur muduru muhendis muhendisi sefi sorumlusu
-temsilcisi uzman uzmani yonetici yoneticisi jednatel manazer reditel vedouci acupuncturist
-bookseller cameraman caretaker cosmetician decorator dermatolog doula ginekolog handyman
-headteacher herbalist host hypnotherapist kardiolog logopeda masazysta masseur masseuse neurolog
-okulista optyk ortopeda pediatra psychoterapeuta chirurg weterynarz rehabilitant kosmetyczka
-stylistka fryzjer mechanik elektryk instalator menager managerka koordynatorka kierowca aplikant
-plumber proprietrix propreitor proprieter strateg vorsitzende sekretarin ombudsman steward
-geschaftsfuhrende presidenta vicepresident vicepresidente managerin`;
+veterinarian vicepresident vicepresidente videographer volunteer vp webmaster welder worker writer`;
 
 /** Words that qualify a role. */
 export const RANKS = `
-acting additional addl adjunct area assoc authorised authorized branch certified chartered clinical
-co consulting country deputy district divisional doctoral dy emeritus field founding freelance
-general gen global graduate group hon honorary independent inside interim international joint jr jt
-junior key licensed managing master national personal postdoctoral professional regional registered
-resident retd senior sole sr staff team territory vice visiting zonal adjoint adjunto delegato
-dyplomowany geschaftsfuhrender glowny kaufmannischer leitender mlodszy regionalny starszy stellv
-stellvertretender technischer wissenschaftlicher`;
+bachelor diploma
+acting additional addl adjunct adjunto area assoc authorised authorized branch certified chartered
+clinical co consulting country delegato deputy district divisional doctoral dy emeritus field
+founding freelance gen general global graduate group hon honorary independent inside interim
+international joint jr jt junior key licensed managing master national personal postdoctoral
+professional regional registered resident retd senior sole sr staff team territory vice visiting
+zonal`;
 
 /** Functions within a firm. A line of these next to the name can stand for the title. */
 export const FUNCTIONS = `
@@ -88,16 +59,14 @@ marketing materials mktg network office operation operations outreach partnershi
 plant policy pr process procurement product production program programme project projects public
 purchase purchasing quality recruitment relations relationship research resources retail risk
 safety sale sales service sourcing strategic strategy success supplier supply support talent tech
-technical technology test training ui ux aussendienst beratung betreuung buchhaltung einkauf
-entwicklung fertigung forschung innendienst konstruktion kundendienst logistik produktion qualitat
-qualitatssicherung verkauf vertrieb achats commerciale compras comercial vendas vendite ventas
-vente ventes inkoop verkoop handlowy handlu jakosci klienta klientow marketingu obslugi produkcji
-projektu rozwoju sprzedazy techniczny zakupow zarzadu forsaljning myynti salg kalite pazarlama
-satis uretim`;
+technical technology test training ui ux`;
 
 /** Words that make a line a part of an organisation, which is neither title nor company. */
 export const UNITS = `
 branch bureau cell chapter department dept directorate div division faculty headquarters region
-section sector unit wing abteilung bereich fachbereich fakultat geschaftsbereich lehrstuhl
-niederlassung departement departamento dipartimento divisione afdeling avdelning dzial katedra
-oddzial wydzial`;
+section sector unit wing`;
+
+/** Words that a title does not end on, so that it goes on in the next line. */
+export const UNFINISHED = setOf(`
+business corporate customer dzialu external human information internal key public recursos
+ressources strategic supply technical zespolu`);

@@ -1,5 +1,6 @@
 // Matched against text that is folded to lower case, without accents.
 const UNMISTAKABLE = [
+  '[li1]td\\W{1,2}sti',
   '[li1]td[a]?',
   '[li]imited',
   'p[vt][tye]\\W{0,2}[li1]td',
@@ -29,7 +30,18 @@ const UNMISTAKABLE = [
   'aps',
   'kft',
   'tnhh',
-  'cong ty',
+  'cong ?ty',
+  'joint stock',
+  'lda',
+  'eireli',
+  'unipessoal',
+  'limitada',
+  'sirketi',
+  'spol',
+  'opc',
+  'srls',
+  'sasu',
+  's\\.?a\\.? de c\\.?v',
   'sdn\\W{0,2}bhd',
   'fz[ce]o?',
   'san\\W{1,2}(?:ve )?tic',
@@ -43,7 +55,12 @@ const CLOSING = [
   'se',
   'ug',
   'e\\.? ?[vk]\\.',
-  's\\.? ?a',
+  's[./]? ?a',
+  's\\.?l\\.?u',
+  'snc',
+  'epp',
+  'e\\.u',
+  'hb',
   's\\.?a\\.?s',
   's\\.? ?l',
   's\\. ?c',
@@ -63,7 +80,8 @@ const CLOSING = [
 
 /** The words that legal forms are made of. */
 export const LEGAL_WORDS = `
-ag co corp gmbh inc incorporated kg limited llc llp lnc ltd ltda plc private pte pty pvt republic spolka`;
+ag co corp gmbh inc incorporated kg limited llc llp ltd ltda plc private pte pty pvt republic spolka
+lda unipessoal eireli limitada tnhh mtv cp jsc joint stock san tic sti ug`;
 
 const LEGAL_FORM = new RegExp(
   `(?:^|[^a-z0-9])(?:${UNMISTAKABLE.join('|')})(?![a-z0-9])\\.?|` +

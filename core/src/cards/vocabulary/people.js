@@ -1,143 +1,108 @@
 export const GIVEN_NAMES = `
-aaron abigail adam adrian alan albert alex alexander alexandra alfred alice alicia alison allan
-allen allison amanda amber amy andrea andrew andy angela anita ann anna anne annie anthony april
-arthur ashley audrey austin barbara barry becky ben benjamin bernard beth betty beverly bill billy
-bob bobby bonnie brad bradley brandon brenda brendan brent brett brian brittany bruce bryan caitlin
-cameron carl carla carol caroline carolyn carrie casey catherine cathy chad charles charlie
-charlotte cheryl chloe chris christian christina christine christopher chuck cindy claire clara
-cody colin colleen connie connor corey courtney craig curtis cynthia dale dan dana daniel danielle
-danny darren dave david dawn debbie deborah debra denise dennis derek diana diane dominic don
-donald donna doris dorothy doug douglas duncan dustin dylan earl ed eddie edward eileen elaine
-eleanor elizabeth ellen emily emma eric erica erik erin ethan eugene eva evan evelyn fiona frances
-francis frank fred frederick gabriel gail gareth gary gavin gene geoff geoffrey george gerald gina
-glen glenn gloria gordon grace graham grant greg gregory guy hannah harold harry heather heidi
-helen henry holly howard hugh ian irene isaac isabel jack jackie jacob jacqueline jake james jamie
-jan jane janet janice jared jason jay jean jeff jeffrey jen jenna jennifer jenny jeremy jerome
-jerry jesse jessica jill jim jimmy joan joanna joanne joe joel john johnny jon jonathan jordan
-joseph josh joshua joy joyce judith judy julia julian julie justin karen kate katherine kathleen
-kathryn kathy katie keith kelly ken kenneth kent kerry kevin kim kimberly kirk kristen kristin kurt
-kyle lance larry laura lauren lawrence leah leo leon leonard leslie liam lily linda lindsay lisa
-liz lloyd lori louis louise lucas lucy luke lynn malcolm marc marcus margaret maria marie marilyn
-mark martha martin marvin mary matt matthew maureen max megan melanie melissa michael michele
-michelle mike mitchell molly monica nancy natalie natasha nathan neil nicholas nick nicole nigel
-nina noah norman oliver olivia oscar owen pam pamela pat patricia patrick paul paula peggy pete
-peter phil philip phillip rachel ralph randall randy ray raymond rebecca renee richard rick rita
-rob robert robin rodney roger ron ronald rose ross roy russell ruth ryan sally sam samantha samuel
-sandra sandy sara sarah scott sean seth shane shannon sharon shawn sheila shirley simon sophia
-sophie stacy stan stanley stephanie stephen steve steven stuart sue susan suzanne sylvia tammy tara
-ted teresa terry theresa thomas tiffany tim timothy tina toby todd tom tony tracy travis trevor
-troy tyler valerie vanessa veronica victor victoria vincent walter warren wayne wendy will william
-zachary zoe achim andreas anja axel bernd bernhard birgit bjorn carsten christoph claudia detlef
-dieter dirk elke fabian felix florian franz friedrich georg gerd gerhard gunter hans harald heike
-heiko heinrich heinz helmut herbert hermann holger horst ingo ingrid jens joachim jochen johann
-johannes jonas jorg josef jurgen kai karin karl karsten katja katrin kerstin klaus lena lothar
-lukas manfred markus martina matthias monika norbert olaf petra philipp rainer ralf reinhard roland
-rolf rudolf sabine sebastian silke stefan stefanie steffen susanne sven thorsten tobias torsten udo
-ulrich ursula uwe volker werner wilhelm wolfgang alain amelie andre antoine bruno camille celine
-christophe claude didier emilie etienne francois frederic gerard gilles guillaume helene henri
-isabelle jacques julien laurent luc marcel mathieu michel nathalie nicolas olivier pascal philippe
-pierre rene sandrine serge stephane sylvie thierry xavier yves alberto alejandro alvaro ana antonio
-carlos carmen cristina diego eduardo elena enrique felipe fernando francisco gabriela guillermo
-gustavo hector hugo ignacio javier joao jorge jose juan julio lucia luis luiz manuel marcelo marcos
-mario marta miguel pablo paulo pedro rafael ramon raul ricardo roberto rodrigo rosa ruben sergio
-silvia sofia alessandra alessandro angelo carlo chiara claudio davide enrico fabio federico
-francesca francesco giorgio giovanni giulia giuseppe lorenzo luca luigi marco massimo matteo
-maurizio paola paolo pietro riccardo salvatore simone stefano valentina vincenzo bas bram daan
-femke gert hendrik henk jeroen joost kees maarten marieke piet pieter ruud sander sanne thijs
-willem wim wouter anders antti astrid bengt bo fredrik goran gunnar gustav hakan henrik jari jesper
-johan juha kari knut lars leif magnus mats matti mette mikael mikko morten niels niklas nils ole
-pekka per rasmus soren stig timo ulf agata agnieszka aleksander aleksandra alicja andrzej aneta
-arkadiusz artur bartlomiej bartosz beata bogdan bozena cezary damian danuta dariusz dawid dominik
-dominika dorota edyta elzbieta ewa ewelina filip grazyna grzegorz halina hanna henryk ireneusz
-iwona izabela jacek jakub janusz jaroslaw jerzy jolanta jozef justyna kacper kamil kamila karol
-karolina katarzyna kazimierz kinga konrad krystyna krzysztof leszek lukasz maciej magdalena
-malgorzata marcin marek mariusz marzena mateusz michal miroslaw natalia patrycja patryk paulina
-pawel piotr przemyslaw radoslaw rafal renata roman ryszard slawomir stanislaw sylwia szymon tadeusz
-tomasz urszula waldemar wieslaw witold wojciech zbigniew zofia alexei andrei boris dmitry igor
-irina ivan jana jiri milan miroslav olga oleg pavel petr sergey tatiana tomas vladimir ahmet ayse
-burak cem emre huseyin mehmet murat mustafa serkan zeynep abdul abdullah ahmad ahmed aisha ali amir
-arif asif faisal farhan fatima hamid hasan hassan hussein ibrahim imran irfan ismail javed khalid
-mahmoud md mohamed mohammad mohammed mohd muhammad nadia noor omar rashid reza saeed salim salman
-sameer shaik sheikh syed tariq yusuf abhay abhishek aditi aditya ajay ajit akash akhil alok aman
-amar amit amol anand anil anjali ankit ankur anu anup anurag aparna aravind archana arjun arun
-aruna arvind asha ashish ashok ashwin atul avinash balaji bharat bhaskar chaitanya chandra
-chandrasekhar chetan deepa deepak deepika dev dhruv dilip dinesh divya durga ganesh gaurav gautam
-geeta girish gopal gopi govind gurpreet hari harish harpreet harsh harsha hemant hitesh jagadish
-jagdish jatin jaya jayant jitendra jyoti kalyan kamal kapil karan karthik kavita kavitha ketan
-kiran kishore krishna kunal lakshmi lalit laxman lokesh madhav madhu mahendra mahesh manish manisha
-manohar manoj mayank meena meera mohan mohit mukesh murali nagaraj nagesh narayan narendra naresh
-naveen neeraj neha nikhil nilesh nisha nitin om padma pankaj paresh pavan pawan pooja prabhakar
-pradeep prakash pramod pranav prasad prasanna prashant praveen pravin preeti prem priya priyanka
-radha raghav raghu rahul raj raja rajan rajat rajeev rajendra rajesh rajiv raju rakesh ram rama
-ramakrishna raman ramana ramesh ranjit rashmi ravi ravindra rekha ritesh rohan rohit sachin sagar
-sai sandeep sandhya sanjay sanjeev santosh sarita satish satya satyanarayana saurabh seema sekhar
-shankar sharad shashi shekhar shilpa shiva shruti shweta shyam siddharth siva smita sneha sonia
-sreenivas sridhar srikanth srinivas srinivasa sriram subhash sudhakar sudhir suman sumit sunil
-sunita suraj surendra suresh surya sushil swati tarun tushar uday uma umesh usha vaibhav vamsi
-varun venkat venkata venkatesh venu vijay vijaya vikas vikram vinay vinod vipin vishal vishnu vivek
-yash yogesh akira daisuke hiroshi kenji makoto satoshi takashi taro yoko yuki hao hui jian jin jing
-jun lei ling mei min ming wei xiao yan ying yong anh minh thanh tuan chidi emeka kofi abby adrienne
-aidan alec alexis alfredo alvin alyssa angie annette armando arnold arturo barb bart belinda benny
-bernie bert bethany betsy blake brady brooke bryce byron caleb calvin candace carly carole
-cassandra cecilia celeste cesar charlene chase chelsea cheri christie christy clarence clark clay
-cliff clifford clint clinton clive cole conrad cory dallas damon daphne darlene darrell darryl
-deanna deb denny derrick desiree devin devon dianne dick dolores drew duane dwayne dwight edgar
-edith edwin eli elias elise ella elliot elsa emilio erika ernest ernesto ernie esther faith felicia
-floyd gabe garrett garry gayle georgia gerry gilbert ginny glenda gretchen gus gwen hal hank
-harriet harvey hazel herb hilary hope iris jaime janelle janine jasmine jeanette jeanne jed jeffery
-jerald jess jesus jo joann jocelyn jodi jody joey jolene juanita justine kara karla katrina kay
-kayla kelsey kendra kenny kirsten krista kristi kristina kristine kristy lana laurie leigh leroy
-lester lillian lindsey lois lorena loretta lorraine lou luther lydia lyle lynda lynne mandy marcia
-marcy margie marian marina marion marisa marjorie marlene marsha marty maurice maya mel melinda
-melody melvin meredith mia mick milton mindy miranda miriam mitch morgan naomi neal ned nikki noel
-nora norma otto patti patty paulette penny perry phyllis preston priscilla quentin ramona reggie
-regina rex rhonda rich ricky roberta rod ronnie rosemary roxanne rudy russ sabrina sal sammy shari
-shaun shelley shelly sheri sherri sherry sidney sonya spencer stacey stella stewart susie tamara
-tanya teri terri tess theodore tommy toni tonya tracey trent tricia trish vernon vicki vickie vicky
-vince viola virginia vivian wade wanda warner wes wesley whitney willie yolanda yvette yvonne zach
-abhijit ajith akbar anwar arshad ashraf aziz babu badri bala balu basha bhanu bhavani bhupendra
-chandu damodar devendra dhananjay eswar farooq gangadhar giri gowri hanumantha iqbal jagan
-janardhan kailash kalpana kamala kanth kartik kishan koteswara latha madan madhavi madhusudhan
-mallikarjuna mani manju mukund nagendra nanda narasimha narayana nirmal niranjan parag phani prabhu
-pratap prathap purushotham raghavendra rajkumar ramachandra ramu rani ranga ratna ravinder roopa
-sampath sandip sanjiv sarath sateesh sathish seshu shailesh sharath shiv shrikant sita somesh
-sreedhar sreekanth srinivasan subba subrahmanyam subramanian sudha sudheer sujata sundar suneel
-sunitha swapna syam tejas umar upendra vani vasu veera venkateswara venugopal vidya vijayalakshmi
-vineet viswanath duc dung hai hieu hoa hoang hung huong linh long mai nam phuong quang son thu
-trang trung viet hideki hiroyuki ichiro kazuo kazuhiro koji masahiro masato naoki shinichi takeshi
-tetsuya tomoko toshio yuji yusuke`;
+aaron abby abdul abdullah abhay abhijit abhishek abigail adam aditi aditya adrian adrienne ahmad
+ahmed aidan aisha ajay ajit ajith akash akbar akhil akira alan albert alec alex alexander alexandra
+alexei alexis alfred alfredo ali alice alicia alison allan allen allison alok alvin alyssa aman
+amanda amar amber amir amit amol amy anand andrea andrei andrew andy angela angie anh anil anita
+anjali ankit ankur ann anna anne annette annie anthony anu anup anurag anwar aparna april aravind
+archana arif arjun armando arnold arshad arthur arturo arun aruna arvind asha ashish ashley ashok
+ashraf ashwin asif atul audrey austin avinash aziz babu badri bala balaji balu barb barbara barry
+bart basha becky belinda ben benjamin benny bernard bernie bert beth bethany betsy betty beverly
+bhanu bharat bhaskar bhavani bhupendra bill billy blake bob bobby bonnie boris brad bradley brady
+brandon brenda brendan brent brett brian brittany brooke bruce bryan bryce byron caitlin caleb
+calvin cameron candace carl carla carly carol carole caroline carolyn carrie casey cassandra
+catherine cathy cecilia celeste cesar chad chaitanya chandra chandrasekhar chandu charlene charles
+charlie charlotte chase chelsea cheri cheryl chetan chidi chloe chris christian christie christina
+christine christopher christy chuck cindy claire clara clarence clark clay cliff clifford clint
+clinton clive cody cole colin colleen connie connor conrad corey cory courtney craig curtis cynthia
+daisuke dale dallas damodar damon dan dana daniel danielle danny daphne darlene darrell darren
+darryl dave david dawn deanna deb debbie deborah debra deepa deepak deepika denise dennis denny
+derek derrick desiree dev devendra devin devon dhananjay dhruv diana diane dianne dick dilip dinesh
+divya dmitry dolores dominic don donald donna doris dorothy doug douglas drew duane duc duncan dung
+durga dustin dwayne dwight dylan earl ed eddie edgar edith edward edwin eileen elaine eleanor eli
+elias elise elizabeth ella ellen elliot elsa emeka emilio emily emma eric erica erik erika erin
+ernest ernesto ernie esther eswar ethan eugene eva evan evelyn faisal faith farhan farooq fatima
+felicia fiona floyd frances francis frank fred frederick gabe gabriel gail ganesh gangadhar gareth
+garrett garry gary gaurav gautam gavin gayle geeta gene geoff geoffrey george georgia gerald gerry
+gilbert gina ginny giri girish glen glenda glenn gloria gopal gopi gordon govind gowri grace graham
+grant greg gregory gretchen gurpreet gus guy gwen hai hal hamid hank hannah hanumantha hao hari
+harish harold harpreet harriet harry harsh harsha harvey hasan hassan hazel heather heidi helen
+hemant henry herb hideki hieu hilary hiroshi hiroyuki hitesh hoa hoang holly hope howard hugh hui
+hung huong hussein ian ibrahim ichiro igor imran iqbal irene irfan irina iris isaac isabel ismail
+ivan jack jackie jacob jacqueline jagadish jagan jagdish jaime jake james jamie jan jana janardhan
+jane janelle janet janice janine jared jasmine jason jatin javed jay jaya jayant jean jeanette
+jeanne jed jeff jeffery jeffrey jen jenna jennifer jenny jerald jeremy jerome jerry jess jesse
+jessica jesus jian jill jim jimmy jin jing jiri jitendra jo joan joann joanna joanne jocelyn jodi
+jody joe joel joey john johnny jolene jon jonathan jordan joseph josh joshua joy joyce juanita
+judith judy julia julian julie jun justin justine jyoti kailash kalpana kalyan kamal kamala kanth
+kapil kara karan karen karla karthik kartik kate katherine kathleen kathryn kathy katie katrina
+kavita kavitha kay kayla kazuhiro kazuo keith kelly kelsey ken kendra kenji kenneth kenny kent
+kerry ketan kevin khalid kim kimberly kiran kirk kirsten kishan kishore kofi koji koteswara krishna
+krista kristen kristi kristin kristina kristine kristy kunal kurt kyle lakshmi lalit lana lance
+larry latha laura lauren laurie lawrence laxman leah lei leigh leo leon leonard leroy leslie lester
+liam lillian lily linda lindsay lindsey ling linh lisa liz lloyd lois lokesh long lorena loretta
+lori lorraine lou louis louise lucas lucy luke luther lydia lyle lynda lynn lynne madan madhav
+madhavi madhu madhusudhan mahendra mahesh mahmoud mai makoto malcolm mallikarjuna mandy mani manish
+manisha manju manohar manoj marc marcia marcus marcy margaret margie maria marian marie marilyn
+marina marion marisa marjorie mark marlene marsha martha martin marty marvin mary masahiro masato
+matt matthew maureen maurice max maya mayank md meena meera megan mei mel melanie melinda melissa
+melody melvin meredith mia michael michele michelle mick mike milan milton min mindy ming minh
+miranda miriam miroslav mitch mitchell mohamed mohammad mohammed mohan mohd mohit molly monica
+morgan muhammad mukesh mukund murali nadia nagaraj nagendra nagesh nam nancy nanda naoki naomi
+narasimha narayan narayana narendra naresh natalie natasha nathan naveen neal ned neeraj neha neil
+nicholas nick nicole nigel nikhil nikki nilesh nina niranjan nirmal nisha nitin noah noel noor nora
+norma norman oleg olga oliver olivia om omar oscar otto owen padma pam pamela pankaj parag paresh
+pat patricia patrick patti patty paul paula paulette pavan pavel pawan peggy penny perry pete peter
+petr phani phil philip phillip phuong phyllis pooja prabhakar prabhu pradeep prakash pramod pranav
+prasad prasanna prashant pratap prathap praveen pravin preeti prem preston priscilla priya priyanka
+purushotham quang quentin rachel radha raghav raghavendra raghu rahul raj raja rajan rajat rajeev
+rajendra rajesh rajiv rajkumar raju rakesh ralph ram rama ramachandra ramakrishna raman ramana
+ramesh ramona ramu randall randy ranga rani ranjit rashid rashmi ratna ravi ravinder ravindra ray
+raymond rebecca reggie regina rekha renee rex reza rhonda rich richard rick ricky rita ritesh rob
+robert roberta robin rod rodney roger rohan rohit ron ronald ronnie roopa rose rosemary ross
+roxanne roy rudy russ russell ruth ryan sabrina sachin saeed sagar sai sal salim sally salman sam
+samantha sameer sammy sampath samuel sandeep sandhya sandip sandra sandy sanjay sanjeev sanjiv
+santosh sara sarah sarath sarita sateesh sathish satish satoshi satya satyanarayana saurabh scott
+sean seema sekhar sergey seshu seth shaik shailesh shane shankar shannon sharad sharath shari
+sharon shashi shaun shawn sheikh sheila shekhar shelley shelly sheri sherri sherry shilpa shinichi
+shirley shiv shiva shrikant shruti shweta shyam siddharth sidney simon sita siva smita sneha somesh
+son sonia sonya sophia sophie spencer sreedhar sreekanth sreenivas sridhar srikanth srinivas
+srinivasa srinivasan sriram stacey stacy stan stanley stella stephanie stephen steve steven stewart
+stuart subba subhash subrahmanyam subramanian sudha sudhakar sudheer sudhir sue sujata suman sumit
+sundar suneel sunil sunita sunitha suraj surendra suresh surya susan sushil susie suzanne swapna
+swati syam syed sylvia takashi takeshi tamara tammy tanya tara tariq taro tarun tatiana ted tejas
+teresa teri terri terry tess tetsuya thanh theodore theresa thomas thu tiffany tim timothy tina
+toby todd tom tomas tommy tomoko toni tony tonya toshio tracey tracy trang travis trent trevor
+tricia trish troy trung tuan tushar tyler uday uma umar umesh upendra usha vaibhav valerie vamsi
+vanessa vani varun vasu veera venkat venkata venkatesh venkateswara venu venugopal vernon veronica
+vicki vickie vicky victor victoria vidya viet vijay vijaya vijayalakshmi vikas vikram vinay vince
+vincent vineet vinod viola vipin virginia vishal vishnu viswanath vivek vivian vladimir wade walter
+wanda warner warren wayne wei wendy wes wesley whitney will william willie xiao yan yash ying
+yogesh yoko yolanda yong yuji yuki yusuf yusuke yvette yvonne zach zachary zoe`;
 
 export const SURNAMES = `
-adams allen anderson bailey baker barnes bell bennett black brooks brown burns butler campbell
-carter chapman clark clarke cohen cole collins cook cooper cox davies davis edwards ellis evans
-fisher ford foster fox gibson gray green griffin hall hamilton harris harrison hayes hill holmes
-hughes hunt hunter jackson jenkins johnson jones kennedy king knight lane lee levy lewis long
-marshall mason miller mills moore morgan morris murphy murray myers nelson palmer park parker perry
-phillips porter powell price reed reid reynolds richards roberts robinson rogers sanders shaw smith
-stevens stewart stone sullivan taylor thompson turner walker wallace walsh ward watson webb wells
-west white williams wilson wood woods wright young bauer becker braun fischer hahn huber kaiser
-keller klein koch kramer krause kruger lange maier mayer meier meyer mueller muller richter schafer
-schmid schmidt schmitt schmitz schneider schroder schulz schwarz vogel wagner weber weiss wolf
-dubois dupont durand lambert laurent lefebvre leroy moreau petit roux alvarez castro costa cruz
-diaz fernandez ferreira flores garcia gomez gonzalez hernandez lopez martinez morales moreno
-oliveira ortiz pereira perez ramirez reyes rivera rodriguez ruiz sanchez santos silva souza torres
-bianchi conti esposito ferrari greco ricci romano rossi russo bakker bos jong smit visser vries
-berg holm korhonen lund virtanen kaczmarek kowal krol mazur nowak pawlak sikora wojcik wozniak
-zajac novak aydin demir kaya ozturk sahin yildiz yilmaz agarwal aggarwal agrawal ansari arora babu
-bajaj banerjee bansal basu bhat bhatia bhatt bose chakraborty chatterjee chaudhary chauhan chopra
-choudhary chowdary das desai deshmukh deshpande dubey dutta gandhi garg ghosh goel goud goyal gupta
-hegde hussain iyer jadhav jain jha joshi kapoor kaur khan khanna kulkarni kumar kumari malhotra
-malik mehta menon mishra mittal mukherjee murthy naidu naik nair pandey patel patil pawar pillai
-rahman rao reddy sastry saxena sen sethi shah shaikh sharma shetty shinde shukla siddiqui singh
-sinha soni srivastava swamy thakur tiwari trivedi varma verma yadav chan chang chen cheng choi
-chung ho huang li lim lin liu ng nguyen pham tan tran wang wong wu xu yang yu zhang zhao zhou ito
-kato kobayashi nakamura sato suzuki takahashi tanaka watanabe yamada yamamoto`;
+adams agarwal aggarwal agrawal allen anderson ansari arora babu bailey bajaj baker banerjee bansal
+barnes basu bell bennett berg bhat bhatia bhatt black bose brooks brown burns butler campbell
+carter chakraborty chan chang chapman chatterjee chaudhary chauhan chen cheng choi chopra choudhary
+chowdary chung clark clarke cohen cole collins cook cooper cox das davies davis desai deshmukh
+deshpande dubey dutta edwards ellis evans fisher ford foster fox gandhi garg ghosh gibson goel goud
+goyal gray green griffin gupta hall hamilton harris harrison hayes hegde hill ho holm holmes huang
+hughes hunt hunter hussain ito iyer jackson jadhav jain jenkins jha johnson jones joshi kapoor kato
+kaur kennedy khan khanna king knight kobayashi korhonen kulkarni kumar kumari lane lee levy lewis
+li lim lin liu long lund malhotra malik marshall mason mehta menon miller mills mishra mittal moore
+morgan morris mukherjee murphy murray murthy myers naidu naik nair nakamura nelson ng nguyen novak
+palmer pandey park parker patel patil pawar perry pham phillips pillai porter powell price rahman
+rao reddy reed reid reynolds richards roberts robinson rogers sanders sastry sato saxena sen sethi
+shah shaikh sharma shaw shetty shinde shukla siddiqui singh sinha smith soni srivastava stevens
+stewart stone sullivan suzuki swamy takahashi tan tanaka taylor thakur thompson tiwari tran trivedi
+turner varma verma virtanen walker wallace walsh wang ward watanabe watson webb wells west white
+williams wilson wong wood woods wright wu xu yadav yamada yamamoto yang young yu zhang zhao zhou`;
 
 export const SURNAME_SHAPE =
   /^mc[a-z]{3}|[a-z]{3}(sk[iay]|ck[ia]|wicz|czyk|czak|iak|son|sen|mann|berg|stein|qvist|strom|gren|escu|enko|ov|ova|vich?|oglu|poulos|ini|elli|etti|guez|ndez|rjee|swam[iy]|nathan|esh|endra|aiah|ulu|appa|nath|kanth|murthy|raju|rajan|deep|jeet|bhai|lal|rao|reddy|babu|kumar|prasad|krishnan?|uddin|ullah|moto|mura|kawa)$/;
 
 /** Forms of address and academic titles that stand before a name. */
 export const HONORIFICS = `
+bc doc judr mudr ogr op pgs phdr rndr ths uzm yrd
 adv arch capt col dame dhr dipl dott dottssa dr dra drs er fr frau hab herr ing inz ir lek mag med
 mevr mgr miss mlle mme mr mrs ms nat phil prof rer rev sig sir smt stom univ adw brig cdr dent gen
 habil hon jur ldr lt maj oec pol shri sqn techn vet wet wg`;

@@ -1,44 +1,47 @@
 /** Words that mark an address even without a number. */
 export const STREETS = `
-adjacent apartment apartments apt apts ave avenue bazar bazaar behind beside bhavan bldg blvd
+adjacent apartment apartments apt apts ave avenue bazaar bazar behind beside bhavan bldg blvd
 boulevard chowk colony complex dist distt enclave expressway flat floor flr freeway highway hwy
 lane layout mandal marg nagar near opp opposite parkway pkwy plot pobox rd residency road sadan
-street suite taluk towers vihar allee gasse platz postfach str strasse strabe cedex chemin rue
-avenida calle carretera paseo rua corso piazza viale laan postbus straat gatan vagen aleja ul ulica
-cad caddesi mah sok sokak`;
+street suite taluk towers vihar`;
 
 /** Words that mark an address beside a number or a comma. */
 export const LANDMARKS = `
 al arcade area av block box building camino campus center centre chambers circle city close corner
 court crescent cross ct dr drive estate fl garden gardens gate ground hall heights hill hills house
-junction km level ln lok main mall mansion market no office os park phase pin pl place plaza po post
-quay ring rm room route sec sector shop sq square st stage station ste terrace tower trail unit via
-village walk way weg wharf zone`;
+junction km level ln lok main mall mansion market no office os park phase pin pl place plaza po
+post quay ring rm room route sec sector shop sq square st stage station ste terrace tower trail
+unit via village walk way weg wharf zone`;
 
 /** Countries, regions and large cities. */
 export const PLACES = `
-america argentina australia austria bangladesh belgium brasil brazil britain canada chile china
-colombia czech danmark denmark deutschland egypt emirates england espana finland france germany
-greece holland hungary india indonesia iran ireland israel italia italy japan kenya kingdom korea
-lanka malaysia mexico nederland nepal netherlands nigeria norge norway osterreich pakistan
-philippines poland polska portugal qatar romania russia schweiz scotland singapore slovakia spain
-states suisse sverige sweden switzerland taiwan thailand turkey turkiye uae uk ukraine usa vietnam
-wales zealand africa alabama alaska arizona california carolina colorado connecticut florida hawaii
-illinois indiana iowa jersey kansas kentucky maryland massachusetts michigan minnesota missouri
-nevada ohio oklahoma ontario oregon pennsylvania quebec tennessee texas utah wisconsin york andhra
-assam bengal bihar goa gujarat haryana karnataka kerala maharashtra nadu odisha pradesh punjab
-rajasthan tamil tamilnadu telangana agra ahmedabad bangalore bengaluru bhopal bhubaneswar bombay
-calcutta chandigarh chennai cochin coimbatore delhi faridabad ghaziabad guntur gurgaon gurugram hyd
-hyderabad indore jaipur kanpur kochi kolkata lucknow ludhiana madras madurai mumbai mysore nagpur
-nashik noida patna pune rajkot secunderabad surat thane tirupati vadodara vijayawada visakhapatnam
-vizag warangal angeles atlanta baltimore berkeley boston brooklyn chicago denver detroit houston
-miami montreal ottawa philadelphia pittsburgh portland sacramento seattle toronto vancouver vegas
-birmingham bristol cambridge dublin edinburgh glasgow leeds liverpool london manchester oxford
-amsterdam ankara antwerpen barcelona basel berlin bern bremen brussels budapest bursa cologne
-copenhagen dortmund dresden dusseldorf essen frankfurt geneva goteborg hamburg hannover helsinki
-istanbul izmir koln leipzig lisboa madrid marseille milano moscow munchen munich nurnberg oslo
-paris prague praha roma rotterdam stockholm stuttgart torino utrecht vienna wien zurich bialystok
-bydgoszcz gdansk gdynia gliwice katowice krakow lodz lublin olsztyn opole poznan rzeszow szczecin
-torun warsaw warszawa wroclaw wroctaw auckland bangkok beijing brisbane cairo colombo dhaka dubai
-hanoi jakarta johannesburg karachi lagos lahore melbourne nairobi osaka perth seoul shanghai
-shenzhen taipei tokyo`;
+abu_dhabi africa agra ahmedabad alabama alaska alberta america amritsar amsterdam andhra angeles
+ankara antwerpen argentina arizona arkansas assam atlanta auckland aurangabad australia austria
+baltimore bangalore bangkok bangladesh barcelona basel beijing belgium bengal bengaluru berkeley
+berlin bern bhopal bhubaneswar bihar birmingham bombay boston brazil bremen brisbane bristol
+britain brooklyn brussels budapest bursa cairo calcutta calgary california cambridge canada
+cape_town carolina chandigarh chennai chicago chile china cincinnati cleveland cochin coimbatore
+cologne colombia colombo colorado connecticut copenhagen cupertino czech danmark dehradun delaware
+delhi denmark denver detroit deutschland dhaka dortmund dresden dubai dublin edinburgh edmonton
+egypt emirates england essen faridabad finland florida fort_worth france frankfurt geneva germany
+ghaziabad glasgow goa greece gujarat guntur gurgaon gurugram guwahati hamburg hannover hanoi
+haryana hawaii helsinki holland hong_kong houston hungary hyd hyderabad idaho illinois india
+indiana indianapolis indonesia indore iowa iran ireland israel istanbul italia italy izmir jaipur
+jakarta jalandhar japan jersey johannesburg kakinada kanpur kansas karachi karimnagar karnataka
+kentucky kenya kerala kingdom kochi kolhapur kolkata korea kuala_lumpur lagos lahore lanka
+las_vegas leeds leipzig liverpool london los_altos los_angeles louisiana lucknow ludhiana madras
+madrid madurai maharashtra maine malaysia manchester mangalore marseille maryland massachusetts
+melbourne menlo_park miami michigan milano milwaukee minneapolis minnesota mississauga mississippi
+missouri montana montreal moscow mountain_view mumbai munich mysore mysuru nadu nagpur nairobi
+nashik nashville navi_mumbai nebraska nederland nellore nepal netherlands nevada new_delhi
+new_jersey new_york nigeria noida norge norway oakland odisha ohio oklahoma ontario oregon osaka
+oslo ottawa oxford pakistan palo_alto paris patna pennsylvania perth philadelphia philippines
+pittsburgh poland polska portland pradesh prague praha pune punjab qatar quebec raipur rajahmundry
+rajasthan rajkot ranchi redwood_city roma romania rotterdam russia sacramento salt_lake san_antonio
+san_diego san_francisco san_jose san_mateo santa_barbara santa_clara santa_cruz santa_monica
+saudi_arabia schweiz scotland seattle secunderabad seoul shanghai shenzhen singapore slovakia spain
+sri_lanka st_louis states stockholm stuttgart suisse sunnyvale surat sverige sweden switzerland
+taipei taiwan tamil tamilnadu tampa tel_aviv telangana tennessee texas thailand thane tirupati
+tokyo torino toronto trichy trivandrum tucson turkey uae uk ukraine united_kingdom united_states
+usa utah utrecht vadodara vancouver vegas vermont vienna vietnam vijayawada visakhapatnam vizag
+wales warangal wien wisconsin wyoming york zealand`;

@@ -1,0 +1,66 @@
+import { isEmail, wouldBounce } from '../../schemas/email.js';
+import { hostOf, isMailHost, isWhole, ownerLabels } from '../domains.js';
+import { brandMatch, brandsIn, mailboxMatch } from '../resemblance.js';
+import { lastOf, squash } from '../text.js';
+import { wordsOf } from '../words.js';
+import { isConfirmed } from './confirmation.js';
+
+// A digit among letters, or a letter among digits, that has a look-alike.
+const MIXED_UP = /[a-z][01][a-z]|\d[lo](?![a-z])/;
+const BROKEN_MAILBOX = /[_-]$|^.$/;
+// A label, with its dot or colon lost.
+const GLUED_LABEL = /^(?:e-?)?mail[a-z]{4}/;
+
+/** Whether letters or a dot had to be guessed, where the usual mending only drops spaces. */
+function isGuessed({ text, lines }) {
+  const printed = lines
+    .map(({ source }) => source.text)
+    .join('')
+    .toLowerCase()
+    .replace(/\s/g, '');
+  const asLetters = (each) => each.replace(/0/g, 'o').replace(/,/g, '.');
+  return !asLetters(printed).includes(asLetters(text));
+}
+
+/** Whether the company's name, or any other print, bears out the domain. */
+function isBorneOut(address, company, card) {
+  if (isMailHost(address) || isConfirmed(squash(lastOf(ownerLabels(address))), card)) return true;
+  return Boolean(company) && brandMatch(wordsOf(company.text), brandsIn([], [address])) >= 0.8;
+}
+
+export function doubtAboutEmail(email, card, { company, first_name, last_name }) {
+  const { text } = email;
+  const [mailbox] = text.split('@');
+  if (
+    !isEmail(text) ||
+    !isWhole(hostOf(text)) ||
+    wouldBounce(text) ||
+    BROKEN_MAILBOX.test(mailbox) ||
+    GLUED_LABEL.test(mailbox)
+  ) {
+    return 'This does not look like a whole address.';
+  }
+  if (isGuessed(email)) return 'Part of this was unclear, and is a guess.';
+  if (MIXED_UP.test(text)) return 'A letter and a digit may be mixed up.';
+  // Without the engine's word for it, an address needs the rest of the card's.
+  if (email.lines[0].source.confidences) return undefined;
+  if (!isBorneOut(text, company, card))
+    return 'Nothing else on the card confirms the part after the @.';
+  const name = [first_name, last_name].map((part) => part?.text ?? '').join(' ');
+  const isPartlyName = mailboxMatch(name, [text]) < 0.6 && /[a-z]{2}[._][a-z]{2}/.test(mailbox);
+  return (
+    first_name &&
+    isPartlyName &&
+    !isMailHost(text) &&
+    'The part before the @ does not match the name.'
+  );
+}
+
+export const doubtAboutWebsite = ({ text, isCompleted }) =>
+  (isCompleted || !isWhole(hostOf(text))) && 'The end of this could not be read.';
+
+export const hasLostEmail = ({ lines }) =>
+  lines.some(
+    ({ text, source }) =>
+      /\be-?mail\b\W*\w{3}/i.test(text) || /\w@|@[\w-]+\.[a-z]/i.test(source.text),
+  );
