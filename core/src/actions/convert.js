@@ -1,15 +1,14 @@
 import { isOpen } from '../leads/status.js';
 import { brokenRule, invalidFields } from '../refusal.js';
 import * as field from '../schemas/fields.js';
-import { IDENTITY_FIELDS, personFields } from '../schemas/person.js';
+import { personFields } from '../schemas/person.js';
+import { contactFrom, forwardedTo, inheritedBy } from './contactFromLead.js';
 import { withDealCurrency } from './leadRules.js';
 import { contactOf } from './link.js';
 import { readId } from './payload.js';
-import { newPerson, revise } from './revise.js';
+import { revise } from './revise.js';
 import { declinedEntries, pipelineEntries, timelineEntry } from './timeline.js';
 import { isSuperseded, timed } from './times.js';
-
-const COPIED_FIELDS = [...IDENTITY_FIELDS, 'email_norm', 'phone_norm', 'tags', 'distinct_from'];
 
 const convertFields = {
   link_to: field.id('The contact to link to'),
@@ -36,18 +35,6 @@ function unappliedWin(rows, lead, { deal_value_cents, deal_currency }, context) 
     lead.deal_currency === (deal_currency ?? lead.deal_currency);
   const values = { status: 'won', deal_value_cents, deal_currency: win.deal_currency };
   return isApplied ? [] : declinedEntries(lead, values, context);
-}
-
-/** What the sender's phone writes to the contact that it made goes to the record `keptId`. */
-const forwardedTo = (keptId, contact, { now }) => ({
-  ...contact,
-  merged_into: keptId,
-  deleted_at: now,
-});
-
-function contactFrom(lead, id, context) {
-  const copied = Object.fromEntries(COPIED_FIELDS.map((name) => [name, lead[name]]));
-  return newPerson({ ...copied, id, kind: 'contact', source: lead.source }, context);
 }
 
 function existingContact(rows, lead, linkTo) {
@@ -94,6 +81,19 @@ export function convert(rows, payload, context) {
     ...pipelineEntries(lead, converted, context),
     ...unappliedWin(rows, converted, options, context),
   ];
-  if (!isRepeat) entries.push(timelineEntry(lead, 'conversion', {}, context));
-  return { people, timeline_entries: entries, duplicateChecks: existing ? [] : [newContactId] };
+  if (isRepeat) return { people, timeline_entries: entries };
+
+  // A colleague's contact that the actor cannot see gains the link, and nothing of the lead.
+  const isHidden = existing && !rows.canSee(existing.id);
+  const inherited = isHidden ? {} : inheritedBy(existing ?? contact, rows, lead, context);
+  return {
+    people: [...people, ...(inherited.people ?? [])],
+    follow_ups: inherited.follow_ups,
+    timeline_entries: [
+      ...entries,
+      ...(inherited.timeline_entries ?? []),
+      timelineEntry(lead, 'conversion', {}, context),
+    ],
+    duplicateChecks: existing ? [] : [newContactId],
+  };
 }

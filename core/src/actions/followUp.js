@@ -1,4 +1,4 @@
-import { nextDateAfter } from '../leads/nextDate.js';
+import { foundBy, nextDateAfter } from '../leads/nextDate.js';
 import { brokenRule } from '../refusal.js';
 import { readFollowUp } from '../schemas/followUp.js';
 import { blankRecord } from '../tables/index.js';
@@ -10,7 +10,7 @@ import { notAfterNow, timed, wasNextDateEditedSince } from './times.js';
 const FURTHEST_ZONE_MS = 14 * 60 * 60 * 1000;
 
 /** Never in the future, whatever the author's clock said. */
-function whenDone(payload, values, context) {
+export function whenDone(payload, values, context) {
   const done_at = notAfterNow(values.done_at, context);
   const claimedDay = values.done_on ?? (payload.done_at || done_at).slice(0, 10);
   const latestDay = new Date(Date.parse(context.now) + FURTHEST_ZONE_MS).toISOString().slice(0, 10);
@@ -50,7 +50,7 @@ export function logFollowUp(rows, payload, context) {
   const isOnTimeline = others.some(({ next_date }) => next_date === person.next_follow_up);
   const seen = isOnTimeline ? person : seenValues(payload, person);
   return {
-    follow_ups: [followUp],
+    follow_ups: [{ ...followUp, found: foundBy(person, others, followUp) }],
     people: [lead],
     timeline_entries: replacedEntries(person, lead, seen, context),
   };

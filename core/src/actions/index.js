@@ -4,10 +4,13 @@ import { brokenRule } from '../refusal.js';
 import { isId, isObject } from '../schemas/fields.js';
 import { capture } from './capture.js';
 import { convert } from './convert.js';
+import { correctFollowUp, deleteFollowUp } from './correctFollowUp.js';
 import { dismissDuplicate, edit } from './edit.js';
 import { createEvent, deleteEvent, editEvent } from './events.js';
 import { logFollowUp } from './followUp.js';
+import { withHandovers } from './handover.js';
 import { merge } from './merge.js';
+import { refile } from './refile.js';
 import { remove, restore } from './remove.js';
 import { timesOf } from './times.js';
 
@@ -18,8 +21,11 @@ const ACTIONS = new Map([
   ['people.restore', restore],
   ['people.merge', merge],
   ['people.convert', convert],
+  ['people.refile', refile],
   ['people.dismiss_duplicate', dismissDuplicate],
   ['follow_ups.insert', logFollowUp],
+  ['follow_ups.correct', correctFollowUp],
+  ['follow_ups.delete', deleteFollowUp],
   ['events.insert', createEvent],
   ['events.update', editEvent],
   ['events.delete', deleteEvent],
@@ -42,7 +48,8 @@ export function runItem(rows, item, context) {
   if (!action)
     throw brokenRule('unknown_item', 'The server does not know this table or operation.');
   if (!isObject(item.payload)) throw brokenRule('invalid', 'The payload must be an object.');
-  return action(rows, item.payload, { ...context, ...timesOf(item, context) });
+  const changes = action(rows, item.payload, { ...context, ...timesOf(item, context) });
+  return withHandovers(rows, changes, context);
 }
 
 /** The ids of the people or the event that an item works on, its main subject first. */

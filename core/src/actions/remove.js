@@ -23,8 +23,13 @@ export function restore(rows, payload, context) {
   const person = rows.targetOf(id);
   if (person.id !== id || isSuperseded(person, 'deleted_at', context)) return {};
   if (person.merged_into) throw brokenRule('merged', 'A merged record cannot be restored.');
+  const wasConverted = (lead) => lead.id === person.converted_from || lead.status === 'won';
+  const leads = rows
+    .leadsLinkedTo(id)
+    .filter((lead) => person.deleted_at && wasConverted(lead))
+    .map((lead) => revise(lead, { converted_at: lead.converted_at ?? context.now }, context));
   return {
-    people: [withDeletion(person, null, context)],
+    people: [withDeletion(person, null, context), ...leads],
     duplicateChecks: person.deleted_at ? [id] : [],
   };
 }

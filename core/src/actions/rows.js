@@ -75,12 +75,12 @@ export class Rows {
   }
 
   followUpsOf(personId) {
-    return (this.followUpIds.get(personId) ?? []).map((id) => this.follow_ups.get(id));
+    return [...(this.followUpIds.get(personId) ?? [])].map((id) => this.follow_ups.get(id));
   }
 
   indexFollowUp({ id, person_id }) {
-    if (this.followUpIds.has(person_id)) this.followUpIds.get(person_id).push(id);
-    else this.followUpIds.set(person_id, [id]);
+    if (!this.followUpIds.has(person_id)) this.followUpIds.set(person_id, new Set());
+    this.followUpIds.get(person_id).add(id);
   }
 
   leadsLinkedTo(contactId) {

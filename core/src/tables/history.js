@@ -24,7 +24,12 @@ export const follow_ups = {
     // The author's calendar day, which the instant alone cannot tell.
     done_on: { label: 'Date done', read: field.day('The date done') },
     next_date: { label: 'Next follow-up', read: field.day('The next follow-up') },
+    // The lead's status and date, where no earlier follow-up explains them. Deleting puts them back.
+    found: { derived: true },
+    copied_from: {},
     created_at: {},
+    edited_at: { derived: true },
+    deleted_at: {},
   },
 };
 

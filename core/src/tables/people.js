@@ -65,6 +65,7 @@ export const people = {
     former_owner_id: { derived: true },
     assignee_id: { label: 'Assignee', read: field.id('The assignee'), leadOnly: true },
     former_assignee_id: { derived: true },
+    newly_assigned: { derived: true, blank: false },
     next_follow_up: {
       label: 'Next follow-up',
       read: field.day('The next follow-up'),

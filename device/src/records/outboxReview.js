@@ -6,7 +6,7 @@ import { getItems, outline, PROBLEMS, sendable, UNSENT } from '../store/outbox.j
 import { confirmedRecord, rebase } from '../store/overlay.js';
 import { idsOf, list, LIST } from '../store/sql.js';
 import { editableValues, updatePayload } from './payloads.js';
-import { timeOn } from './peopleActions.js';
+import { timeOn } from './followUpActions.js';
 
 const MOST_WAITING_SHOWN = 100;
 const QUEUES = ['outbox', 'images'];

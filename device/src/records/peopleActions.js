@@ -1,9 +1,10 @@
-import { dealCurrency, fullName, localDay, namesDiffer } from '@lead-capture/core';
+import { dealCurrency, fullName, namesDiffer } from '@lead-capture/core';
 import { holdDeleted } from '../store/deleted.js';
 import { addImage } from '../store/images.js';
 import { getTeam } from '../store/meta.js';
 import { docsOf } from '../store/sql.js';
 import { removeDraft } from './drafts.js';
+import { followUpActions } from './followUpActions.js';
 import { editableValues, updatePayload, withoutBlanks } from './payloads.js';
 import { getPerson } from './peopleQueries.js';
 import { perform } from './perform.js';
@@ -119,6 +120,8 @@ export function peopleActions(parts) {
         return found.size;
       }),
 
+    ...followUpActions(parts),
+
     merge: (id, otherId) => commitOne('merge', { id, other_id: otherId }),
 
     /** As with Save anyway, a lead and a contact of the same person end up linked. */
@@ -144,6 +147,9 @@ export function peopleActions(parts) {
         return act(tx, 'convert', withoutBlanks({ id, contact_id: newId(), ...deal, link_to }));
       }),
 
+    /** Puts a contact in the place of a lead that was never an opportunity. Gives the contact. */
+    refile: (id) => commitOne('refile', { id, contact_id: newId() }),
+
     /** Gives the function that undoes it. */
     async remove(id) {
       const deleted = await commitOne('delete', { id });
@@ -152,31 +158,5 @@ export function peopleActions(parts) {
 
     /** Takes a record from the list of the `deleted`. */
     restore,
-
-    /** `done_on` is a calendar day, today by default. `id` makes a second tap harmless. */
-    logFollowUp(personId, { type, outcome, done_on, next_date }, { id = newId() } = {}) {
-      const now = clock.now();
-      const day = done_on ?? localDay(now);
-      const payload = withoutBlanks({
-        id,
-        person_id: personId,
-        type,
-        outcome,
-        done_at: timeOn(day, now),
-        done_on: day,
-        next_date,
-      });
-      return commit((tx) => perform(tx, parts, { table: 'follow_ups', op: 'insert', payload }));
-    },
   };
-}
-
-/** The present time of day on `day`, so that follow-ups entered for one day keep their order. */
-export function timeOn(day, now) {
-  // Setting the day again would move the hour that repeats when the clocks go back.
-  if (day === localDay(now)) return now.toJSON();
-  const [year, month, date] = day.split('-').map(Number);
-  const moment = new Date(now);
-  moment.setFullYear(year, month - 1, date);
-  return moment.toJSON();
 }

@@ -20,37 +20,15 @@ import {
   SHOWN,
   shownPeople,
 } from '../store/peopleList.js';
+import { countLeavingSight } from '../store/sight.js';
+import { historyOf, linkedLeadsOf, timelineOf } from '../store/timeline.js';
 import { editableValues } from './payloads.js';
-
-const MERGED_INTO_IT = `WITH RECURSIVE family(id) AS (
-  SELECT ? UNION SELECT people.id FROM people JOIN family ON merged_into = family.id)`;
 
 /** The live record, following a merge that is still in the outbox. Null when it is not here. */
 export async function getPerson(tx, id) {
   const [person] = shownPeople(await tx.all(`SELECT ${SHOWN} FROM people WHERE id = ?`, [id]));
   if (person?.merged_into) return getPerson(tx, person.merged_into);
   return person && !person.deleted_at ? person : null;
-}
-
-async function timelineOf(tx, id) {
-  const rows = await tx.all(
-    `${MERGED_INTO_IT} SELECT table_name, is_local, doc FROM history WHERE person_id IN family ORDER BY rowid DESC`,
-    [id],
-  );
-  const entries = rows.map(({ table_name, is_local, doc }) => {
-    const entry = JSON.parse(doc);
-    const at = entry.done_at ?? entry.created_at;
-    return { ...entry, at, isFollowUp: table_name === 'follow_ups', unsent: Boolean(is_local) };
-  });
-  return entries.sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
-}
-
-async function linkedLeadsOf(tx, contact) {
-  const rows = await tx.all(
-    `SELECT ${SHOWN} FROM people WHERE +kind = 'lead' AND (contact_id = ? OR id = ?) ORDER BY created_at DESC`,
-    [contact.id, contact.converted_from ?? null],
-  );
-  return shownPeople(rows);
 }
 
 async function duplicatesOf(tx, values, before, now) {
@@ -94,6 +72,13 @@ export function peopleQueries({ store, clock, memberId }) {
 
     /** Follow-ups and the app's own entries, newest first, with `at`, `isFollowUp` and `unsent`. */
     timeline: (id) => store.read((tx) => timelineOf(tx, id)),
+
+    /** As `timeline`, and a contact's also has what was said about its leads, as `isOfLead`. */
+    history: (person) => store.read((tx) => historyOf(tx, person)),
+
+    /** How many of these leads the user would see no more, were they given to `assignee_id`. */
+    countLeavingSight: (ids, assignee_id) =>
+      store.read((tx) => countLeavingSight(tx, ids, assignee_id)),
 
     /**
      * Candidates for form `values`, as a new record or as changes to `before`. Each is

@@ -2,7 +2,13 @@
 import { attempt, Rows, runItem } from '@lead-capture/core';
 import { getTeam } from './meta.js';
 import { getItems, outline, OVERLAID } from './outbox.js';
-import { HISTORY_TABLES, saveHistory, saveVersions, VERSIONED_TABLES } from './records.js';
+import {
+  dropLocalHistory,
+  HISTORY_TABLES,
+  saveHistory,
+  saveVersions,
+  VERSIONED_TABLES,
+} from './records.js';
 import { docsOf, list, LIST } from './sql.js';
 
 const VERSION_COLUMNS = 'id, doc, confirmed';
@@ -93,7 +99,7 @@ export async function rebase(tx, { refreshed = [], released = [] }, newId) {
   const refusals = new Map();
   if (recordIds.size === 0) return refusals;
 
-  await tx.run(`DELETE FROM history WHERE is_local AND person_id IN ${LIST}`, [list(recordIds)]);
+  await dropLocalHistory(tx, recordIds);
   const team = await getTeam(tx);
   const stored = await loadStored(tx, recordIds);
   const rows = toRows(stored, team, (row) => (recordIds.has(row.id) ? confirmedOf(row) : row.doc));

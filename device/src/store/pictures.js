@@ -29,6 +29,15 @@ export async function picturesOf(tx, person) {
     const key = picture.path ?? picture.id;
     if (key && !byKey.has(key)) byKey.set(key, { ...picture, key });
   }
+  // The server makes a converted contact's copies. Until they arrive, it shows its lead's.
+  if (byKey.size === 0 && person.converted_from) {
+    const [lead] = docsOf(
+      await tx.all('SELECT doc FROM people WHERE id = ? AND merged_into IS NULL', [
+        person.converted_from,
+      ]),
+    );
+    if (lead) return picturesOf(tx, { ...lead, converted_from: null });
+  }
   // A back can reach the server before its front.
   const pictures = [...byKey.values()];
   const front = pictures.filter(({ side }) => !side).slice(0, 1);

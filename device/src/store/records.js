@@ -58,15 +58,38 @@ export const saveConfirmed = (tx, table, records) =>
     records.map((doc) => ({ doc, confirmed: null })),
   );
 
-export function saveHistory(tx, table, records, { isLocal }) {
-  const rows = records.map((record) => ({
-    id: record.id,
-    person_id: record.person_id,
-    table_name: table,
-    is_local: isLocal ? 1 : 0,
-    doc: JSON.stringify(record),
-  }));
-  return insertRows(tx, `INSERT OR ${isLocal ? 'IGNORE' : 'REPLACE'} INTO history`, rows);
+const historyRow = (table, isLocal) => (record) => ({
+  id: record.id,
+  person_id: record.person_id,
+  table_name: table,
+  is_local: isLocal ? 1 : 0,
+  doc: JSON.stringify(record),
+});
+
+const isCorrected = ({ edited_at, deleted_at }) => Boolean(edited_at || deleted_at);
+
+/** A local correction of one of the server's rows keeps that row as `confirmed`. */
+export async function saveHistory(tx, table, records, { isLocal }) {
+  const toRow = historyRow(table, isLocal);
+  await insertRows(tx, `INSERT OR ${isLocal ? 'IGNORE' : 'REPLACE'} INTO history`, records, toRow);
+  for (const { id, person_id, doc } of isLocal ? records.filter(isCorrected).map(toRow) : []) {
+    await tx.run(
+      `UPDATE history SET confirmed = iif(is_local, confirmed, doc), doc = ?, person_id = ?, is_local = 1
+       WHERE id = ?`,
+      [doc, person_id, id],
+    );
+  }
+}
+
+/** Leaves these people's history as the server gave it. */
+export async function dropLocalHistory(tx, personIds) {
+  const isLocal = `is_local AND person_id IN ${LIST}`;
+  await tx.run(`DELETE FROM history WHERE ${isLocal} AND confirmed IS NULL`, [list(personIds)]);
+  await tx.run(
+    `UPDATE history SET doc = confirmed, person_id = json_extract(confirmed, '$.person_id'),
+       confirmed = NULL, is_local = 0 WHERE ${isLocal}`,
+    [list(personIds)],
+  );
 }
 
 export async function removeRecords(tx, ids) {

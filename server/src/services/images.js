@@ -71,7 +71,7 @@ export async function storeImage(session, { personId, side = 'front' }, bytes) {
   rows.apply(
     attach(person, pathOf(image.id), { isMerged: person.id !== id, side }, actionContext(session)),
   );
-  await storeRows(session, rows);
+  await storeRows(session, rows, { newImage: image });
   return pathOf(image.id);
 }
 

@@ -3,6 +3,7 @@ import { findEvents, findFollowUps, findPeople, visibleIds } from '../db/queries
 import { listReportingLines } from '../db/queries/team.js';
 
 const unique = (ids) => [...new Set(ids.filter(isId))];
+const readsFollowUps = ({ table, op }) => table === 'follow_ups' || op === 'convert';
 
 /** The named records, and those that they were merged into or are linked to. */
 async function loadPeople(session, ids, { withLinkedLeads }) {
@@ -36,7 +37,7 @@ export async function loadRows(session, items) {
     session,
     idsIn((item) => !isEvent(item), subjectsOf),
     {
-      withLinkedLeads: items.some(({ op }) => op === 'merge' || op === 'delete'),
+      withLinkedLeads: items.some(({ op }) => ['merge', 'delete', 'restore'].includes(op)),
     },
   );
   const personIds = people.map(({ id }) => id);
@@ -46,7 +47,7 @@ export async function loadRows(session, items) {
       ({ table }) => table === 'follow_ups',
       ({ payload }) => payload?.id,
     ),
-    personIds,
+    personIds: items.some(readsFollowUps) ? personIds : [],
   });
   const events = await findEvents(
     session,

@@ -3,6 +3,7 @@ import { moveHistory, saveDepartures, saveRecords, untagEvents } from '../db/que
 import { publish } from '../db/queries/revisions.js';
 import { everyone, watchersOf } from './audience.js';
 import { settleFlags } from './duplicateFlags.js';
+import { passOnToContacts } from './inheritance.js';
 
 const isHeldAnew = (before, after) => !sameValue(holdersOf(before), holdersOf(after));
 
@@ -17,7 +18,7 @@ function historyMoves(rows, revised) {
 }
 
 /** Writes what the actions changed, a few statements for the whole batch, and publishes it. */
-export async function storeRows(session, rows) {
+export async function storeRows(session, rows, { newImage } = {}) {
   const unflagged = await settleFlags(session, rows);
   for (const table of RECORD_TABLES) {
     await saveRecords(session, table, rows.changes(table));
@@ -30,6 +31,7 @@ export async function storeRows(session, rows) {
   const handedOn = revised.filter(({ before, after }) => isHeldAnew(before, after));
   const events = rows.changes('events');
   await moveHistory(session, historyMoves(rows, revised));
+  const heirs = await passOnToContacts(session, rows, newImage);
   await saveDepartures(
     session,
     handedOn.flatMap(({ before, after }) =>
@@ -46,6 +48,7 @@ export async function storeRows(session, rows) {
   const touched = [
     ...people,
     ...unflagged,
+    ...heirs,
     ...revised.map(({ before }) => before),
     ...[...rows.changes('follow_ups'), ...rows.changes('timeline_entries')].map(({ person_id }) =>
       rows.keptRecord(person_id),
@@ -55,7 +58,7 @@ export async function storeRows(session, rows) {
   await publish(session, events.length > 0 ? everyone(members) : watchersOf(touched, members));
 
   const { canSee } = sightOf(members);
-  for (const { after } of handedOn) {
-    if (!canSee(session.actor.id, after)) rows.hiddenIds.add(after.id);
+  for (const person of people) {
+    if (!canSee(session.actor.id, person)) rows.hiddenIds.add(person.id);
   }
 }

@@ -60,19 +60,8 @@ export function useNextUp(filters) {
 export const useTagsOf = (kind) =>
   useDeviceQuery(['records', 'tags of', kind], (device) => device.people.tags([kind])).data ?? [];
 
-// A relationship's history includes what was said about each of its leads.
-async function readTimeline({ people }, person) {
-  const entries = await people.timeline(person.id);
-  if (person.kind === 'lead') return entries;
-  for (const lead of await people.linkedLeads(person)) {
-    const followUps = (await people.timeline(lead.id)).filter((entry) => entry.isFollowUp);
-    entries.push(...followUps.map((entry) => ({ ...entry, isOfLinkedLead: true })));
-  }
-  return entries.sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
-}
-
 export const useTimeline = (person) =>
-  useDeviceQuery(['records', 'timeline', person.id], (device) => readTimeline(device, person));
+  useDeviceQuery(['records', 'timeline', person.id], (device) => device.people.history(person));
 
 export const useLinkedLeads = (contact) =>
   useDeviceQuery(['records', 'linked leads', contact.id, contact.converted_from], (device) =>

@@ -1,10 +1,11 @@
 // How the timeline tells each follow-up and each entry that the app wrote.
+import { captorOf } from '@lead-capture/core';
 import { fieldText } from '../../utils/fieldText';
 import { formatDay, formatMoney, formatTime } from '../../utils/format';
 import { capitalised, FIELD_LABELS } from '../../utils/labels';
 import { FOLLOW_UP_LOOKS, joined } from './labels';
 
-const PIPELINE_ENTRIES = ['status', 'assignment', 'conversion'];
+const PIPELINE_ENTRIES = ['status', 'assignment', 'conversion', 'deal_value'];
 
 export const STATUS_ICONS = {
   contacted: 'backup-restore',
@@ -68,6 +69,11 @@ const APP_ENTRIES = {
     tone: 'success',
     title: 'Converted to a contact',
   }),
+  refile: ({ values }, known) => ({
+    icon: 'account-switch-outline',
+    title: 'Moved from Leads to Contacts',
+    text: displacedText(values, known),
+  }),
   image: ({ side }) => ({
     icon: 'card-account-details-outline',
     title: side === 'back' ? 'Back of the card added' : 'Another business card added',
@@ -80,7 +86,7 @@ function followUpWords(followUp, person) {
   return {
     icon,
     tone,
-    title: followUp.isOfLinkedLead ? `${label} about a lead` : label,
+    title: followUp.isOfLead ? `${label} about a lead` : label,
     text: followUp.outcome,
     next: showsNext ? `Next follow-up: ${formatDay(followUp.next_date)}` : null,
   };
@@ -96,8 +102,13 @@ const creationWords = (person) => ({
 /** The timeline's items, ending with the record's own start. `known` is `{nameOf, eventOf}`. */
 export function timelineItems(person, entries, { nameOf, eventOf }) {
   const known = { eventOf, nameOf: (id) => nameOf(id) ?? 'a former member' };
-  const meta = (when, authorId, unsent) =>
-    joined([when, capitalised(known.nameOf(authorId)), unsent && 'Not sent yet']);
+  const meta = (when, authorId, { edited_at, unsent } = {}) =>
+    joined([
+      when,
+      capitalised(known.nameOf(authorId)),
+      edited_at && 'Edited',
+      unsent && 'Not sent yet',
+    ]);
 
   // A contact that took in a lead has that lead's history, but no pipeline to show it for.
   const isShown = ({ type }) => person.kind === 'lead' || !PIPELINE_ENTRIES.includes(type);
@@ -110,14 +121,16 @@ export function timelineItems(person, entries, { nameOf, eventOf }) {
     meta: meta(
       entry.isFollowUp ? formatDay(entry.done_on) : formatTime(entry.at),
       entry.author_id,
-      entry.unsent,
+      entry,
     ),
   }));
   const start = {
     id: person.id,
     tone: 'neutral',
     ...creationWords(person),
-    meta: meta(formatTime(person.created_at), person.owner_id),
+    meta: person.converted_from
+      ? formatTime(person.created_at)
+      : meta(formatTime(person.created_at), captorOf(person)),
   };
   return [...items, start];
 }

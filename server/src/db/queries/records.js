@@ -23,7 +23,7 @@ export async function visibleIds(session, ids) {
 }
 
 export async function findFollowUps(session, { ids, personIds }) {
-  if (ids.length === 0) return [];
+  if (ids.length + personIds.length === 0) return [];
   return session.wide(
     `SELECT ${columnList('follow_ups')} FROM follow_ups WHERE org_id = $1 AND id = ANY ($2::uuid[])
      UNION
