@@ -1,27 +1,29 @@
 import assert from 'node:assert/strict';
+import { UNSYNCED_COLUMNS } from '../../server/src/db/queries/columns.js';
 import { readTables } from '../support/serverRows.js';
+import { numbersIn, typedIn } from './ledger.js';
 import { visibleTo } from './oracle.js';
 
 const TABLES = ['members', 'events', 'people', 'follow_ups', 'timeline_entries', 'images'];
-const SERVER_ONLY_COLUMNS = ['seq', 'name_key', 'scope_version', 'last_synced_at'];
 
 const readServer = ({ server, team }) => readTables(server, team.organisation.id, TABLES);
 const isLive = ({ deleted_at }) => !deleted_at;
 
 function byId(rows) {
-  const shown = (row) =>
-    Object.entries(row).filter(([name]) => !SERVER_ONLY_COLUMNS.includes(name));
+  const shown = (row) => Object.entries(row).filter(([name]) => !UNSYNCED_COLUMNS.includes(name));
   return Object.fromEntries(rows.map((row) => [row.id, Object.fromEntries(shown(row))]));
 }
 
 /** At any moment: a capture that has not been sent is on its phone. */
-export async function checkUnsentCapturesShow({ name, disk }) {
+export async function checkUnsentCapturesShow({ name, disk }, { arrivals }) {
   const missing = await disk.all(
-    `SELECT label FROM outbox WHERE table_name = 'people' AND op = 'insert'
+    `SELECT id, label FROM outbox WHERE table_name = 'people' AND op = 'insert'
        AND state IN ('queued', 'failed', 'refused')
        AND json_extract(payload, '$.id') NOT IN (SELECT id FROM people)`,
   );
-  assert.deepEqual(missing, [], `an unsent capture is missing from ${name}'s phone`);
+  // After a restore, phones also queue the captures of records that have long left them.
+  const neverSent = missing.filter(({ id }) => !arrivals.hasArrived(id));
+  assert.deepEqual(neverSent, [], `an unsent capture is missing from ${name}'s phone`);
 }
 
 async function itemsInMore(phones) {
@@ -38,6 +40,8 @@ export async function checkNothingLostOrDoubled(world) {
   const unsent = [...inMore, ...ledger.discarded];
   const inserts = (items, id) =>
     items.some(({ op, payload }) => op === 'insert' && payload?.id === id);
+  const forgotten = await world.arrivals.forgottenBy(phones);
+  ledger.givenUp(forgotten.map(typedIn));
   const refused = inMore.filter(({ state }) => state !== 'queued');
 
   function checkOnce(what, id, copies, { mayBeLost = false } = {}) {
@@ -54,8 +58,6 @@ export async function checkNothingLostOrDoubled(world) {
   );
   assert.deepEqual(strangers, [], 'the server has a lead that nobody captured');
 
-  // After a restore only captures are sure to return: the rest may concern a record that has left
-  // the phone, or that its owner has not sent again yet.
   for (const { id, card } of ledger.captures) {
     checkOnce(
       `capture ${id}`,
@@ -65,24 +67,29 @@ export async function checkNothingLostOrDoubled(world) {
     if (!card) continue;
     const copies = rows.images.filter(({ bytes }) => card.equals(bytes));
     const isListed = unsent.some(({ table, person_id }) => table === 'images' && person_id === id);
+    // A phone keeps no card of a record that has left it, so a restore may lose one.
     checkOnce(`the card of ${id}`, id, copies, { mayBeLost: wasRestored || isListed });
   }
   for (const { id, outcome } of ledger.outcomes) {
     const copies = rows.follow_ups.filter((followUp) => followUp.outcome === outcome);
-    checkOnce(outcome, id, copies, { mayBeLost: wasRestored });
+    checkOnce(outcome, id, copies, { mayBeLost: inserts(forgotten, id) });
   }
-  if (wasRestored) return;
+  checkValuesRemain(world, rows, inMore);
+  world.arrivals.checkLatestStands(rows, ledger.discarded);
+}
 
-  const kept = rows.people.filter(({ merged_into }) => !merged_into);
-  const readable = JSON.stringify([
-    kept,
-    rows.timeline_entries,
-    unsent.map(({ payload }) => payload),
+/** Whatever was typed is on a record, on its timeline, or in front of its author. */
+function checkValuesRemain({ ledger }, { people, follow_ups, timeline_entries }, inMore) {
+  const found = numbersIn([
+    people.filter(({ merged_into }) => !merged_into),
+    follow_ups.filter(isLive),
+    timeline_entries.filter(({ about_id }) => !about_id),
+    inMore.map(typedIn),
   ]);
-  const lost = ledger.notes.filter(
-    (text) => !ledger.overwritten.has(text) && !readable.includes(text),
-  );
-  assert.deepEqual(lost, [], 'notes were lost that nobody had read');
+  const lost = [...ledger.typed]
+    .filter(([number, { isSaved, mayBeGone }]) => isSaved && !mayBeGone && !found.has(number))
+    .map(([, { value }]) => value);
+  assert.deepEqual(lost, [], `values were lost that nobody gave up: ${lost.join(' ')}`);
 }
 
 async function checkPhone({ name, member, device, disk }, rows) {

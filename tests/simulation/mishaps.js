@@ -6,7 +6,8 @@ import { expireSession } from './team.js';
 const WAITS_MS = [1_000, 5_000, 5_000, 15_000, 30_000, 60_000, 600_000];
 const OUTAGE_MS = 600_000;
 
-async function changeTeam({ team, random }) {
+async function changeTeam({ team, random, leaks }) {
+  leaks.forgetRows();
   const [, ...others] = Object.values(team.members);
   const change = random.chance(0.7)
     ? { manager_id: random.pick([...Object.values(team.members), null])?.id ?? null }
@@ -20,17 +21,21 @@ async function changeTeam({ team, random }) {
 async function removeMember(world) {
   if (world.removedId || world.restore) return;
   world.removedId = world.team.members.tess.id;
+  world.leaks.forgetRows();
   await world.team.organiserApi.removeMember(world.removedId);
 }
 
 async function backUpOrRestore(world) {
   if (world.removedId) return;
-  if (!world.restore) {
-    world.restore = await backUpOrganisation(world.server, world.team.organisation.id);
-    return;
-  }
-  await world.restore();
-  world.wasRestored = true;
+  if (world.restore) return world.restore();
+  const restoreRows = await backUpOrganisation(world.server, world.team.organisation.id);
+  const restoreArrivals = world.arrivals.noteBackup();
+  world.restore = async () => {
+    await restoreRows();
+    restoreArrivals();
+    world.leaks.forgetRows();
+    world.wasRestored = true;
+  };
 }
 
 /** Nothing gets through for long enough that items use up their attempts. */

@@ -4,18 +4,20 @@ import { Refusal } from '@lead-capture/core';
 import { NetworkError } from '@lead-capture/device';
 import { createFakeClock, settle } from '../support/fakeClock.js';
 import { forward, isPull, isPush, pushedItems } from '../support/wire.js';
+import { createArrivals } from './arrivals.js';
 import {
   checkNothingLostOrDoubled,
   checkPhonesEqualServer,
   checkUnsentCapturesShow,
 } from './invariants.js';
+import { watchForLeaks } from './leaks.js';
+import { createLedger } from './ledger.js';
 import { MISHAPS } from './mishaps.js';
 import { createNetwork } from './network.js';
-import { checkReplyIsInScope } from './oracle.js';
 import { createRandom } from './random.js';
 import { SimulatedPhone } from './simulatedPhone.js';
 import { createSimulatedTeam } from './team.js';
-import { createLedger, USER_ACTIONS } from './userActions.js';
+import { USER_ACTIONS } from './users/index.js';
 
 const STEPS = 320;
 const STEP_KINDS = { network: 66, user: 19, mishap: 15 };
@@ -31,27 +33,29 @@ function choose(random, table) {
   return [name, table[name][1]];
 }
 
-function noteResults(world, reply, isLate) {
+function noteResults(world, reply, { phone, isLate }) {
   const items = pushedItems(reply.config);
   return JSON.parse(reply.data).results.map(({ status }, index) => {
     const { table, op, payload } = items[index];
     if (isLate && status === 200) world.appliedLate.add(payload.id);
+    if (status === 200) world.arrivals.noteApplied(items[index], phone, isLate);
     world.count(`item answered ${status}`);
     return `${table}.${op} ${payload.person_id ?? payload.id} ${status}`;
   });
 }
 
-async function deliver(world, config, { phone, isLate }) {
+async function deliver(world, config, exchange) {
+  const { phone, isLate } = exchange;
   const request = isPull(config)
     ? { ...config, params: { ...config.params, limit: world.pageSize } }
     : config;
-  const reply = await world.send(request, world);
+  const reply = await world.leaks.check(phone, () => world.send(request, world));
   assert.ok(reply.status < 500, `the server failed on ${config.url}`);
-  if (config.method === 'post') world.holdings = null;
-  await checkReplyIsInScope(world, phone, reply);
+  // The server tells the run's time, or no seed would play out the same way twice.
+  reply.headers['x-server-time'] &&= world.clock.now().toISOString();
 
   if (config.method === 'post' || reply.status !== 200) world.isSettled = false;
-  const results = isPush(config) && reply.status === 200 ? noteResults(world, reply, isLate) : [];
+  const results = isPush(config) && reply.status === 200 ? noteResults(world, reply, exchange) : [];
   world.trace([phone.name, isLate ? 'late' : '', config.url, reply.status, ...results].join(' '));
   world.count('requests');
   return reply;
@@ -61,6 +65,7 @@ async function createWorld(server, seed, { send = forward, trace = () => {}, tal
   const random = createRandom(seed);
   const world = {
     ...{ server, random, send, trace, bugs: [], appliedLate: new Set(), ledger: createLedger() },
+    arrivals: createArrivals(),
     clock: createFakeClock(),
     team: await createSimulatedTeam(server),
     faultRate: random.pick(FAULT_RATES),
@@ -71,6 +76,7 @@ async function createWorld(server, seed, { send = forward, trace = () => {}, tal
       world.count(what);
     },
   };
+  world.leaks = watchForLeaks(world);
   world.network = createNetwork({ ...world, deliver: (...args) => deliver(world, ...args) });
   world.phones = Object.entries(OWNERS).map(
     ([name, owner]) => new SimulatedPhone(world, name, world.team.members[owner]),
@@ -103,13 +109,13 @@ async function step(world) {
     const [name, happen] = choose(random, MISHAPS);
     world.note(phone.name, name);
     await happen(world, phone);
-    world.holdings = null;
   }
   await settle();
   if (world.bugs.length > 0) throw world.bugs[0];
-  // After a restore, phones also queue the captures of records that have long left them.
-  if (world.wasRestored) return;
-  for (const each of world.phones) await checkUnsentCapturesShow(each);
+  for (const each of world.phones) {
+    await world.arrivals.noteAcknowledged(each);
+    await checkUnsentCapturesShow(each, world);
+  }
 }
 
 /** Syncs every phone over a sound network, until a whole round writes nothing. */
@@ -122,7 +128,10 @@ async function heal(world) {
       if (!phone.device) await phone.start();
       phone.setOnline(true);
     }
-    for (await settle(); !world.network.isQuiet; await settle()) await world.network.step(0);
+    for (await settle(); !world.network.isQuiet; await settle()) {
+      for (const phone of world.phones) await world.arrivals.noteAcknowledged(phone);
+      await world.network.step(0);
+    }
     if (world.bugs.length > 0) throw world.bugs[0];
     if (world.isSettled && (await haveAllSynced(world))) return;
   }
