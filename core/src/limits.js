@@ -19,6 +19,6 @@ export const LIMITS = {
   passwordMax: 200,
   pushItems: 500,
   imageSide: 1600,
-  imageBytes: 500_000,
+  imageBytes: 500 * 1024,
   purgeDays: 30,
 };

@@ -17,7 +17,7 @@ const CONTENT_SECURITY = {
   'upgrade-insecure-requests': null,
 };
 
-export function createApp({ db, log, webFolder, trustProxy, signUpsPerHour }) {
+export function createApp({ db, log, webFolder, trustProxy, ...settings }) {
   const app = express().set('etag', false).set('trust proxy', trustProxy);
   app.use(requestLog(log));
   app.use(
@@ -32,7 +32,7 @@ export function createApp({ db, log, webFolder, trustProxy, signUpsPerHour }) {
     res.set({ [HEADERS.server]: '1', 'Cache-Control': 'no-store' });
     next();
   });
-  app.use(apiRoutes(db, { log, signUpsPerHour }));
+  app.use(apiRoutes(db, { ...settings, log }));
   if (webFolder) app.use(webApp(webFolder, log));
   app.use(unknownRoute, answerErrors(log));
   return app;

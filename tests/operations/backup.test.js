@@ -39,6 +39,9 @@ async function startWithTeam(t, engine) {
   return { server, file, ...(await createTeam(server, { sam: {} })) };
 }
 
+const signIn = ({ serverUrl, email }) =>
+  ok({ serverUrl }, 'POST /auth/signin', { email, password: PASSWORD });
+
 const rowsIn = (file) => gunzipSync(fs.readFileSync(file)).toString().split('\n').slice(1).sort();
 
 test(
@@ -55,7 +58,7 @@ test(
     const card = jpeg(500_000);
     const cardPath = await upload(sam, lead.id, card);
     const { cursor, changes } = await ok(sam, 'GET /sync');
-    await server.restart(() => succeeds(['backup', file], server.env));
+    await succeeds(['backup', file], server.env);
     assert.equal(fs.statSync(file).mode & 0o077, 0);
     await fails(['backup', file], server.env, 1, /exists.*--force/);
     const original = rowsIn(file);
@@ -66,7 +69,10 @@ test(
       ['embedded'],
     ]) {
       const env = await newStorage(t, engine, options);
-      assert.match(await succeeds(['restore', file], env), /accounts: 2, records: 1, images: 1/);
+      assert.match(
+        await succeeds(['restore', file, '--move'], env),
+        /accounts: 2, records: 1, images: 1/,
+      );
       await succeeds(['backup', file, '--force'], env);
       assert.deepEqual(rowsIn(file), original);
 
@@ -84,7 +90,7 @@ for (const [engine, options] of ENGINES) {
   test(`a restore that is refused or fails changes nothing (${engine})`, options, async (t) => {
     const { server, file, sam } = await startWithTeam(t, engine);
     await save(sam, newLead());
-    await server.restart(() => succeeds(['backup', file], server.env));
+    await succeeds(['backup', file], server.env);
     await save(sam, newLead());
     const before = await people(sam);
 
@@ -117,10 +123,14 @@ for (const [engine, options] of ENGINES) {
     options,
     async (t) => {
       const { server, file, organiser, sam } = await startWithTeam(t, engine);
-      const phones = [await openPhone(sam), await openPhone(organiser)];
-      const [booth, office] = phones;
-      phones.forEach((phone) => atEnd(t, () => phone.close()));
+      const disks = newFolder(t);
+      const phoneOf = (account) =>
+        openPhone(account, { sql: openSqlite(path.join(disks, account.member.id)) });
+      let [booth, office] = [await phoneOf(sam), await phoneOf(organiser)];
+      const closeAll = () => Promise.all([booth.close(), office.close()]);
+      atEnd(t, closeAll);
       async function setAll(isOnline) {
+        const phones = [booth, office];
         for (const phone of phones) await phone.sync.setOnline(isOnline);
         for (const phone of isOnline ? [...phones, ...phones] : phones) {
           if (isOnline) await phone.sync.now();
@@ -136,7 +146,7 @@ for (const [engine, options] of ENGINES) {
       const earlier = await capture('Ada');
       await setAll(true);
       await setAll(false);
-      await server.restart(() => succeeds(['backup', file], server.env));
+      await succeeds(['backup', file], server.env);
 
       const image = jpeg().toString('base64');
       const later = await capture('Ben', { image });
@@ -147,8 +157,14 @@ for (const [engine, options] of ENGINES) {
       assert.equal((await people(organiser)).length, 2);
 
       await server.restart(() => succeeds(['restore', file, '--force'], server.env));
-      assert.deepEqual(idsOf(await people(organiser)), [earlier.id]);
       const meanwhile = await capture('Cleo');
+      await setAll(true);
+      assert.equal((await booth.sync.status()).pending, 1, 'signed out, it keeps its outbox');
+
+      for (const account of [sam, organiser]) Object.assign(account, await signIn(account));
+      assert.deepEqual(idsOf(await people(organiser)), [earlier.id]);
+      await closeAll();
+      [booth, office] = [await phoneOf(sam), await phoneOf(organiser)];
       await setAll(true);
 
       const seen = await office.people.list({ kind: 'lead' });
@@ -163,7 +179,7 @@ for (const [engine, options] of ENGINES) {
 
 test('someone who joined after the backup signs up again, and their captures return', async (t) => {
   const { server, file, organiser } = await startWithTeam(t, 'embedded');
-  await server.restart(() => succeeds(['backup', file], server.env));
+  await succeeds(['backup', file], server.env);
   const disk = path.join(newFolder(t), 'phone.db');
 
   async function joinAndSync(work) {
@@ -188,6 +204,7 @@ test('someone who joined after the backup signs up again, and their captures ret
     phone.people.create({ kind: 'lead', first_name: 'Ada', email: 'ada@visitor.example' }),
   );
   await server.restart(() => succeeds(['restore', file, '--force'], server.env));
+  Object.assign(organiser, await signIn(organiser));
   assert.deepEqual(await people(organiser), []);
 
   const member = await joinAndSync();

@@ -4,6 +4,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { removeFolder, scratchFolder } from '../server/engines/helpers.js';
+import { newDataFolder } from '../support/dataFolder.js';
 import { createPostgresDatabase, postgresSkip } from '../support/postgres.js';
 
 const COMMAND = fileURLToPath(new URL('../../bin/lead-capture-crm.js', import.meta.url));
@@ -35,13 +36,18 @@ export function newFolder(t) {
 
 /** The settings for an empty database that lasts as long as the test. */
 export async function newStorage(t, engine, options) {
-  if (engine === 'embedded') return { DATA_DIR: newFolder(t) };
+  if (engine === 'embedded') {
+    const DATA_DIR = await newDataFolder();
+    atEnd(t, () => removeFolder(DATA_DIR));
+    return { DATA_DIR };
+  }
   const { url, drop } = await createPostgresDatabase(options);
   atEnd(t, drop);
   return { DATABASE_URL: url };
 }
 
-function launch(args, env) {
+/** Gives `{child, output, ended}`. */
+export function launch(args, env) {
   // None of the developer's own settings, which could name real data.
   const child = spawn(process.execPath, [COMMAND, ...args], { env: { PORT: '0', ...env } });
   const output = { stdout: '', stderr: '' };
@@ -67,7 +73,7 @@ export async function fails(args, env, code, message) {
   assert.deepEqual([result.code, result.stdout], [code, '']);
 }
 
-/** A server process. Gives `{url, port, output, stop(signal)}`. */
+/** A server process. Gives `{url, port, pid, output, stop(signal)}`. */
 export async function serve(t, env) {
   const { child, output, ended } = launch(['start', '--no-app'], env);
   function stop(signal = 'SIGTERM') {
@@ -83,7 +89,7 @@ export async function serve(t, env) {
     });
     ended.then(({ stderr }) => reject(new Error(`The server did not start: ${stderr}`)));
   });
-  return { url, port: new URL(url).port, output, stop };
+  return { url, port: new URL(url).port, pid: child.pid, output, stop };
 }
 
 /** The same account, calling another server. */

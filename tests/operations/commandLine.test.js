@@ -15,7 +15,14 @@ test('--help names every command and setting', async () => {
   );
   const names = [...settings.matchAll(/^ {2}([A-Z_]+):/gm)].map(([, name]) => name);
   assert.ok(names.includes('PORT'));
-  for (const word of ['start', 'backup', 'restore', 'reset-password', ...names])
+  for (const word of [
+    'start',
+    'backup',
+    'restore',
+    'reset-password',
+    'remove-organisation',
+    ...names,
+  ])
     assert.ok(help.includes(word), word);
 });
 
@@ -46,10 +53,10 @@ test('a port or a folder in use gives one line and exit code 1', async (t) => {
   const env = await newStorage(t, 'embedded');
   const { port } = await serve(t, env);
   await fails(['--no-app'], env, 1, /folder .* is in use/);
-  await fails(['backup', path.join(newFolder(t), 'backup')], env, 1, /Stop the server/);
+  await fails(['restore', process.execPath, '--force'], env, 1, /Stop the server/);
   await fails(
     ['--no-app'],
-    { DATA_DIR: newFolder(t), PORT: port },
+    { ...(await newStorage(t, 'embedded')), PORT: port },
     1,
     new RegExp(`Port ${port} is in use`),
   );
@@ -66,18 +73,21 @@ test(
 );
 
 for (const [engine, options] of ENGINES) {
-  test(`reset-password lets an organiser back in (${engine})`, options, async (t) => {
-    const env = await newStorage(t, engine);
-    const first = await serve(t, env);
-    const { email } = (await createTeam(first)).organiser;
-    assert.equal((await first.stop()).code, 0);
+  test(
+    `reset-password lets an organiser back in while the server runs (${engine})`,
+    options,
+    async (t) => {
+      const env = await newStorage(t, engine);
+      const server = await serve(t, env);
+      const { email } = (await createTeam(server)).organiser;
 
-    await fails(['reset-password', 'nobody@team.example'], env, 1, /No account/);
-    const [, code] = /: (\w{8})\n/.exec(
-      await succeeds(['reset-password', ` ${email.toUpperCase()}`], env),
-    );
-    const form = { email, code, password: 'another long phrase' };
-    const { member } = await ok(anonymous(await serve(t, env)), 'POST /auth/reset', form);
-    assert.equal(member.role, 'organiser');
-  });
+      await fails(['reset-password', 'nobody@team.example'], env, 1, /No account/);
+      const [, code] = /: (\w{8})\n/.exec(
+        await succeeds(['reset-password', ` ${email.toUpperCase()}`], env),
+      );
+      const form = { email, code, password: 'another long phrase' };
+      const { member } = await ok(anonymous(server), 'POST /auth/reset', form);
+      assert.equal(member.role, 'organiser');
+    },
+  );
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { BACKED_UP_TABLES } from '../../server/src/db/queries/backup.js';
+import { listLastingTables } from '../../server/src/db/queries/backup.js';
 import { createTeam, PASSWORD, signUp, startTestServer } from '../support/server.js';
 import {
   anonymous,
@@ -34,7 +34,7 @@ const redeem = ({ email }, code) =>
 
 async function tablesHolding(text) {
   const found = [];
-  for (const table of BACKED_UP_TABLES) {
+  for (const table of await server.db.asSystem(listLastingTables)) {
     const rows = await sql(
       server,
       `SELECT FROM ${table} stored WHERE strpos(stored::text, $1) > 0`,

@@ -1,7 +1,7 @@
 // SQL with no application filter: whatever holds here is the database's own doing.
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { BACKED_UP_TABLES } from '../../server/src/db/queries/backup.js';
+import { listLastingTables } from '../../server/src/db/queries/backup.js';
 import { createTeam, startTestServer } from '../support/server.js';
 import { edit, idsOf, newEvent, newFollowUp, newLead, save, sql, upload } from './calls.js';
 
@@ -82,9 +82,9 @@ function expectedRows(name, table) {
   return ours(table).filter(({ row }) => isVisible[table]?.(row) ?? true);
 }
 
-test('every table is backed up, and has rows for these tests to hide', () => {
+test('every table is backed up, and has rows for these tests to hide', async () => {
   const lasting = tables.filter((table) => !PASSING_TABLES.includes(table));
-  assert.deepEqual(lasting.sort(), BACKED_UP_TABLES.toSorted());
+  assert.deepEqual(lasting.sort(), (await server.db.asSystem(listLastingTables)).sort());
   assert.deepEqual(
     lasting.filter((table) => everything[table].length === 0),
     [],
@@ -105,7 +105,7 @@ for (const name of Object.keys(SCOPES)) {
 
 for (const name of ['sam', 'mona']) {
   test(`SQL as ${name} writes to no table`, async () => {
-    for (const table of BACKED_UP_TABLES) {
+    for (const table of await server.db.asSystem(listLastingTables)) {
       const [{ row }] = everything[table];
       const [column] = Object.keys(row);
       assert.deepEqual(

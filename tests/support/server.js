@@ -21,8 +21,15 @@ export async function startTestServer({ engine = process.env.TEST_ENGINE, webFol
   const storage = await createStorage(engine);
   const start = (port) =>
     startServer({
-      ...readSettings({ PORT: String(port), LOG_LEVEL: 'error', ...storage.env, ...env }),
+      ...readSettings({
+        PORT: String(port),
+        LOG_LEVEL: 'error',
+        DAILY_BACKUPS: '0',
+        ...storage.env,
+        ...env,
+      }),
       webFolder,
+      passwordCost: 4,
     });
   let running = await start(0);
   const { url } = running;

@@ -1,10 +1,14 @@
-import fs from 'node:fs/promises';
+import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import * as queries from '../db/queries/backup.js';
 import { END_LINE, FORMAT, tableLine } from './format.js';
 
-async function* backupText(session, counts) {
+const IMAGES_PER_STEP = 4;
+// Up to 16 MB wait for a slow reader, so that the snapshot does not.
+const BUFFER = { chunkSize: 64 * 1024, chunks: 256 };
+
+async function writeSnapshot(session, addLines, counts) {
   await queries.liftTimeouts(session);
   const header = {
     format: FORMAT,
@@ -12,37 +16,58 @@ async function* backupText(session, counts) {
     created_at: new Date().toISOString(),
     change_seq: await queries.readChangeSequence(session),
   };
-  yield `${JSON.stringify(header)}\n`;
-  for (const table of queries.BACKED_UP_TABLES) {
+  await addLines([JSON.stringify(header)]);
+  for (const table of await queries.listLastingTables(session)) {
+    if (table === 'images') continue;
     counts[table] = 0;
-    yield `${tableLine(table)}\n`;
+    await addLines([tableLine(table)]);
     for await (const rows of queries.readRows(session, table)) {
       counts[table] += rows.length;
-      yield `${rows.join('\n')}\n`;
+      await addLines(rows);
     }
   }
-  yield `${END_LINE}\n`;
+  return queries.listImageKeys(session);
 }
 
-/** Writes one snapshot to `file`, which appears only once it is whole. Gives the rows by table. */
-export async function writeBackup(db, file) {
-  const unfinished = `${file}.${process.pid}.unfinished`;
-  const handle = await fs.open(unfinished, 'w', 0o600);
-  const counts = {};
+// Images are most of the bytes and never change, so they follow the snapshot in short transactions.
+async function writeLines(db, addLines) {
+  const counts = { images: 0 };
+  const snapshot = (session) => writeSnapshot(session, addLines, counts);
+  const keys = await db.asSystem(snapshot, { snapshot: true });
+  await addLines([tableLine('images')]);
+  while (keys.length > 0) {
+    const step = keys.splice(0, IMAGES_PER_STEP);
+    const rows = await db.asSystem((session) => queries.readImages(session, step));
+    counts.images += rows.length;
+    await addLines(rows);
+    // The first reading of a page writes it to the log.
+    await db.folder?.tidy();
+  }
+  await addLines([END_LINE]);
+  return counts;
+}
+
+/** Hands a backup to `write(bytes)`, piece by piece. Gives the rows by table. */
+export async function writeBackup(db, write) {
+  await db.folder?.verify();
+  const gzip = createGzip({ level: 1, chunkSize: BUFFER.chunkSize });
+  const buffer = new PassThrough({ objectMode: true, highWaterMark: BUFFER.chunks });
+  const delivered = pipeline(gzip, buffer, async (chunks) => {
+    for await (const bytes of chunks) await write(bytes);
+  });
+  delivered.catch(() => {});
+
+  function addLines(lines) {
+    const text = lines.map((line) => `${line}\n`).join('');
+    return Promise.race([delivered, new Promise((taken) => gzip.write(text, taken))]);
+  }
+
   try {
-    await db.asSystem(
-      (session) =>
-        pipeline(backupText(session, counts), createGzip({ level: 1 }), (bytes) =>
-          handle.writeFile(bytes),
-        ),
-      { snapshot: true },
-    );
-    await handle.sync();
-    await handle.close();
-    await fs.rename(unfinished, file);
+    const counts = await writeLines(db, addLines);
+    gzip.end();
+    await delivered;
     return counts;
   } finally {
-    await handle.close();
-    await fs.rm(unfinished, { force: true });
+    gzip.destroy();
   }
 }

@@ -2,6 +2,7 @@ import os from 'node:os';
 import path from 'node:path';
 import express from 'express';
 import { number, object, string, ValidationError } from 'yup';
+import { MB } from '../db/engines/disk.js';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
@@ -34,6 +35,15 @@ const settings = object({
     'TRUST_PROXY must be the number of proxies, or their addresses, such as 1 or 10.0.0.0/8.',
     expressAccepts,
   ),
+  NEW_ORGANISATIONS: string()
+    .lowercase()
+    .oneOf(['open', 'closed'], 'NEW_ORGANISATIONS must be open or closed.')
+    .default('open'),
+  ORGANISATION_MB: wholeNumber('ORGANISATION_MB', 1, 100_000_000).default(5000),
+  DISK_RESERVE_MB: wholeNumber('DISK_RESERVE_MB', 50, 100_000_000),
+  DAILY_BACKUPS: wholeNumber('DAILY_BACKUPS', 0, 1000).default(3),
+  // A phone gives a card 120 s.
+  REQUEST_SECONDS: wholeNumber('REQUEST_SECONDS', 1, 3600).default(130),
   SIGN_UPS_PER_HOUR: wholeNumber('SIGN_UPS_PER_HOUR', 1, 1_000_000).default(2000),
   LOG_LEVEL: string()
     .lowercase()
@@ -64,6 +74,11 @@ export function readSettings(env) {
     databaseUrl: values.DATABASE_URL,
     tls: values.TLS_CERT && { certFile: values.TLS_CERT, keyFile: values.TLS_KEY },
     trustProxy: readProxies(values.TRUST_PROXY) ?? false,
+    isOpen: values.NEW_ORGANISATIONS === 'open',
+    organisationBytes: values.ORGANISATION_MB * MB,
+    reserveBytes: values.DISK_RESERVE_MB && values.DISK_RESERVE_MB * MB,
+    dailyBackups: values.DAILY_BACKUPS,
+    requestMs: values.REQUEST_SECONDS * 1000,
     signUpsPerHour: values.SIGN_UPS_PER_HOUR,
     logLevel: values.LOG_LEVEL,
   };

@@ -2,6 +2,7 @@ import { endSession } from '../db/queries/accounts.js';
 import { changeProfile, deleteAccount } from '../services/account.js';
 import * as auth from '../services/auth.js';
 import { showIdentity } from '../services/identity.js';
+import { clearUpAfterLeavers } from '../services/leavers.js';
 
 export function accountsController(db, throttle) {
   const change = (req, work) => db.asAccount(req.token, work, { writing: true });
@@ -30,7 +31,9 @@ export function accountsController(db, throttle) {
     },
 
     async remove(req, res) {
-      await change(req, deleteAccount);
+      const { id } = await db.holderOf(req.token);
+      for (const orgId of await change(req, deleteAccount))
+        await clearUpAfterLeavers(db, orgId, id);
       res.status(204).end();
     },
   };

@@ -1,5 +1,6 @@
 import { Refusal } from '@lead-capture/core';
 import { describeError } from '../config/log.js';
+import { isDiskFull } from '../db/engines/disk.js';
 
 const PATIENCE_MS = 5000;
 
@@ -16,8 +17,9 @@ export const healthController = (db, log) => async (_req, res) => {
   try {
     await probe(db);
   } catch (error) {
-    log.error(describeError(error), 'the database does not answer');
-    throw new Refusal(503, 'unavailable', 'The database does not answer.');
+    const problem = isDiskFull(error) ? 'disk is full' : 'database does not answer';
+    log.error(describeError(error), `the ${problem}`);
+    throw new Refusal(503, 'unavailable', `The ${problem}.`);
   }
   res.json({ status: 'ok' });
 };

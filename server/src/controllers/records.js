@@ -16,7 +16,7 @@ const NOTE_SYNC_EVERY_MS = 20_000;
 const isWorthNoting = ({ account, actor }) =>
   account.is_idle || Date.now() - new Date(actor.last_synced_at) > NOTE_SYNC_EVERY_MS;
 
-export function recordsController(db) {
+export function recordsController(db, makeRoom) {
   /** Runs `work` for a device: checks the revision that it last saw, and answers with the new one. */
   async function forDevice(transaction, req, res, work) {
     const { result, session } = await transaction(req.token, async (session) => {
@@ -30,7 +30,10 @@ export function recordsController(db) {
 
   return {
     async push(req, res) {
-      const work = (session) => pushItems(session, req.body?.items);
+      function work(session) {
+        makeRoom(session, 'records', req.bodyBytes ?? 0);
+        return pushItems(session, req.body?.items);
+      }
       const results = await forDevice(db.write, req, res, work);
       res.json({ results: req.body.brief ? results.map(withVersionOnly) : results });
     },
@@ -52,7 +55,11 @@ export function recordsController(db) {
     async uploadImage(req, res) {
       const field = (name) => req.body?.[name] ?? req.query[name];
       const card = { personId: field('person_id'), side: field('side') };
-      const work = (session) => storeImage(session, card, req.file?.buffer ?? req.body);
+      const bytes = req.file?.buffer ?? req.body;
+      function work(session) {
+        makeRoom(session, 'card', Buffer.isBuffer(bytes) ? bytes.length : 0);
+        return storeImage(session, card, bytes);
+      }
       res.json({ card_image_path: await forDevice(db.write, req, res, work) });
     },
 

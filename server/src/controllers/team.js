@@ -1,22 +1,23 @@
 import { listMembers, readInviteCode } from '../db/queries/team.js';
 import { showIdentity } from '../services/identity.js';
+import { clearUpAfterLeavers } from '../services/leavers.js';
 import * as members from '../services/members.js';
 import * as organisations from '../services/organisations.js';
 import { noteUnfinished, withUnfinishedTotals } from '../services/unfinished.js';
 
-export function teamController(db, throttle) {
+export function teamController(db, throttle, { isOpen }) {
   const enter = (req, service) =>
     db.asAccount(req.token, (session) => service(session, req.body), { writing: true });
 
   return {
     async create(req, res) {
-      await enter(req, organisations.createOrganisation);
+      await enter(req, isOpen ? organisations.createOrganisation : organisations.refuseToCreate);
       res.json(await db.asAccount(req.token, showIdentity));
     },
 
     async join(req, res) {
-      const accountId = await db.asAccount(req.token, ({ account }) => account.id);
-      await throttle(req.ip).guess('invite code', accountId, () =>
+      const { id } = await db.holderOf(req.token);
+      await throttle(req.ip).guess('invite code', { id }, () =>
         enter(req, organisations.joinOrganisation),
       );
       res.json(await db.asAccount(req.token, showIdentity));
@@ -52,7 +53,11 @@ export function teamController(db, throttle) {
     },
 
     async removeMember({ token, params }, res) {
-      await db.write(token, (session) => members.removeMember(session, params.id));
+      const remover = await db.write(token, async (session) => {
+        await members.removeMember(session, params.id);
+        return session.actor;
+      });
+      await clearUpAfterLeavers(db, remover.org_id, remover.id);
       res.status(204).end();
     },
 

@@ -15,18 +15,24 @@ const CREATE_PLAIN_ROLE = `
   GRANT SELECT, INSERT, UPDATE, DELETE ON ALL TABLES IN SCHEMA public TO ${PLAIN_ROLE};
   GRANT USAGE, UPDATE ON ALL SEQUENCES IN SCHEMA public TO ${PLAIN_ROLE};`;
 
-async function runMigrations(tx) {
-  const postgrator = new Postgrator({
+// Whatever the migrations of any release have made. An extension's objects are left alone.
+const DROP_SCHEMA_OBJECTS = `
+  SELECT string_agg(format('DROP %s IF EXISTS %s CASCADE;', type, identity), ' ') AS statements
+  FROM (
+    SELECT tableoid, oid FROM pg_class
+      WHERE relforcerowsecurity OR relname IN ('schemaversion', 'change_seq')
+    UNION ALL SELECT tableoid, oid FROM pg_proc WHERE pronamespace = current_schema()::regnamespace
+  ) AS made(catalogue, id), pg_identify_object(catalogue, id, 0)
+  WHERE schema = current_schema()
+    AND NOT EXISTS (SELECT FROM pg_depend WHERE (classid, objid, deptype) = (catalogue, id, 'e'))`;
+
+const migrator = (tx) =>
+  new Postgrator({
     driver: 'pg',
     migrationPattern: MIGRATIONS.replaceAll('\\', '/'),
     newline: 'LF',
     execQuery: async (text) => ({ rows: await tx.exec(text) }),
   });
-  if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
-    throw new Error('This database belongs to a newer release. Upgrade the server to open it.');
-  }
-  await postgrator.migrate();
-}
 
 async function checkRowRulesBind(tx) {
   const unguarded = await tx.query(`
@@ -40,20 +46,41 @@ async function checkRowRulesBind(tx) {
   );
 }
 
-/** Brings the schema up to date, one process at a time. Gives the role that transactions take. */
+/** Waits until no other process is changing the schema, and lets the transaction take its time. */
+export function holdSchema(tx) {
+  return tx.exec(`
+    SET LOCAL statement_timeout = 0;
+    SET LOCAL idle_in_transaction_session_timeout = 0;
+    SET LOCAL crm.reach = 'system';
+    SELECT pg_advisory_xact_lock(${MIGRATION_LOCK});`);
+}
+
+/** Replaces everything by the empty tables of an earlier `version`, or of this one. */
+export async function resetSchema(tx, version) {
+  const [{ statements }] = await tx.query(DROP_SCHEMA_OBJECTS);
+  await tx.exec(statements);
+  await migrator(tx).migrate(String(version));
+}
+
+/** Brings the schema and its data up to date. Gives the role that transactions take. */
+export async function migrateForward(tx) {
+  const postgrator = migrator(tx);
+  if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
+    throw new Error('This database belongs to a newer release. Upgrade the server to open it.');
+  }
+  await postgrator.migrate();
+
+  const [{ rolsuper }] = await tx.query(
+    'SELECT rolsuper FROM pg_roles WHERE rolname = current_user',
+  );
+  if (rolsuper) await tx.exec(`${CREATE_PLAIN_ROLE} SET LOCAL ROLE ${PLAIN_ROLE};`);
+  await checkRowRulesBind(tx);
+  return rolsuper ? PLAIN_ROLE : 'none';
+}
+
 export function migrate(engine) {
   return engine.transaction(async (tx) => {
-    await tx.exec(`
-      SET LOCAL statement_timeout = 0;
-      SET LOCAL crm.reach = 'system';
-      SELECT pg_advisory_xact_lock(${MIGRATION_LOCK});`);
-    await runMigrations(tx);
-
-    const [{ rolsuper }] = await tx.query(
-      'SELECT rolsuper FROM pg_roles WHERE rolname = current_user',
-    );
-    if (rolsuper) await tx.exec(`${CREATE_PLAIN_ROLE} SET LOCAL ROLE ${PLAIN_ROLE};`);
-    await checkRowRulesBind(tx);
-    return rolsuper ? PLAIN_ROLE : 'none';
+    await holdSchema(tx);
+    return migrateForward(tx);
   });
 }

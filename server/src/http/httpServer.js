@@ -5,6 +5,7 @@ import https from 'node:https';
 import { SettingError } from '../config/settings.js';
 
 const SILENT_CONNECTION_MS = 60_000;
+const HEADERS_MS = 30_000;
 // Longer than a proxy's usual 60 s, so that it never reuses a connection that is being closed.
 const KEEP_ALIVE_MS = 65_000;
 
@@ -14,9 +15,13 @@ const LISTEN_PROBLEMS = {
   EADDRNOTAVAIL: ({ host }) => `HOST is ${host}, which is not an address of this machine.`,
 };
 
-function createHttpsServer({ certFile, keyFile }) {
+function createHttpsServer({ certFile, keyFile }, options) {
   try {
-    return https.createServer({ cert: fs.readFileSync(certFile), key: fs.readFileSync(keyFile) });
+    return https.createServer({
+      ...options,
+      cert: fs.readFileSync(certFile),
+      key: fs.readFileSync(keyFile),
+    });
   } catch (error) {
     throw new SettingError(
       `TLS_CERT and TLS_KEY must name a PEM certificate and its key (${error.message}).`,
@@ -24,8 +29,14 @@ function createHttpsServer({ certFile, keyFile }) {
   }
 }
 
-export function createHttpServer(tls) {
-  const server = tls ? createHttpsServer(tls) : http.createServer();
+export function createHttpServer({ tls, requestMs }) {
+  // Node's own 408 does not bear this server's mark, so a phone takes it for a failed connection.
+  const deadlines = {
+    requestTimeout: requestMs,
+    headersTimeout: Math.min(HEADERS_MS, requestMs),
+    connectionsCheckingInterval: 1000,
+  };
+  const server = tls ? createHttpsServer(tls, deadlines) : http.createServer(deadlines);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   return server.setTimeout(SILENT_CONNECTION_MS);
 }

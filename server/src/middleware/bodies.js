@@ -1,8 +1,8 @@
-import { Refusal } from '@lead-capture/core';
+import { LIMITS, Refusal } from '@lead-capture/core';
 import express, { Router } from 'express';
 import multer, { MulterError } from 'multer';
 
-export const BYTES = { form: 16 * 1024, push: 8 * 1024 * 1024, image: 500 * 1024 };
+export const BYTES = { form: 16 * 1024, push: 8 * 1024 * 1024, image: LIMITS.imageBytes };
 const MULTIPART_OVERHEAD = 16 * 1024;
 const MOST_JSON_VALUES = 250_000;
 
@@ -23,7 +23,8 @@ function countJsonValues(bytes) {
 }
 
 // Parsed, 8 MB of `[[[[` or `{},{},` would take hundreds of megabytes.
-function checkBeforeParsing(_req, _res, bytes, charset) {
+function checkBeforeParsing(req, _res, bytes, charset) {
+  req.bodyBytes = bytes.length;
   if (charset !== 'utf-8') throw new Refusal(415, 'bad_request', 'Send JSON as UTF-8.');
   if (bytes.length > MOST_JSON_VALUES && countJsonValues(bytes) > MOST_JSON_VALUES) {
     throw new Refusal(413, 'too_large', `Send at most ${MOST_JSON_VALUES} JSON values at a time.`);

@@ -1,8 +1,8 @@
-import { createTurns } from '../services/turns.js';
+import { createTurns } from '../lib/turns.js';
 import { BYTES } from './bodies.js';
 
 // More than one, so that an upload that stalled on dead Wi-Fi does not hold up its own retry.
-const AT_ONCE_PER_ACCOUNT = 4;
+export const AT_ONCE_PER_ACCOUNT = 4;
 
 // Every route reads this much of a form before it knows the sender.
 const isSmall = (req) =>

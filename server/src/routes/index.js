@@ -6,19 +6,21 @@ import { recordsController } from '../controllers/records.js';
 import { teamController } from '../controllers/team.js';
 import { bearerToken as signedIn } from '../middleware/bearerToken.js';
 import { formBody, imageBody, pushBody } from '../middleware/bodies.js';
+import { withLargeAnswer } from '../middleware/largeAnswers.js';
 import { largeBodies } from '../middleware/largeBodies.js';
+import { createRoom } from '../services/room.js';
 import { createThrottle } from '../services/throttle.js';
 
-export function apiRoutes(db, { log, signUpsPerHour }) {
-  const throttle = createThrottle(db, { signUpsPerHour });
+export function apiRoutes(db, settings) {
+  const throttle = createThrottle(db, settings);
   const accounts = accountsController(db, throttle);
-  const team = teamController(db, throttle);
-  const records = recordsController(db);
+  const team = teamController(db, throttle, settings);
+  const records = recordsController(db, createRoom(db, settings));
   const withLargeBody = largeBodies(db);
 
   return Router()
     .use(['/sync', '/members', '/people'], compression({ level: 1 }))
-    .get('/health', healthController(db, log))
+    .get('/health', healthController(db, settings.log))
 
     .post('/auth/signup', formBody, accounts.signUp)
     .post('/auth/signin', formBody, accounts.signIn)
@@ -39,12 +41,12 @@ export function apiRoutes(db, { log, signUpsPerHour }) {
     .delete('/members/:id', signedIn, team.removeMember)
     .post('/members/:id/reset-code', signedIn, team.giveResetCode)
 
-    .get('/sync', signedIn, records.pull)
+    .get('/sync', signedIn, withLargeAnswer(db, records.pull))
     .post('/sync/push', signedIn, withLargeBody(pushBody, records.push))
-    .get('/people/deleted', signedIn, records.listDeleted)
+    .get('/people/deleted', signedIn, withLargeAnswer(db, records.listDeleted))
     .post('/people/:id/merge', signedIn, formBody, records.merge)
     .post('/images', signedIn, withLargeBody(imageBody, records.uploadImage))
-    .get('/images/:id', signedIn, records.showImage)
+    .get('/images/:id', signedIn, withLargeAnswer(db, records.showImage))
     .get('/reports/pipeline', signedIn, records.pipelineReport)
     .get('/reports/events/:id', signedIn, records.eventReport);
 }

@@ -1,6 +1,7 @@
-import { planLeaving, profileSchema, readForm, teamOf } from '@lead-capture/core';
+import { planLeaving, profileSchema, readForm } from '@lead-capture/core';
 import { deleteAccountRow, endSessionsAsRemoved, renameAccount } from '../db/queries/accounts.js';
 import * as team from '../db/queries/team.js';
+import { closeOrganisation, NAMELESS } from './leavers.js';
 import { retire, saveMembers } from './members.js';
 
 export async function changeProfile(session, body) {
@@ -13,29 +14,23 @@ export async function changeProfile(session, body) {
 async function leaveOrganisation(session) {
   const members = await team.listMembers(session);
   const leaver = members.find(({ id }) => id === session.account.id);
-  const { heir, isLast } = planLeaving(leaver, members);
-  if (isLast) return team.deleteOrganisation(session);
-
-  if (heir) {
-    await team.handOverRecords(session, leaver.id, heir.id);
-    const seesHeir = (manager) =>
-      manager.role === 'manager' && teamOf(manager, members).has(heir.id);
-    await team.renewScopes(
-      session,
-      members.filter(seesHeir).map(({ id }) => id),
-    );
-  }
-  // With no heir this refuses: the organisation would be left without an organiser.
-  return retire(session, { ...leaver, display_name: 'Former member', email: '' }, members);
+  if (planLeaving(leaver, members).isLast) return closeOrganisation(session);
+  // This refuses when the organisation would be left without an organiser.
+  return retire(session, { ...leaver, ...NAMELESS }, members);
 }
 
-/** Also erases the name from organisations that the account was removed from earlier. */
+/**
+ * Also erases the name from organisations that the account was removed from earlier. Gives the ids
+ * of all that it was in, for `clearUpAfterLeavers`.
+ */
 export async function deleteAccount(session) {
   const { id } = session.account;
   // First, so that a join that is under way either ends before the look-up below or fails.
   await endSessionsAsRemoved(session, id, { deleted: true });
   await deleteAccountRow(session, id);
-  for (const orgId of await team.findMemberships(session, id)) {
+  const orgIds = await team.findMemberships(session, id);
+  for (const orgId of orgIds) {
     if (await session.enterOrganisation(orgId)) await leaveOrganisation(session);
   }
+  return orgIds;
 }

@@ -10,8 +10,10 @@ import {
   signUpSchema,
 } from '@lead-capture/core';
 import * as accounts from '../db/queries/accounts.js';
+import { hashToken } from '../lib/hashes.js';
 import { showIdentity } from './identity.js';
-import { hashPassword, hashToken, newCode, newToken, passwordMatches } from './secrets.js';
+import { refuseCommonPassword } from './passwords.js';
+import { newCode, newToken } from './secrets.js';
 
 /** `prepare` gives the account's id, in the transaction that opens the session. */
 async function openSession(db, prepare) {
@@ -24,12 +26,13 @@ async function openSession(db, prepare) {
 
 export async function signUp(db, throttle, body) {
   const { email, password, display_name } = readForm(signUpSchema, body);
+  await refuseCommonPassword(password);
   await throttle.signUp();
   const account = {
     id: randomUUID(),
     email,
     display_name,
-    password_hash: await hashPassword(password),
+    password_hash: await throttle.passwords.hash(password),
   };
   return openSession(db, async (session) => {
     if (await accounts.insertAccount(session, account)) return account.id;
@@ -37,10 +40,10 @@ export async function signUp(db, throttle, body) {
   });
 }
 
-async function signInWithPassword(db, email, password) {
+async function signInWithPassword(db, passwords, { email, password }) {
   const wrong = new Refusal(401, 'wrong_password', 'The e-mail address or the password is wrong.');
   const account = await db.asSystem((session) => accounts.findAccount(session, email));
-  if (!(await passwordMatches(password, account?.password_hash))) throw wrong;
+  if (!(await passwords.matches(password, account?.password_hash))) throw wrong;
   return openSession(db, async (session) => {
     // The password may have been changed while it was being compared.
     const current = await accounts.findAccount(session, email);
@@ -50,8 +53,9 @@ async function signInWithPassword(db, email, password) {
 }
 
 export function signIn(db, throttle, body) {
-  const { email, password } = readForm(signInSchema, body);
-  return throttle.guess('password', email, () => signInWithPassword(db, email, password));
+  const form = readForm(signInSchema, body);
+  const check = () => signInWithPassword(db, throttle.passwords, form);
+  return throttle.guess('password', { email: form.email }, check);
 }
 
 export async function changePassword(db, throttle, token, body) {
@@ -59,12 +63,13 @@ export async function changePassword(db, throttle, token, body) {
     accounts.findAccount(session, session.account.email),
   );
   const { current_password, password } = readForm(changePasswordSchema, body);
-  await throttle.guess('current password', account.id, async () => {
-    if (await passwordMatches(current_password, account.password_hash)) return;
+  await refuseCommonPassword(password);
+  await throttle.guess('current password', { id: account.id }, async () => {
+    if (await throttle.passwords.matches(current_password, account.password_hash)) return;
     const message = 'This is not your current password.';
     throw new Refusal(422, 'wrong_password', message, { fields: { current_password: message } });
   });
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await throttle.passwords.hash(password);
   await db.asAccount(
     token,
     async (session) => {
@@ -82,21 +87,26 @@ export async function issueResetCode(session, accountId) {
   return { code, expires_at: await accounts.saveResetCode(session, accountId, stored) };
 }
 
-async function signInWithCode(db, { email, code, password }) {
-  const passwordHash = await hashPassword(password);
+async function signInWithCode(db, passwords, { email, code, password }) {
+  const message = 'This code is wrong, used or too old. Ask an organiser for a new one.';
+  const wrong = new Refusal(422, 'wrong_code', message, { fields: { code: message } });
+  const codeHash = hashToken(code);
+  // Looked at first, so that a wrong guess costs no hashing.
+  if (!(await db.asSystem((session) => accounts.isResetCode(session, email, codeHash))))
+    throw wrong;
+  const passwordHash = await passwords.hash(password);
   return openSession(db, async (session) => {
-    const accountId = await accounts.redeemResetCode(session, email, hashToken(code));
-    if (!accountId) {
-      const message = 'This code is wrong, used or too old. Ask an organiser for a new one.';
-      throw new Refusal(422, 'wrong_code', message, { fields: { code: message } });
-    }
+    const accountId = await accounts.redeemResetCode(session, email, codeHash);
+    if (!accountId) throw wrong;
     await accounts.setPassword(session, accountId, passwordHash);
     await accounts.endSessionsOf(session, accountId);
     return accountId;
   });
 }
 
-export function resetPassword(db, throttle, body) {
+export async function resetPassword(db, throttle, body) {
   const form = readForm(resetPasswordSchema, body);
-  return throttle.guess('reset code', form.email, () => signInWithCode(db, form));
+  await refuseCommonPassword(form.password);
+  const check = () => signInWithCode(db, throttle.passwords, form);
+  return throttle.guess('reset code', { email: form.email }, check);
 }

@@ -9,14 +9,12 @@ import {
   readForm,
   reportsMovedUp,
   sightOf,
-  timelineEntry,
 } from '@lead-capture/core';
 import { detachAccount, endSessionsAsRemoved, keepResetCodesFrom } from '../db/queries/accounts.js';
 import { saveRecords } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
 import * as team from '../db/queries/team.js';
 import { notFound, requireOrganiser } from './access.js';
-import { actionContext } from './actionContext.js';
 import { everyone } from './audience.js';
 import { issueResetCode } from './auth.js';
 import { showMember } from './identity.js';
@@ -69,15 +67,9 @@ export async function changeMember(session, memberId, body) {
   return showMember(changed);
 }
 
-/** Takes `member` out of the team. Their leads stay in their manager's sight, unassigned. */
-export async function retire(session, member, members) {
-  const released = await team.releaseAssignedLeads(session, member.id);
-  const context = { ...actionContext(session), actor: session.account };
-  const entries = released.map((lead) =>
-    timelineEntry(lead, 'assignment', { from: member.id, to: null }, context),
-  );
-  await saveRecords(session, 'timeline_entries', entries);
-  await saveMembers(session, members, [
+/** Takes `member` out of the team. `clearUpAfterLeavers` then deals with their records. */
+export function retire(session, member, members) {
+  return saveMembers(session, members, [
     { ...member, active: false },
     ...reportsMovedUp(member, members),
   ]);

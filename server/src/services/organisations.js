@@ -46,11 +46,21 @@ export async function createOrganisation(session, body) {
   await admit(session, 'organiser');
 }
 
+export function refuseToCreate() {
+  const message = 'This server takes no new organisations. Join yours with its invite code.';
+  throw new Refusal(403, 'closed', message);
+}
+
 export async function joinOrganisation(session, body) {
   if (session.actor) throw alreadyMember();
   const { invite_code } = readForm(joinSchema, body);
   const id = await team.findInvitingOrganisation(session, invite_code);
-  if (!id || !(await session.enterOrganisation(id))) {
+  // The code may have been withdrawn while the organisation's lock was awaited.
+  const isInvited =
+    id &&
+    (await session.enterOrganisation(id)) &&
+    (await team.findInvitingOrganisation(session, invite_code));
+  if (!isInvited) {
     const message = 'No organisation has this invite code. Ask your organiser for the current one.';
     throw new Refusal(422, 'wrong_code', message, { fields: { invite_code: message } });
   }

@@ -30,9 +30,9 @@ export async function pullChanges(session, query) {
   const isCurrent = [from.head, ...from.positions].every((position) => position === head);
   const page = isCurrent ? {} : await readPage(session, from, limit);
 
-  const isFull = (feed) => page[feed]?.count === limit;
-  const more = PAGED_FEEDS.some(isFull);
-  const positions = PAGED_FEEDS.map((feed) => (isFull(feed) ? page[feed].last_seq : head));
+  const isCut = (feed) => page[feed]?.isCut;
+  const more = PAGED_FEEDS.some(isCut);
+  const positions = PAGED_FEEDS.map((feed) => (isCut(feed) ? page[feed].last_seq : head));
   const removedFrom = (...feeds) => [
     ...new Set(feeds.flatMap((feed) => page[feed]?.removed ?? [])),
   ];
@@ -44,6 +44,8 @@ export async function pullChanges(session, query) {
     organisation: showOrganisation(session.organisation),
     removed: { people: removedFrom('people', 'departures'), events: removedFrom('events') },
   });
-  const changes = Object.keys(TABLES).map((table) => `"${table}":[${page[table]?.records ?? ''}]`);
+  const changes = Object.keys(TABLES).map(
+    (table) => `"${table}":[${page[table]?.records.join(',') ?? ''}]`,
+  );
   return `${envelope.slice(0, -1)},"changes":{${changes.join(',')}}}`;
 }

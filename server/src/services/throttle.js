@@ -3,9 +3,11 @@
 // and so has the account's owner when a stranger guesses from elsewhere.
 import { Refusal } from '@lead-capture/core';
 import ipaddr from 'ipaddr.js';
-import { countAttempt, highestCount, uncountAttempt } from '../db/queries/attempts.js';
-import { sha256 } from './secrets.js';
-import { createTurns } from './turns.js';
+import { findAccount } from '../db/queries/accounts.js';
+import { countAttempt, uncountAttempt } from '../db/queries/attempts.js';
+import { sha256 } from '../lib/hashes.js';
+import { createTurns } from '../lib/turns.js';
+import { createPasswords } from './passwords.js';
 
 const GUESSES = { usual: 10, underAttack: 3, attackFrom: 100, windowSeconds: 15 * 60 };
 const HOUR_SECONDS = 60 * 60;
@@ -27,8 +29,9 @@ function tooMany(what, { seconds_left }) {
   return new Refusal(429, 'too_many_attempts', message, { retry_after: seconds_left });
 }
 
-/** Gives `throttle(ip)`, which gives the limits of that caller: `{signUp, guess}`. */
-export function createThrottle(db, { signUpsPerHour }) {
+/** Gives `throttle(ip)`, which gives the limits of that caller: `{signUp, guess, passwords}`. */
+export function createThrottle(db, { signUpsPerHour, passwordCost }) {
+  const passwordsFor = createPasswords(passwordCost);
   const inTurn = createTurns(1);
 
   async function signUp(network) {
@@ -38,17 +41,23 @@ export function createThrottle(db, { signUpsPerHour }) {
   }
 
   // Counted before it is checked, so that parallel guesses cannot slip under the limit.
-  async function admit(key, broadKeys) {
-    await db.asSystem(async (session) => {
-      const counter = await countAttempt(session, key, GUESSES.windowSeconds);
-      const isAttack = (await highestCount(session, broadKeys)) >= GUESSES.attackFrom;
-      const allowed = isAttack ? GUESSES.underAttack : GUESSES.usual;
-      if (counter.count > allowed) throw tooMany('wrong attempts', counter);
-    });
+  async function admit(session, keys, { email }) {
+    const counters = [];
+    for (const key of keys) counters.push(await countAttempt(session, key, GUESSES.windowSeconds));
+    const [own, fromNetwork, againstAccount] = counters;
+    const isAttack = ({ count }) => count > GUESSES.attackFrom;
+    // Invented addresses never run out, so they get no allowance of their own. Colleagues keep theirs.
+    if (isAttack(fromNetwork) && email && !(await findAccount(session, email))) {
+      throw tooMany('wrong attempts from this network', fromNetwork);
+    }
+    const allowed = [fromNetwork, againstAccount].some(isAttack)
+      ? GUESSES.underAttack
+      : GUESSES.usual;
+    if (own.count > allowed) throw tooMany('wrong attempts', own);
   }
 
-  async function checkGuess(key, broadKeys, check) {
-    await admit(key, broadKeys);
+  async function checkGuess(keys, account, check) {
+    await db.asSystem((session) => admit(session, keys, account));
     let wasWrong = false;
     try {
       return await check();
@@ -56,24 +65,29 @@ export function createThrottle(db, { signUpsPerHour }) {
       wasWrong = WRONG_GUESS_CODES.includes(error.code);
       throw error;
     } finally {
-      await db.asSystem(async (session) => {
-        if (!wasWrong) return uncountAttempt(session, key);
-        for (const broad of broadKeys) await countAttempt(session, broad, GUESSES.windowSeconds);
-      });
+      if (!wasWrong) {
+        await db.asSystem(async (session) => {
+          for (const key of keys) await uncountAttempt(session, key);
+        });
+      }
     }
   }
 
-  /** Runs `check`, which tries a `secret` of `account`, unless too many were wrong already. */
+  /** Runs `check`, which tries a `secret` of the account `{id}` or `{email}`, within the limits. */
   function guess(network, secret, account, check) {
-    const key = keyOf(secret, account, network);
+    const name = account.email ?? account.id;
     // Many accounts tried from one address, or one account from many, lower the allowance.
-    const broadKeys = [keyOf('from', network), keyOf('against', account)];
+    const keys = [keyOf(secret, name, network), keyOf('from', network), keyOf('against', name)];
     // In turn, or right guesses that are still being checked would count against each other.
-    return inTurn(key, () => checkGuess(key, broadKeys, check));
+    return inTurn(keys[0], () => checkGuess(keys, account, check));
   }
 
-  return (ip) => ({
-    signUp: () => signUp(networkOf(ip)),
-    guess: (secret, account, check) => guess(networkOf(ip), secret, account, check),
-  });
+  return (ip) => {
+    const network = networkOf(ip);
+    return {
+      signUp: () => signUp(network),
+      guess: (secret, account, check) => guess(network, secret, account, check),
+      passwords: passwordsFor(network),
+    };
+  };
 }

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { lockFolder } from '../../../server/src/db/engines/folder-lock.js';
 import { openEngine } from '../../../server/src/db/engines/index.js';
+import { prepareTemplate } from '../../support/dataFolder.js';
 import { query, quietLog, removeFolder, scratchFolder, until } from './helpers.js';
 
 const posixOnly = { skip: process.platform === 'win32' && 'Windows has no such thing' };
@@ -36,7 +37,10 @@ function startWriter(t, ...args) {
 
 describe('the embedded engine', () => {
   let root;
-  before(() => (root = scratchFolder()));
+  before(async () => {
+    root = scratchFolder();
+    fs.cpSync(await prepareTemplate(), folder('shared'), { recursive: true });
+  });
   after(() => removeFolder(root));
 
   const folder = (...names) => path.join(root, ...names);
@@ -91,10 +95,12 @@ describe('the embedded engine', () => {
       throw Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
     });
     await assert.rejects(query(engine, 'INSERT INTO refused VALUES (2)'), { code: '53100' });
-    await assert.rejects(query(engine, 'SELECT 1'), /did not start.*No space left on device/);
+    await assert.rejects(query(engine, 'SELECT 1'), /disk that holds .* is full/);
     broken.mock.restore();
 
-    await query(engine, 'INSERT INTO refused VALUES (3)');
+    await until('it is back', () =>
+      query(engine, 'INSERT INTO refused VALUES (3)').catch(() => {}),
+    );
     // The refused commit may or may not have been kept.
     const rows = await query(engine, 'SELECT n FROM refused WHERE n <> 2 ORDER BY n');
     assert.deepEqual(rows, [{ n: 1 }, { n: 3 }]);

@@ -3,7 +3,8 @@ import { openPostgres } from './postgres.js';
 
 /**
  * Opens the PostgreSQL server at `databaseUrl`, or else the embedded database in `dataDir`.
- * Both give `{transaction(work, {snapshot, setUp}), close()}`; a server also gives its `pool`.
+ * Both give `{transaction(work, {snapshot, setUp}), close()}`. A server also gives its `pool`,
+ * and the embedded database its `folder`.
  */
 export function openEngine({ databaseUrl, dataDir, log }) {
   return databaseUrl ? openPostgres({ databaseUrl, log }) : openEmbedded({ dataDir, log });

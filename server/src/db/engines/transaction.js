@@ -1,11 +1,11 @@
-import { createQueue } from './queue.js';
+import pLimit from 'p-limit';
 
 /**
  * Runs `work(tx)` in one transaction on a pg client that nothing else is using. `setUp` is SQL that
  * travels with its BEGIN.
  */
 export async function runTransaction(client, work, { snapshot = false, setUp = '' } = {}) {
-  const enqueue = createQueue();
+  const enqueue = pLimit(1);
   let open = true;
 
   const send = (text, params) => enqueue(() => client.query(text, params));

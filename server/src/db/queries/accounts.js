@@ -24,7 +24,8 @@ export function renameAccount(session, id, displayName) {
 
 export function setPassword(session, id, passwordHash) {
   return session.system(
-    'UPDATE accounts SET password_hash = $2, reset_code_hash = NULL WHERE id = $1',
+    `UPDATE accounts SET password_hash = $2, password_changed_at = now(), reset_code_hash = NULL
+     WHERE id = $1`,
     [id, passwordHash],
   );
 }
@@ -68,11 +69,20 @@ export function keepResetCodesFrom(session, giverIds) {
   );
 }
 
+const HAS_RESET_CODE = 'email = $1 AND reset_code_hash = $2 AND reset_expires_at > now()';
+
+export async function isResetCode(session, email, codeHash) {
+  const rows = await session.system(`SELECT FROM accounts WHERE ${HAS_RESET_CODE}`, [
+    email,
+    codeHash,
+  ]);
+  return rows.length > 0;
+}
+
 /** Uses the code up. Gives the account's id, or undefined when the code is wrong or too old. */
 export async function redeemResetCode(session, email, codeHash) {
   const [account] = await session.system(
-    `UPDATE accounts SET reset_code_hash = NULL
-     WHERE email = $1 AND reset_code_hash = $2 AND reset_expires_at > now() RETURNING id`,
+    `UPDATE accounts SET reset_code_hash = NULL WHERE ${HAS_RESET_CODE} RETURNING id`,
     [email, codeHash],
   );
   return account?.id;
@@ -119,6 +129,8 @@ export async function whyEnded(session, tokenHash) {
   );
   return { removed: Boolean(row), deleted: row?.account_deleted ?? false };
 }
+
+export const endAllSessions = (session) => endSessionsWhere(session, 'true');
 
 export const endExpiredSessions = (session) => endSessionsWhere(session, 'expires_at < now()');
 

@@ -17,15 +17,6 @@ export function uncountAttempt(session, key) {
   ]);
 }
 
-export async function highestCount(session, keys) {
-  const [{ count }] = await session.system(
-    `SELECT coalesce(max(count), 0) AS count FROM attempts
-     WHERE key = ANY ($1::text[]) AND ends_at > now()`,
-    [keys],
-  );
-  return count;
-}
-
 export function forgetOldAttempts(session) {
   return session.system(
     `DELETE FROM attempts

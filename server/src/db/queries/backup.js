@@ -1,22 +1,23 @@
-/** Every table that holds lasting data, each after those that it refers to. */
-export const BACKED_UP_TABLES = [
-  'organisations',
-  'revisions',
-  'invite_codes',
-  'accounts',
-  'sessions',
-  'removed_sessions',
-  'members',
-  'events',
-  'people',
-  'follow_ups',
-  'timeline_entries',
-  'images',
-  'departures',
-  'receipts',
-];
+// A table with row rules that outlasts a crash holds lasting data, so a new one needs no listing.
+const LASTING_TABLES = `
+  WITH RECURSIVE placed(id, depth) AS (
+    SELECT oid, 0 FROM pg_class
+      WHERE relforcerowsecurity AND relpersistence = 'p'
+        AND relnamespace = current_schema()::regnamespace
+    UNION
+    SELECT conrelid, depth + 1 FROM pg_constraint JOIN placed ON confrelid = id
+      WHERE conrelid <> confrelid
+  )
+  SELECT relname FROM placed JOIN pg_class ON oid = id WHERE relforcerowsecurity
+  GROUP BY relname ORDER BY max(depth), relname`;
 
-const rowsPerFetch = (table) => (table === 'images' ? 8 : 1000);
+// Few enough that the longest rows stay in memory, and never spill to the database's disk.
+const ROWS_PER_FETCH = 250;
+
+/** Every table that holds lasting data, each after those that it refers to. */
+export async function listLastingTables(session) {
+  return (await session.system(LASTING_TABLES)).map(({ relname }) => relname);
+}
 
 export function liftTimeouts(session) {
   return session.system(
@@ -36,11 +37,26 @@ export async function* readRows(session, table) {
     `DECLARE page NO SCROLL CURSOR FOR SELECT to_json(stored)::text AS json FROM ${table} stored`,
   );
   for (;;) {
-    const rows = await session.system(`FETCH ${rowsPerFetch(table)} FROM page`);
+    const rows = await session.system(`FETCH ${ROWS_PER_FETCH} FROM page`);
     if (rows.length === 0) break;
     yield rows.map(({ json }) => json);
   }
   await session.system('CLOSE page');
+}
+
+export function listImageKeys(session) {
+  return session.system('SELECT id, org_id, person_id FROM images');
+}
+
+/** The images as JSON text, each on the record that its key names: a merge may since have moved it. */
+export async function readImages(session, keys) {
+  const rows = await session.system(
+    `SELECT to_json(json_populate_record(images, key))::text AS json
+     FROM json_array_elements($1::json) key
+     JOIN images ON id = (key->>'id')::uuid AND org_id = (key->>'org_id')::uuid`,
+    [JSON.stringify(keys)],
+  );
+  return rows.map(({ json }) => json);
 }
 
 export function insertRows(session, table, jsonRows) {
@@ -50,20 +66,11 @@ export function insertRows(session, table, jsonRows) {
   );
 }
 
-/** Makes other processes' writes wait until this transaction ends. */
-export function lockTables(session) {
-  return session.system(`LOCK TABLE ${BACKED_UP_TABLES.join(', ')} IN EXCLUSIVE MODE`);
-}
-
 export async function holdsData(session) {
   const [{ found }] = await session.system(
     'SELECT EXISTS (SELECT FROM accounts) OR EXISTS (SELECT FROM organisations) AS found',
   );
   return found;
-}
-
-export async function deleteEverything(session) {
-  for (const table of BACKED_UP_TABLES.toReversed()) await session.system(`DELETE FROM ${table}`);
 }
 
 /** No committed change has a later number. */
@@ -72,9 +79,6 @@ export async function readChangeSequence(session) {
   return position;
 }
 
-/** Only ever forwards, because a rollback does not undo it. */
-export function advanceChangeSequence(session, position) {
-  return session.system("SELECT setval('change_seq', greatest($1, nextval('change_seq')))", [
-    position,
-  ]);
+export function setChangeSequence(session, position) {
+  return session.system("SELECT setval('change_seq', $1)", [position]);
 }

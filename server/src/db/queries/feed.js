@@ -6,6 +6,11 @@ import { prepared } from './prepared.js';
 /** These page by themselves, each from its own position. The small tables come whole. */
 export const PAGED_FEEDS = [...PAGED_TABLES, 'departures'];
 
+// Room for 2,000 ordinary leads with their history. A page of long ones ends at the slice that passes it.
+const PAGE_CHARACTERS = 3_000_000;
+const SLICE_ROWS = 250;
+const PAST_THE_END = Number.MAX_SAFE_INTEGER;
+
 const ON_LIVE_PERSON = `EXISTS (
   SELECT FROM people WHERE org_id = $1 AND id = person_id AND deleted_at IS NULL OFFSET 0)`;
 const OUT_OF_SIGHT =
@@ -36,14 +41,32 @@ function feed(table, { live = 'true', removedId = 'id', removed = 'false' }) {
       ORDER BY seq LIMIT ${limit ? hidden(limit) : 'ALL'}) page`;
 }
 
-const PAGE = [
+const SLICE = [
   ...Object.entries(TABLES).map(([table, { shape }]) => feed(table, SHAPES[shape])),
   feed('departures', DEPARTURES),
 ].join(' UNION ALL ');
 
-/** Gives `{count, last_seq, records, removed}` by feed, where `records` is JSON text without brackets. */
-export async function readPage(session, { base, head, positions }, limit) {
-  const params = [session.organisation.id, base, limit, head, ...positions];
-  const rows = await session.own(prepared(PAGE), params);
-  return Object.fromEntries(rows.map((row) => [row.feed, row]));
+/**
+ * Reads up to `limit` rows of each feed, and stops early once the page is large. Gives by feed
+ * `{records, removed, last_seq, isCut}`, where `records` are pieces of JSON text to join with commas.
+ */
+export async function readPage(session, from, limit) {
+  const page = {};
+  let { head, positions } = from;
+  let characters = 0;
+  for (let left = limit; left > 0 && characters < PAGE_CHARACTERS; left -= SLICE_ROWS) {
+    const wanted = Math.min(left, SLICE_ROWS);
+    const params = [session.organisation.id, from.base, wanted, head, ...positions];
+    for (const slice of await session.own(prepared(SLICE), params)) {
+      const feed = (page[slice.feed] ??= { records: [], removed: [] });
+      if (slice.records) feed.records.push(slice.records);
+      if (slice.removed) feed.removed = feed.removed.concat(slice.removed);
+      Object.assign(feed, { last_seq: slice.last_seq, isCut: slice.count === wanted });
+      characters += slice.records?.length ?? 0;
+    }
+    head = PAST_THE_END;
+    positions = PAGED_FEEDS.map((name) => (page[name].isCut ? page[name].last_seq : PAST_THE_END));
+    if (positions.every((position) => position === PAST_THE_END)) break;
+  }
+  return page;
 }

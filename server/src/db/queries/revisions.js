@@ -6,16 +6,16 @@ export const headOf = (revision) => Number.parseInt(revision, 10);
 
 export const REVISION_PATTERN = '\\d{1,15}-[0-9a-f]{12}';
 
-/** Ends a write: records its revision, and tells `memberIds` to pull once it has committed. */
+/** Ends a write: records its revision and size, and tells `memberIds` to pull after the commit. */
 export async function publish(session, memberIds) {
   const [{ revision }] = await session.wide(
     prepared(`WITH added AS (
        INSERT INTO revisions (org_id, revision) VALUES ($1, nextval('change_seq') || '-' || $2)
        RETURNING revision
      )
-     UPDATE organisations SET revision = added.revision FROM added WHERE id = $1
+     UPDATE organisations SET revision = added.revision, stored_bytes = $3 FROM added WHERE id = $1
      RETURNING added.revision`),
-    [session.organisation.id, randomBytes(6).toString('hex')],
+    [session.organisation.id, randomBytes(6).toString('hex'), session.organisation.stored_bytes],
   );
   session.organisation.revision = revision;
   session.afterCommit('changed', { memberIds });

@@ -1,5 +1,6 @@
 import { columnList, NEXT_SEQ, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
+import { ROWS_PER_STEP } from './storage.js';
 
 const orgId = (session) => session.organisation.id;
 
@@ -17,9 +18,18 @@ export function saveOrganisation(session, { name, country, currency }) {
   );
 }
 
-export async function deleteOrganisation(session) {
-  await session.wide('DELETE FROM receipts WHERE org_id = $1', [orgId(session)]);
-  await session.wide('DELETE FROM organisations WHERE id = $1', [orgId(session)]);
+/** Also withdraws the invite code. Gives the ids of those who were active. */
+export async function deactivateEveryone(session) {
+  const rows = await session.wide(
+    `WITH withdrawn AS (DELETE FROM invite_codes WHERE org_id = $1)
+     UPDATE members SET active = false WHERE org_id = $1 AND active RETURNING id`,
+    [orgId(session)],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export function deleteOrganisation(session) {
+  return session.wide('DELETE FROM organisations WHERE id = $1', [orgId(session)]);
 }
 
 export function saveInviteCode(session, code) {
@@ -82,19 +92,30 @@ export function renewScopes(session, memberIds) {
   );
 }
 
-export function releaseAssignedLeads(session, memberId) {
+export async function findOrganisationsWithLeavers(session) {
+  const rows = await session.system('SELECT DISTINCT org_id FROM members WHERE NOT active');
+  return rows.map(({ org_id }) => org_id);
+}
+
+const someHeldBy = (column) => `org_id = $1 AND id = ANY (ARRAY(
+  SELECT id FROM people WHERE ${THROUGH_ORG} AND ${column} = ANY ($2::uuid[])
+  ORDER BY seq LIMIT ${ROWS_PER_STEP.records}))`;
+
+/** One step's worth of these members' leads. */
+export function releaseAssignedLeads(session, memberIds) {
   return session.wide(
-    `UPDATE people SET assignee_id = NULL, former_assignee_id = $2,
+    `UPDATE people SET assignee_id = NULL, former_assignee_id = assignee_id,
        version = version + 1, updated_at = now(), ${NEXT_SEQ}
-     WHERE ${THROUGH_ORG} AND assignee_id = $2 RETURNING id`,
-    [orgId(session), memberId],
+     WHERE ${someHeldBy('assignee_id')} RETURNING id, former_assignee_id`,
+    [orgId(session), memberIds],
   );
 }
 
-export function handOverRecords(session, memberId, heirId) {
+/** One step's worth of these members' records. */
+export function handOverRecords(session, memberIds, heirId) {
   return session.wide(
-    `UPDATE people SET owner_id = $3, former_owner_id = coalesce(former_owner_id, $2), ${NEXT_SEQ}
-     WHERE ${THROUGH_ORG} AND owner_id = $2`,
-    [orgId(session), memberId, heirId],
+    `UPDATE people SET owner_id = $3, former_owner_id = coalesce(former_owner_id, owner_id), ${NEXT_SEQ}
+     WHERE ${someHeldBy('owner_id')} RETURNING id`,
+    [orgId(session), memberIds, heirId],
   );
 }
