@@ -8,9 +8,9 @@ import {
   timelineEntry,
 } from '@lead-capture/core';
 import { findImage, insertImage, listImages } from '../db/queries/images.js';
+import { sha256 } from '../lib/hashes.js';
 import { actionContext } from './actionContext.js';
 import { loadRows } from './loadRows.js';
-import { sha256 } from './secrets.js';
 import { storeRows } from './storeRows.js';
 
 const IMAGES_PER_RECORD = 20;

@@ -7,5 +7,3 @@ export const newCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
     '',
   );
-
-export { sha256 } from '../lib/hashes.js';
