@@ -65,13 +65,17 @@ export async function checkNothingLostOrDoubled(world) {
       rows.people.filter((person) => person.id === id),
     );
     if (!card) continue;
-    const copies = rows.images.filter(({ bytes }) => card.equals(bytes));
+    const copies = rows.images.filter(
+      ({ bytes, copied_from }) => !copied_from && card.equals(bytes),
+    );
     const isListed = unsent.some(({ table, person_id }) => table === 'images' && person_id === id);
     // A phone keeps no card of a record that has left it, so a restore may lose one.
     checkOnce(`the card of ${id}`, id, copies, { mayBeLost: wasRestored || isListed });
   }
   for (const { id, outcome } of ledger.outcomes) {
-    const copies = rows.follow_ups.filter((followUp) => followUp.outcome === outcome);
+    const copies = rows.follow_ups.filter(
+      (one) => one.id === id || (one.outcome === outcome && !one.copied_from),
+    );
     checkOnce(outcome, id, copies, { mayBeLost: inserts(forgotten, id) });
   }
   checkValuesRemain(world, rows, inMore);

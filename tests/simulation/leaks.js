@@ -30,6 +30,7 @@ function peopleIn({ config, data }, images) {
   if (config.url.startsWith('/images/')) {
     return [images.find(({ id }) => config.url.endsWith(id)).person_id];
   }
+  if (config.url === '/people/deleted') return JSON.parse(data).people.map(({ id }) => id);
   if (!isPull(config) && !isPush(config)) return [];
   const { changes = {}, results = [] } = JSON.parse(data);
   const { people = [], follow_ups = [], timeline_entries = [] } = changes;

@@ -27,7 +27,10 @@ export async function linkedLeadsOf(tx, contact) {
   return shownPeople(rows);
 }
 
-/** The latest state of each follow-up: its original's while that is here, and else its copy's. */
+const freshness = ({ deleted_at, edited_at, copied_from }) =>
+  `${deleted_at ? 1 : 0} ${edited_at ?? 0} ${copied_from ? 0 : 1}`;
+
+/** A follow-up shows once: as last corrected, and as its original rather than a copy. */
 export async function historyOf(tx, person) {
   const entries = await timelineOf(tx, person.id, { withDeleted: true });
   for (const lead of person.kind === 'contact' ? await linkedLeadsOf(tx, person) : []) {
@@ -36,8 +39,11 @@ export async function historyOf(tx, person) {
       ...ofLead.filter((one) => one.isFollowUp).map((one) => ({ ...one, isOfLead: true })),
     );
   }
-  const byOrigin = new Map(entries.map((entry) => [originOf(entry), entry]));
-  for (const entry of entries) if (!entry.copied_from) byOrigin.set(entry.id, entry);
+  const byOrigin = new Map();
+  for (const entry of entries) {
+    const rival = byOrigin.get(originOf(entry));
+    if (!rival || freshness(entry) > freshness(rival)) byOrigin.set(originOf(entry), entry);
+  }
   return [...byOrigin.values()]
     .filter(({ deleted_at }) => !deleted_at)
     .map((entry) => (entry.copied_from ? { ...entry, isOfLead: true } : entry))

@@ -88,13 +88,15 @@ async function copyFromLeads(session, rows, newImage) {
  * is passed on too: a card that was taken offline arrives after the conversion of its lead.
  */
 export async function passOnToContacts(session, rows, newImage) {
-  const correctedIds = rows
-    .changes('follow_ups')
+  const followUps = rows.changes('follow_ups');
+  const earlier = ({ id }) => rows.stored(id, 'follow_ups');
+  const corrected = followUps
     .filter(({ edited_at, deleted_at }) => edited_at || deleted_at)
-    .map(({ id }) => id);
+    .map((followUp) => ({ id: followUp.id, outcome: earlier(followUp)?.outcome }));
+  const newIds = followUps.filter((one) => !earlier(one)).map(({ id }) => id);
   const ids = [
     ...(await copyFromLeads(session, rows, newImage)),
-    ...(await correctCopies(session, correctedIds)),
+    ...(await correctCopies(session, corrected, newIds)),
   ];
   return ids.flatMap((id) => rows.people.get(id) ?? []);
 }

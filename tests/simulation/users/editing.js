@@ -47,6 +47,24 @@ async function followUp(record, { device, random, ledger, type }) {
   ledger.saved(outcome);
 }
 
+async function correctFollowUp(record, { phone, device, random, ledger }) {
+  const history = await device.people.history(record);
+  const own = history.filter((one) => one.isFollowUp && one.author_id === phone.member.id);
+  const before = random.pick(own);
+  if (!before) return;
+  ledger.givenUp(before.outcome);
+  if (random.chance(0.3)) {
+    await device.people.deleteFollowUp(before);
+    return;
+  }
+  const outcome = ledger.typingFor(before.person_id, phone.member).text('Outcome');
+  await device.people.correctFollowUp(before, { outcome, next_date: random.pick([null, ...DAYS]) });
+  ledger.saved(outcome);
+}
+
+const planNextDate = (lead, scene) =>
+  save(lead, { next_follow_up: scene.random.pick([null, ...DAYS]) }, scene);
+
 export const editing = {
   edit: [12, onRecord(ANY, edit)],
   changeStatus: [
@@ -55,4 +73,6 @@ export const editing = {
   ],
   reassign: [4, onRecord(LEADS, reassign)],
   followUp: [4, onRecord(ANY, followUp)],
+  correctFollowUp: [4, onRecord(ANY, correctFollowUp)],
+  planNextDate: [1, onRecord(LEADS, planNextDate)],
 };

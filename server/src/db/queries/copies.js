@@ -33,17 +33,21 @@ export async function copyImages(session, copies) {
   );
 }
 
-/** Carries the stored corrections of these follow-ups to their copies. Gives who holds those. */
-export async function correctCopies(session, ids) {
-  if (ids.length === 0) return [];
+/**
+ * Carries the stored corrections of the `originals`, each `{id, outcome}` as it was before, to those
+ * of their copies that are new or still say the same. Gives the ids of the people who hold these.
+ */
+export async function correctCopies(session, originals, newIds) {
+  if (originals.length === 0) return [];
   const rows = await session.wide(
     `UPDATE follow_ups copy
      SET ${CORRECTABLE.map((name) => `${name} = original.${name}`).join(', ')}, ${NEXT_SEQ}
-     FROM follow_ups original
-     WHERE original.org_id = $1 AND original.id = ANY ($2::uuid[])
-       AND copy.org_id = $1 AND copy.copied_from = original.id AND copy.deleted_at IS NULL
+     FROM json_populate_recordset(null::follow_ups, $2::json) earlier
+     JOIN follow_ups original ON original.org_id = $1 AND original.id = earlier.id
+     WHERE copy.org_id = $1 AND copy.copied_from = original.id AND copy.deleted_at IS NULL
+       AND (copy.outcome = earlier.outcome OR copy.id = ANY ($3::uuid[]))
      RETURNING copy.person_id`,
-    [session.organisation.id, ids],
+    [session.organisation.id, JSON.stringify(originals), newIds],
   );
   return rows.map(({ person_id }) => person_id);
 }
