@@ -10,7 +10,7 @@ const POSTCODES = [
 ];
 const HOUSE_NUMBER = /^\d+(?:[a-z]|st|nd|rd|th)?$|\d{3}|^(?:suite|plot|flat|no)\d/;
 const NUMBERED_STREET = /^\d+[a-z]? \D+ \D|\D{4} \d+[a-z]?(?:\/\d+)?$/i;
-const DIRECTIONS = /^(?:opp|near|behind|beside)\b/i;
+const DIRECTIONS = /^(?:opp|near|behind|beside)\b|\b(?:building|block|tower|hall) [a-z\d]$/i;
 const AMERICAN_STATE =
   /, ?(?:A[KLRZ]|C[AOT]|FL|GA|I[ADLN]|K[SY]|M[INO]|N[CHJMVY]|O[HKNR]|T[NX]|UT|V[AT]|W[AI])\.?$/;
 
@@ -43,10 +43,3 @@ export function isAddress(text, words) {
   const isAllGeography = words.every((word) => is(word, 'place', 'everyday', 'landmark'));
   return count(words, 'place') > 0 && (hasComma || isAllGeography);
 }
-
-/** The postal address among the phrases that no field took, on one line. */
-export const postalAddress = (phrases) =>
-  phrases
-    .filter((phrase) => phrase.isAddress)
-    .map(({ text }) => text)
-    .join(', ');

@@ -72,6 +72,7 @@ function scoreOf({ parts, text }, phrases, clues) {
     ],
     [-2, !hasLegalForm && smallWords.length > 1],
     [-3, isList(text)],
+    [-1.5, !saysWhatItIs && !isBrand && last.runsOn === ','],
     [-0.7, Math.max(0, words.length - 6)],
     [-1.5, letters < 4 && brand === 0],
     [-2.5, !isBrand && /\d{3}|:/.test(text)],

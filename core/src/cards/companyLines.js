@@ -41,6 +41,7 @@ function cannotContinue(parts, next) {
       !LEADING_FORM.test(fold(parts[0].text)) &&
       !(next.hasLegalForm && isDescriptor(next))) ||
     count(next.words, 'unit') > 0 ||
+    is(parts[0].words[0], 'unit') ||
     next.words.some((word) => keys.includes(word.key) && !is(word, 'connector'))
   );
 }
@@ -91,7 +92,7 @@ function continues(parts, next, { brands }) {
   const isWordy = next.words.length > 2;
   const isTagline =
     brandMatch(words, brands) === 1
-      ? isWordy || isLowerCase(next.text)
+      ? isWordy || isLowerCase(lastOf(next.words).text)
       : isWordy && !isDescriptor(next) && !isSetAlike(last, next);
   if (next.hasLegalForm) return !isBeside && startsLegalName(parts, next, brands);
   if (isTagline) return false;

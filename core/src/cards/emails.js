@@ -105,18 +105,21 @@ export function takeEmails(cardLines) {
   };
 }
 
-/** Drops an icon or a label "E" that was read as the first letter before the person's name. */
-function withoutIcon(email, name) {
+/** Drops an icon or a label "E" that was read as a first letter, unless it is the person's initial. */
+function withoutIcon({ text, lines }, name) {
   const parts = fold(name)
     .split(/[ .-]+/)
     .filter(Boolean);
-  const [, letter, rest] = /^(.)\.?(.*)$/.exec(email);
-  const isInitial = parts.some((part) => part.startsWith(letter));
+  const [, letter, rest] = /^(.)\.?(.*)$/.exec(text);
+  if (parts.some((part) => part.startsWith(letter))) return text;
   const [first, second] = rest.split(/[._@-]/);
-  const isWholeName =
-    parts.some((part) => part.length > 2 && part === first) && parts.includes(second);
+  const startsWithName = first.length > 2 && parts.includes(first);
+  const standsOut = lines[0].text.includes(letter.toUpperCase() + first);
   const isLabel = letter === 'e' && name && squash(rest).startsWith(squash(name).slice(0, 3));
-  return !isInitial && (isLabel || isWholeName) ? rest : email;
+  const isIcon = startsWithName
+    ? parts.includes(second) || standsOut
+    : SHARED_MAILBOXES.has(first) && standsOut && !SHARED_MAILBOXES.has(letter + first);
+  return isLabel || isIcon ? rest : text;
 }
 
 /** The addresses with the person's own first. */
@@ -130,6 +133,6 @@ export function rankEmails(emails, name = '') {
     ]);
   return ranked(emails, scoreOf).map((email) => ({
     ...email,
-    text: withoutIcon(email.text, name),
+    text: withoutIcon(email, name),
   }));
 }

@@ -3,9 +3,9 @@ import { LETTER, fold, isCapitals, trimMarks } from './text.js';
 import { is, isKnownAs, wordsOf } from './words.js';
 
 const NAME_TOKEN = new RegExp(
-  `^[${LETTER}][${LETTER}'’-]*\\.?$|^(?:[${LETTER}]{1,2}\\.)+[${LETTER}]?$`,
+  `^'t$|^[${LETTER}][${LETTER}'’-]*\\.?$|^(?:[${LETTER}]{1,2}\\.)+[${LETTER}]?$`,
 );
-const NICKNAME = / ["“(][^"”()]+["”)](?= [A-Z])/;
+const NICKNAME = / ["“(][^"”()]+["”)](?= [A-Za-z])/;
 export const EAST_ASIAN = /^[\u3040-\u9fff\uac00-\ud7af]+$/;
 const MAX_TOKENS = 6;
 

@@ -113,5 +113,9 @@ export function rankPhones(phones, nameLine, places) {
       [0.4, closeness(phone)],
       [5, isLegible(phone)],
     ]);
-  return ranked(phones, preference).map((phone) => ({ ...phone, lines: [phone.line] }));
+  return ranked(phones, preference).map((phone) => ({
+    ...phone,
+    lines: [phone.line],
+    isSure: Boolean(phone.kind) || digitsOf(phone.text).length > 8 || fitsPlan(phone.text, places),
+  }));
 }

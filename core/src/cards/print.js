@@ -1,4 +1,3 @@
-import { postalAddress } from './addresses.js';
 import { countriesOf } from './countries.js';
 import { doubtsAbout } from './doubts/index.js';
 import { rankEmails, takeEmails } from './emails.js';
@@ -6,6 +5,7 @@ import { chooseIdentity } from './identity.js';
 import { boxAround, layOut } from './layout.js';
 import { linkNeighbours } from './neighbours.js';
 import { rankPhones, takePhones } from './phones.js';
+import { postalAddress } from './postalAddress.js';
 import { brandsIn, mailboxBrands } from './resemblance.js';
 import { phrasesOf } from './seams.js';
 import { accentsFor } from './spelling/accents.js';
@@ -50,10 +50,11 @@ export function readPrint(rawLines, country) {
     fields: mapValues(values, ({ text }) => text),
     doubts: doubtsAbout(values, { lines, cardText, countries, country }),
     boxes: found(mapValues(values, (value) => boxAround(value.lines))),
-    phones: textsOf(otherPhones),
+    phones: textsOf(otherPhones.filter(({ isSure }) => isSure)),
     emails: textsOf(otherEmails),
     address: withAccents(postalAddress(unused)),
     spare: [
+      ...textsOf(otherPhones),
       ...textsOf(websites.filter(({ text }) => text !== website?.printed)),
       ...textsOf(unused).map(withAccents),
     ],

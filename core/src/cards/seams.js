@@ -27,7 +27,7 @@ function looksPersonal(text, clues, isExpected) {
     return true;
   const isUnknown = (word) =>
     word.tags.length === 0 && word.key.length > 2 && !isLowerCase(word.text);
-  return isExpected && others.every(isUnknown) && brandMatch(name.words, clues.brands) < 0.5;
+  return isExpected && others.every(isUnknown) && brandMatch(name.words, clues.brands) < 0.85;
 }
 
 function looksCorporate(text, clues) {
@@ -37,6 +37,9 @@ function looksCorporate(text, clues) {
   const hasOwnName = words.some((word) => !is(word, ...BUSINESS_TAGS, 'connector'));
   return (hasOwnName && count(words, 'organisation') > 0) || brandMatch(words, clues.brands) > 0.85;
 }
+
+/** Before an address, a lone word that is also the domain is more often the town. */
+const isNamedFirm = (text, clues) => trimMarks(text).includes(' ') && looksCorporate(text, clues);
 
 /** "Ann Lee CEO", "Ann Lee, Acme Ltd" and "Acme Bakery, 5 Mill Road". */
 function endsNameOrCompany(head, tail, clues) {
@@ -49,13 +52,14 @@ function endsNameOrCompany(head, tail, clues) {
   }
   if (!isMarked || STARTS_WITH_LEGAL_FORM.test(tail)) return false;
   if (looksCorporate(tail, clues)) return looksPersonal(head, clues, false);
-  return rest.isAddress && !describe(trimMarks(head)).isAddress && looksCorporate(head, clues);
+  return rest.isAddress && !describe(trimMarks(head)).isAddress && isNamedFirm(head, clues);
 }
 
 /** "Owner: Ann Lee" and "CEO, Acme Ltd". "Mgr. Jan Novak" is a name with its degree. */
 function endsTitle(head, tail, lastWord, clues) {
   const followsRole = is(lastWord, 'role') && !is(lastWord, 'honorific');
-  if (followsRole && looksPersonal(tail, clues, /[.:] ?$/.test(head))) return true;
+  if (followsRole && looksPersonal(tail, clues, /[.:] ?$/.test(head) || isLowerCase(head)))
+    return true;
   return MARK.test(head) && looksCorporate(tail, clues);
 }
 

@@ -47,25 +47,34 @@ function closenessToName(phrase, name) {
 }
 
 /** An occupation that the vocabulary lacks can be told by its ending and its place under the name. */
-function looksLikeOccupation(phrase, name) {
+function looksLikeOccupation(phrase, name, clues) {
   const nameLine = name && lastOf(name.phrases);
   if (nameLine?.below !== phrase || !isTight(nameLine, phrase) || !isPlain(phrase)) return false;
   const word = lastOf(phrase.words);
   const isUnknown = word.tags.length === 0 && count(phrase.words, 'given') === 0;
-  return isUnknown && ENDS_AS_OCCUPATION.test(word.key) && phrase.line.size < nameLine.line.size;
+  // In a language that the vocabulary lacks, place alone must do, once the company is elsewhere.
+  const isForeign =
+    clues.hasLegalName &&
+    /[^ -~]/.test(phrase.text) &&
+    !/[\d\u3040-\ud7af]/.test(phrase.text) &&
+    phrase.words.every(({ tags }) => tags.length === 0);
+  const fits = isForeign || (isUnknown && ENDS_AS_OCCUPATION.test(word.key));
+  return fits && phrase.line.size < nameLine.line.size;
 }
 
 function scoreOf(phrase, name, clues) {
   const { words, line } = phrase;
   const closeness = closenessToName(phrase, name);
   const hasRole = namesRole(phrase);
-  const isFunction = !hasRole && (namesFunction(phrase) || looksLikeOccupation(phrase, name));
+  const isFunction =
+    !hasRole && (namesFunction(phrase) || looksLikeOccupation(phrase, name, clues));
   if (!hasRole && !isFunction) return 0;
   return weigh([
     [3, hasRole],
     [-3.2, isFunction],
     [isFunction ? 4 : 5, closeness],
     [-3, !name && count(words, 'role', 'rank', 'function', 'connector') < words.length],
+    [-3, !name && isLowerCase(phrase.text)],
     [-3.5, phrase.isSlogan],
     [-3, is(lastOf(words), 'organisation') && !is(lastOf(words), 'role')],
     [-3, brandMatch(words, clues.brands) > 0.85],
@@ -116,7 +125,10 @@ function tidy(text) {
 /** The job title that belongs to the name, as `{text, phrases, score}`. */
 export function findTitle(phrases, name, clues) {
   const candidates = phrases.map((phrase) => ({ phrase }));
-  const [best] = ranked(candidates, ({ phrase }) => scoreOf(phrase, name, clues));
+  const hasLegalName = phrases.some((phrase) => phrase.hasLegalForm);
+  const [best] = ranked(candidates, ({ phrase }) =>
+    scoreOf(phrase, name, { ...clues, hasLegalName }),
+  );
   if (!best) return undefined;
   const { phrase, score } = best;
   const { above, below } = phrase;

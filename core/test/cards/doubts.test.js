@@ -25,7 +25,11 @@ describe('without a confidence from the engine', () => {
     ['an address without its @', { email: 'E-mail: nhe-bright.com' }, ['email']],
     ['a dot that is a guess', { email: 'Email: nh sales@brightkeel.com' }, ['email']],
     ['a domain that nothing confirms', { email: 'noor.halvorsen@bigtkel.com' }, ['email']],
-    ['a mailbox that is not the name', { email: 'nor.hlvrsen@brightkeel.com' }, ['email']],
+    [
+      'a mailbox that is not the name',
+      { email: 'nor.hlvrsen@brightkeel.com' },
+      ['email', 'first_name', 'last_name'],
+    ],
     ['a name and a mailbox that differ', { name: '1.4x Noor Halvorzen' }, ['email', 'last_name']],
     ['a company and a domain that differ', { company: 'Brighfkeel Ltd' }, ['company', 'email']],
     ['a website whose ending is a guess', { site: 'www.tarnworks.c' }, ['website']],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { parseCard } from '../../src/cards/index.js';
+import { parseCard, readScan } from '../../src/cards/index.js';
 import { linesOf } from './sampleCard.js';
 
 function readsEach(field, cases) {
@@ -154,4 +154,21 @@ test('a label that was read as a line of its own still marks its number', () => 
     at('020 7946 0102', 150, 41),
   ];
   assert.equal(parseCard(lines).phone, '020 7946 0102');
+});
+
+describe('the postal address', () => {
+  const cases = [
+    ['Address: 12 Mill Road\nLeeds LS1 4AB', '12 Mill Road, Leeds LS1 4AB'],
+    [
+      'ul. Portowa 3\n81-350 Gdynia\nNIP 777-555-01-35\npn.-pt. 8-17, sob. 9-13',
+      'ul. Portowa 3, 81-350 Gdynia',
+    ],
+    ['Hafenweg 12, 20457 Hamburg\n\n\nPostfach 10555', 'Hafenweg 12, 20457 Hamburg'],
+    ['Regd. No. 55518', ''],
+  ];
+  for (const [printed, expected] of cases) {
+    test(JSON.stringify(printed), () => {
+      assert.equal(readScan({ lines: linesOf(`1.4x Ann Verlin\n\n${printed}`) }).address, expected);
+    });
+  }
 });

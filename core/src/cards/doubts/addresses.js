@@ -1,9 +1,9 @@
 import { isEmail, wouldBounce } from '../../schemas/email.js';
 import { hostOf, isMailHost, isWhole, ownerLabels } from '../domains.js';
-import { brandMatch, brandsIn, mailboxMatch } from '../resemblance.js';
-import { lastOf, squash } from '../text.js';
+import { brandMatch, brandsIn } from '../resemblance.js';
+import { blur, lastOf, squash } from '../text.js';
 import { wordsOf } from '../words.js';
-import { isConfirmed } from './confirmation.js';
+import { isConfirmed, isForAnotherName } from './confirmation.js';
 
 // A digit among letters, or a letter among digits, that has a look-alike.
 const MIXED_UP = /[a-z][01][a-z]|\d[lo](?![a-z])/;
@@ -18,7 +18,9 @@ function isGuessed({ text, lines }) {
     .join('')
     .toLowerCase()
     .replace(/\s/g, '');
-  const asLetters = (each) => each.replace(/0/g, 'o').replace(/,/g, '.');
+  // A mail host's name is never in doubt, so a slip in it shows that the line was hard to read.
+  const asLetters = (each) =>
+    (isMailHost(text) ? each.replace(/0/g, 'o') : blur(each)).replace(/,/g, '.');
   return !asLetters(printed).includes(asLetters(text));
 }
 
@@ -28,7 +30,7 @@ function isBorneOut(address, company, card) {
   return Boolean(company) && brandMatch(wordsOf(company.text), brandsIn([], [address])) >= 0.8;
 }
 
-export function doubtAboutEmail(email, card, { company, first_name, last_name }) {
+export function doubtAboutEmail(email, card, values) {
   const { text } = email;
   const [mailbox] = text.split('@');
   if (
@@ -44,16 +46,10 @@ export function doubtAboutEmail(email, card, { company, first_name, last_name })
   if (MIXED_UP.test(text)) return 'A letter and a digit may be mixed up.';
   // Without the engine's word for it, an address needs the rest of the card's.
   if (email.lines[0].source.confidences) return undefined;
-  if (!isBorneOut(text, company, card))
+  if (!isBorneOut(text, values.company, card))
     return 'Nothing else on the card confirms the part after the @.';
-  const name = [first_name, last_name].map((part) => part?.text ?? '').join(' ');
-  const isPartlyName = mailboxMatch(name, [text]) < 0.6 && /[a-z]{2}[._][a-z]{2}/.test(mailbox);
-  return (
-    first_name &&
-    isPartlyName &&
-    !isMailHost(text) &&
-    'The part before the @ does not match the name.'
-  );
+  const isStrange = isForAnotherName(text, values) && !isMailHost(text);
+  return isStrange && 'The part before the @ does not match the name.';
 }
 
 export const doubtAboutWebsite = ({ text, isCompleted }) =>

@@ -1,5 +1,6 @@
 import { confidenceIn } from '../confidence.js';
 import { doubtAboutEmail, doubtAboutWebsite, hasLostEmail } from './addresses.js';
+import { doubtAboutCompany, doubtAboutName } from './identity.js';
 import { doubtAboutPhone, hasLostPhone } from './numbers.js';
 import { unconfirmedParts } from './confirmation.js';
 import { found, mapValues } from '../text.js';
@@ -7,18 +8,6 @@ import { found, mapValues } from '../text.js';
 // A wrong address or number loses the lead, so these are held to more.
 const SURE = { email: 0.8, phone: 0.75 };
 const SURE_ENOUGH = 0.5;
-const WEAK_SCORE = 1.5;
-const ODD_SPELLING =
-  /[a-z][A-Z](?![a-z])|[A-Z]{2}[a-z]{1,2}[A-Z]|[a-z]\d[a-z]|[b-df-hj-np-tv-xz]{7}/;
-
-const doubtAboutName = ({ score }) => score < WEAK_SCORE && 'This may not be a person’s name.';
-
-function doubtAboutCompany({ text, score }) {
-  if (score < WEAK_SCORE) return 'This may not be the company.';
-  return (
-    ODD_SPELLING.test(text.replace(/g?GmbH|mbH|KGaA|ApS|SpA/g, '')) && 'Some letters look misread.'
-  );
-}
 
 const CHECKS = {
   first_name: doubtAboutName,

@@ -69,7 +69,7 @@ export function crossCheck(read, cardText) {
       const stretch = findSlip(key, part);
       if (!stretch || isTranscription(key, stretch) || isKnownAs(key, 'legal')) continue;
       const margin = marginOf(
-        { key, lines: value.lines },
+        { key, lines: value.lines, mayBeLogo: field === 'company' },
         { key: stretch, lines: address.lines },
         cardText,
       );

@@ -20,7 +20,11 @@ export function findSlip(key, text) {
     .filter((stretch) => /^[a-z0-9]+$/.test(stretch));
   const lookalike = stretches.find((stretch) => blur(stretch) === blur(key));
   // An address may cut a word short, or end it another way.
-  const isShortened = text.includes(key.slice(0, -1));
+  const isShortened =
+    text.includes(key.slice(0, -1)) &&
+    !text
+      .split(/[._-]/)
+      .some((piece) => piece.length === key.length && piece.startsWith(key.slice(0, -1)));
   if (lookalike || isShortened || key.length < SHORTEST_FOR_ANY_SLIP) return lookalike;
   return stretches
     .filter((stretch) => isOneEditApart(stretch, key))
@@ -28,7 +32,7 @@ export function findSlip(key, text) {
 }
 
 /** How much speaks for one of two readings, each `{key, lines}`, of the same word. */
-function support({ key, lines }, rival, cardText) {
+function support({ key, lines, mayBeLogo }, rival, cardText) {
   const isLookalike = blur(key) === blur(rival.key);
   const dots = (word) => word.replace(/[^i]/g, '').length;
   return weigh([
@@ -46,7 +50,7 @@ function support({ key, lines }, rival, cardText) {
         lines.some((line) => line.text.includes(key.toUpperCase())),
     ],
     [1.2, key.length > rival.key.length && undoubled(key) === undoubled(rival.key)],
-    [-1.2, lines.some((line) => line.size > 1.6)],
+    [-1.2, mayBeLogo && lines.some((line) => line.size > 1.6)],
     [3, confidenceIn(key, lines) ?? 1],
   ]);
 }

@@ -15,7 +15,7 @@ export const NUMBER_LABELS = [
       ust ustid steuer[a-z]* hrb blz siret siren tva cif nif cnpj iva kvk btw cvr abn acn ein tax lic
       licen[cs]e licencji reg regd registration registered dre bre calbre nmls npi iso isbn id icq qq pin
       pincode nipc cpf creci crea oab crm cro susep ico dic vergi mersis sicil stk thue contribuinte
-      alvara ami mst zip box postfach plot serial org`),
+      alvara ami mst zip bp box postfach plot serial org`),
   ],
   [
     'mobile',

@@ -62,14 +62,17 @@ export const german = {
       abteilung bereich fachbereich fakultät geschäftsbereich geschäftsstelle lehrstuhl
       niederlassung`,
     organisation: `
-      agentur akademie apotheke autohaus bäckerei betrieb brüder büro druckerei fabrik gärtnerei
-      gebrüder gesellschaft gruppe handelskammer hochschule ingenieure institut kanzlei klinik
-      klinikum messe metzgerei praxis schreinerei sparkasse spedition stadtwerke stiftung
-      tischlerei universität verband verein verlag volksbank werk werke zentrum`,
+      agentur akademie apotheke architekten autohaus bäckerei betrieb brüder büro druckerei fabrik
+      gärtnerei gebrüder gesellschaft gruppe handelskammer hochschule ingenieurbüro ingenieure
+      innung institut kanzlei klinik klinikum landratsamt messe metzgerei praxis rechtsanwälte
+      schreinerei sparkasse spedition stadtwerke steuerberatung stiftung tischlerei universität
+      verband verein verlag volksbank werk werke zentrum`,
     trade: `
-      anlagenbau automatisierung bau elektro elektronik geräte getränke handel heizung immobilien
-      kälte küchen kunststoff lösungen maschinen maschinenbau medien metallbau möbel oberflächen
-      reisen sanitär stahl systeme technik türen verpackung versicherung wärme werbung werkzeuge`,
+      anlagenbau automatisierung bau bedachungen elektro elektronik elektrotechnik fahrzeuge
+      gartenbau geräte getränke handel haustechnik heizung immobilien kälte kunststoff küchen
+      lösungen maschinen maschinenbau medien metallbau möbel oberflächen reinigung reisen sanitär
+      stahl systeme technik türen verpackung versicherung versicherungen wärme werbung werkzeuge
+      zahnmedizin`,
     street: 'allee gasse platz postfach str straße strasse',
     landmark: 'damm gebäude gewerbegebiet industriegebiet ufer',
     connector: 'für',

@@ -51,17 +51,22 @@ export const polish = {
       wdrożeń zakupów zarządu zarządzania zespołu`,
     unit: 'dział katedra oddział wydział',
     organisation: `
-      agencja akademia apteka biuro centrum drukarnia fabryka firma fundacja gabinet grupa
-      hurtownia instytut izba kancelaria klinika ośrodek pensjonat politechnika pracownia
-      przedsiębiorstwo przychodnia restauracja sklep spółdzielnia spółka stowarzyszenie szkoła
-      towarzystwo uniwersytet urząd wydawnictwo wyższa zakład zakłady`,
+      agencja akademia apteka biuro centrum drukarnia fabryka firma fundacja gabinet grupa hurt
+      hurtownia instytut izba kancelaria klinika komis księgarnia lecznica ośrodek pensjonat
+      politechnika poradnia pracownia pralnia przedsiębiorstwo przychodnia restauracja sklep
+      spółdzielnia spółka stowarzyszenie szkoła towarzystwo uniwersytet urząd warsztat wydawnictwo
+      wyższa zakład zakłady`,
     trade: `
-      urody fryzjerski fryzjerskie kosmetyczne brokerskie ubezpieczeń
-      budowlana budowlane budowlany budownictwo części finanse geodezyjne handlowe handlowo
-      języków kosmetyczny kredyty księgowe łożyska materiały meble medyczne motoryzacja narzędzia
-      nieruchomości ogrodnicze ogrodów optyczny podróży pojazdów prawna produkcyjno rachunkowe
-      rachunkowość reklama reklamy samochodów serwis stomatologia stomatologiczny systemy
-      transportowe ubezpieczenia urządzeń usługi usługowe usługowo usługowy weterynaryjny wnętrz`,
+      adwokacka brokerskie budowlana budowlane budowlany budownictwo cukiernia części doradztwo
+      elektryczne finanse fotografia fryzjerski fryzjerskie geodezja geodezyjne handlowe handlowo
+      hydraulika instalacje języków kluczy kosmetyczne kosmetyczny kosmetyka kredyty księgowe
+      kwiaciarnia lekarska lekarski łożyska masażu materiały meble mebli mechanika medyczne
+      motoryzacja narzędzia nieruchomości notarialna obuwia ochrona ogrodnicze ogrodów opon
+      optyczny piekarnia podróży pojazdów prawna produkcyjno rachunkowe rachunkowość radcowska
+      rehabilitacja reklama reklamy remonty samochodów serwis stolarstwo stomatologia
+      stomatologiczny systemy szkolenia szyby tłumaczeń transportowe turystyczne ubezpieczenia
+      ubezpieczeniowa ubezpieczeń urody urządzeń usługi usługowe usługowo usługowy weterynaryjna
+      weterynaryjny wnętrz wulkanizacja`,
     everyday: `
       dom drzwi kwiaty montaż naprawa nowa nowy ogrody okna polski polskie samochody skup sprzedaż
       wymiana wynajem`,
@@ -71,6 +76,8 @@ export const polish = {
       kielce kraków legnica łódź lublin olsztyn opole poznań radom rzeszów śląsk śląska śląski
       sopot sosnowiec szczecin toruń wałbrzych warsaw warszawa wrocław wrocławska wrocławski
       zielona_góra`,
-    patter: 'czynne dla godziny nasz oferujemy twoj twoja twoje zapraszamy',
+    patter: `
+      czynne dla godziny najlepsze nasz oferujemy otwarcia profesjonalnie rejestracja szybko tanio
+      twoj twoja twoje zapraszamy`,
   },
 };

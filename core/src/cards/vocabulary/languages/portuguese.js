@@ -8,16 +8,20 @@ export const portuguese = {
   ],
   words: {
     given: `
-      adriana adriano afonso alexandre aline álvaro anderson andré andreia ângela ângelo beatriz
-      bernardo bruna caio camila carolina catarina cátia célia césar cláudia cláudio cleber
-      cristiane cristiano daniela débora diogo duarte edson elaine eliane emerson everton fabiana
-      fabiano fábio fabrício fátima fernanda filipa filipe flávia flávio gilberto gilson gonçalo
-      guilherme helder helena hélio henrique inês jefferson joana joão joaquim josé juliana
-      juliano júlio larissa leandro leonardo letícia lúcia luciana luciano lúcio luísa luiz
-      manuela márcia márcio margarida mariana marília mário mateus matheus maurício mauro mônica
-      murilo nelson nuno osvaldo otávio patrícia paulo priscila raquel reinaldo renan renato
-      robson rogério ronaldo rui sebastião sérgio sílvia sílvio sónia susana tânia tatiane thiago
-      tiago tomás valter vânia vasco vera vinícius vitor vitória wagner wellington wilson`,
+      adriana adriano afonso alberto alex alexandre aline amanda ana anabela anderson andreia
+      andré armando artur augusto álvaro ângela ângelo beatriz bernardo bruna caio camila carla
+      carlos carolina catarina cátia célia césar cláudia cláudio cleber cristiane cristiano
+      cristina daniel daniela denise débora diogo duarte edson eduardo elaine eliane elisabete
+      emerson everton fabiana fabiano fabrício fábio fátima felipe fernanda fernando filipa filipe
+      flávia flávio francisco gabriel gilberto gilson gonçalo guilherme gustavo helder helena
+      henrique hélio hugo inês isabel jefferson joana joaquim joão jorge josé juliana juliano
+      júlio larissa leandro leonardo letícia luana luciana luciano luiz luísa lúcia lúcio manuel
+      manuela marcelo marcos margarida mariana marília mateus matheus maurício mauro márcia márcio
+      mário miguel mônica murilo nelson nuno osvaldo otávio patrícia paula paulo pedro priscila
+      rafael raquel reinaldo renan renata renato ricardo roberto robson rodrigo rogério ronaldo
+      rosana rosângela rui sandra sebastião sérgio simone sílvia sílvio sónia susana tatiane tânia
+      teresa thiago tiago tomás valéria valter vanessa vasco vânia vera vinícius vitor vitória
+      viviane wagner wellington wilson`,
     surname: `
       abreu albuquerque almeida alves amaral amorim andrade antunes araújo assunção azevedo
       barbosa barros batista borges braga brandão brito camargo campos cardoso carneiro carvalho
@@ -28,14 +32,19 @@ export const portuguese = {
       pacheco paixão pereira pinheiro pinto pires ramos reis rezende ribeiro rocha rodrigues sá
       sampaio simões siqueira soares sousa souza tavares teixeira vasconcelos vaz viana vieira`,
     role: `
-      administradora advogada advogado analista arquiteta arquiteto assessor assessora assistente
-      auxiliar chefe comprador compradora consultor consultora contabilista coordenador
-      coordenadora corretor corretora dentista desenvolvedor direção direcção diretor diretora
-      encarregado enfermeira engenheira engenheiro especialista estagiário executiva executivo
-      fisioterapeuta fotógrafo fundador gerência gerente gestor gestora líder médica médico
-      nutricionista presidente professora programador proprietária proprietário psicóloga
-      representante responsável secretária sócia sócio superintendente supervisora técnica técnico
-      vendedor vendedora`,
+      administradora advogada advogado analista angariador arquitecta arquitecto arquiteta
+      arquiteto assessor assessora assistente auxiliar cabeleireira cabeleireiro chefe cirurgiã
+      cirurgião cofundador comprador compradora consultor consultora contabilista contador
+      contadora coordenador coordenadora corretor corretora dentista desenvolvedor
+      designer_gráfico direcção direção diretor diretora docente eletricista encarregado
+      enfermeira engenheira engenheiro especialista estagiário esteticista executiva executivo
+      farmacêutica farmacêutico fisioterapeuta fotógrafo fundador fundadora gerente gerência
+      gestor gestora instrutor investigador investigadora jornalista líder mecânico mediador
+      médica médico motorista nutricionista orçamentista pedreiro pesquisador presidente
+      professora programador projetista promotor promotora proprietária proprietário psicóloga
+      representante responsável secretária solicitador solicitadora sócia sócio sócio_gerente
+      superintendente supervisora taxista terapeuta técnica técnico vendedor vendedora veterinária
+      veterinário`,
     rank: 'autorizado executivo geral nacional pleno',
     function: `
       administração administrativa administrativo área atendimento clientes comercial compras
@@ -45,17 +54,26 @@ export const portuguese = {
       suprimentos vendas`,
     unit: 'departamento divisão faculdade filial sede setor unidade',
     organisation: `
-      advogados agência associação associados câmara clínica comércio companhia construtora
-      consultoria distribuidora editora empresa escola escritório fábrica farmácia filhos fundação
-      gráfica grupo imobiliária indústria indústrias irmãos laboratório loja metalúrgica oficina
-      padaria restaurante sociedade soluções transportadora universidade`,
+      advogados agência associação associados ateliê barbearia carpintaria câmara churrascaria
+      clínica colégio comércio companhia construtora consultoria consultório cooperativa
+      distribuidora editora empresa escola escritório farmácia fábrica filhos fundação gráfica
+      grupo imobiliária indústria indústrias irmãos laboratório lanchonete livraria loja
+      marcenaria mercado metalúrgica município oficina óptica ótica padaria papelaria pastelaria
+      pizzaria politécnico pousada prefeitura restaurante salão serralharia sindicato sociedade
+      soluções supermercado transportadora universidade`,
     trade: `
-      alimentos automação automóveis brindes componentes construção construções contabilidade
-      eléctrica electrónica elétrica eletrônica embalagens energia equipamentos ferramentas
-      imóveis informática máquinas materiais mecânica mediação moldes móveis peças plásticos
-      publicidade química representações saúde seguros serviços sistemas tecnologia tecnologias
-      têxtil transportes turismo veículos viagens`,
-    patter: 'mais melhor nossa nosso para sempre seu sua você',
+      advocacia alimentos arquitectura arquitetura auto_peças automação automóveis beleza brindes
+      calçados climatização componentes comunicações confecções construção construções
+      contabilidade decoração decorações digitais electrónica eletrônica eléctrica elétrica
+      embalagens energia engenheiros equipamentos estética eventos ferramentas imobiliário imóveis
+      industriais informática instalações limpeza madeiras manutenções materiais máquinas mecânica
+      mediação moldes móveis odontologia peças plásticos publicidade química refrigeração
+      representações saúde seguros serviços sistemas tecnologia tecnologias têxtil tintas
+      transportes turismo usinagem veículos viagens vidros`,
+    patter: `
+      aceitamos aqui atendemos chamada desde domingo encomendas entrega fazemos grátis horário
+      mais melhor nossa nosso orçamento orçamentos para sábado segunda sempre seu sexta sua tudo
+      venha você`,
     street: `
       alameda apartado avenida bairro caixa_postal cep distrito_industrial estrada
       parque_industrial praça praceta rodovia rua travessa zona_industrial`,

@@ -31,10 +31,10 @@ export const turkish = {
       sarı şen şener şimşek sönmez taş tekin toprak tunç turan türk uçar ünlü uysal uzun yalçın
       yaman yazıcı yıldırım yıldız yılmaz yücel`,
     role: `
-      asistanı avukat başkan başkanı danışman danışmanı direktör direktörü koordinatör
-      koordinatörü kurucu lideri mimar müdür müdürü mühendis mühendisi müşavir ortağı ortak sahibi
-      şef şefi sorumlusu teknisyeni temsilcisi üyesi uzman uzmanı yardımcısı yetkilisi yönetici
-      yöneticisi yönetmeni`,
+      amiri asistanı avukat başkan başkanı danışman danışmanı direktör direktörü eczacı görevlisi
+      koordinatör koordinatörü kurucu lideri mimar müdür müdürü mühendis mühendisi müşavir
+      operatörü ortağı ortak öğretim_üyesi sahibi sorumlusu şef şefi teknikeri teknisyeni
+      temsilcisi uzman uzmanı üyesi yardımcısı yetkilisi yönetici yöneticisi yönetmeni`,
     rank: 'bölge genel kıdemli mali teknik ülke yüksek',
     function: `
       bakım dış fabrika finans geliştirme güvence hizmetleri ihracat ilişkileri insan iş işletme
@@ -42,12 +42,14 @@ export const turkish = {
       pazarlama planlama proje satın_alma satınalma satış tasarım üretim ürün yönetim yurtdışı
       yurtiçi`,
     unit: 'bölümü fakültesi müdürlüğü şubesi',
-    organisation: 'bankası derneği grubu hastanesi merkezi odası şirketi üniversitesi',
+    organisation: `
+      bankası belediyesi birliği bürosu derneği enstitüsü grubu hastanesi merkezi odası şirketi
+      üniversitesi vakfı`,
     trade: `
-      ambalaj bilişim danışmanlık döküm elektrik endüstri endüstriyel enerji gıda inşaat kalıp
-      kauçuk kimya makina makine matbaa mimarlık mobilya nakliyat otomotiv plastik sağlık sanayi
-      sanayii sigorta sistemleri şti tarım teknoloji teknolojileri tekstil ticaret turizm ürünleri
-      yapı yazılım`,
+      ambalaj bilişim danışmanlık döküm eczanesi elektrik emlak endüstri endüstriyel enerji gıda
+      hukuk hırdavat inşaat kalıp kauçuk kimya kuyumculuk makina makine matbaa mimarlık mobilya
+      nakliyat oto otomotiv parça petrol plastik reklam sağlık sanayi sanayii sigorta sistemleri
+      şti tarım teknoloji teknolojileri tekstil ticaret turizm ürünleri yapı yazılım yedek`,
     street: `
       blv bulvarı cad caddesi cd mah mahallesi mh organize_sanayi osb sitesi sk sok sokağı sokak`,
     landmark: 'blok daire kat yolu',
