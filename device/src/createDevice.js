@@ -1,5 +1,6 @@
 import { createServerApi } from './api/serverApi.js';
 import { openLiveSocket } from './api/socket.js';
+import { captureOnly, unlockDrafts } from './captureOnly.js';
 import { systemClock } from './clock.js';
 import { captures } from './records/captures.js';
 import { cards } from './records/cards.js';
@@ -9,6 +10,7 @@ import { outboxReview } from './records/outboxReview.js';
 import { peopleActions } from './records/peopleActions.js';
 import { peopleQueries } from './records/peopleQueries.js';
 import { reports } from './records/reports.js';
+import { unsavedFollowUp } from './records/unsavedFollowUp.js';
 import { claimStore } from './store/claimStore.js';
 import { tidyUp } from './store/expiry.js';
 import { keepOnlyUnsent } from './store/formerMember.js';
@@ -58,10 +60,11 @@ export async function createDevice({
   }
   const parts = { ...base, commit, sync };
 
-  return {
+  const device = {
     people: { ...peopleQueries(parts), ...peopleActions(parts) },
     events: events(parts),
     drafts: drafts(parts),
+    unsavedFollowUp: unsavedFollowUp(parts),
     cards: cards(parts),
     captures: captures(parts),
     outbox: outboxReview(parts),
@@ -73,7 +76,7 @@ export async function createDevice({
     /** `{me, organisation, members}` */
     team: () => store.read(getTeam),
 
-    /** For a member who has left the team. Their outbox and drafts are all that stays. */
+    /** For a member who has left the team. Their outbox and drafts stay: it gives how many. */
     keepOnlyUnsent: () => store.write(keepOnlyUnsent),
 
     /** Small choices of this account, such as the last event used. */
@@ -97,4 +100,8 @@ export async function createDevice({
       await store.close();
     },
   };
+
+  if (!token) return captureOnly(device, store);
+  await store.write(unlockDrafts);
+  return device;
 }

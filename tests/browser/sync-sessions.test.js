@@ -14,7 +14,18 @@ import {
   waitForHome,
 } from './pages/auth.js';
 import { captureByHand, field, fillForm, startCapture } from './pages/capture.js';
-import { button, eventually, gone, openTab, otherPhone, row, sheet, text } from './pages/people.js';
+import {
+  button,
+  eventually,
+  gone,
+  openTab,
+  otherPhone,
+  openPerson,
+  row,
+  sheet,
+  text,
+  toast,
+} from './pages/people.js';
 import { assertServerHas, banner, isStoredInBrowser, unsentItem } from './pages/sync.js';
 
 const app = useApp();
@@ -39,14 +50,44 @@ test('after an expiry the user captures on, signs in and loses nothing', { skip 
   await assertAccessible(page);
 
   await press(page, 'Keep capturing offline');
-  await captureByHand(page, { 'First name': 'Ben', Phone: '020 7946 0002' });
+  await text(page, '1 unsent change on this phone').waitFor();
+  assert.equal(await page.getByText(/Ada|Leads|More/).count(), 0);
+  await assertAccessible(page);
+  await press(page, 'Capture');
+  await press(page, 'Manual entry');
+  await submit(page, { 'First name': 'Ben', Phone: '020 7946 0002' }, 'Save');
+  await toast(page, 'Ben saved').waitFor();
   await page.reload();
-  await banner(page, /2 pending.*Sign in/).click();
+  await text(page, '2 unsent changes on this phone').waitFor();
+  await press(page, 'Sign in');
   await assertServerHas(olgasPhone, []);
 
   await submit(page, { Password: PASSWORD }, 'Sign in');
   await row(page, 'Ben').waitFor();
   await assertServerHas(olgasPhone, ['Ada', 'Ben']);
+});
+
+test('a follow-up that the session’s end cut off returns after sign-in', { skip }, async (t) => {
+  const { organiser } = await createTeam(app.server);
+  const phone = await otherPhone(t, organiser);
+  await phone.addLead('Ada Archer');
+  await phone.settle();
+  const page = await app.open(t, organiser);
+  await openPerson(page, 'Ada Archer');
+  await press(page, 'Log follow-up');
+  await field(page, 'Outcome').fill('Wants 40 pallets');
+  await eventually(async () => assert.ok(await isStoredInBrowser(page, 'Wants 40 pallets')));
+  await organiser.api.signOut();
+
+  await submit(page, { Password: PASSWORD }, 'Sign in');
+  await eventually(async () =>
+    assert.equal(await field(page, 'Outcome').inputValue(), 'Wants 40 pallets'),
+  );
+  await press(page, 'Save');
+  await toast(page, 'Call logged').waitFor();
+  await page.reload();
+  await openPerson(page, 'Ada Archer');
+  await text(page, 'Wants 40 pallets').waitFor();
 });
 
 test(
@@ -77,7 +118,7 @@ test(
   },
 );
 
-test('a removed member can still read what they never sent', { skip }, async (t) => {
+test('a removed member reads what they never sent only after signing in', { skip }, async (t) => {
   const { page, organiser, sam, olgasPhone } = await samWithUnsentLead(t);
   await startCapture(page, 'Manual entry');
   await fillForm(page, { Company: 'Half Typed Ltd' });
@@ -87,13 +128,16 @@ test('a removed member can still read what they never sent', { skip }, async (t)
   await text(page, 'You were removed from Sample Ltd').waitFor();
   assert.equal(await button(page, 'Keep capturing offline').count(), 0);
 
+  await text(page, /Sign in to read what you typed/).waitFor();
+  assert.equal(await banner(page, 'unsent change').count(), 0);
+
+  await submit(page, { Password: PASSWORD }, 'Sign in');
   await banner(page, /2 unsent changes.*no longer a member of Sample Ltd/).click();
   assert.match(await unsentItem(page, 'Ada').innerText(), /Phone: 020 7946 0001\nNotes: Hall 4/);
   await unsentItem(page, 'Draft').getByText('Company: Half Typed Ltd').waitFor();
   await assertAccessible(page);
   await press(page, 'Back');
 
-  await submit(page, { Password: PASSWORD }, 'Sign in');
   await createOrganisation(page, 'Sam’s Own');
   await text(page, 'No leads yet').waitFor();
   await openFromMore(page, '2 unsent changes');

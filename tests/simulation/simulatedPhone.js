@@ -55,7 +55,8 @@ export class SimulatedPhone {
       adapter: network.adapterFor(this),
       newId: random.uuid,
       serverUrl: server.url,
-      token: this.token,
+      // With no token it could only capture, and its outbox could not be checked.
+      token: this.token ?? 'ended',
       member: this.member,
       organisation: team.organisation,
       openSocket: (handlers) => {

@@ -1,29 +1,15 @@
 import { useEffect } from 'react';
-import { Button, EmptyState } from '../design-system';
 import { useTeamQuery } from '../hooks/device';
 import { closeDevice, openDevice, useDeviceStore } from '../stores/deviceStore';
-import { endSession, useSession } from '../stores/sessionStore';
+import { useSession } from '../stores/sessionStore';
 import { connectDevice } from './connectDevice';
 import { forgetDeviceQueries } from './queryClient';
-
-function StoreProblem({ error, onRetry }) {
-  return (
-    <EmptyState
-      icon="database-alert-outline"
-      tone="danger"
-      title="Your records could not be opened"
-      message={error.message}
-      action={{ label: 'Try again', onPress: onRetry }}
-    >
-      <Button variant="quiet" label="Sign out" onPress={endSession} />
-    </EmptyState>
-  );
-}
+import { StoreProblem } from './StoreProblem';
 
 function TeamGate({ children }) {
   const team = useTeamQuery();
   if (team.data) return children;
-  return team.error ? <StoreProblem error={team.error} onRetry={team.refetch} /> : null;
+  return team.error ? <StoreProblem error={team.error} /> : null;
 }
 
 /** Opens the signed-in account's store, and shows `children` once it can be read. */
@@ -40,7 +26,6 @@ export function DeviceGate({ children }) {
 
   useEffect(() => (device ? connectDevice(device, serverUrl) : undefined), [device, serverUrl]);
 
-  if (error)
-    return <StoreProblem error={error} onRetry={() => openDevice(useSession.getState())} />;
+  if (error) return <StoreProblem error={error} />;
   return device && <TeamGate>{children}</TeamGate>;
 }

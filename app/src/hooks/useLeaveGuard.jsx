@@ -4,9 +4,9 @@ import { ConfirmSheet } from '../design-system';
 
 /**
  * Asks before any kind of Back drops a form that `hasChanges`. Render `question`, and call `leave()`
- * after saving.
+ * after saving. `onLeave` runs when the user saves or discards.
  */
-export function useLeaveGuard(hasChanges, { title }) {
+export function useLeaveGuard(hasChanges, { title, onLeave }) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   const [heldAction, setHeldAction] = useState(null);
@@ -17,11 +17,13 @@ export function useLeaveGuard(hasChanges, { title }) {
 
   function leave() {
     isSaved.current = true;
+    onLeave?.();
     navigation.goBack();
   }
 
   function discard() {
     setHeldAction(null);
+    onLeave?.();
     navigation.dispatch(heldAction);
   }
 

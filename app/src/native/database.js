@@ -5,14 +5,32 @@ import { claimStorage } from './storage';
 // the disk only with fullfsync. Temporary tables stay in memory: the browser has few files to lend.
 const SETTINGS = 'PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA temp_store = MEMORY;';
 
-export async function openDatabase(name) {
+async function connect(name) {
   await claimStorage();
-  const database = await openDatabaseAsync(name, { useNewConnection: true });
-  await database.execAsync(SETTINGS);
+  return openDatabaseAsync(name, { useNewConnection: true });
+}
+
+export async function openDatabase(name) {
+  const database = await connect(name);
+  await database.execAsync(SETTINGS).catch(async (error) => {
+    await database.closeAsync();
+    throw error;
+  });
+
+  // Finalising a failed statement fails too, and in a browser runAsync then loses the first reason.
+  async function execute(sql, params, read) {
+    const statement = await database.prepareAsync(sql);
+    try {
+      return await read(await statement.executeAsync(params));
+    } finally {
+      await statement.finalizeAsync().catch(() => {});
+    }
+  }
+
   return {
     exec: (sql) => database.execAsync(sql),
-    run: (sql, params = []) => database.runAsync(sql, params),
-    all: (sql, params = []) => database.getAllAsync(sql, params),
+    run: (sql, params = []) => execute(sql, params, (result) => result),
+    all: (sql, params = []) => execute(sql, params, (result) => result.getAllAsync()),
     close: () => database.closeAsync(),
   };
 }
@@ -20,7 +38,6 @@ export async function openDatabase(name) {
 /** Removes a closed database, if there is one. */
 export async function deleteDatabase(name) {
   // Phones refuse to delete a database that does not exist, and opening creates it.
-  const database = await openDatabase(name);
-  await database.close();
+  await (await connect(name)).closeAsync();
   await deleteDatabaseAsync(name);
 }

@@ -1,3 +1,4 @@
+import { CaptureOnlyScreen } from '../features/auth';
 import { captureScreens } from '../features/capture';
 import { eventScreens } from '../features/events';
 import { moreScreens } from '../features/more';
@@ -5,6 +6,7 @@ import { peopleScreens } from '../features/people';
 import { reportScreens } from '../features/reports';
 import { syncScreens } from '../features/sync';
 import { teamScreens } from '../features/team';
+import { useSession } from '../stores/sessionStore';
 import { HomeTabs } from './HomeTabs';
 import { StackOf } from './StackOf';
 
@@ -19,4 +21,9 @@ const SCREENS = {
   ...moreScreens,
 };
 
-export const AppNavigator = () => <StackOf screens={SCREENS} />;
+const CAPTURE_ONLY = { Home: CaptureOnlyScreen, ...captureScreens };
+
+export function AppNavigator() {
+  const isSignedIn = useSession(({ token }) => Boolean(token));
+  return <StackOf screens={isSignedIn ? SCREENS : CAPTURE_ONLY} />;
+}

@@ -1,7 +1,7 @@
 import { canManage } from '@lead-capture/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { MoreScreen } from '../features/more';
-import { ContactsScreen, LeadsScreen } from '../features/people';
+import { ContactsScreen, LeadsScreen, useReopenFollowUp } from '../features/people';
 import { ReportsScreen } from '../features/reports';
 import { useTeam } from '../hooks/device';
 import { TabBar } from './TabBar';
@@ -19,6 +19,7 @@ const opensCapture = ({ navigation }) => ({
 
 export function HomeTabs() {
   const { me } = useTeam();
+  useReopenFollowUp();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

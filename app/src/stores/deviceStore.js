@@ -1,9 +1,9 @@
-import { createDevice } from '@lead-capture/device';
+import { createDevice, explainStoreError, rebuildStore } from '@lead-capture/device';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { deleteDatabase, openDatabase } from '../native/database';
 import { newId } from '../native/ids';
-import { forgetStore, rememberStore } from './sessionStore';
+import { forgetStore, moveStore, rememberStore } from './sessionStore';
 
 /** The open device, or the error that kept it from opening. */
 export const useDeviceStore = create(() => ({ device: null, error: null }));
@@ -11,9 +11,9 @@ export const useDeviceStore = create(() => ({ device: null, error: null }));
 // Opening, closing and erasing take turns: a store must be closed before it is opened again.
 const inTurn = pLimit(1);
 
-async function closeOpenDevice() {
+async function closeOpenDevice(state = { error: null }) {
   const { device } = useDeviceStore.getState();
-  useDeviceStore.setState({ device: null, error: null });
+  useDeviceStore.setState({ ...state, device: null });
   await device?.close();
 }
 
@@ -27,23 +27,52 @@ async function deviceFor({ file, ...session }) {
   }
 }
 
-export const openDevice = (session) =>
+async function openFor(session) {
+  await closeOpenDevice();
+  try {
+    const { file } = rememberStore(session);
+    useDeviceStore.setState({ device: await deviceFor({ ...session, file }) });
+  } catch (error) {
+    useDeviceStore.setState({ error: explainStoreError(error) });
+  }
+}
+
+export const openDevice = (session) => inTurn(openFor, session);
+
+/** Two names take turns, so a rebuild that was cut off leaves nothing behind for good. */
+const otherName = (file) => (file.startsWith('r-') ? file.slice(2) : `r-${file}`);
+
+async function copyInto(file, from, session) {
+  await deleteDatabase(file);
+  const fresh = await openDatabase(file);
+  const damaged = await openDatabase(from).catch(() => null);
+  try {
+    return await rebuildStore({ ...session, damaged, fresh, newId });
+  } finally {
+    await damaged?.close();
+    await fresh.close();
+  }
+}
+
+/** Replaces a damaged store. It goes only once the new one is whole. True when no work was lost. */
+export const rebuildDevice = (session) =>
   inTurn(async () => {
-    await closeOpenDevice();
-    try {
-      const { file } = rememberStore(session);
-      useDeviceStore.setState({ device: await deviceFor({ ...session, file }) });
-    } catch (error) {
-      useDeviceStore.setState({ error });
-    }
+    await closeOpenDevice({});
+    const store = rememberStore(session);
+    const file = otherName(store.file);
+    const isWhole = await copyInto(file, store.file, session);
+    await moveStore(store, file);
+    await deleteDatabase(store.file);
+    await openFor(session);
+    return isWhole;
   });
 
 export const closeDevice = () => inTurn(closeOpenDevice);
 
-/** Lends `work` a store other than the open one. It has no token, so it sends nothing. */
-export const withFormerDevice = (store, work) =>
+/** Lends `work` a store other than the open one. It stays offline, so it sends nothing. */
+export const withFormerDevice = (store, token, work) =>
   inTurn(async () => {
-    const device = await deviceFor(store);
+    const device = await deviceFor({ ...store, token });
     return work(device).finally(device.close);
   });
 

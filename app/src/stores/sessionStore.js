@@ -8,6 +8,7 @@ const SIGNED_OUT = {
   member: null,
   organisation: null,
   removedFrom: null,
+  wasDeleted: false,
   isCapturingOffline: false,
 };
 
@@ -28,12 +29,11 @@ export const startSession = ({ serverUrl, token, member, organisation }) =>
   useSession.setState({ ...SIGNED_OUT, serverUrl, token, member, organisation });
 
 /** The server no longer takes the token. Only a member who still has a team may capture on. */
-export function expireSession({ removed }) {
+export function expireSession({ removed, deleted }) {
   const { member, organisation } = useSession.getState();
   const hasLostTeam = removed && organisation;
-  useSession.setState(
-    hasLostTeam ? { ...SIGNED_OUT, member, removedFrom: organisation.name } : { token: null },
-  );
+  const lost = { member, removedFrom: organisation?.name, wasDeleted: deleted };
+  useSession.setState(hasLostTeam ? { ...SIGNED_OUT, ...lost } : { token: null });
 }
 
 export const setCapturingOffline = (isCapturingOffline) =>
@@ -68,5 +68,9 @@ export function rememberStore({ member, organisation }) {
   useSession.setState({ stores: [...storesWithout(store), store] });
   return store;
 }
+
+/** Resolves once the new name is stored. */
+export const moveStore = (store, file) =>
+  useSession.setState({ stores: [...storesWithout(store), { ...store, file }] });
 
 export const forgetStore = (store) => useSession.setState({ stores: storesWithout(store) });

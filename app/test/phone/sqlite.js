@@ -19,15 +19,17 @@ export async function openDatabaseAsync(name) {
     async execAsync(sql) {
       connection().exec(sql);
     },
-    async runAsync(sql, params) {
-      const { changes, lastInsertRowid } = connection().prepare(sql).run(params.map(toBound));
-      return { changes, lastInsertRowId: lastInsertRowid };
-    },
-    async getAllAsync(sql, params) {
-      const statement = connection().prepare(sql).bind(params.map(toBound));
-      if (statement.reader) return Array.from(statement.all(), (row) => ({ ...row }));
-      statement.run();
-      return [];
+    async prepareAsync(sql) {
+      const statement = connection().prepare(sql);
+      return {
+        async executeAsync(params) {
+          statement.bind(params.map(toBound));
+          if (!statement.reader) return { ...statement.run(), getAllAsync: async () => [] };
+          const rows = Array.from(statement.all(), (row) => ({ ...row }));
+          return { getAllAsync: async () => rows };
+        },
+        async finalizeAsync() {},
+      };
     },
     async closeAsync() {
       if (connection().inTransaction) file.sqlite.exec('ROLLBACK');

@@ -1,26 +1,18 @@
 import { NetworkError } from '../api/errors.js';
-import { getMeta, setMeta } from '../store/meta.js';
+import { keepReport, keptReport } from '../store/reports.js';
 
-const REPORTS_KEPT = 30;
-
-export const forgetReports = (tx) => setMeta(tx, 'reports', []);
+export { forgetReports } from '../store/reports.js';
 
 /** Each gives `{figures, at, isCurrent}`. With no connection, those last fetched under `name`. */
 export function reports({ store, api, clock }) {
-  const readKept = async (tx) => (await getMeta(tx, 'reports')) ?? [];
-
   async function fetchOrRecall(name, fetchFigures) {
     try {
       const report = { name, figures: await fetchFigures(), at: clock.now().toISOString() };
-      await store.write(async (tx) => {
-        const others = (await readKept(tx)).filter((kept) => kept.name !== name);
-        await setMeta(tx, 'reports', [report, ...others].slice(0, REPORTS_KEPT));
-      });
+      await store.write((tx) => keepReport(tx, report));
       return { ...report, isCurrent: true };
     } catch (error) {
       const last =
-        error instanceof NetworkError &&
-        (await store.read(readKept)).find((kept) => kept.name === name);
+        error instanceof NetworkError && (await store.read((tx) => keptReport(tx, name)));
       if (!last) throw error;
       return { ...last, isCurrent: false };
     }

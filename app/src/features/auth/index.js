@@ -10,6 +10,7 @@ export {
   OrganisationFields,
   PasswordField,
 } from './components/fields';
+export { CaptureOnlyScreen } from './screens/CaptureOnlyScreen';
 export { OrganisationScreen } from './screens/OrganisationScreen';
 
 export const signInScreens = {

@@ -20,7 +20,10 @@ export function showRecord(navigation, record, wasEdit) {
   );
   const detail = { name: 'PersonDetail', params: { id: record.id } };
   const opener = routes.at(-1);
-  if (opener.name === 'Capture') {
+  if (!navigation.getState().routeNames.includes(detail.name)) {
+    // Signed out, no record can be shown.
+    showOver(navigation, routes.slice(0, -1), opener);
+  } else if (opener.name === 'Capture') {
     showOver(navigation, [{ ...routes[0], params: { screen: LISTS[record.kind] } }], detail);
   } else if (opener.name === 'PersonDetail' && (wasEdit || opener.params.id === record.id)) {
     showOver(navigation, routes.slice(0, -1), { ...opener, ...detail });

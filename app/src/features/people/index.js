@@ -3,6 +3,7 @@ import { PersonDetailScreen } from './screens/PersonDetailScreen';
 import { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
 
 export { ContactsScreen, LeadsScreen } from './screens/PeopleListScreen';
+export { useReopenFollowUp } from './unsavedFollowUp';
 
 export const peopleScreens = {
   PersonDetail: PersonDetailScreen,

@@ -7,8 +7,17 @@ import { FormCard } from '../components/FormCard';
 import { useSessionForm } from '../hooks';
 
 function ExpiryNotice() {
-  const { member, organisation, removedFrom } = useSession();
+  const { member, organisation, removedFrom, wasDeleted } = useSession();
   if (!member) return null;
+  if (wasDeleted) {
+    return (
+      <Notice
+        tone="warning"
+        title="Your account was deleted"
+        message={`The records of ${removedFrom} have left this phone.`}
+      />
+    );
+  }
   if (removedFrom) {
     return (
       <Notice

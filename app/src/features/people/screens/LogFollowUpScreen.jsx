@@ -1,5 +1,4 @@
 import { FOLLOW_UP_TYPES, fullName, invalidFields, isOpen, readFollowUp } from '@lead-capture/core';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { NextDateField } from '../../../components/NextDateField';
 import {
@@ -18,10 +17,10 @@ import { useAction } from '../../../hooks/useAction';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useToday } from '../../../hooks/useToday';
 import { successFeedback } from '../../../native/haptics';
-import { newId } from '../../../native/ids';
 import { formatDay } from '../../../utils/format';
 import { resolverFor } from '../../../utils/resolver';
 import { FOLLOW_UP_LOOKS } from '../labels';
+import { useUnsavedFollowUp } from '../unsavedFollowUp';
 
 const TYPE_OPTIONS = FOLLOW_UP_TYPES.map((value) => ({ value, ...FOLLOW_UP_LOOKS[value] }));
 
@@ -51,7 +50,6 @@ export function LogFollowUpScreen({ route }) {
   const today = useToday();
   const person = usePerson(personId ?? outboxItem.payload.person_id).data;
   const isGone = person === null;
-  const [id] = useState(newId);
 
   const form = useForm({
     defaultValues: {
@@ -65,7 +63,11 @@ export function LogFollowUpScreen({ route }) {
   });
   const { control, formState } = form;
   const { outcome, next_date } = formState.dirtyFields;
-  const guard = useLeaveGuard(Boolean(outcome || next_date), { title: 'Discard this follow-up?' });
+  const { id, forget } = useUnsavedFollowUp(form, person && fullName(person));
+  const guard = useLeaveGuard(Boolean(outcome || next_date), {
+    title: 'Discard this follow-up?',
+    onLeave: forget,
+  });
 
   const save = useAction(
     async (values) => {

@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../../design-system';
+import { useSession } from '../../../stores/sessionStore';
 import { formatCount } from '../../../utils/format';
-import { useLeftBehind } from '../hooks';
+import { useLeftBehind } from '../leftBehind';
 
 export function LeftBehindNotice() {
   const navigation = useNavigation();
   const found = useLeftBehind().data ?? [];
-  if (found.length === 0) return null;
+  const { token, wasDeleted } = useSession();
+  if (found.length === 0 || wasDeleted) return null;
 
-  const count = found.flatMap(({ items }) => items).length;
+  const count = found.reduce((sum, one) => sum + one.count, 0);
   const names = found.map(({ organisation }) => organisation.name).join(', ');
   return (
     <Notice
       tone="warning"
       title={`${formatCount(count, 'unsent change')} on this phone`}
-      message={`You are no longer a member of ${names}. You can still read what you typed.`}
-      onPress={() => navigation.navigate('LeftBehind')}
+      message={`You are no longer a member of ${names}. ${token ? 'You can still' : 'Sign in to'} read what you typed.`}
+      onPress={token ? () => navigation.navigate('LeftBehind') : undefined}
     />
   );
 }

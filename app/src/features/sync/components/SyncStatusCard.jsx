@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, MenuRow, showToast, space } from '../../../design-system';
 import { useDevice, useSyncStatus } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
-import { setCapturingOffline } from '../../../stores/sessionStore';
 import { formatTime } from '../../../utils/format';
 import { describeStatus } from '../describeStatus';
 
@@ -27,9 +26,6 @@ export function SyncStatusCard({ onPress }) {
   const lastSync = status.lastSyncedAt
     ? `Last synced ${formatTime(status.lastSyncedAt)}`
     : 'Not synced yet';
-  const action = status.signedOut
-    ? { label: 'Sign in', icon: 'login', onPress: () => setCapturingOffline(false) }
-    : { label: 'Sync now', icon: 'sync', busy: syncNow.busy, onPress: syncNow.run };
 
   return (
     <Card style={styles.card}>
@@ -38,7 +34,13 @@ export function SyncStatusCard({ onPress }) {
         subtitle={message ? `${message}\n${lastSync}` : lastSync}
         onPress={onPress}
       />
-      <Button variant="secondary" {...action} />
+      <Button
+        variant="secondary"
+        label="Sync now"
+        icon="sync"
+        busy={syncNow.busy}
+        onPress={syncNow.run}
+      />
     </Card>
   );
 }

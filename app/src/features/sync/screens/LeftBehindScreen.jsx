@@ -4,7 +4,7 @@ import { useAction } from '../../../hooks/useAction';
 import { eraseDevice } from '../../../stores/deviceStore';
 import { formatCount } from '../../../utils/format';
 import { ItemCard } from '../components/ItemCard';
-import { useLeftBehind } from '../hooks';
+import { useLeftBehind } from '../leftBehind';
 
 const EMPTY = { icon: 'check', title: 'Nothing is left on this phone' };
 
