@@ -87,3 +87,13 @@ test('a deleted record is offered for 30 days, whether or not the purge has run'
     [recent.id],
   );
 });
+
+test('a long list of deleted records comes in pages', async () => {
+  const { organiser } = await createTeam(server);
+  const leads = await save(organiser, ...Array.from({ length: 251 }, () => newLead()));
+  await save(organiser, ...leads.map(({ id }) => item('people', 'delete', { id })));
+  const first = await ok(organiser, 'GET /people/deleted');
+  const last = await ok(organiser, `GET /people/deleted?offset=${first.people.length}`);
+  assert.deepEqual([first.more, last.more], [true, false]);
+  assert.deepEqual(idsOf([...first.people, ...last.people]).sort(), idsOf(leads).sort());
+});

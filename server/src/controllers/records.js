@@ -1,6 +1,6 @@
 import { HEADERS } from '@lead-capture/core';
 import { noteSync } from '../db/queries/accounts.js';
-import { listDeleted } from '../db/queries/deleted.js';
+import { listDeleted } from '../services/deleted.js';
 import { readImage, storeImage } from '../services/images.js';
 import { checkHistory, pullChanges } from '../services/pull.js';
 import { mergePeople, pushItems } from '../services/push.js';
@@ -43,8 +43,8 @@ export function recordsController(db, makeRoom) {
       res.type('json').send(await forDevice(db.read, req, res, work));
     },
 
-    async listDeleted({ token }, res) {
-      res.json({ people: await db.read(token, listDeleted) });
+    async listDeleted({ token, query }, res) {
+      res.json(await db.read(token, (session) => listDeleted(session, query)));
     },
 
     async merge({ token, params, body }, res) {
