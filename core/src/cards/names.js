@@ -2,48 +2,16 @@ import { isAddress } from './addresses.js';
 import { isGeneric } from './companyLines.js';
 import { opensWithDegree, stripHonorifics } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
+import { NOT_NAME_TAGS, scoreOfWording } from './nameWording.js';
 import { isTight, sizeRatio } from './neighbours.js';
-import { isInitials, readName } from './personName.js';
+import { readName } from './personName.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
-import { blur, clamp, isCapitals, isLowerCase, lastOf, squash } from './text.js';
+import { blur, clamp, isCapitals, lastOf, squash } from './text.js';
 import { namesFunction, namesRole } from './titles.js';
-import { BUSINESS_TAGS, count, is } from './words.js';
-
-const NOT_NAME_TAGS = [...BUSINESS_TAGS, 'patter', 'connector', 'street', 'label'];
-
-const BLESSING =
-  /^(?:om|jai) (?:sri|shree|sai|mata|ganesh|hanuman)|\bnama?ha?$|^(?:sri|shree) (?:rama?|ganesh)$/i;
+import { count, is } from './words.js';
 
 const listsDegrees = (phrase) => phrase && !phrase.isAddress && opensWithDegree(phrase.text);
 const listsHonorifics = (phrase) => phrase && stripHonorifics(`${phrase.text} `).trim() === '';
-
-/** How the name itself reads. */
-function scoreOfWording({ tokens, words, text, hasHonorific, hasDegree, hasNote, wasGlued }) {
-  const others = words.filter((word) => !is(word, 'given', 'surname', 'particle'));
-  const everyday = others.filter((word) => !is(word, ...NOT_NAME_TAGS));
-  const spelt = tokens.filter((token) => !isInitials(token));
-  const hasInitials = tokens.some((token) => isInitials(token) && !isLowerCase(token));
-  const known = count(words, 'given', 'surname');
-  return weigh([
-    [tokens.length === 1 ? -2 : 0.4, true],
-    [-1.5, spelt.length > 3],
-    [-1, wasGlued],
-    [is(words[0], 'given') ? 3 : 1.5, count(words, 'given') > 0],
-    [1.5, count(words, 'surname') > 0],
-    [1.5, hasInitials],
-    [3.5, hasHonorific],
-    [2.5, hasDegree],
-    [-2, hasNote],
-    [-4.5, count(others, ...NOT_NAME_TAGS)],
-    [-2, count(everyday, 'everyday', 'place', 'landmark')],
-    [-1.5, others.some((word) => isLowerCase(word.text))],
-    [-1.5, tokens.length === 1 && known === 0 && isLowerCase(text[0])],
-    [-3, /['’]s\b/i.test(text)],
-    [-2, (known === 0 || tokens.length === 1) && spelt.every((token) => token.length < 4)],
-    [-6, BLESSING.test(text)],
-    [-3, new Set(spelt).size < spelt.length],
-  ]);
-}
 
 /** How surely the line under a would-be name, such as "Jewellers", makes it a shop's. */
 function headsShopName(phrase) {
@@ -76,14 +44,17 @@ function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues)
   const brand = brandMatch(words, clues.brands);
   // A firm's own name can be its mailbox.
   const isFirmsMailbox =
-    tokens.length === 1 &&
-    !titleFollows &&
-    (brand > 0.85 || (size > 1.5 && !is(words[0], 'given')));
+    words.every((word) => is(word, 'organisation', 'trade') && !is(word, 'given', 'surname')) ||
+    (tokens.length === 1 &&
+      !titleFollows &&
+      (brand > 0.85 || (size > 1.5 && !is(words[0], 'given'))));
   const mailbox = isFirmsMailbox ? 0 : mailboxMatch(text, clues.emails);
   const titleIsNear =
     namesRole(first.above) || namesRole(first.before) || namesFunction(last.below);
   const mayOwnDomain =
-    mailbox > 0.7 || is(words[0], 'given') || (titleFollows && tokens.length > 1);
+    mailbox > 0.7 ||
+    is(words[0], 'given') ||
+    ((titleFollows || namesRole(first.before)) && tokens.length > 1);
   const key = squash(text);
   const isInLongerName = others.some(
     (other) => other.words.length > words.length && squash(other.text).includes(key),

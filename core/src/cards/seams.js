@@ -27,7 +27,10 @@ function looksPersonal(text, clues, isExpected) {
     return true;
   const isUnknown = (word) =>
     word.tags.length === 0 && word.key.length > 2 && !isLowerCase(word.text);
-  return isExpected && others.every(isUnknown) && brandMatch(name.words, clues.brands) < 0.85;
+  // A family firm's domain is the surname, so only the first word tells.
+  return (
+    isExpected && others.every(isUnknown) && brandMatch(name.words.slice(0, 1), clues.brands) < 0.5
+  );
 }
 
 function looksCorporate(text, clues) {
