@@ -1,6 +1,7 @@
 import { NO_ACCESS_MESSAGE } from '@lead-capture/core';
 import { AppState } from 'react-native';
 import { showToast } from '../design-system';
+import { announceKnownVisitors, readInBackground } from '../features/capture';
 import { watchConnection } from '../native/network';
 import { useDeviceStore } from '../stores/deviceStore';
 import { expireSession } from '../stores/sessionStore';
@@ -30,7 +31,11 @@ export function connectDevice(device, serverUrl) {
   const focus = AppState.addEventListener('change', (state) =>
     device.sync.setForeground(state !== 'background'),
   );
+  const stopReading = readInBackground(device);
+  const stopAnnouncing = announceKnownVisitors(device);
   return () => {
+    stopReading();
+    stopAnnouncing();
     unsubscribe();
     stopWatching();
     focus.remove();

@@ -7,7 +7,7 @@ export const useCardSource = (image) =>
   useMemo(() => (image ? { uri: `data:image/jpeg;base64,${image}` } : null), [image]);
 
 /** The middle of a card's photo (a base64 JPEG), which opens full size. */
-export function CardThumbnail({ image, label = 'View card' }) {
+export function CardThumbnail({ image, label = 'View card', small }) {
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
   const source = useCardSource(image);
@@ -16,12 +16,18 @@ export function CardThumbnail({ image, label = 'View card' }) {
       <Touchable
         label={label}
         onPress={() => setOpen(true)}
-        style={[styles.frame, { backgroundColor: colors.sunken }]}
+        style={[
+          styles.frame,
+          small && styles.small,
+          { backgroundColor: colors.sunken, borderColor: colors.border },
+        ]}
       >
         <Image aria-hidden source={source} resizeMode="cover" style={StyleSheet.absoluteFill} />
-        <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
-          <Icon name="magnify-plus-outline" color="onFill" />
-        </View>
+        {small ? null : (
+          <View style={[styles.badge, { backgroundColor: colors.scrim }]}>
+            <Icon name="magnify-plus-outline" color="onFill" />
+          </View>
+        )}
       </Touchable>
       <CardViewer visible={isOpen} source={source} onClose={() => setOpen(false)} />
     </>
@@ -35,8 +41,10 @@ const styles = StyleSheet.create({
     aspectRatio: 85 / 55,
     alignSelf: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
     borderRadius: radius.lg,
   },
+  small: { borderRadius: radius.sm },
   badge: {
     position: 'absolute',
     right: space.sm,

@@ -1,28 +1,35 @@
 import { cleanLine, foldForSearch, uniqueIgnoringCase } from '@lead-capture/core';
 import { useState } from 'react';
-import { Chip, ChipGroup, IconButton, Stack, TextField } from '../design-system';
+import { CellField, Chip, ChipGroup, IconButton, Stack, TextField } from '../design-system';
 import { useDeviceQuery } from '../hooks/device';
 
 const MOST_SUGGESTIONS = 8;
 
+const isSameTag = (a, b) => a.toLowerCase() === b.toLowerCase();
+
+const IconField = (props) => <TextField icon="tag-outline" {...props} />;
+
 function suggestionsFor(typed, teamTags, chosen) {
-  const taken = chosen.map((tag) => tag.toLowerCase());
   return teamTags
-    .filter((tag) => !taken.includes(tag.toLowerCase()))
+    .filter((tag) => !chosen.some((taken) => isSameTag(taken, tag)))
     .filter((tag) => foldForSearch(tag).includes(foldForSearch(typed)))
     .slice(0, MOST_SUGGESTIONS);
 }
 
-/** The tag being typed is already the last one in `value`, so saving at any moment keeps it. */
-export function TagInput({ label, value, onChange, error }) {
+/**
+ * The tag being typed is already the last one in `value`, so saving at any moment keeps it.
+ * `ready` tags stand above the field, to be switched on and off.
+ */
+export function TagInput({ label, value, onChange, error, ready = [], compact }) {
   const teamTags = useDeviceQuery(['records', 'tags'], (device) => device.people.tags()).data ?? [];
   const [text, setText] = useState('');
   const typed = cleanLine(text);
   const confirmed = typed && value.at(-1) === typed ? value.slice(0, -1) : value;
-  const suggestions = suggestionsFor(typed, teamTags, confirmed);
+  const suggestions = suggestionsFor(typed, teamTags, [...confirmed, ...ready]);
+  const removable = confirmed.filter((tag) => !ready.some((one) => isSameTag(one, tag)));
 
   const asTheTeamSpellsIt = (tag) =>
-    teamTags.find((known) => known.toLowerCase() === tag.toLowerCase()) ?? tag;
+    [...ready, ...teamTags].find((known) => isSameTag(known, tag)) ?? tag;
 
   function change(tags, nextText) {
     const whole = uniqueIgnoringCase(tags.map(cleanLine).filter(Boolean));
@@ -37,13 +44,28 @@ export function TagInput({ label, value, onChange, error }) {
   }
 
   const add = (tag) => change([...confirmed, asTheTeamSpellsIt(tag)], '');
-  const without = (tag) => confirmed.filter((other) => other !== tag);
+  const without = (tag) => confirmed.filter((other) => !isSameTag(other, tag));
+  const isOn = (tag) => confirmed.some((other) => isSameTag(other, tag));
+  const toggle = (tag) => change(isOn(tag) ? without(tag) : [...confirmed, tag], text);
 
+  const Input = compact ? CellField : IconField;
   return (
     <Stack gap="xs">
-      <TextField
+      {ready.length > 0 ? (
+        <ChipGroup label="The event’s tags">
+          {ready.map((tag) => (
+            <Chip
+              key={tag}
+              icon="tag-outline"
+              label={tag}
+              selected={isOn(tag)}
+              onPress={() => toggle(tag)}
+            />
+          ))}
+        </ChipGroup>
+      ) : null}
+      <Input
         label={label}
-        icon="tag-outline"
         placeholder="Add a tag"
         value={text}
         error={error}
@@ -59,9 +81,9 @@ export function TagInput({ label, value, onChange, error }) {
           ) : null
         }
       />
-      {confirmed.length + suggestions.length > 0 ? (
+      {removable.length + suggestions.length > 0 ? (
         <ChipGroup label="Chosen and suggested">
-          {confirmed.map((tag, index) => (
+          {removable.map((tag, index) => (
             <Chip key={index} label={tag} onRemove={() => change(without(tag), text)} />
           ))}
           {suggestions.map((tag) => (

@@ -6,10 +6,12 @@ export { column, radius, shadow, size, space } from './tokens/metrics';
 export { Avatar } from './components/Avatar';
 export { ActionSquare, Button, IconButton } from './components/Button';
 export { Card, Section } from './components/Card';
+export { CellField } from './components/CellField';
 export { Chip, ChipGroup } from './components/Chip';
 export { Field } from './components/Field';
 export { StatTile } from './components/Figures';
 export {
+  FormCellField,
   FormChoiceField,
   FormDateField,
   FormSelectField,

@@ -87,6 +87,34 @@ function useTextWatcher() {
   return { output, inView };
 }
 
+/**
+ * Follows the session, which starts and stops some time after it is told to. `state` is 'starting',
+ * 'ready' or 'interrupted', and `props` are the Camera's.
+ */
+function useSession(wanted) {
+  const [phase, setPhase] = useState('stopped');
+  const [isInterrupted, setInterrupted] = useState(false);
+  // Until it has stopped it is not started again, or its last start would pass for the new one.
+  if (!wanted && phase === 'running') setPhase('stopping');
+
+  const props = {
+    isActive: wanted && phase !== 'stopping',
+    onStarted() {
+      setPhase('running');
+      setInterrupted(false);
+    },
+    onStopped: () => setPhase('stopped'),
+    onInterruptionStarted: () => setInterrupted(true),
+    onInterruptionEnded: () => setInterrupted(false),
+  };
+  if (isInterrupted) return { state: 'interrupted', props };
+  return { state: wanted && phase === 'running' ? 'ready' : 'starting', props };
+}
+
+/**
+ * Mount one, and pause it with `active`: each mount leaks a worklet runtime with its thread, and on
+ * Android a second camera unbinds the first.
+ */
 export function CardCamera({
   ref,
   style,
@@ -94,19 +122,19 @@ export function CardCamera({
   torch = false,
   onTorchAvailable,
   onTextInView,
-  onReady,
+  onState,
   onError,
 }) {
   const device = useCameraDevice('back');
   const inForeground = useInForeground();
-  const [started, setStarted] = useState(false);
+  const session = useSession(active && inForeground);
   const photoOutput = usePhotoOutput(PHOTO);
   const text = useTextWatcher();
   const outputs = useMemo(() => [photoOutput, text.output], [photoOutput, text.output]);
 
-  const wanted = active && inForeground;
-  const running = wanted && started;
+  const running = session.state === 'ready';
   const hasTorch = Boolean(device?.hasTorch);
+  useReport(session.state, onState);
   useReport(hasTorch, onTorchAvailable);
   useReport(running && text.inView, onTextInView);
 
@@ -114,17 +142,14 @@ export function CardCamera({
     ref,
     () => ({
       async takePhoto() {
+        // On iOS a photo with no running session raises an exception that cannot be caught.
+        if (!running) throw new Error('The camera is not ready yet.');
         const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
         return { uri: `file://${filePath}` };
       },
     }),
-    [photoOutput],
+    [photoOutput, running],
   );
-
-  function handleStarted() {
-    setStarted(true);
-    onReady?.();
-  }
 
   const torchMode = torch ? 'on' : 'off';
   return (
@@ -134,14 +159,12 @@ export function CardCamera({
           style={StyleSheet.absoluteFill}
           device={device}
           outputs={outputs}
-          isActive={wanted}
+          {...session.props}
           // Setting the torch, even to off, is an error unless the camera is running and has one.
           torchMode={running && hasTorch ? torchMode : undefined}
           // A phone held flat over a table cannot tell which way it is turned.
           orientationSource="interface"
           enableNativeTapToFocusGesture
-          onStarted={handleStarted}
-          onStopped={() => setStarted(false)}
           onError={(error) => wasOvertaken(error) || onError?.(error)}
         />
       )}

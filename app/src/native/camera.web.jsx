@@ -8,6 +8,8 @@ import { useReport } from './useReport';
 const BACK_CAMERA = { facingMode: 'environment', width: 1920, height: 1440 };
 const LOOK_EVERY_MS = 500;
 const LOOK_SIDE = 800;
+// Opening a camera takes up to a second, so it stays open for as long as a talk with a visitor.
+const PAUSED_FOR_MS = 120_000;
 
 const videoStyle = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
@@ -47,26 +49,63 @@ export function useCameraAccess() {
   return { status, openSettings: ask };
 }
 
-/** The back camera's `stream` while `active`, or the `error` that kept it closed. */
-function useBackCamera(active) {
+/** True while `active`, and for a time after. */
+function useLingering(active) {
+  const [lingers, setLingers] = useState(active);
+  if (active && !lingers) setLingers(true);
+  useEffect(() => {
+    if (active) return undefined;
+    const timer = setTimeout(() => setLingers(false), PAUSED_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [active]);
+  return lingers;
+}
+
+/** The back camera's `stream` while `isOpen`, or the `error` that keeps it closed. */
+function useBackCamera(isOpen) {
   const [camera, setCamera] = useState({});
 
   useEffect(() => {
-    if (!active) return undefined;
+    if (!isOpen) return undefined;
     let wanted = true;
+    const report = (state) => wanted && setCamera(state);
+    function watch(stream) {
+      const [track] = stream.getVideoTracks();
+      // A call or another app mutes the track, which leaves its last frame on the screen.
+      track.onmute = track.onunmute = () => report({ stream, isInterrupted: track.muted });
+      track.onended = () => report({ error: new Error('The camera stopped.') });
+      report({ stream });
+    }
     const opening = openCamera();
-    opening.then(
-      (stream) => wanted && setCamera({ stream }),
-      (error) => wanted && setCamera({ error }),
-    );
+    opening.then(watch, (error) => report({ error }));
     return () => {
       wanted = false;
       setCamera({});
       opening.then(closeCamera, () => {});
     };
-  }, [active]);
+  }, [isOpen]);
 
   return camera;
+}
+
+/** Plays the video while there is a `stream`, and says whether it shows a new frame yet. */
+function useIsLive(video, stream) {
+  const [isLive, setLive] = useState(false);
+
+  useEffect(() => {
+    if (!stream) return undefined;
+    const element = video.current;
+    const request = element.requestVideoFrameCallback(() => setLive(true));
+    // It is refused only when a pause overtakes it.
+    element.play().catch(() => {});
+    return () => {
+      element.cancelVideoFrameCallback(request);
+      element.pause();
+      setLive(false);
+    };
+  }, [video, stream]);
+
+  return isLive;
 }
 
 const hasFrame = (video) => video?.readyState >= HTMLMediaElement.HAVE_CURRENT_DATA;
@@ -113,31 +152,26 @@ export function CardCamera({
   torch = false,
   onTorchAvailable,
   onTextInView,
-  onReady,
+  onState,
   onError,
 }) {
   const video = useRef(null);
-  const { stream, error } = useBackCamera(active);
-  useReport(error, (failure) => failure && onError?.(failure));
-  useReport(useTorch(stream, torch), onTorchAvailable);
-  useReport(useTextInView(video, stream), onTextInView);
-  useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
-
+  const { stream, isInterrupted, error } = useBackCamera(useLingering(active));
   useEffect(() => {
     video.current.srcObject = stream ?? null;
   }, [stream]);
 
+  const running = active && !isInterrupted ? stream : undefined;
+  const state = useIsLive(video, running) ? 'ready' : 'starting';
+  useReport(isInterrupted ? 'interrupted' : state, onState);
+  useReport(error, (failure) => failure && onError?.(failure));
+  useReport(useTorch(stream, torch && active), onTorchAvailable);
+  useReport(useTextInView(video, running), onTextInView);
+  useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
+
   return (
     <View style={style}>
-      <video
-        ref={video}
-        autoPlay
-        muted
-        playsInline
-        aria-hidden
-        style={videoStyle}
-        onLoadedData={() => onReady?.()}
-      />
+      <video ref={video} muted playsInline aria-hidden style={videoStyle} />
     </View>
   );
 }

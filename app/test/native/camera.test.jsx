@@ -1,8 +1,8 @@
-import { act, render, renderHook } from '@testing-library/react-native';
+import { act, render, renderHook, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Linking } from 'react-native';
 import { CardCamera, useCameraAccess } from '../../src/native/camera';
-import { scanPhoto } from '../../src/native/scan';
+import { keepPhoto, scanImage } from '../../src/native/scan';
 import { phone } from '../phone';
 
 describe('access', () => {
@@ -42,29 +42,57 @@ describe('access', () => {
 });
 
 describe('the camera', () => {
-  function showCamera(props) {
+  async function showCamera(props) {
     const ref = createRef();
     const heard = {
-      onReady: jest.fn(),
+      onState: jest.fn(),
       onError: jest.fn(),
       onTextInView: jest.fn(),
       onTorchAvailable: jest.fn(),
     };
-    render(<CardCamera ref={ref} active {...heard} {...props} />);
-    return { ref, ...heard };
+    const camera = (active) => <CardCamera ref={ref} active={active} {...heard} {...props} />;
+    const { rerender } = render(camera(true));
+    const state = () => heard.onState.mock.lastCall[0];
+    const untilReady = () => waitFor(() => expect(state()).toBe('ready'), { interval: 1 });
+    expect(state()).toBe('starting');
+    await untilReady();
+    return { ref, state, untilReady, setActive: (active) => rerender(camera(active)), ...heard };
   }
+
+  test('takes no photo while it is interrupted or stopped', async () => {
+    const { ref, state } = await showCamera();
+    act(() => void phone.events.emit('cameraInterrupted', true));
+    expect(state()).toBe('interrupted');
+    await expect(ref.current.takePhoto()).rejects.toThrow('not ready');
+    act(() => void phone.events.emit('cameraInterrupted', false));
+    expect(state()).toBe('ready');
+
+    phone.events.emit('cameraStopped');
+    await waitFor(() => expect(state()).toBe('starting'));
+    await expect(ref.current.takePhoto()).rejects.toThrow('not ready');
+    expect(phone.crashes).toEqual([]);
+  });
+
+  test('after the shortest pause, is ready only once it has started again', async () => {
+    const { ref, state, untilReady, setActive, onState } = await showCamera();
+    setActive(false);
+    setActive(true);
+    expect(state()).toBe('starting');
+    await untilReady();
+    await ref.current.takePhoto();
+    expect(onState.mock.calls.flat()).toEqual(['starting', 'ready', 'starting', 'ready']);
+  });
 
   test('takes a photo that can be scanned', async () => {
     phone.showCard(['Noor Halvorsen', 'Brightkeel Ltd']);
-    const { ref, onReady } = showCamera();
-    expect(onReady).toHaveBeenCalledTimes(1);
+    const { ref } = await showCamera();
     const photo = await ref.current.takePhoto();
     expect(photo.uri).toMatch(/^file:\/\/\//);
-    expect((await scanPhoto(photo)).lines[0].text).toBe('Noor Halvorsen');
+    expect((await scanImage(await keepPhoto(photo))).lines[0].text).toBe('Noor Halvorsen');
   });
 
-  test('reports text only as it comes and goes, and frees every frame', () => {
-    const { onTextInView } = showCamera();
+  test('reports text only as it comes and goes, and frees every frame', async () => {
+    const { onTextInView } = await showCamera();
     const frames = [];
     for (const lines of [[], ['Noor Halvorsen'], ['Noor Halvorsen'], []]) {
       phone.showCard(lines);
@@ -75,28 +103,28 @@ describe('the camera', () => {
     frames.forEach((frame) => expect(frame.dispose).toHaveBeenCalledTimes(1));
   });
 
-  test('lights the torch only while the camera runs, also after a phone call', () => {
-    const { onError, onTorchAvailable } = showCamera({ torch: true });
+  test('lights the torch only while the camera runs, also after a phone call', async () => {
+    const { onError, onTorchAvailable } = await showCamera({ torch: true });
     expect(onTorchAvailable).toHaveBeenLastCalledWith(true);
     expect(phone.torchOn).toBe(true);
     act(() => phone.setAppState('background'));
-    expect(phone.torchOn).toBe(false);
+    await waitFor(() => expect(phone.torchOn).toBe(false));
     act(() => phone.setAppState('active'));
-    expect(phone.torchOn).toBe(true);
+    await waitFor(() => expect(phone.torchOn).toBe(true));
     expect(onError).not.toHaveBeenCalled();
   });
 
-  test('reports a failure, but not a torch command that was overtaken', () => {
-    const { onError } = showCamera();
+  test('reports a failure, but not a torch command that was overtaken', async () => {
+    const { onError } = await showCamera();
     const overtaken = new Error('CameraControl$OperationCanceledException: a new enableTorch');
     const failure = new Error('The camera is disabled');
     [overtaken, failure].forEach((error) => phone.events.emit('cameraError', error));
     expect(onError.mock.calls).toEqual([[failure]]);
   });
 
-  test('leaves a missing torch alone', () => {
+  test('leaves a missing torch alone', async () => {
     phone.cameras[0].hasTorch = false;
-    const { onError, onTorchAvailable } = showCamera({ torch: true });
+    const { onError, onTorchAvailable } = await showCamera({ torch: true });
     expect(onTorchAvailable).toHaveBeenLastCalledWith(false);
     expect(onError).not.toHaveBeenCalled();
   });

@@ -17,6 +17,9 @@ export const phone = {
       allowsCamera: true,
       cameras: [{ id: 'back', position: 'back', hasTorch: true }],
       torchOn: false,
+      // What the camera library leaks, and the native exceptions that would have ended the app.
+      workletRuntimes: 0,
+      crashes: [],
       recognitionFails: false,
       // What the camera sees: `lines` of text, largest first, the text of QR `codes`, and how far
       // the card is turned clockwise.

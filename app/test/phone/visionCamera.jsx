@@ -1,5 +1,5 @@
 // react-native-vision-camera 5, as far as the app uses it.
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState, Platform, View } from 'react-native';
 import { useReport } from '../../src/native/useReport';
 import { phone } from '.';
@@ -41,7 +41,10 @@ export function usePhotoOutput() {
   return useRef({
     running: false,
     async capturePhotoToFile() {
-      if (!this.running) throw new Error('The photo output is not attached to a running camera');
+      if (!this.running) {
+        if (Platform.OS === 'ios') phone.crashes.push('No active and enabled video connection');
+        throw new Error('The photo output is not attached to a running camera');
+      }
       return { filePath: phone.savePhoto().replace('file://', '') };
     },
   }).current;
@@ -51,7 +54,11 @@ export function useFrameOutput({ onFrame, pixelFormat }) {
   if (Platform.OS === 'android' && pixelFormat !== 'rgb') {
     throw new Error('The text plugin reads only RGB frames on Android');
   }
-  const output = useRef({ running: false }).current;
+  // The library makes a worklet runtime and a thread for each output, and never frees them.
+  const output = useMemo(() => {
+    phone.workletRuntimes += 1;
+    return { running: false };
+  }, []);
   useEffect(() => {
     const deliver = (frame) => output.running && onFrame(frame);
     phone.events.on('frame', deliver);
@@ -60,24 +67,67 @@ export function useFrameOutput({ onFrame, pixelFormat }) {
   return output;
 }
 
-export function Camera({ device, outputs, isActive, torchMode, onStarted, onStopped, onError }) {
-  // As in the library, the torch is set before the session has had time to start.
+const SESSION_STEP_MS = 20;
+
+/** Starts and stops in order, each some time after it was asked to. */
+function createSession(latest) {
+  const state = { isRunning: false, isInterrupted: false, isBound: true };
+  let queue = Promise.resolve();
+
+  function change(changes) {
+    Object.assign(state, changes);
+    const isLive = state.isRunning && state.isBound && !state.isInterrupted;
+    latest.current.outputs.forEach((output) => (output.running = isLive));
+    if (!isLive) phone.torchOn = false;
+  }
+
+  function setRunning(isRunning) {
+    queue = queue.then(async () => {
+      await new Promise((resolve) => setTimeout(resolve, SESSION_STEP_MS));
+      if (!state.isBound || state.isRunning === isRunning) return;
+      change({ isRunning });
+      latest.current[isRunning ? 'onStarted' : 'onStopped']();
+    });
+  }
+
+  function interrupt(isInterrupted) {
+    change({ isInterrupted });
+    latest.current[isInterrupted ? 'onInterruptionStarted' : 'onInterruptionEnded']?.();
+  }
+
+  return { setRunning, interrupt, unbind: () => change({ isBound: false }) };
+}
+
+export function Camera(props) {
+  const { device, outputs, isActive, torchMode, onError } = props;
+  const latest = useRef(props);
+  latest.current = props;
+  const [session] = useState(() => createSession(latest));
+
+  useEffect(() => {
+    // Android's sessions share one provider, and each unbinds all as it comes and as it goes.
+    const unbindAll = () => Platform.OS === 'android' && phone.events.emit('unbindAll');
+    const listeners = Object.entries({
+      unbindAll: session.unbind,
+      cameraInterrupted: session.interrupt,
+      cameraStopped: () => session.setRunning(false),
+      cameraError: (error) => latest.current.onError(error),
+    });
+    unbindAll();
+    listeners.forEach((listener) => phone.events.on(...listener));
+    return () => {
+      session.unbind();
+      listeners.forEach((listener) => phone.events.off(...listener));
+      unbindAll();
+    };
+  }, [session]);
+
+  useReport(isActive, session.setRunning);
   useReport(torchMode, () => {
     if (torchMode === undefined) return;
     if (device.hasTorch && outputs[0].running) phone.torchOn = torchMode === 'on';
     else onError(new Error('The torch cannot be set now'));
   });
 
-  useReport(isActive, () => {
-    outputs.forEach((output) => (output.running = isActive));
-    if (isActive) return onStarted();
-    phone.torchOn = false;
-    return onStopped();
-  });
-
-  useEffect(() => {
-    phone.events.on('cameraError', onError);
-    return () => phone.events.off('cameraError', onError);
-  }, [onError]);
   return <View testID="camera-preview" />;
 }

@@ -14,6 +14,27 @@ jest.mock('expo-haptics', () => ({
 const NOOR = ['Noor Halvorsen', 'Brightkeel Ltd', 'noor@brightkeel.example', '+44 20 7946 0123'];
 
 const input = (label) => screen.getByLabelText(label);
+
+/** Holds the next reading back. Gives the function that lets it go on. */
+function holdReading() {
+  const { PhotoRecognizer } = recogniser;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  const spy = jest.spyOn(recogniser, 'PhotoRecognizer').mockImplementationOnce(async (photo) => {
+    await released;
+    return PhotoRecognizer(photo);
+  });
+  spy.mockClear();
+  return { release, begun: () => waitFor(() => expect(spy).toHaveBeenCalled()) };
+}
+
+async function killWhileReading(reading) {
+  await reading.begun();
+  await killApp();
+  // With its store closed, the reading goes nowhere.
+  reading.release();
+}
+
 const leads = () => openedDevice().people.list({ kind: 'lead' });
 
 async function openCardScan() {
@@ -23,6 +44,7 @@ async function openCardScan() {
 }
 
 afterEach(async () => {
+  expect(phone.crashes).toEqual([]);
   await killApp();
   jest.restoreAllMocks();
 });
@@ -37,8 +59,8 @@ test('a scanned card becomes a lead with its image, and the torch stays on for t
   expect(phone.torchOn).toBe(true);
 
   await tap('Take photo');
-  await screen.findByText('New lead');
-  expect(screen.getAllByText('Scanned')).toHaveLength(5);
+  await screen.findByText('Card read');
+  expect(screen.getAllByHintText('Scanned')).toHaveLength(5);
   expect(input('E-mail')).toHaveDisplayValue('noor@brightkeel.example');
   expect(input('E-mail')).toHaveProp('inputMode', 'email');
   expect(input('Phone')).toHaveProp('inputMode', 'tel');
@@ -74,50 +96,75 @@ test('a denied camera is explained, and works on return from Settings', async ()
   act(() => phone.setAppState('active'));
   phone.showCard(NOOR);
   await tap('Take photo');
-  expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Noor');
+  await screen.findByDisplayValue('Noor');
 });
 
-test('a card is read again after the app was killed while reading it', async () => {
-  const reading = jest
-    .spyOn(recogniser, 'PhotoRecognizer')
-    .mockReturnValueOnce(new Promise(() => {}));
+test('the form opens before the card is read, and the reading spares what is typed', async () => {
+  const reading = holdReading();
   phone.showCard(NOOR);
   await openCardScan();
   await tap('Take photo');
-  await waitFor(() => expect(reading).toHaveBeenCalled());
-  await killApp();
+  await screen.findByText('Reading…');
+  fireEvent.changeText(input('Company'), 'Brightkeel Marine');
+  fireEvent(input('Phone'), 'focus');
+  await tap('Save');
+  reading.release();
+
+  await screen.findByText('Not saved yet. Check what is marked first.');
+  expect(input('E-mail')).toHaveDisplayValue('noor@brightkeel.example');
+  expect(input('Phone')).toHaveDisplayValue('');
+  await tap('Use +44 20 7946 0123');
+  await tap('Save');
+  await screen.findByText('Noor Halvorsen saved');
+  expect(await leads()).toMatchObject([{ company: 'Brightkeel Marine', phone: NOOR[3] }]);
+});
+
+test('a card is read again after the app was killed while reading it', async () => {
+  const reading = holdReading();
+  phone.showCard(NOOR);
+  await openCardScan();
+  await tap('Take photo');
+  await killWhileReading(reading);
 
   await startApp();
   await tap(/1 draft to finish/);
-  await tap(/^Scanned card/);
+  await tap(/^Noor Halvorsen/);
   await tap('View card');
   await screen.findByLabelText('Photo of the card');
   await tap('Close');
-  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('noor@brightkeel.example');
-  expect(screen.getAllByText('Scanned')).toHaveLength(5);
+  expect(await screen.findAllByHintText('Scanned')).toHaveLength(5);
   await tap('Save');
   await screen.findByText('Noor Halvorsen saved');
   const [lead] = await leads();
   expect(describeImage(await openedDevice().cards.of(lead)).lines).toEqual(NOOR);
 });
 
-test('a card whose reading never ends is tried twice, and then opens for typing', async () => {
-  const reading = jest.spyOn(recogniser, 'PhotoRecognizer').mockReturnValue(new Promise(() => {}));
-  async function killAndResume(readings) {
-    await waitFor(() => expect(reading).toHaveBeenCalledTimes(readings));
-    await killApp();
-    await startApp();
-    await tap(/1 draft to finish/);
-    await tap(/^Scanned card/);
-  }
+test('a card whose reading ends the app is tried twice, and then only when asked', async () => {
+  const first = holdReading();
   phone.showCard(NOOR);
   await openCardScan();
   await tap('Take photo');
-  await killAndResume(1);
-  await killAndResume(2);
+  await killWhileReading(first);
+  const second = holdReading();
+  await startApp();
+  await killWhileReading(second);
 
-  expect(await screen.findByLabelText('First name')).toHaveDisplayValue('');
-  expect(screen.getByRole('button', { name: 'View card' })).toBeOnTheScreen();
+  await startApp();
+  await tap(/1 draft to finish/);
+  await tap(/^Scanned card/);
+  await tap('Read again');
+  await screen.findByDisplayValue('Noor');
+});
+
+test('the shutter rests while a call has the camera', async () => {
+  await openCardScan();
+  await screen.findByText('Fit the card or badge in the frame');
+  act(() => void phone.events.emit('cameraInterrupted', true));
+  expect(screen.getByText('A call or another app has the camera')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  act(() => void phone.events.emit('cameraInterrupted', false));
+  await tap('Take photo');
+  await screen.findByText('New lead');
 });
 
 test('a draft that cannot be stored is reported, and a failed save loses nothing', async () => {

@@ -12,9 +12,29 @@ export const field = (page, name) => screen(page).getByRole('textbox', { name, e
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const duplicateSheet = (page) => sheet(page, /^Possible duplicate/);
 
+/** Runs in a page. The fake camera shows one file until it is closed, so a canvas takes over. */
+async function showToOpenCamera(base64) {
+  const video = document.querySelector('video');
+  if (!video?.srcObject) return;
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const picture = await createImageBitmap(new Blob([bytes]));
+  const { width, height } = picture;
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const stream = canvas.captureStream();
+  const draw = () => canvas.getContext('2d').drawImage(picture, 0, 0);
+  clearInterval(window.drawing);
+  window.drawing = setInterval(draw, 200);
+
+  const wasPlaying = !video.paused;
+  video.srcObject.getTracks().forEach((track) => track.stop());
+  video.srcObject = stream;
+  draw();
+  if (wasPlaying) await video.play();
+}
+
 /**
  * Chromium's fake camera, for `useApp({ chromiumArgs: camera.chromiumArgs })`. A card given to
- * `hold` is in view from the next time that Card Scan opens.
+ * `hold` is in view from then on.
  */
 export function useCamera() {
   let camera;
@@ -25,7 +45,11 @@ export function useCamera() {
       return camera.args;
     },
     async hold(browser, lines, options) {
-      await camera.show(await renderCard(browser, lines, { frame: UPRIGHT_PHONE, ...options }));
+      const jpeg = await renderCard(browser, lines, { frame: UPRIGHT_PHONE, ...options });
+      await camera.show(jpeg);
+      for (const page of browser.contexts().flatMap((context) => context.pages())) {
+        await page.evaluate(showToOpenCamera, jpeg.toString('base64'));
+      }
     },
   };
 }
@@ -37,9 +61,15 @@ export async function startCapture(page, how, kind = 'Lead') {
   await button(page, how).click();
 }
 
+export const untilRead = (page) =>
+  screen(page)
+    .getByText(/^(Card read|Check \d+ fields?|Photo kept|No name|No e-mail or phone)$/)
+    .waitFor();
+
+/** Takes a photo, and waits until its form has been filled. */
 export async function takePhoto(page) {
   await button(page, 'Take photo').click();
-  await button(page, 'Retake').waitFor();
+  await untilRead(page);
 }
 
 /** `values` are texts by field label. */
@@ -51,6 +81,13 @@ export async function choose(page, label, option) {
   await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
   await sheet(page, label).getByRole('radio', { name: option }).click();
   await gone(sheet(page, label));
+}
+
+/** On a new form. `kind` is 'Lead' or 'Contact'. */
+export async function switchKind(page, kind) {
+  await page.getByRole('button', { name: /^New (lead|contact)/ }).click();
+  await sheet(page, 'Save as').getByRole('radio', { name: kind }).click();
+  await gone(sheet(page, 'Save as'));
 }
 
 export async function readForm(page, labels) {

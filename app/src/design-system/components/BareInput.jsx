@@ -4,14 +4,14 @@ import { size, space } from '../tokens/metrics';
 import { textVariants } from '../tokens/typography';
 
 /** A themed text input with no frame: the FieldBox around it draws the outline and the focus. */
-export function BareInput({ value, ...props }) {
+export function BareInput({ value, style, ...props }) {
   const { colors, dark } = useTheme();
   return (
     <TextInput
       value={value ?? ''}
       placeholderTextColor={colors.placeholder}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      style={[styles.input, props.multiline && styles.multiline, { color: colors.text }]}
+      style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}
       {...props}
     />
   );

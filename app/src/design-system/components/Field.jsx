@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import { radius, size, space } from '../tokens/metrics';
 import { Icon } from './Icon';
-import { Row, Stack } from './Layout';
+import { Stack } from './Layout';
 import { RevealContext } from './ScrollArea';
 import { Text } from './Text';
 
 /** The label above any input, and its error or hint beneath. */
-export function Field({ id, label, error, hint, highlighted, focused, style, children }) {
+export function Field({ id, label, error, hint, focused, style, children }) {
   const frame = useRef(null);
   const reveal = useContext(RevealContext);
   // Focusing shows the input alone, which can leave its error under the save bar.
@@ -18,19 +18,11 @@ export function Field({ id, label, error, hint, highlighted, focused, style, chi
 
   return (
     <Stack ref={frame} gap="xs" style={style}>
-      <Row wrap style={styles.labels}>
+      {label ? (
         <Text variant="label" color={error ? 'danger' : 'muted'}>
           {label}
         </Text>
-        {highlighted ? (
-          <Row gap="xs">
-            <Icon name="line-scan" size={14} color="brand" />
-            <Text id={id && `${id}-scanned`} variant="tag" color="brand">
-              Scanned
-            </Text>
-          </Row>
-        ) : null}
-      </Row>
+      ) : null}
       {children}
       {error || hint ? (
         <Text
@@ -47,15 +39,15 @@ export function Field({ id, label, error, hint, highlighted, focused, style, chi
   );
 }
 
-/** The outlined box around an input. */
-export function FieldBox({ error, focused, highlighted, style, children }) {
+/** The outlined box around an input. A `tone` tints it, and when `loud` outlines it too. */
+export function FieldBox({ error, focused, tone, loud, style, children }) {
   const { colors, tones } = useTheme();
-  const restingColor = focused || highlighted ? tones.brand.text : colors.outline;
+  const restingColor = focused || loud ? tones[tone ?? 'brand'].text : colors.outline;
   const borderColor = error ? tones.danger.text : restingColor;
   const surface = {
     borderColor,
-    backgroundColor: highlighted ? tones.brand.tint : colors.card,
-    boxShadow: focused ? `0 0 0 1px ${borderColor}` : undefined,
+    backgroundColor: tone ? tones[tone].tint : colors.card,
+    boxShadow: focused || loud ? `0 0 0 1px ${borderColor}` : undefined,
   };
   return <View style={[styles.box, surface, style]}>{children}</View>;
 }
@@ -65,7 +57,6 @@ export function FieldIcon({ name }) {
 }
 
 const styles = StyleSheet.create({
-  labels: { justifyContent: 'space-between' },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { CellField } from './CellField';
 import { ChoiceField, DateField, SelectField } from './PickerFields';
 import { TextField } from './TextField';
 
@@ -12,14 +13,21 @@ function useBinding(control, name, listener) {
   return { field, change, error: fieldState.error?.message };
 }
 
-export function FormTextField({ control, name, onChangeText, onBlur, ...props }) {
+export function FormTextField({
+  as: Input = TextField,
+  control,
+  name,
+  onChangeText,
+  onBlur,
+  ...props
+}) {
   const { field, change, error } = useBinding(control, name, onChangeText);
   function blur(event) {
     field.onBlur();
     onBlur?.(event);
   }
   return (
-    <TextField
+    <Input
       error={error}
       {...props}
       ref={field.ref}
@@ -35,6 +43,7 @@ function FormPicker({ as: Picker, control, name, onChange, ...props }) {
   return <Picker error={error} {...props} value={field.value} onChange={change} />;
 }
 
+export const FormCellField = (props) => <FormTextField as={CellField} {...props} />;
 export const FormSelectField = (props) => <FormPicker as={SelectField} {...props} />;
 export const FormDateField = (props) => <FormPicker as={DateField} {...props} />;
 export const FormChoiceField = (props) => <FormPicker as={ChoiceField} {...props} />;

@@ -16,7 +16,14 @@ function radioProps(checked) {
 }
 
 /** A choice of one when `value` is given (null for none), and otherwise a menu of actions. */
-export function OptionSheet({ options, value, onSelect, onClose, ...sheet }) {
+export function OptionSheet({
+  options,
+  value,
+  onSelect,
+  onClose,
+  searchable = options.length >= SEARCHABLE_FROM,
+  ...sheet
+}) {
   const [search, setSearch] = useState('');
   const isChoice = value !== undefined;
   const typed = foldForSearch(search);
@@ -35,7 +42,7 @@ export function OptionSheet({ options, value, onSelect, onClose, ...sheet }) {
   const searchBar = <SearchBar label="Search options" value={search} onChangeText={setSearch} />;
 
   return (
-    <Sheet onClose={close} header={options.length >= SEARCHABLE_FROM ? searchBar : null} {...sheet}>
+    <Sheet onClose={close} header={searchable ? searchBar : null} {...sheet}>
       {matches.length === 0 ? (
         <Text color="muted">
           {search ? 'No matches. Try another spelling.' : 'Nothing to choose from yet.'}

@@ -27,7 +27,7 @@ function Face({ icon, text, placeholder, arrow }) {
 function PickerFrame({ onClear, children, ...field }) {
   return (
     <Field {...field}>
-      <FieldBox error={field.error} highlighted={field.highlighted}>
+      <FieldBox error={field.error}>
         <View style={styles.opener}>{children}</View>
         {onClear ? (
           <IconButton

@@ -8,14 +8,47 @@ import { column, size, space } from '../tokens/metrics';
 import { MOST_BAR_SCALE } from '../tokens/typography';
 import { useBottomInset } from '../useBottomInset';
 import { IconButton } from './Button';
+import { Icon } from './Icon';
 import { Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 import { useToastClearance } from './Toast';
+import { Touchable } from './Touchable';
 
-function Header({ title, subtitle, actions, large, onBack }) {
+function Titles({ title, subtitle, large, menu }) {
+  const Frame = menu ? Touchable : View;
+  return (
+    <Frame style={styles.titles} {...menu}>
+      <Row gap="xxs">
+        <Text
+          role="heading"
+          variant={large ? 'title' : 'subheading'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MOST_BAR_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {menu ? <Icon name="chevron-down" color="brand" /> : null}
+      </Row>
+      {subtitle ? (
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MOST_BAR_SCALE}
+        >
+          {subtitle}
+        </Text>
+      ) : null}
+    </Frame>
+  );
+}
+
+/** `menu` holds the button's props for a title that opens a choice. */
+function Header({ actions, onBack, ...titles }) {
   const navigation = useNavigation();
-  const showBack = Boolean(onBack) || (!large && navigation.canGoBack());
+  const showBack = Boolean(onBack) || (!titles.large && navigation.canGoBack());
   return (
     <Row gap="md" style={[column, styles.header]}>
       {showBack ? (
@@ -25,26 +58,7 @@ function Header({ title, subtitle, actions, large, onBack }) {
           onPress={onBack ?? (() => navigation.goBack())}
         />
       ) : null}
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant={large ? 'title' : 'subheading'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MOST_BAR_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color="muted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MOST_BAR_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <Titles {...titles} />
       {actions ? <Row>{actions}</Row> : null}
     </Row>
   );
@@ -111,6 +125,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   header: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
   titles: { flex: 1, minHeight: size.target, justifyContent: 'center' },
+  title: { flexShrink: 1 },
   banner: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
   content: {
     paddingHorizontal: space.lg,

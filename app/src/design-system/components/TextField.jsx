@@ -8,7 +8,6 @@ export function TextField({
   icon,
   error,
   hint,
-  highlighted,
   password,
   trailing,
   style,
@@ -19,17 +18,16 @@ export function TextField({
   const id = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
-  const describedBy = [highlighted && `${id}-scanned`, (error || hint) && `${id}-note`];
   const passwordProps = { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false };
 
   return (
-    <Field {...{ id, label, error, hint, highlighted, focused, style }}>
-      <FieldBox error={error} focused={focused} highlighted={highlighted}>
+    <Field {...{ id, label, error, hint, focused, style }}>
+      <FieldBox error={error} focused={focused}>
         {input.multiline ? null : <FieldIcon name={icon} />}
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          aria-describedby={describedBy.filter(Boolean).join(' ') || undefined}
+          aria-describedby={error || hint ? `${id}-note` : undefined}
           accessibilityHint={error || hint}
           onFocus={(event) => {
             setFocused(true);

@@ -9,7 +9,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ICONS = { success: 'check-circle', error: 'alert-circle', info: 'information' };
+const ICONS = {
+  success: 'check-circle',
+  error: 'alert-circle',
+  info: 'information',
+  news: 'bell-ring',
+};
 const BRIEF_MS = 3000;
 const LONG_MS = 7000;
 
@@ -35,7 +40,7 @@ export function showToast(message, { type = 'success', action } = {}) {
     type,
     text1: message,
     props: { action },
-    visibilityTime: action || type === 'error' ? LONG_MS : BRIEF_MS,
+    visibilityTime: action || ['error', 'news'].includes(type) ? LONG_MS : BRIEF_MS,
   });
 }
 
@@ -80,7 +85,7 @@ function ToastMessage({ type, text1: message, isVisible, hide, props: { action }
 }
 
 const renderMessage = (toast) => <ToastMessage {...toast} />;
-const renderers = { success: renderMessage, error: renderMessage, info: renderMessage };
+const renderers = Object.fromEntries(Object.keys(ICONS).map((type) => [type, renderMessage]));
 
 export function ToastHost() {
   return (

@@ -17,6 +17,7 @@ const light = {
   toast: '#1E182B',
   toastAction: '#C4B5FD',
   viewfinder: '#000000',
+  surround: 'rgba(0, 0, 0, 0.4)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

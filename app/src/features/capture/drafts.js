@@ -1,10 +1,10 @@
-// A Record Form always works on a draft: `{id, kind, values, review}`, with `isScan` and `image` for
-// a card, `contactId` for a contact's new lead, and `before` for an edit. It is stored once touched.
-// A card is stored as soon as it is photographed, and `isUnread` until its text is in `values`.
+// A Record Form always works on a draft: `{id, kind, values, review}`, with `isScan` and `pictures`
+// for a card, `isStacked` for a card of the stack, `contactId` for a contact's new lead, and `before`
+// for an edit. A card is stored as soon as it is photographed, and any other draft once touched.
 import { activeEvent, fullName, IDENTITY_FIELDS, localDay } from '@lead-capture/core';
+import { NO_REVIEW } from '@lead-capture/device';
 import { newId } from '../../native/ids';
 import { changedNames, formValuesOf, pick, withAllowedChoices } from './formValues';
-import { finishReading, NO_REVIEW } from './scanDraft';
 
 const LAST_EVENT = 'last event';
 
@@ -32,53 +32,57 @@ export async function newDraft(device, { kind, eventId, contactId }) {
 
 /** An edit is stored as its changes alone, and laid over the record as it is now. */
 async function editDraft(device, id) {
-  const { organisation } = await device.team();
+  const { me, organisation } = await device.team();
   const [person, stored] = await Promise.all([device.people.get(id), device.drafts.get(id)]);
   if (!person) return stored && { ...stored, isOrphan: true };
   const before = { ...person, ...stored?.seen };
   const untouched = formValuesOf(before, organisation);
-  const values = { ...untouched, ...stored?.values };
+  const values = withAllowedChoices({ ...untouched, ...stored?.values }, before, me);
   const isStored = Boolean(stored);
   return { id, kind: person.kind, before, values, untouched, review: NO_REVIEW, isStored };
+}
+
+/** A stored capture as its form opens it, with any field that the form has gained since. */
+export function reopened(stored, { me, organisation }) {
+  const blank = formValuesOf({}, organisation);
+  return {
+    ...stored,
+    values: withAllowedChoices({ ...blank, ...stored.values }, null, me),
+    untouched: { ...blank, ...stored.untouched },
+    review: { ...NO_REVIEW, ...stored.review },
+    isStored: true,
+  };
 }
 
 async function storedDraft(device, id) {
   const stored = await device.drafts.get(id);
   if (!stored) return null;
-  if (stored.editOf) return editDraft(device, id);
-  const draft = stored.isUnread ? await finishReading(device, stored) : stored;
-  return { ...draft, isStored: true };
+  return stored.editOf ? editDraft(device, id) : reopened(stored, await device.team());
 }
 
 async function correctionDraft(device, outboxItem) {
-  const { organisation } = await device.team();
+  const { me, organisation } = await device.team();
   const { before, values: refused } = outboxItem.form;
-  const values = formValuesOf(refused, organisation);
-  return { kind: refused.kind, before, outboxItem, values, untouched: values, review: NO_REVIEW };
+  const untouched = formValuesOf(refused, organisation);
+  const values = withAllowedChoices(untouched, before, me);
+  return { kind: refused.kind, before, outboxItem, values, untouched, review: NO_REVIEW };
 }
 
-function draftFor(device, params) {
+/** The draft that a route's `params` name, or null when it is gone. */
+export function openDraft(device, params) {
   if (params.outboxItem) return correctionDraft(device, params.outboxItem);
   if (params.draftId) return storedDraft(device, params.draftId);
   if (params.personId) return editDraft(device, params.personId);
   return newDraft(device, params);
 }
 
-/** The draft that a route's `params` name, or null when it is gone. */
-export async function openDraft(device, params) {
-  const draft = await draftFor(device, params);
-  if (!draft || draft.isOrphan) return draft;
-  const { me } = await device.team();
-  return { ...draft, values: withAllowedChoices(draft.values, draft.before, me) };
-}
-
 export const isWorthKeeping = (draft, values) =>
   Boolean(draft.isScan) || changedNames(values, draft.untouched).length > 0;
 
-/** What to store of `draft` when its form holds `values`. The image is stored when it is taken. */
-export function toStored(draft, { review, ...values }) {
-  const { id, kind, before, contactId, isScan, untouched } = draft;
-  if (!before) return { id, kind, contactId, isScan, untouched, values, review };
+/** What to store of `draft` when its form holds `values`. Pictures are stored as they are taken. */
+export function toStored(draft, { kind, review, ...values }) {
+  const { id, before, contactId, isScan, isStacked, untouched } = draft;
+  if (!before) return { id, kind, contactId, isScan, isStacked, untouched, values, review };
   const changed = changedNames(values, untouched);
   // The server needs the notes and tags that the editor saw, to keep what colleagues added since.
   const seen = pick(
@@ -91,4 +95,10 @@ export function toStored(draft, { review, ...values }) {
 export function draftTitle({ editOf, isScan, kind, values }) {
   const known = editOf || fullName(values) || values.company || values.email || values.phone;
   return known || (isScan ? 'Scanned card' : `Unnamed ${kind}`);
+}
+
+/** What a card lacks to be saved, in a few words. */
+export function gapIn({ first_name, email, phone }) {
+  if (!first_name) return 'No name';
+  return email || phone ? null : 'No e-mail or phone';
 }

@@ -3,13 +3,18 @@ import {
   allowedMoves,
   canManage,
   dealCurrency,
+  fieldsWith,
   IDENTITY_FIELDS,
+  isClosed,
   readPerson,
   sameValue,
 } from '@lead-capture/core';
+import { withLine } from '@lead-capture/device';
 import { amountText, readAmount } from '../../utils/amounts';
 
 export const TEXT_FIELDS = [...IDENTITY_FIELDS, 'notes'];
+
+const LEAD_FIELDS = fieldsWith('people', 'leadOnly');
 
 export const pick = (source, names) =>
   Object.fromEntries(names.map((name) => [name, source[name]]));
@@ -17,14 +22,17 @@ export const pick = (source, names) =>
 export const changedNames = (values, from) =>
   Object.keys(from).filter((name) => !sameValue(values[name], from[name]));
 
+/** A contact's form holds a lead's fields too, unseen, so that switching the kind loses nothing. */
 export function formValuesOf(record, organisation) {
   const texts = Object.fromEntries(TEXT_FIELDS.map((name) => [name, record[name] ?? '']));
-  const shared = { ...texts, tags: record.tags ?? [] };
-  if (record.kind === 'contact') return shared;
   return {
-    ...shared,
+    ...texts,
+    other_phones: record.other_phones ?? [],
+    other_emails: record.other_emails ?? [],
+    tags: record.tags ?? [],
     event_id: record.event_id ?? null,
     interest: record.interest ?? null,
+    next_follow_up: record.next_follow_up ?? null,
     assignee_id: record.assignee_id ?? null,
     status: record.status ?? 'new',
     deal_value_cents: amountText(record.deal_value_cents, dealCurrency(record, null, organisation)),
@@ -39,7 +47,6 @@ export function statusChoices(before, me) {
 
 /** Drops choices that `me` made earlier and can no longer make, nor see in the form. */
 export function withAllowedChoices(values, before, me) {
-  if (!values.status) return values;
   const statuses = statusChoices(before, me);
   return {
     ...values,
@@ -65,13 +72,30 @@ function dealOf(typed, context) {
   return { deal_value_cents, deal_currency };
 }
 
-/** The values to save, or a refusal by field. `context` is `{kind, before, events, organisation}`. */
-export function readForm({ review, ...typed }, context) {
-  const { kind, before, organisation } = context;
-  const values = kind === 'lead' ? { ...typed, ...dealOf(typed, context) } : typed;
-  return readPerson(values, {
-    current: before ?? { kind },
-    country: organisation.country,
-    names: Object.keys(values),
-  });
+function leadValues(typed, context) {
+  // A closed lead's form does not show the next step, so it cannot have changed it.
+  const { next_follow_up = null } = isClosed(typed) ? (context.before ?? {}) : typed;
+  return { ...typed, ...dealOf(typed, context), next_follow_up };
 }
+
+const contactValues = (typed) =>
+  pick(
+    typed,
+    Object.keys(typed).filter((name) => !LEAD_FIELDS.includes(name)),
+  );
+
+export const codeLine = (code) => `Badge code: ${code}`;
+
+/** The values to save, or a refusal by field. `context` is `{before, events, organisation}`. */
+export function readForm({ kind, review, ...typed }, context) {
+  const { before, organisation } = context;
+  const values = kind === 'lead' ? leadValues(typed, context) : contactValues(typed);
+  const notes = review.codes.map(codeLine).reduce(withLine, values.notes);
+  return readPerson(
+    { ...values, notes },
+    { current: before ?? { kind }, country: organisation.country, names: Object.keys(values) },
+  );
+}
+
+/** What the form of `draft` starts with. */
+export const formOf = ({ values, kind, review }) => ({ ...values, kind, review });

@@ -1,4 +1,4 @@
-// Moves within the capture flow replace its finished screens, so Back never returns to one.
+// A saved record replaces the capture flow's screens, so Back never returns to one.
 const STEPS = ['CardScan', 'RecordForm'];
 const LISTS = { lead: 'Leads', contact: 'Contacts' };
 
@@ -8,9 +8,6 @@ function showOver(navigation, routes, route) {
 
 const routesBeneath = (navigation) =>
   navigation.getState().routes.filter(({ name }) => !STEPS.includes(name));
-
-export const showStep = (navigation, name, params) =>
-  showOver(navigation, routesBeneath(navigation), { name, params });
 
 /** Shows a saved record. Back then leads to its list, or to the screen that opened the form. */
 export function showRecord(navigation, record, wasEdit) {

@@ -4,5 +4,6 @@ import { rememberEvent } from './drafts';
 export async function saveCapture(device, draft, values, choice) {
   if (values.event_id) await rememberEvent(device, values.event_id);
   const capture = { ...values, source: draft.isScan ? 'scan' : 'manual' };
-  return device.people.create(capture, { ...choice, id: draft.id, image: draft.image });
+  const images = draft.isScan ? await device.drafts.images(draft.id) : {};
+  return device.people.create(capture, { ...choice, ...images, id: draft.id });
 }

@@ -32,7 +32,7 @@ function Scanner() {
           ref={camera}
           style={{ height: 240 }}
           active
-          onReady={() => setReady(true)}
+          onState={(state) => setReady(state === 'ready')}
           onTextInView={setTextInView}
         />
       )}

@@ -1,24 +1,12 @@
-import { assignableMembers, canManage, INTERESTS } from '@lead-capture/core';
+import { assignableMembers, canManage } from '@lead-capture/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormAmountField } from '../../../components/FormAmountField';
-import { Card, FormChoiceField, FormSelectField, Section } from '../../../design-system';
+import { Card, FormSelectField, Section } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { FIELD_LABELS, memberOptions, tonedOptions } from '../../../utils/labels';
 import { currencyFor, statusChoices } from '../formValues';
 import { EventField } from './EventField';
-
-export function InterestField({ control }) {
-  return (
-    <FormChoiceField
-      clearable
-      control={control}
-      name="interest"
-      label={FIELD_LABELS.interest}
-      options={tonedOptions(INTERESTS)}
-    />
-  );
-}
 
 export function LeadFields({ control, context }) {
   const { me, members } = useTeam();

@@ -1,78 +1,128 @@
-import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Card, FormTextField, Row, Section } from '../../../design-system';
+import { needsCountryCode } from '@lead-capture/core';
+import { FURTHER, isDoubtful, isOffered, markVisited } from '@lead-capture/device';
+import { Fragment } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CellField, FormCellField, space } from '../../../design-system';
+import { useTeam } from '../../../hooks/device';
 import { FIELD_LABELS } from '../../../utils/labels';
+import { asDraft, changeForm } from '../useScan';
+import { FieldChecks } from './FieldChecks';
 
 const WORDS = { autoCapitalize: 'words' };
 const ADDRESS = { autoCapitalize: 'none' };
+// The phone would offer its owner's details, and correct names into words.
+const AS_TYPED = { autoComplete: 'off', autoCorrect: false };
 
 // In the order of the form, which the keyboard's Next key follows.
 const INPUTS = {
   first_name: WORDS,
   last_name: WORDS,
-  email: { ...ADDRESS, icon: 'email-outline', inputMode: 'email' },
-  phone: { icon: 'phone-outline', inputMode: 'tel' },
-  company: { ...WORDS, icon: 'domain' },
-  job_title: { ...WORDS, icon: 'briefcase-outline' },
-  website: { ...ADDRESS, icon: 'web', inputMode: 'url' },
+  email: { ...ADDRESS, inputMode: 'email' },
+  phone: { inputMode: 'tel' },
+  company: WORDS,
+  job_title: WORDS,
+  website: { ...ADDRESS, inputMode: 'url' },
 };
 const NAMES = Object.keys(INPUTS);
+// These share a row wherever each can be this wide.
+const NARROWEST = { first_name: 130, last_name: 130, phone: 160 };
+
+const NO_COUNTRY_CODE =
+  'Add the country code, such as +1. Without it the number is dialled as typed.';
 
 /** A scanned value stays highlighted until it has been edited or visited. */
-export function PersonFields({ form, autoFocus }) {
-  const unreviewed = useWatch({ control: form.control, name: 'review.unreviewed' });
+export function PersonFields({ form, scan, autoFocus }) {
+  const { control } = form;
+  const draft = asDraft(useWatch({ control }));
+  const { errors } = useFormState({ control });
+  const { country } = useTeam().organisation;
+  const { fontScale } = useWindowDimensions();
+  const { values, review } = draft;
 
-  function markReviewed(name) {
-    if (!unreviewed.includes(name)) return;
-    form.setValue(
-      'review.unreviewed',
-      unreviewed.filter((other) => other !== name),
-    );
-  }
+  const visit = (name) => changeForm(form, (held) => markVisited(held, name));
+  const markOf = (name) => (review.unreviewed.includes(name) ? 'scanned' : undefined);
+  const widthOf = (name) => ({
+    flexGrow: 1,
+    flexBasis: NARROWEST[name] ? NARROWEST[name] * fontScale : '100%',
+  });
+  const hintFor = (name, text) =>
+    name === 'phone' && needsCountryCode(text, country) ? NO_COUNTRY_CODE : undefined;
 
   function handleChange(name) {
-    markReviewed(name);
+    visit(name);
     // "An e-mail address or a phone number" is shown at the e-mail, and a phone answers it too.
-    if (name === 'phone' && form.getFieldState('email').invalid) form.trigger('email');
+    if (name === 'phone' && errors.email) form.trigger('email');
   }
 
-  function field(name, style) {
+  function field(name) {
     const next = NAMES[NAMES.indexOf(name) + 1];
+    const hasChecks = name in review.doubts || isOffered(draft, name);
     return (
-      <FormTextField
-        key={name}
-        control={form.control}
+      <FormCellField
+        control={control}
         name={name}
         label={FIELD_LABELS[name]}
-        highlighted={unreviewed.includes(name)}
-        style={style}
+        mark={isDoubtful(draft, name) ? 'doubtful' : markOf(name)}
+        hint={hasChecks ? undefined : hintFor(name, values[name])}
+        style={hasChecks ? styles.wide : widthOf(name)}
         autoFocus={autoFocus && name === NAMES[0]}
-        // The phone would offer its owner's details, and correct names into words.
-        autoComplete="off"
-        autoCorrect={false}
         enterKeyHint={next ? 'next' : 'done'}
         submitBehavior={next ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => next && form.setFocus(next)}
         onChangeText={() => handleChange(name)}
-        onBlur={() => markReviewed(name)}
+        onFocus={() => (scan.typingIn.current = name)}
+        onBlur={() => {
+          if (scan.typingIn.current === name) scan.typingIn.current = null;
+          visit(name);
+        }}
+        {...AS_TYPED}
         {...INPUTS[name]}
-      />
+      >
+        <FieldChecks form={form} draft={draft} pictures={scan.pictures} name={name} />
+      </FormCellField>
     );
   }
 
+  // One that is emptied is dropped at Save.
+  function furtherFields(name) {
+    const listName = FURTHER[name];
+    const list = values[listName];
+    function type(index, text) {
+      const typed = list.map((other, at) => (at === index ? text : other));
+      form.setValue(listName, typed, { shouldValidate: Boolean(errors[listName]) });
+    }
+    return list.map((text, index) => (
+      <CellField
+        key={index}
+        label={`${FIELD_LABELS[name]} ${index + 2}`}
+        value={text}
+        mark={markOf(listName)}
+        error={index === list.length - 1 ? errors[listName]?.message : undefined}
+        hint={hintFor(name, text)}
+        style={widthOf(name)}
+        autoFocus={!text && index >= form.formState.defaultValues[listName].length}
+        onChangeText={(typed) => type(index, typed)}
+        onBlur={() => visit(listName)}
+        {...AS_TYPED}
+        {...INPUTS[name]}
+      />
+    ));
+  }
+
   return (
-    <Section title="Person">
-      <Card>
-        <Row wrap gap="md" style={styles.names}>
-          {NAMES.slice(0, 2).map((name) => field(name, styles.name))}
-        </Row>
-        {NAMES.slice(2).map((name) => field(name))}
-      </Card>
-    </Section>
+    <View role="group" aria-label="Person" style={styles.grid}>
+      {NAMES.map((name) => (
+        <Fragment key={name}>
+          {field(name)}
+          {FURTHER[name] ? furtherFields(name) : null}
+        </Fragment>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  names: { alignItems: 'flex-start' },
-  name: { flexGrow: 1, flexBasis: 140 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + space.xxs },
+  wide: { flexBasis: '100%' },
 });

@@ -1,114 +1,130 @@
 import { attempt } from '@lead-capture/core';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { IconButton, Notice, Screen } from '../../../design-system';
-import { useDevice, useEvents, useTeam } from '../../../hooks/device';
-import { useAction } from '../../../hooks/useAction';
+import { IconButton, Notice, OptionSheet, Screen, Stack } from '../../../design-system';
+import { useEvents, useTeam } from '../../../hooks/device';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { formatCount } from '../../../utils/format';
 import { resolverFor } from '../../../utils/resolver';
 import { DuplicateSheet } from '../../duplicates';
 import { isWorthKeeping } from '../drafts';
-import { readForm } from '../formValues';
-import { useEventName } from '../hooks';
-import { showRecord, showStep } from '../routes';
+import { formOf, readForm } from '../formValues';
+import { KIND_OPTIONS } from '../kinds';
+import { useDiscard } from '../useDiscard';
 import { announceDraft, useKeptDraft } from '../useKeptDraft';
 import { useSaveRecord } from '../useSaveRecord';
-import { DiscardSheet } from './DiscardSheet';
-import { InterestField, LeadFields } from './LeadFields';
+import { useSaveWhenRead } from '../useSaveWhenRead';
+import { useScan } from '../useScan';
+import { useWaysOut } from '../useWaysOut';
+import { LeadFields } from './LeadFields';
 import { NotesFields } from './NotesFields';
+import { OtherPhotos } from './OtherPhotos';
 import { PersonFields } from './PersonFields';
-import { SaveBar } from './SaveBar';
+import { QuickChoices } from './QuickChoices';
+import { SaveBar, StackBar } from './SaveBar';
 import { ScannedCard } from './ScannedCard';
 import { SpareLines } from './SpareLines';
 
-function OpeningNotice({ draft: { outboxItem, before, isStored } }) {
+function OpeningNotice({ draft: { outboxItem, before, isStored }, isDuplicate }) {
+  if (isDuplicate)
+    return <Notice tone="warning" message="Possible duplicate. Save shows the match, and asks." />;
   if (outboxItem) return <Notice tone="warning" title="Not sent" message={outboxItem.last_error} />;
   if (before && isStored) return <Notice message="Your unsaved changes are back in the form." />;
   return null;
 }
 
-/** `camera` holds Card Scan's settings when the user came from there. */
-export function RecordForm({ draft, camera }) {
-  const { kind, before, outboxItem, isScan } = draft;
+/** `queue` is given for a card of the stack: the params of those that open after it. */
+export function RecordForm({ draft, queue, isDuplicate }) {
+  const { before, outboxItem, isScan } = draft;
   const isNew = !before && !outboxItem;
-  const device = useDevice();
-  const navigation = useNavigation();
-  const { organisation } = useTeam();
-  const context = { kind, before, organisation, events: useEvents().data ?? [] };
-  const form = useForm({
-    defaultValues: { ...draft.values, review: draft.review },
-    resolver: resolverFor((typed) => readForm(typed, context)),
-  });
+  const isFresh = isNew && !draft.contactId;
+  const context = { before, organisation: useTeam().organisation, events: useEvents().data ?? [] };
+  const read = (typed) => readForm(typed, context);
+  const form = useForm({ defaultValues: formOf(draft), resolver: resolverFor(read) });
   const { control } = form;
-  const eventId = useWatch({ control, name: 'event_id' }) ?? null;
+  const [kind, eventId] = useWatch({ control, name: ['kind', 'event_id'] });
+  const event = context.events.find(({ id }) => id === eventId);
   const isTouched = useWatch({ control, compute: (values) => isWorthKeeping(draft, values) });
-  const keptDraft = useKeptDraft(draft, form);
-  const guard = useLeaveGuard(Boolean(outboxItem) && isTouched, { title: 'Discard your changes?' });
-  const { save, busy, sheet } = useSaveRecord(draft, form, keptDraft);
+  const isIncomplete = useWatch({
+    control,
+    compute: (values) => Boolean(isScan && attempt(() => read(values)).refusal),
+  });
 
-  const scanNext = () => showStep(navigation, 'CardScan', { kind, eventId, ...camera });
-  const retake = () =>
-    navigation.push('CardScan', { kind, eventId, ...camera, retakeId: draft.id });
-  const showSaved = (record) =>
-    outboxItem ? guard.leave() : showRecord(navigation, record, Boolean(before));
-  // With a queue waiting, a card that is set aside leads straight to the next one.
-  const moveOn = () => (camera ? scanNext() : navigation.goBack());
+  const keptDraft = useKeptDraft(draft, form);
+  const scan = useScan(draft, form);
+  const ways = useWaysOut(draft, form, queue);
+  const guard = useLeaveGuard(Boolean(outboxItem) && isTouched, { title: 'Discard your changes?' });
+  const saving = useSaveRecord({ ...draft, kind }, form, keptDraft);
+  const { save, isHeld } = useSaveWhenRead(saving.save, form, scan.isReading);
+  const discard = useDiscard((remove) => keptDraft.finish(remove).then(ways.moveOn));
+  const [isChoosingKind, setChoosingKind] = useState(false);
 
   function finishLater() {
     announceDraft();
-    moveOn();
+    ways.moveOn();
   }
 
-  const [isDiscarding, setDiscarding] = useState(false);
-  const discard = useAction(async () => {
-    await keptDraft.finish(() => device.drafts.remove(draft.id));
-    setDiscarding(false);
-    moveOn();
-  });
-
-  const [wasIncomplete] = useState(() => attempt(() => readForm(draft.values, context)).refusal);
   const { errors } = form.formState;
-  const isStuck = errors.first_name || errors.email || errors.phone || (isScan && wasIncomplete);
+  const isStuck = errors.first_name || errors.email || errors.phone || isIncomplete;
+  const busy = saving.busy || isHeld;
+  const footer = queue ? (
+    <StackBar
+      busy={busy}
+      hasNext={queue.length > 0}
+      onSave={() => save(ways.moveOn)}
+      onSkip={ways.moveOn}
+    />
+  ) : (
+    <SaveBar
+      isScan={isScan}
+      busy={busy}
+      onSave={() => save(outboxItem ? guard.leave : ways.toRecord)}
+      onScanNext={isFresh ? () => save(ways.toCamera) : undefined}
+      onFinishLater={isHeld || (isTouched && isStuck && !scan.isReading) ? finishLater : undefined}
+    />
+  );
+  const kindMenu = {
+    accessibilityHint: 'Switches between lead and contact',
+    onPress: () => setChoosingKind(true),
+  };
+  const toGo = queue?.length > 0 && `${formatCount(queue.length, 'more card')} to check`;
 
   return (
     <Screen
       title={`${isNew ? 'New' : 'Edit'} ${kind}`}
-      subtitle={useEventName(eventId)}
+      subtitle={toGo || (kind === 'lead' ? event?.name : undefined)}
+      menu={isFresh ? kindMenu : undefined}
       actions={
         isTouched && !outboxItem ? (
           <IconButton
             icon="trash-can-outline"
             label={isNew ? 'Discard draft' : 'Discard changes'}
-            onPress={() => setDiscarding(true)}
+            onPress={() => discard.ask(draft)}
           />
         ) : null
       }
-      footer={
-        <SaveBar
-          isScan={isScan}
-          busy={busy}
-          onSave={() => save(showSaved)}
-          onScanNext={isNew && !draft.contactId ? () => save(scanNext) : undefined}
-          onFinishLater={isTouched && isStuck ? finishLater : undefined}
-        />
-      }
+      footer={footer}
     >
-      <OpeningNotice draft={draft} />
-      {isScan ? <ScannedCard image={draft.image} review={draft.review} onRetake={retake} /> : null}
-      {kind === 'lead' ? <InterestField control={control} /> : null}
-      <PersonFields form={form} autoFocus={isNew && !draft.isStored && !draft.contactId} />
+      <Stack gap="sm">
+        <OpeningNotice draft={draft} isDuplicate={isDuplicate} />
+        {isScan ? <ScannedCard form={form} scan={scan} onPicture={ways.forPicture} /> : null}
+        <PersonFields form={form} scan={scan} autoFocus={isFresh && !draft.isStored} />
+        {kind === 'lead' ? <QuickChoices control={control} /> : null}
+        <NotesFields form={form} eventTags={event?.tags} />
+      </Stack>
       <SpareLines form={form} />
-      <NotesFields control={control} />
       {kind === 'lead' ? <LeadFields control={control} context={context} /> : null}
-      <DuplicateSheet {...sheet} />
-      <DiscardSheet
-        visible={isDiscarding}
-        isEdit={!isNew}
-        busy={discard.busy}
-        onConfirm={discard.run}
-        onClose={() => setDiscarding(false)}
+      <OtherPhotos form={form} pictures={scan.pictures} />
+      <OptionSheet
+        visible={isChoosingKind}
+        title="Save as"
+        options={KIND_OPTIONS}
+        value={kind}
+        onSelect={(chosen) => form.setValue('kind', chosen)}
+        onClose={() => setChoosingKind(false)}
       />
+      <DuplicateSheet {...saving.sheet} />
+      {discard.question}
       {guard.question}
     </Screen>
   );

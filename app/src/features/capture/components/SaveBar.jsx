@@ -35,4 +35,19 @@ export function SaveBar({ isScan, busy, onSave, onScanNext, onFinishLater }) {
   );
 }
 
+/** For a card of the stack, which stays there if it is skipped. */
+export function StackBar({ busy, hasNext, onSave, onSkip }) {
+  return (
+    <Row wrap>
+      <Button label="Skip" variant="secondary" onPress={onSkip} />
+      <Button
+        label={hasNext ? 'Save and check next' : 'Save'}
+        busy={busy}
+        style={styles.grow}
+        onPress={onSave}
+      />
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -1,32 +1,29 @@
+import { IDENTITY_FIELDS } from '@lead-capture/core';
+import { placeLine } from '@lead-capture/device';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip, ChipGroup, OptionSheet, Section, Text } from '../../../design-system';
 import { FIELD_LABELS } from '../../../utils/labels';
-import { TEXT_FIELDS } from '../formValues';
-import { withLine } from '../scanDraft';
+import { pick, TEXT_FIELDS } from '../formValues';
+import { changeForm } from '../useScan';
 
 const TITLE = 'Also on the card';
+const PLACES = {
+  ...pick(FIELD_LABELS, TEXT_FIELDS),
+  other_phones: 'Another phone',
+  other_emails: 'Another e-mail',
+};
 
 /** The lines that no field took. A value that one of them replaces becomes a chip in its turn. */
 export function SpareLines({ form }) {
   const review = useWatch({ control: form.control, name: 'review' });
   const [line, setLine] = useState(null);
-  const valueLostFrom = (name) => (name === 'notes' ? '' : form.getValues(name).trim());
+  const valueLostFrom = (name) =>
+    IDENTITY_FIELDS.includes(name) ? form.getValues(name).trim() : '';
 
-  function putIn(name) {
-    const others = review.spareLines.filter((other) => other !== line);
-    form.setValue('review', {
-      ...review,
-      unreviewed: review.unreviewed.filter((other) => other !== name),
-      spareLines: [...new Set([...others, valueLostFrom(name)])].filter(Boolean),
-    });
-    form.setValue(name, name === 'notes' ? withLine(form.getValues('notes'), line) : line);
-    if (form.formState.isSubmitted) form.trigger();
-  }
-
-  const options = TEXT_FIELDS.map((name) => ({
+  const options = Object.entries(PLACES).map(([name, label]) => ({
     value: name,
-    label: FIELD_LABELS[name],
+    label,
     description: valueLostFrom(name) && `Replaces ${valueLostFrom(name)}`,
   }));
 
@@ -49,7 +46,8 @@ export function SpareLines({ form }) {
         title="Put it in a field"
         subtitle={line}
         options={options}
-        onSelect={putIn}
+        searchable={false}
+        onSelect={(name) => changeForm(form, (draft) => placeLine(draft, line, name))}
         onClose={() => setLine(null)}
       />
     </>

@@ -1,41 +1,66 @@
-import { Image, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { useCardSource } from '../../../components/CardThumbnail';
+import { StyleSheet, View } from 'react-native';
 import { Icon, radius, Row, space, Text, useTheme } from '../../../design-system';
+import { formatCount } from '../../../utils/format';
 
-function guidance({ isReading, isReady, seesText }) {
-  if (isReading) return 'Reading the card…';
-  if (!isReady) return 'Starting the camera…';
-  return seesText ? 'Text in view. Take the photo.' : 'Fit the card or badge in the frame';
+const CAMERA_WORDS = {
+  starting: 'Starting the camera…',
+  interrupted: 'A call or another app has the camera',
+};
+
+function Caption({ style, children }) {
+  const { colors } = useTheme();
+  return (
+    <Row role="status" style={[styles.caption, { backgroundColor: colors.viewfinder }, style]}>
+      {children}
+    </Row>
+  );
+}
+
+const Words = (props) => (
+  <Text
+    variant="label"
+    color="onFill"
+    maxFontSizeMultiplier={1.3}
+    style={styles.words}
+    {...props}
+  />
+);
+
+function StackCount({ stack }) {
+  const unread = stack.filter(({ pictures }) => pictures.some(({ reading }) => !reading)).length;
+  return (
+    <Caption style={styles.count}>
+      <Words variant="heading">{formatCount(stack.length, 'card')}</Words>
+      <Words>{unread > 0 ? `${unread} to read` : 'all read'}</Words>
+    </Caption>
+  );
 }
 
 /** The outline and the live guidance over the camera, which is `children`. */
-export function Viewfinder({ photo, children, ...state }) {
+export function Viewfinder({ cameraState, seesText, isTaking, stack, children }) {
   const { colors, tones } = useTheme();
-  const source = useCardSource(photo);
-  const isGood = state.seesText && !state.isReading;
+  const aim = seesText ? 'Text in view. Take the photo.' : 'Fit the card or badge in the frame';
+  // The dark edge and the dimmed surround show on a pale card and table, where white would not.
+  const edge = { borderColor: colors.viewfinder, boxShadow: `0 0 0 1000px ${colors.surround}` };
+  const line = {
+    borderColor: seesText ? tones.success.chart : colors.onFill,
+    backgroundColor: isTaking ? colors.surround : undefined,
+  };
   return (
     <View style={[styles.finder, { backgroundColor: colors.viewfinder }]}>
       <View style={styles.picture}>
         {children}
-        {source ? <Image aria-hidden source={source} style={StyleSheet.absoluteFill} /> : null}
-        <View
-          style={[styles.outline, { borderColor: isGood ? tones.success.chart : colors.onFill }]}
-        />
+        <View style={[styles.edge, edge]}>
+          <View style={[styles.outline, line]}>
+            <View style={[styles.inside, { borderColor: colors.viewfinder }]} />
+          </View>
+        </View>
+        <Caption style={styles.guidance}>
+          {seesText ? <Icon name="check-circle" size={16} color="onFill" /> : null}
+          <Words aria-live="polite">{CAMERA_WORDS[cameraState] ?? aim}</Words>
+        </Caption>
+        {stack.length > 0 ? <StackCount stack={stack} /> : null}
       </View>
-      <Row role="status" style={[styles.guidance, { backgroundColor: colors.viewfinder }]}>
-        {state.isReading ? <ActivityIndicator aria-hidden size={16} color={colors.onFill} /> : null}
-        {isGood ? <Icon name="check-circle" size={16} color="onFill" /> : null}
-        <Text
-          aria-live="polite"
-          variant="label"
-          color="onFill"
-          maxFontSizeMultiplier={1.3}
-          style={styles.words}
-        >
-          {guidance(state)}
-        </Text>
-      </Row>
     </View>
   );
 }
@@ -51,22 +76,25 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  outline: {
+  edge: {
     width: '88%',
     maxHeight: '88%',
     aspectRatio: 85 / 55,
-    borderWidth: 3,
+    borderWidth: 1,
     borderRadius: radius.lg,
     pointerEvents: 'none',
   },
-  guidance: {
+  outline: { flex: 1, borderWidth: 3, borderRadius: radius.lg - 1 },
+  inside: { flex: 1, borderWidth: 1, borderRadius: radius.md },
+  caption: {
     position: 'absolute',
-    top: space.lg,
     maxWidth: '88%',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.xl,
     pointerEvents: 'none',
   },
+  guidance: { top: space.md },
+  count: { bottom: space.md, alignItems: 'baseline', paddingHorizontal: space.lg },
   words: { flexShrink: 1 },
 });

@@ -1,23 +1,12 @@
 import { useState } from 'react';
-import { Button, Card, MenuRow, RadioMark, Screen, Stack } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { Button, Card, MenuRow, RadioMark, Row, Screen, Stack } from '../../../design-system';
 import { useDeviceQuery, useEvents } from '../../../hooks/device';
 import { useToday } from '../../../hooks/useToday';
 import { DraftsNotice } from '../components/DraftsNotice';
 import { EventField } from '../components/EventField';
 import { activeEventId } from '../drafts';
-
-const KIND_CHOICES = {
-  lead: {
-    icon: 'account-star-outline',
-    title: 'Lead',
-    subtitle: 'An opportunity to follow up until it is won or lost',
-  },
-  contact: {
-    icon: 'card-account-details-outline',
-    title: 'Contact',
-    subtitle: 'A lasting relationship, outside the pipeline',
-  },
-};
+import { KIND_CHOICES } from '../kinds';
 
 function KindChoice({ kind, isChosen, onPress }) {
   return (
@@ -41,17 +30,26 @@ export function CaptureScreen({ navigation, route }) {
   const [pickedId, setPickedId] = useState();
   // Left undefined, the event is looked for again at the first card, when a sync may have brought it.
   const eventId = pickedId === undefined ? (activeId ?? undefined) : pickedId;
-  const start = (screen) =>
-    navigation.navigate(screen, { kind, eventId: kind === 'lead' ? eventId : null });
+  const start = (screen, params) => navigation.navigate(screen, { kind, eventId, ...params });
 
   const footer = (
     <>
-      <Button
-        variant="secondary"
-        icon="keyboard-outline"
-        label="Manual entry"
-        onPress={() => start('RecordForm')}
-      />
+      <Row wrap>
+        <Button
+          variant="secondary"
+          icon="keyboard-outline"
+          label="Manual entry"
+          style={styles.grow}
+          onPress={() => start('RecordForm')}
+        />
+        <Button
+          variant="secondary"
+          icon="cards-outline"
+          label="Scan a stack"
+          style={styles.grow}
+          onPress={() => start('CardScan', { isStack: true })}
+        />
+      </Row>
       <Button icon="line-scan" label="Scan card" onPress={() => start('CardScan')} />
     </>
   );
@@ -79,3 +77,5 @@ export function CaptureScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -3,84 +3,105 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Screen } from '../../../design-system';
 import { CardCamera, useCameraAccess } from '../../../native/camera';
+import { useErrandEnd } from '../cameraRoutes';
 import { NoCamera } from '../components/NoCamera';
 import { ShutterBar } from '../components/ShutterBar';
+import { StandStatus } from '../components/StandStatus';
 import { Viewfinder } from '../components/Viewfinder';
 import { captionOf, useDrafts, useEventName } from '../hooks';
-import { showStep } from '../routes';
-import { useCardScan } from '../useCardScan';
+import { useShutter } from '../useShutter';
 
-/** `torch` comes back from the form, so that a dim hall costs no extra tap for each card. */
+function titleOf(errand, isStack) {
+  if (!errand) return isStack ? 'Scan a stack' : 'Scan card';
+  return errand.isRetake ? 'Retake photo' : 'Scan the back';
+}
+
+/** With an `errand` it takes one more picture for a draft, and goes back to its form. */
 export function CardScanScreen({ navigation, route: { params } }) {
-  const { kind, eventId, retakeId, torch = false } = params;
+  const { kind, eventId, errand } = params;
+  const isStack = Boolean(params.isStack) && !errand;
   const access = useCameraAccess();
   const isFocused = useIsFocused();
-  const draftCount = useDrafts().data?.length ?? 0;
+  const drafts = useDrafts().data ?? [];
+  const eventName = useEventName(eventId);
   const camera = useRef(null);
   const [cameraState, setCameraState] = useState('starting');
+  const [hasFailed, setFailed] = useState(false);
   const [hasTorch, setHasTorch] = useState(false);
+  const [torch, setTorch] = useState(false);
   const [seesText, setSeesText] = useState(false);
-  const scan = useCardScan(camera, params, (draftId) =>
-    showStep(navigation, 'RecordForm', { draftId, camera: { torch } }),
-  );
+
+  const endErrand = useErrandEnd(errand);
+  const openForm = (formParams) =>
+    errand ? endErrand() : navigation.push('RecordForm', formParams);
+  const enterByHand = () => openForm({ kind, eventId });
+  const shutter = useShutter(camera, { ...params, isStack }, (draftId) => openForm({ draftId }));
 
   const header = {
-    title: retakeId ? 'Retake photo' : 'Scan card',
-    subtitle: captionOf(kind, useEventName(eventId)),
+    title: titleOf(errand, isStack),
+    subtitle: errand ? undefined : captionOf(kind, kind === 'lead' && eventName),
   };
-  const enterByHand = () =>
-    retakeId
-      ? navigation.goBack()
-      : showStep(navigation, 'RecordForm', { kind, eventId, camera: { torch } });
 
-  const hasFailed = cameraState === 'failed' && !scan.busy;
   if (hasFailed || ['denied', 'unavailable'].includes(access.status)) {
     return (
       <Screen scroll={false} {...header}>
         <NoCamera
           problem={hasFailed ? 'failed' : access.status}
-          onRemedy={hasFailed ? () => setCameraState('starting') : access.openSettings}
+          onRemedy={hasFailed ? () => setFailed(false) : access.openSettings}
           onManual={enterByHand}
         />
       </Screen>
     );
   }
 
-  const isReady = cameraState === 'ready';
-  const isReading = scan.busy || Boolean(scan.photo);
-  const drafts = (
+  const stack = drafts.filter(({ isStacked }) => isStacked);
+  const draftCount = drafts.length - (isStack ? stack.length : 0);
+  const draftsButton = (
     <IconButton
       icon="file-edit-outline"
       label="Drafts"
       count={draftCount}
+      disabled={shutter.busy}
       onPress={() => navigation.navigate('Drafts')}
     />
   );
+  const flow = {
+    isStack,
+    stackCount: stack.length,
+    onMode: (mode) => navigation.setParams({ isStack: mode }),
+    onManual: enterByHand,
+    onReview: () => navigation.navigate('Stack'),
+  };
   return (
     <Screen
       scroll={false}
       {...header}
-      actions={draftCount > 0 && !retakeId && !isReading ? drafts : null}
+      actions={draftCount > 0 && !errand ? draftsButton : null}
+      banner={errand ? null : <StandStatus />}
       footer={
         <ShutterBar
-          canTake={isReady && !isReading}
-          onTake={scan.take}
-          onManual={retakeId ? undefined : enterByHand}
-          torch={hasTorch && { isOn: torch, toggle: () => navigation.setParams({ torch: !torch }) }}
+          isReady={cameraState === 'ready'}
+          shutter={shutter}
+          flow={errand ? null : flow}
+          torch={hasTorch && { isOn: torch, toggle: () => setTorch(!torch) }}
         />
       }
     >
-      <Viewfinder photo={scan.photo} {...{ isReady, isReading, seesText }}>
+      <Viewfinder
+        stack={isStack ? stack : []}
+        isTaking={shutter.busy}
+        {...{ cameraState, seesText }}
+      >
         {access.status === 'granted' ? (
           <CardCamera
             ref={camera}
             style={StyleSheet.absoluteFill}
-            active={isFocused && !scan.photo}
+            active={isFocused}
             torch={torch}
             onTorchAvailable={setHasTorch}
             onTextInView={setSeesText}
-            onReady={() => setCameraState('ready')}
-            onError={() => setCameraState('failed')}
+            onState={setCameraState}
+            onError={() => setFailed(true)}
           />
         ) : null}
       </Viewfinder>

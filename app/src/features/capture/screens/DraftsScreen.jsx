@@ -1,12 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, MenuRow, QueryView, Row, Screen } from '../../../design-system';
-import { useDevice } from '../../../hooks/device';
-import { useAction } from '../../../hooks/useAction';
-import { formatAgo } from '../../../utils/format';
-import { DiscardSheet } from '../components/DiscardSheet';
+import { formatAgo, formatCount } from '../../../utils/format';
 import { draftTitle } from '../drafts';
 import { captionOf, useDrafts } from '../hooks';
+import { useDiscard } from '../useDiscard';
 
 const EMPTY = {
   icon: 'check-all',
@@ -14,6 +11,8 @@ const EMPTY = {
   title: 'No drafts to finish',
   message: 'A card or form that you leave unsaved waits here.',
 };
+
+const isStacked = (draft) => draft.isStacked;
 
 function DraftRow({ draft, onOpen, onDiscard }) {
   const title = draftTitle(draft);
@@ -39,41 +38,40 @@ function DraftRow({ draft, onOpen, onDiscard }) {
 }
 
 export function DraftsScreen({ navigation }) {
-  const device = useDevice();
-  const [unwanted, setUnwanted] = useState(null);
-  const discard = useAction(async () => {
-    await device.drafts.remove(unwanted.id);
-    setUnwanted(null);
-  });
+  const { ask, question } = useDiscard();
 
   return (
     <Screen title="Drafts" subtitle="Only on this phone until you save them">
       <QueryView query={useDrafts()} empty={EMPTY}>
         {(drafts) => (
           <Card divided>
-            {drafts.map((draft) => (
-              <DraftRow
-                key={draft.id}
-                draft={draft}
-                onOpen={() =>
-                  navigation.push('RecordForm', {
-                    draftId: draft.id,
-                    isLastDraft: drafts.length === 1,
-                  })
-                }
-                onDiscard={() => setUnwanted(draft)}
+            {drafts.some(isStacked) ? (
+              <MenuRow
+                icon="cards-outline"
+                title="Stack"
+                subtitle={`${formatCount(drafts.filter(isStacked).length, 'card')} to review`}
+                onPress={() => navigation.navigate('Stack')}
               />
-            ))}
+            ) : null}
+            {drafts
+              .filter((draft) => !isStacked(draft))
+              .map((draft) => (
+                <DraftRow
+                  key={draft.id}
+                  draft={draft}
+                  onOpen={() =>
+                    navigation.push('RecordForm', {
+                      draftId: draft.id,
+                      isLastDraft: drafts.length === 1,
+                    })
+                  }
+                  onDiscard={() => ask(draft)}
+                />
+              ))}
           </Card>
         )}
       </QueryView>
-      <DiscardSheet
-        visible={Boolean(unwanted)}
-        isEdit={Boolean(unwanted?.editOf)}
-        busy={discard.busy}
-        onConfirm={discard.run}
-        onClose={() => setUnwanted(null)}
-      />
+      {question}
     </Screen>
   );
 }

@@ -40,7 +40,8 @@ export function RecordFormScreen({ route: { key, params } }) {
   // Nothing refreshes this key, so a sync cannot change the form under the user.
   const query = useDeviceQuery(['form', key], (device) => openDraft(device, params), { gcTime: 0 });
   const draft = query.data;
-  if (draft && !draft.isOrphan) return <RecordForm draft={draft} camera={params.camera} />;
+  if (draft && !draft.isOrphan)
+    return <RecordForm draft={draft} queue={params.queue} isDuplicate={params.isDuplicate} />;
   return (
     <Screen title={query.isPending ? 'Opening…' : 'Draft'}>
       <QueryView query={query} empty={GONE} skeletons={2}>

@@ -1,0 +1,85 @@
+import { fullName } from '@lead-capture/core';
+import { fieldsToCheck, keptPicture } from '@lead-capture/device';
+import { StyleSheet } from 'react-native';
+import { Card, IconButton, Pill, Row, space, Stack, Text, Touchable } from '../../../design-system';
+import { FIELD_LABELS } from '../../../utils/labels';
+import { draftTitle, gapIn } from '../drafts';
+import { DraftPicture } from './DraftPicture';
+
+const checkWords = (names) =>
+  names.length === 1 ? `Check: ${FIELD_LABELS[names[0]]}` : `Check ${names.length} fields`;
+
+function verdictOf({ state, draft, missing, isInStack }) {
+  const warning = (label) => ({ tone: 'warning', icon: 'alert', label });
+  if (state === 'clean') return { tone: 'success', icon: 'check', label: 'Ready' };
+  if (state === 'unread') return { icon: 'timer-sand', label: 'Not read yet' };
+  if (state === 'doubtful') return warning(checkWords(fieldsToCheck(draft)));
+  if (state === 'duplicate')
+    return warning(isInStack ? 'Twice in the stack' : 'Possible duplicate');
+  return warning(gapIn(draft.values) ?? checkWords(missing));
+}
+
+/** A card's picture beside its fields, so that the eye can compare them without opening it. */
+export function StackCard({ card, onOpen, onDiscard }) {
+  const { draft } = card;
+  const { values } = draft;
+  const title = draftTitle(draft);
+  const lines = [
+    [values.job_title, values.company].filter(Boolean).join(' · '),
+    ...[values.email, ...values.other_emails, values.phone, ...values.other_phones],
+    values.website,
+  ].filter(Boolean);
+
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <Row gap="md" style={styles.top}>
+        <DraftPicture
+          picture={keptPicture(draft.pictures, draft.review, 'front')}
+          style={styles.picture}
+        />
+        <Touchable onPress={onOpen} style={styles.fields}>
+          <Stack gap="xxs">
+            <Text variant="strong">{fullName(values) || 'Scanned card'}</Text>
+            {lines.map((line, index) => (
+              <Text key={index} variant="caption" color="muted">
+                {line}
+              </Text>
+            ))}
+          </Stack>
+        </Touchable>
+      </Row>
+      <Row gap="xxs" style={styles.verdict}>
+        <Row style={styles.grow}>
+          <Pill {...verdictOf(card)} />
+        </Row>
+        <IconButton
+          variant="plain"
+          icon="pencil-outline"
+          label={`Open ${title}`}
+          onPress={onOpen}
+        />
+        <IconButton
+          variant="plain"
+          icon="trash-can-outline"
+          label={`Discard ${title}`}
+          onPress={onDiscard}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    padding: space.md,
+    paddingBottom: 0,
+    gap: 0,
+  },
+  top: { alignItems: 'flex-start' },
+  picture: { width: '36%' },
+  fields: { flex: 1, alignSelf: 'stretch' },
+  grow: { flex: 1 },
+  verdict: { marginRight: -space.sm },
+});

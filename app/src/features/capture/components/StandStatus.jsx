@@ -1,0 +1,34 @@
+import { Pill, Row } from '../../../design-system';
+import { useDeviceQuery, useSyncStatus } from '../../../hooks/device';
+import { useToday } from '../../../hooks/useToday';
+import { useReaderStatus } from '../../../native/scan';
+import { formatNumber } from '../../../utils/format';
+
+function connectionWords({ signedOut, online, pending }) {
+  if (online && !signedOut) return null;
+  const state = signedOut ? 'Signed out' : 'Offline';
+  return pending > 0 ? `${state} · ${formatNumber(pending)} safe on this phone` : state;
+}
+
+/** What someone at the camera wants to know without leaving it. */
+export function StandStatus() {
+  const status = useSyncStatus();
+  const isReaderReady = useReaderStatus((reader) => reader.isReady);
+  const { data: saved = 0 } = useDeviceQuery(['records', 'saved', useToday()], (device) =>
+    device.captures.savedToday(),
+  );
+  const connection = status && connectionWords(status);
+  return (
+    <Row wrap gap="xs" role="status">
+      <Pill
+        icon="check"
+        tone={saved > 0 ? 'success' : 'neutral'}
+        label={`${formatNumber(saved)} saved today`}
+      />
+      {connection ? <Pill tone="warning" icon="cloud-off-outline" label={connection} /> : null}
+      {isReaderReady ? null : (
+        <Pill tone="info" icon="timer-sand" label="Photos are kept, and read later" />
+      )}
+    </Row>
+  );
+}

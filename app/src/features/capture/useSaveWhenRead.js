@@ -1,0 +1,21 @@
+import { fieldsToCheck } from '@lead-capture/device';
+import { useEffect, useState } from 'react';
+import { showToast } from '../../design-system';
+import { asDraft } from './useScan';
+
+/** Holds a Save that is tapped before the card is read. It goes ahead unless the reading has doubts. */
+export function useSaveWhenRead(save, form, isReading) {
+  const [held, setHeld] = useState(null);
+
+  useEffect(() => {
+    if (!held || isReading) return;
+    setHeld(null);
+    if (fieldsToCheck(asDraft(form.getValues())).length === 0) save(held.onSaved);
+    else showToast('Not saved yet. Check what is marked first.', { type: 'info' });
+  }, [held, isReading, form, save]);
+
+  return {
+    save: (onSaved) => (isReading ? setHeld({ onSaved }) : save(onSaved)),
+    isHeld: Boolean(held),
+  };
+}

@@ -1,0 +1,102 @@
+// A day at the stand, and its evening: what happens to the camera, and how many taps it takes.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { phone } from '../phone';
+import { killApp, openedDevice, startApp, tap } from './startApp';
+
+const FIRST_NAMES = 'Anna Ben Clara David Emma Felix Greta Henry Irene James'.split(' ');
+const LAST_NAMES = 'Archer Brandt Costa Dubois Eriksen'.split(' ');
+
+function visitor(number) {
+  const name = [FIRST_NAMES[number % 10], LAST_NAMES[Math.floor(number / 10)]];
+  const email = `${name.join('.').toLowerCase()}@brightkeel.example`;
+  return { email, lines: [name.join(' '), 'Brightkeel Ltd', email] };
+}
+
+const visitors = (count) => Array.from({ length: count }, (_, number) => visitor(number));
+const emailsOf = (people) => people.map(({ email }) => email).sort();
+const leads = () => openedDevice().people.list({ kind: 'lead' }, { limit: 100 });
+
+// Queries by role walk the whole tree, which is too slow for so many cards.
+async function press(label) {
+  const control = await screen.findByLabelText(label, {}, { interval: 5 });
+  await act(async () => void fireEvent.press(control));
+}
+
+async function photograph({ lines }) {
+  phone.showCard(lines);
+  await screen.findByText('Fit the card or badge in the frame', {}, { interval: 5 });
+  await press('Take photo');
+}
+
+afterEach(async () => {
+  expect(phone.crashes).toEqual([]);
+  await killApp();
+});
+
+// The flow is the same on both, and one long run is enough.
+const DAY = Platform.OS === 'android' ? 50 : 3;
+
+test(`one camera serves ${DAY} cards, and a retake from Drafts`, async () => {
+  const [late, ...queue] = visitors(DAY);
+  await startApp();
+  await tap('Capture', 'tab');
+  await tap('Scan card');
+  await photograph({ lines: late.lines.slice(0, 2) });
+  await tap('Finish later');
+  for (const next of queue) {
+    await photograph(next);
+    await press('Save and scan next');
+  }
+
+  await tap('Drafts, 1');
+  await tap(/^Anna Archer/);
+  await tap('Retake');
+  await photograph(late);
+  await screen.findByDisplayValue(late.email);
+  await tap('Save and scan next');
+  await screen.findByText(`${DAY} saved today`);
+  await photograph({ lines: [] });
+  await screen.findByText(/No details could be read/);
+
+  expect(emailsOf(await leads())).toEqual(emailsOf([late, ...queue]));
+  expect(phone.workletRuntimes).toBe(1);
+});
+
+test('a stack of 30 takes 34 taps', async () => {
+  const pile = visitors(30);
+  await startApp();
+  await tap('Capture', 'tab');
+  await tap('Scan a stack');
+  for (const card of pile) await photograph(card);
+  await screen.findByText('30 cards');
+  await tap('Review');
+  await tap('Save 30 ready cards');
+  await screen.findByText('The stack is done');
+  expect(emailsOf(await leads())).toEqual(emailsOf(pile));
+});
+
+test('a stack that is killed while it is saved loses and doubles nothing', async () => {
+  const pile = visitors(6);
+  await startApp();
+  await tap('Capture', 'tab');
+  await tap('Scan a stack');
+  for (const card of pile) await photograph(card);
+  await tap('Review');
+  const { people } = openedDevice();
+  const { create } = people;
+  const dying = new Promise((resolve) => {
+    let saves = 0;
+    people.create = (...args) => (++saves <= 2 ? create(...args) : new Promise(() => resolve()));
+  });
+  await tap('Save 6 ready cards');
+  await dying;
+  await killApp();
+
+  await startApp();
+  await tap(/4 drafts to finish/);
+  await tap(/^Stack/);
+  await tap('Save 4 ready cards');
+  await screen.findByText('The stack is done');
+  expect(emailsOf(await leads())).toEqual(emailsOf(pile));
+});
