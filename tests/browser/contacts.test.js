@@ -27,7 +27,7 @@ async function start(t) {
   return { phone: await otherPhone(t, team.organiser), page: await app.open(t, team.organiser) };
 }
 
-const linkedLead = (page) => screen(page).getByRole('button', { name: /^Lead of/ });
+const linkedLead = (page) => screen(page).getByRole('button', { name: /^No event · Won/ });
 
 describe('contacts', { skip: chromiumSkip }, () => {
   test('have their own list, with search and tags, and no lead fields anywhere', async (t) => {
@@ -98,7 +98,9 @@ describe('contacts', { skip: chromiumSkip }, () => {
       .click();
     await screen(page).getByRole('heading', { name: 'Contact', exact: true }).waitFor();
     await text(page, 'Ready to sign').waitFor();
-    await linkedLead(page).getByText('€3,000.00 · Converted to this contact').click();
+    await linkedLead(page)
+      .getByText(/^€3,000.00 · Captured .* · Converted to this contact/)
+      .click();
     await statusPill(page, 'Won').waitFor();
   });
 

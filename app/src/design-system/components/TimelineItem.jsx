@@ -5,7 +5,8 @@ import { Card } from './Card';
 import { IconTile } from './Icon';
 import { Text } from './Text';
 
-export function TimelineItem({ icon, tone, title, text, meta, last, children }) {
+/** `action` is an icon button for the card's corner. */
+export function TimelineItem({ icon, tone, title, text, meta, last, action, children }) {
   const { colors } = useTheme();
   return (
     <View style={styles.item}>
@@ -14,12 +15,15 @@ export function TimelineItem({ icon, tone, title, text, meta, last, children }) 
         {last ? null : <View style={[styles.line, { backgroundColor: colors.border }]} />}
       </View>
       <Card style={[styles.card, !last && styles.spaced]}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" style={action && styles.beside}>
+          {title}
+        </Text>
         {text ? <Text selectable>{text}</Text> : null}
         {children}
         <Text variant="caption" color="muted">
           {meta}
         </Text>
+        {action ? <View style={styles.action}>{action}</View> : null}
       </Card>
     </View>
   );
@@ -30,5 +34,7 @@ const styles = StyleSheet.create({
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2 },
   card: { flex: 1, padding: space.md, gap: space.xs },
+  beside: { paddingRight: space.xxxl },
+  action: { position: 'absolute', top: 0, right: 0 },
   spaced: { marginBottom: space.md },
 });

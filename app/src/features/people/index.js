@@ -1,3 +1,4 @@
+import { EditFollowUpScreen } from './screens/EditFollowUpScreen';
 import { LogFollowUpScreen } from './screens/LogFollowUpScreen';
 import { PersonDetailScreen } from './screens/PersonDetailScreen';
 import { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';
@@ -8,5 +9,6 @@ export { useReopenFollowUp } from './unsavedFollowUp';
 export const peopleScreens = {
   PersonDetail: PersonDetailScreen,
   LogFollowUp: LogFollowUpScreen,
+  EditFollowUp: EditFollowUpScreen,
   RecentlyDeleted: RecentlyDeletedScreen,
 };

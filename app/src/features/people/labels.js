@@ -1,4 +1,4 @@
-import { assignableMembers, isOpen, isOverdue } from '@lead-capture/core';
+import { assignableMembers, fullName, isOpen, isOverdue } from '@lead-capture/core';
 import { formatDay } from '../../utils/format';
 import { memberOptions } from '../../utils/labels';
 
@@ -26,5 +26,8 @@ export const assigneeOptions = ({ me, members }) => [
   { value: null, label: 'Unassigned' },
 ];
 
-/** Follows "Lead" or "3 leads" in a toast. */
-export const assignmentNews = (assignee) => (assignee ? `assigned to ${assignee}` : 'unassigned');
+/** The toast for a contact that was made from a lead, which may be a colleague's. */
+export function newContactNews(contact, { me, nameOf }) {
+  const owner = contact.owner_id === me.id ? undefined : nameOf(contact.owner_id);
+  return `${fullName(contact)} is now a contact${owner ? ` of ${owner}` : ''}`;
+}

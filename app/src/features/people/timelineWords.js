@@ -88,6 +88,7 @@ function followUpWords(followUp, person) {
     tone,
     title: followUp.isOfLead ? `${label} about a lead` : label,
     text: followUp.outcome,
+    followUp,
     next: showsNext ? `Next follow-up: ${formatDay(followUp.next_date)}` : null,
   };
 }

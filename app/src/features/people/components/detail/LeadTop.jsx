@@ -1,14 +1,17 @@
-import { allowedMoves, canManage, isClosed, isOpen } from '@lead-capture/core';
+import { allowedMoves, canConvert, canManage, canRefile, isClosed } from '@lead-capture/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { OptionSheet, Pill, showToast } from '../../../../design-system';
 import { useDevice, usePerson, useTeam } from '../../../../hooks/device';
 import { useAction } from '../../../../hooks/useAction';
 import { successFeedback } from '../../../../native/haptics';
 import { capitalised } from '../../../../utils/labels';
-import { assigneeOptions, assignmentNews } from '../../labels';
+import { assigneeOptions } from '../../labels';
 import { STATUS_ICONS } from '../../timelineWords';
+import { useAssignment } from '../../useAssignment';
 import { InterestPill } from '../InterestPill';
 import { Hero } from './Hero';
+import { NotALeadSheet } from './NotALeadSheet';
 import { ToContactSheet } from './ToContactSheet';
 import { WonSheet } from './WonSheet';
 
@@ -17,6 +20,14 @@ const MOVES = {
   won: { label: 'Won', description: 'Asks for the deal value' },
   lost: { label: 'Lost', description: 'Only a manager can reopen it' },
   contacted: { label: 'Reopen', description: 'Back to Contacted, with no deal value' },
+};
+
+const NOT_A_LEAD = {
+  value: 'refile',
+  icon: 'account-switch-outline',
+  tone: 'neutral',
+  label: 'Not a lead',
+  description: 'Keep only as a contact, with no win',
 };
 
 const moveOption = (status) => ({
@@ -28,6 +39,7 @@ const moveOption = (status) => ({
 
 /** A lead's hero, with the sheets behind its actions. Only what this user may do is offered. */
 export function LeadTop({ person: lead, onReachOut }) {
+  const navigation = useNavigation();
   const team = useTeam();
   const device = useDevice();
   const contact = usePerson(lead.contact_id).data;
@@ -35,26 +47,20 @@ export function LeadTop({ person: lead, onReachOut }) {
   const opens = (name) => () => setSheet(name);
   const sheetProps = (name) => ({ visible: sheet === name, onClose: opens(null) });
 
-  const change = useAction(async (values, news) => {
-    await device.people.update(lead, values);
+  const move = useAction(async (status) => {
+    if (status === 'won' || status === NOT_A_LEAD.value) return setSheet(status);
+    await device.people.update(lead, { status });
     successFeedback();
-    showToast(`Lead ${news}`);
+    return showToast(`Lead ${isClosed(lead) ? 'reopened' : `marked ${status}`}`);
   });
-
-  function move(status) {
-    if (status === 'won') setSheet('won');
-    else change.run({ status }, isClosed(lead) ? 'reopened' : `marked ${status}`);
-  }
-
-  function assign(assignee_id) {
-    if (assignee_id !== lead.assignee_id)
-      change.run({ assignee_id }, assignmentNews(team.nameOf(assignee_id)));
-  }
+  const assignment = useAssignment([lead.id], {
+    nameFor: (count) => (count === 1 ? 'Lead' : 'No lead'),
+    onDone: ({ lostSight }) => lostSight && navigation.goBack(),
+  });
 
   const moves = allowedMoves(lead, team.me);
   const canMove = moves.length > 0;
-  // A lead that was only saved against a contact can still be won by converting it.
-  const canConvert = !lead.contact_id || (!lead.converted_at && (isOpen(lead) || !contact));
+  const mayRefile = canRefile(lead) && !contact;
   const actions = [
     canMove && { icon: 'flag-outline', label: 'Change status', onPress: opens('status') },
     canManage(team.me) && {
@@ -62,7 +68,7 @@ export function LeadTop({ person: lead, onReachOut }) {
       label: 'Reassign',
       onPress: opens('assign'),
     },
-    canConvert && {
+    canConvert(lead, contact) && {
       icon: 'account-convert-outline',
       label: 'Convert to Contact',
       onPress: opens('convert'),
@@ -84,18 +90,25 @@ export function LeadTop({ person: lead, onReachOut }) {
       <OptionSheet
         {...sheetProps('status')}
         title="Change status"
-        options={moves.map(moveOption)}
-        onSelect={move}
+        options={[...moves.map(moveOption), ...(mayRefile ? [NOT_A_LEAD] : [])]}
+        onSelect={move.run}
       />
       <OptionSheet
         {...sheetProps('assign')}
         title="Assign to"
         options={assigneeOptions(team)}
         value={lead.assignee_id}
-        onSelect={assign}
+        onSelect={(id) => id !== lead.assignee_id && assignment.run(id)}
       />
       <WonSheet {...sheetProps('won')} lead={lead} />
-      <ToContactSheet {...sheetProps('convert')} lead={lead} contact={contact} />
+      <ToContactSheet
+        {...sheetProps('convert')}
+        lead={lead}
+        contact={contact}
+        onRefile={mayRefile ? opens('refile') : undefined}
+      />
+      <NotALeadSheet {...sheetProps('refile')} lead={lead} />
+      {assignment.question}
     </>
   );
 }

@@ -1,28 +1,35 @@
+import { isClosed } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
-import { Card, MenuRow, Pill, QueryView, Section, Text } from '../../../../design-system';
-import { useEventOf } from '../../../../hooks/device';
+import { Card, MenuRow, QueryView, Section, Text } from '../../../../design-system';
+import { useEvents } from '../../../../hooks/device';
 import { formatDay, formatMoney } from '../../../../utils/format';
-import { capitalised } from '../../../../utils/labels';
+import { capitalised, eventLabel } from '../../../../utils/labels';
 import { useLinkedLeads } from '../../hooks';
 import { joined } from '../../labels';
+import { STATUS_ICONS } from '../../timelineWords';
 
 export function LinkedLeads({ contact }) {
   const navigation = useNavigation();
-  const eventOf = useEventOf();
+  const events = useEvents().data ?? [];
 
-  const rowOf = (lead) => (
-    <MenuRow
-      key={lead.id}
-      title={`Lead of ${formatDay(lead.created_at)}`}
-      subtitle={joined([
-        eventOf(lead.event_id)?.name,
-        lead.deal_value_cents !== null && formatMoney(lead.deal_value_cents, lead.deal_currency),
-        lead.id === contact.converted_from && 'Converted to this contact',
-      ])}
-      trailing={<Pill label={capitalised(lead.status)} tone={lead.status} />}
-      onPress={() => navigation.push('PersonDetail', { id: lead.id })}
-    />
-  );
+  function rowOf(lead) {
+    const event = events.find(({ id }) => id === lead.event_id);
+    const outcome = capitalised(lead.status);
+    return (
+      <MenuRow
+        key={lead.id}
+        icon={isClosed(lead) ? STATUS_ICONS[lead.status] : 'account-star-outline'}
+        tone={lead.status}
+        title={joined([event ? eventLabel(event, events) : 'No event', outcome])}
+        subtitle={joined([
+          lead.deal_value_cents !== null && formatMoney(lead.deal_value_cents, lead.deal_currency),
+          `Captured ${formatDay(lead.created_at)}`,
+          lead.id === contact.converted_from && 'Converted to this contact',
+        ])}
+        onPress={() => navigation.push('PersonDetail', { id: lead.id })}
+      />
+    );
+  }
 
   return (
     <Section title="Linked leads">

@@ -1,11 +1,13 @@
 import { fullName, isOpen } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Card, DetailRow, Section } from '../../../../design-system';
 import { useEventOf, usePerson, useTeam } from '../../../../hooks/device';
 import { useToday } from '../../../../hooks/useToday';
 import { formatMoney } from '../../../../utils/format';
 import { FIELD_LABELS } from '../../../../utils/labels';
 import { nextStep } from '../../labels';
+import { NextDateSheet } from './NextDateSheet';
 
 /** What only a lead has. */
 export function PipelineFields({ lead }) {
@@ -14,6 +16,7 @@ export function PipelineFields({ lead }) {
   const event = useEventOf()(lead.event_id);
   const contact = usePerson(lead.contact_id).data;
   const next = nextStep(lead, useToday());
+  const [isPlanning, setPlanning] = useState(false);
 
   return (
     <Section title="Opportunity">
@@ -23,7 +26,8 @@ export function PipelineFields({ lead }) {
             icon="calendar-clock-outline"
             label={FIELD_LABELS.next_follow_up}
             value={next?.text ?? 'None planned'}
-            color={next ? next.color : 'muted'}
+            color={next?.color}
+            onPress={() => setPlanning(true)}
           />
         ) : null}
         {lead.deal_value_cents === null ? null : (
@@ -55,6 +59,7 @@ export function PipelineFields({ lead }) {
           />
         ) : null}
       </Card>
+      <NextDateSheet lead={lead} visible={isPlanning} onClose={() => setPlanning(false)} />
     </Section>
   );
 }

@@ -1,22 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, QueryView, Section, Text, TimelineItem } from '../../../../design-system';
+import {
+  Button,
+  IconButton,
+  QueryView,
+  Section,
+  Text,
+  TimelineItem,
+} from '../../../../design-system';
 import { useEventOf, useTeam } from '../../../../hooks/device';
+import { formatDay } from '../../../../utils/format';
 import { useTimeline } from '../../hooks';
 import { timelineItems } from '../../timelineWords';
 
 const PAGE_SIZE = 20;
 
+function EditButton({ followUp }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      variant="plain"
+      icon="pencil-outline"
+      label={`Correct the follow-up of ${formatDay(followUp.done_on)}`}
+      onPress={() => navigation.navigate('EditFollowUp', { followUp })}
+    />
+  );
+}
+
 function Items({ person, entries }) {
-  const items = timelineItems(person, entries, { nameOf: useTeam().nameOf, eventOf: useEventOf() });
+  const { me, nameOf } = useTeam();
+  const items = timelineItems(person, entries, { nameOf, eventOf: useEventOf() });
   const [limit, setLimit] = useState(PAGE_SIZE);
   const shown = items.slice(0, limit);
 
   return (
     <>
       <View>
-        {shown.map(({ id, next, ...item }, index) => (
-          <TimelineItem key={id} last={index === shown.length - 1} {...item}>
+        {shown.map(({ id, next, followUp, ...item }, index) => (
+          <TimelineItem
+            key={id}
+            last={index === shown.length - 1}
+            action={followUp?.author_id === me.id ? <EditButton followUp={followUp} /> : null}
+            {...item}
+          >
             {next ? (
               <Text variant="label" color="brand">
                 {next}

@@ -7,8 +7,9 @@ import { useDevice, useTeam } from '../../../../hooks/device';
 import { useAction } from '../../../../hooks/useAction';
 import { successFeedback } from '../../../../native/haptics';
 import { formatCount } from '../../../../utils/format';
-import { eventOptions } from '../../../../utils/labels';
-import { assigneeOptions, assignmentNews } from '../../labels';
+import { eventLabel, eventOptions } from '../../../../utils/labels';
+import { assigneeOptions } from '../../labels';
+import { useAssignment } from '../../useAssignment';
 
 const BUTTONS = { assign: 'Assign', tag: 'Tag', event: 'Set event' };
 
@@ -19,27 +20,24 @@ export function BulkActions({ ids, events, onDone, children }) {
   const [step, setStep] = useState(null);
   const [sheet, setSheet] = useState(null);
   const [tags, setTags] = useState([]);
-  const leads = formatCount(ids.length, 'lead');
+  const nameFor = (count) => formatCount(count, 'lead');
+  const leads = nameFor(ids.length);
 
+  const assignment = useAssignment(ids, { nameFor, onDone });
   const change = useAction(async (valuesFor, news) => {
-    await device.people.updateMany(ids, valuesFor);
+    const count = await device.people.updateMany(ids, valuesFor);
     successFeedback();
-    showToast(news);
+    showToast(`${nameFor(count)} ${news}`);
     onDone();
   });
-
-  const assign = (assignee_id) =>
-    change.run(() => ({ assignee_id }), `${leads} ${assignmentNews(team.nameOf(assignee_id))}`);
+  const busy = change.busy || assignment.busy;
 
   const addTags = () =>
-    change.run(
-      (lead) => ({ tags: uniqueIgnoringCase([...lead.tags, ...tags]) }),
-      `${leads} tagged`,
-    );
+    change.run((lead) => ({ tags: uniqueIgnoringCase([...lead.tags, ...tags]) }), 'tagged');
 
   function setEvent(event_id) {
     const event = events.find(({ id }) => id === event_id);
-    const news = event ? `${leads} moved to ${event.name}` : `${leads} left without an event`;
+    const news = event ? `moved to ${eventLabel(event, events)}` : 'left without an event';
     change.run(() => ({ event_id }), news);
   }
 
@@ -60,8 +58,8 @@ export function BulkActions({ ids, events, onDone, children }) {
             label={label}
             variant={name === 'assign' ? 'primary' : 'secondary'}
             style={styles.button}
-            disabled={ids.length === 0 || change.busy}
-            busy={change.busy && step === name}
+            disabled={ids.length === 0 || busy}
+            busy={busy && step === name}
             onPress={() => open(name)}
           />
         ))}
@@ -70,8 +68,9 @@ export function BulkActions({ ids, events, onDone, children }) {
         {...sheetProps('assign')}
         title={`Assign ${leads}`}
         options={assigneeOptions(team)}
-        onSelect={assign}
+        onSelect={assignment.run}
       />
+      {assignment.question}
       <OptionSheet
         {...sheetProps('event')}
         title={`Set the event of ${leads}`}
