@@ -1,12 +1,13 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { dialledDigits } from '../schemas/phone.js';
 import { hostOf } from './domains.js';
 import { isInternational } from './numbers.js';
-import { digitsOf, lastOf } from './text.js';
+import { lastOf } from './text.js';
 
 // Endings that firms use wherever they are.
 const BORDERLESS = ['AI', 'CC', 'CO', 'FM', 'IO', 'LY', 'ME', 'TV', 'WS'];
 const POSTCODES = {
-  US: /\b[A-Z]{2}[ ,.]{0,2}\d{5}(?:-\d{4})?\W*$/,
+  US: /\b[A-Z]{2}[ ,.]{0,2}\d{5}(?:-\d{4})?\W*$|, ?[A-Z]{2}\.? \d{5}\b|\bUSA\b/,
   CA: /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
   GB: /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/,
   IN: /[a-z] ?[-,] ?[1-8]\d\d ?\d{3}\b|\bindia\b/i,
@@ -16,12 +17,8 @@ const POSTCODES = {
 };
 
 /** A printed number as the phone library reads it in `country`. */
-export function parsePrinted(text, country) {
-  const digits = digitsOf(text.replace(/\(0\)/, ''));
-  return isInternational(text)
-    ? parsePhoneNumberFromString(`+${digits.replace(/^00/, '')}`)
-    : parsePhoneNumberFromString(digits, country);
-}
+export const parsePrinted = (text, country) =>
+  parsePhoneNumberFromString(dialledDigits(text), country);
 
 /** The countries that a card's calling codes, domains and postcodes point to. */
 export function countriesOf({ phones, addresses, lines }) {

@@ -12,6 +12,8 @@ const GLUED_WORD = /^(.+\.(?:com|org|net))(?:\.?[A-Z][a-z]{2,}|[\d.-]+)$/;
 const MISREAD_ENDINGS = [
   [/[.,] ?(?:c0m|c[o0]rn|con)(?![a-z0-9.])/gi, '.com'],
   [/\.(?:cam|cem|cm|oom|eom|comm|cor)$/gi, '.com'],
+  [/^([^.]+)\.om$/i, '$1.com'],
+  [/^(gmail)\.c[a-z]?$/i, '$1.com'],
   [/\.c0\./gi, '.co.'],
   [/\.0rg/gi, '.org'],
   [/\.([pn])[I1i]\b/g, '.$1l'],

@@ -1,4 +1,5 @@
 import { isValidPhoneNumber as isMobileNumber } from 'libphonenumber-js/mobile';
+import { dialledDigits } from '../schemas/phone.js';
 import { confidenceIn } from './confidence.js';
 import { parsePrinted } from './countries.js';
 import { ranked, weigh } from './evidence.js';
@@ -88,8 +89,10 @@ export function takePhones(cardLines) {
 }
 
 // The library's mobile metadata accepts mobile numbers only.
+export const isMobileIn = (text, country) =>
+  isMobileNumber(dialledDigits(text), country ?? undefined);
 const looksMobile = ({ text, kind = 'phone' }, country) =>
-  kind === 'phone' && isMobileNumber(text.replace(/^\((\+.*?)\)/, '$1'), country ?? undefined);
+  kind === 'phone' && isMobileIn(text, country);
 
 /** Whether a number fits the plan of the card's or the organisation's country; undefined if the card names none. */
 export function fitsPlan(text, { countries, country }) {

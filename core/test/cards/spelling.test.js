@@ -41,6 +41,9 @@ readsEach('fields that check each other', [
   ['Mary Ann Vask ¦ mann.vask@torvane.com', 'email', 'mann.vask@torvane.com'],
   ['Stephan Vask ¦ Buyer ¦ stefan@torvane.com', 'name', 'Stephan Vask'],
   ['Jörg Müller ¦ joerg.mueller@torvane.de', 'email', 'joerg.mueller@torvane.de'],
+  ['Nordwerk GmbH ¦ ann@ordwerk.de ¦ www.nordwerk.de', 'email', 'ann@nordwerk.de'],
+  ['Jorin Vask ¦ Minfo@torvane.com', 'email', 'info@torvane.com'],
+  ['2x OVRIN TECHNIK ¦ ann@ovrin-technic.de ¦ www.ovrin-technic.de', 'company', 'OVRIN TECHNIK'],
   ['ann77@gmall.com', 'email', 'ann77@gmail.com'],
   ['ann77@ymail.com', 'email', 'ann77@ymail.com'],
   ['ann@torvane.com ¦ www.torvane.c', 'website', 'www.torvane.com'],
@@ -59,6 +62,8 @@ readsEach('accents', [
   ['Jiri Dvořak ¦ jednatel ¦ jiri@ovrin.cz', 'name', 'Jiří Dvořák'],
   ['Åsa Nordstrom ¦ asa@ovrin.se', 'name', 'Åsa Nordström'],
   ['Helene Verlin ¦ Chargée de clientele ¦ +33 6 55 50 01 74', 'name', 'Hélène Verlin'],
+  ['Jörg Kramer ¦ joerg.kramer@ovrin.de', 'name', 'Jörg Kramer'],
+  ['Jiří Vask ¦ Ovrinova s.r.o. ¦ jiri@ovrinova.cz', 'company', 'Ovrinova s.r.o.'],
   // The language is not clear, or the card is printed without accents.
   ['Jose Muller ¦ Café Manager ¦ jose@ovrin.com', 'name', 'Jose Muller'],
   ['Michal Zielinski ¦ Export Manager ¦ +48 601 555 171', 'name', 'Michal Zielinski'],

@@ -4,9 +4,10 @@ import { brandMatch, brandsIn } from '../resemblance.js';
 import { blur, lastOf, squash } from '../text.js';
 import { wordsOf } from '../words.js';
 import { isConfirmed, isForAnotherName } from './confirmation.js';
+import { nearlyMatchesDomain, nearlyMatchesName } from './expected.js';
 
 // A digit among letters, or a letter among digits, that has a look-alike.
-const MIXED_UP = /[a-z][01][a-z]|\d[lo](?![a-z])/;
+const MIXED_UP = /^[015][a-z]{3}|[a-z][01][a-z]|\d[lo](?![a-z])/;
 const BROKEN_MAILBOX = /[_-]$|^.$/;
 // A label, with its dot or colon lost.
 const GLUED_LABEL = /^(?:e-?)?mail[a-z]{4}/;
@@ -25,9 +26,10 @@ function isGuessed({ text, lines }) {
 }
 
 /** Whether the company's name, or any other print, bears out the domain. */
-function isBorneOut(address, company, card) {
+function isBorneOut(address, { company, website }, card) {
+  if (website && hostOf(website.text) === hostOf(address)) return true;
   if (isMailHost(address) || isConfirmed(squash(lastOf(ownerLabels(address))), card)) return true;
-  return Boolean(company) && brandMatch(wordsOf(company.text), brandsIn([], [address])) >= 0.8;
+  return Boolean(company) && brandMatch(wordsOf(company.text), brandsIn([], [address])) >= 0.6;
 }
 
 export function doubtAboutEmail(email, card, values) {
@@ -44,9 +46,12 @@ export function doubtAboutEmail(email, card, values) {
   }
   if (isGuessed(email)) return 'Part of this was unclear, and is a guess.';
   if (MIXED_UP.test(text)) return 'A letter and a digit may be mixed up.';
+  if (nearlyMatchesDomain(text, values))
+    return 'The rest of the card spells the part after the @ differently.';
   // Without the engine's word for it, an address needs the rest of the card's.
   if (email.lines[0].source.confidences) return undefined;
-  if (!isBorneOut(text, values.company, card))
+  if (nearlyMatchesName(text, values)) return 'A letter before the @ may be missing or wrong.';
+  if (!isBorneOut(text, values, card))
     return 'Nothing else on the card confirms the part after the @.';
   const isStrange = isForAnotherName(text, values) && !isMailHost(text);
   return isStrange && 'The part before the @ does not match the name.';

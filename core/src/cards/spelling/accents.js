@@ -5,55 +5,57 @@ import { languagesOf } from './language.js';
 
 const TOKEN = new RegExp(`[${LETTER}]+`, 'g');
 
-const hasAccent = (text) => /[^ -~]/.test(text);
-
-/** `printed` with the accents of `spelling` where it has none. */
-function withAccentsOf(spelling, printed, language) {
+/** `printed` with the accents of `spelling` where it has none that the language knows. */
+function withAccentsOf(spelling, printed, { alphabet, hasDottedI }) {
   if (spelling.length !== printed.length) return printed;
-  const upper = (letter) => (letter === 'i' && language.hasDottedI ? 'İ' : letter.toUpperCase());
-  const letters = [...printed].map((read, index) => {
+  const isShouted = isCapitals(printed.replace(/t/g, ''));
+  return printed.replace(/./g, (read, index) => {
     const letter = spelling[index];
-    if (hasAccent(read) && language.alphabet.includes(read.toLowerCase()[0])) return read;
-    if (letter === 'ß') return isCapitals(printed.replace(read, '')) ? read : letter;
-    const isCapital =
-      isCapitals(read) ||
-      (index === 0 && letter === 'ł' && read === 't') ||
-      (isCapitals(printed.replace(read, '')) && letter === 'ł');
-    return isCapital ? upper(letter) : letter;
+    if (/[^ -~]/.test(read) && alphabet.includes(read.toLowerCase()[0])) return read;
+    if (letter === 'ß') return isShouted ? read : letter;
+    // Ł is read as a small t.
+    const isCapital = isShouted || isCapitals(read) || (index === 0 && read + letter === 'tł');
+    if (!isCapital) return letter;
+    return letter === 'i' && hasDottedI ? 'İ' : letter.toUpperCase();
   });
-  return letters.join('');
 }
 
 /** An address spells ö as "oe", and so shows the accent that the print lost. */
 function spellingInAddress(key, { transcribes = {} }, addresses) {
-  if (key.length < 4 || addresses.includes(key)) return undefined;
+  const withLetter = (index, letter) => key.slice(0, index) + letter + key.slice(index + 1);
   for (const [letter, transcription] of Object.entries(transcribes)) {
-    for (const { index } of key.matchAll(
-      new RegExp(`[${fold(letter)}${letter === 'ł' ? 't' : ''}]`, 'g'),
-    )) {
-      const withLetter = (middle) => key.slice(0, index) + middle + key.slice(index + 1);
-      if (addresses.includes(withLetter(transcription))) return withLetter(letter);
-    }
+    const readAs = letter === 'ł' ? 't' : fold(letter);
+    const index = [...key].findIndex(
+      (read, at) => read === readAs && addresses.includes(withLetter(at, transcription)),
+    );
+    if (index >= 0) return withLetter(index, letter);
   }
   return undefined;
 }
 
+/** The spelling of a word by an address or by its shape. A brand follows no rules. */
+function spellingOfUnknown(key, language, addresses) {
+  const isBrand = addresses.replace(/\S*@/g, '').includes(key);
+  if (isBrand || key.length < 4 || (tagsByWord.has(key) && !isKnownAs(key, 'given', 'surname')))
+    return key;
+  const proven = !addresses.includes(key) && spellingInAddress(key, language, addresses);
+  return language.spellings.reduce((word, rule) => word.replace(...rule), proven || key);
+}
+
+/** Kramer is a name as Krämer is, and an address would spell the second "kraemer". */
+const isDisproved = (key, spelling, { transcribes = {} }, addresses) =>
+  addresses.includes(key) && [...spelling].some((letter) => transcribes[letter]?.length > 1);
+
 function restore(text, languages, addresses) {
   const [main] = languages;
   const byShape = text.replace(TOKEN, (printed) => {
-    const key = fold(printed);
-    if (tagsByWord.has(key) && !isKnownAs(key, 'given', 'surname')) return printed;
-    const proven = spellingInAddress(key, main, addresses) ?? key;
-    return withAccentsOf(
-      main.spellings.reduce((word, rule) => word.replace(...rule), proven),
-      printed,
-      main,
-    );
+    const spelling = spellingOfUnknown(fold(printed), main, addresses);
+    return spelling === fold(printed) ? printed : withAccentsOf(spelling, printed, main);
   });
   return wordsOf(byShape).reduce((mended, { key, start, end }) => {
     const language = languages.find(({ names, terms }) => names.has(key) || terms.has(key));
-    if (!language) return mended;
-    const spelling = language.terms.get(key) ?? language.names.get(key);
+    const spelling = language?.terms.get(key) ?? language?.names.get(key);
+    if (!spelling || isDisproved(key, spelling, language, addresses)) return mended;
     return (
       mended.slice(0, start) +
       withAccentsOf(spelling, mended.slice(start, end), language) +

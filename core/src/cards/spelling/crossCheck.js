@@ -70,7 +70,7 @@ export function crossCheck(read, cardText) {
       if (!stretch || isTranscription(key, stretch) || isKnownAs(key, 'legal')) continue;
       const margin = marginOf(
         { key, lines: value.lines, mayBeLogo: field === 'company' },
-        { key: stretch, lines: address.lines },
+        { key: stretch, lines: address.lines, isAddress: true },
         cardText,
       );
       if (margin >= LIKELY) {

@@ -6,6 +6,8 @@ import { confidenceIn } from '../confidence.js';
 // Shorter words are too often one letter from another word.
 const SHORTEST_FOR_ANY_SLIP = 5;
 
+const SURE = 0.97;
+
 const undoubled = (key) => key.replace(/(.)\1/g, '$1');
 
 /** The stretch of `text` that is `key` but for one slip, unless `key` itself is there. */
@@ -35,8 +37,10 @@ export function findSlip(key, text) {
 function support({ key, lines, mayBeLogo }, rival, cardText) {
   const isLookalike = blur(key) === blur(rival.key);
   const dots = (word) => word.replace(/[^i]/g, '').length;
+  const times = (word) => cardText.split(word).length - 1;
+  const readings = times(key) - (rival.key.includes(key) ? times(rival.key) : 0);
   return weigh([
-    [2, Math.min(2, cardText.split(key).length - 2)],
+    [2, Math.min(3, readings)],
     // Names have near spellings, such as Stefan and Stephan, so a known one proves little.
     [isLookalike ? 2.5 : 0.8, tagsByWord.has(key)],
     [-4, isLookalike && /\d/.test(key)],
@@ -55,5 +59,19 @@ function support({ key, lines, mayBeLogo }, rival, cardText) {
   ]);
 }
 
+/**
+ * Whether a reading is beyond mending: a word of the vocabulary, or an address's letters of which
+ * the engine is sure. The two may then really differ, as "Colour" does from "color.com".
+ */
+function standsFirm({ key, lines, isAddress }, rival) {
+  if (blur(key) === blur(rival.key)) return false;
+  return isAddress
+    ? key.length >= rival.key.length && confidenceIn(key, lines) > SURE
+    : tagsByWord.has(key);
+}
+
 /** Above zero where `a` is the likelier reading. From 1 it is likely, and from 2 clear. */
-export const marginOf = (a, b, cardText) => support(a, b, cardText) - support(b, a, cardText);
+export function marginOf(a, b, cardText) {
+  const margin = support(a, b, cardText) - support(b, a, cardText);
+  return (margin > 0 ? standsFirm(b, a) : standsFirm(a, b)) ? 0 : margin;
+}

@@ -1,6 +1,5 @@
 export const swedish = {
   countries: 'SE',
-  transcribes: { ä: 'ae', ö: 'oe', å: 'aa' },
   spellings: [
     [/(?<=.{2})strom$/, 'ström'],
     [/^sjo/, 'sjö'],

@@ -5,7 +5,7 @@ export const turkish = {
     [/(?<=.{2})oglu$/, 'oğlu'],
     [/(?<=.{2})tas$/, 'taş'],
     [/^oz(?=.{2})/, 'öz'],
-    [/turk/, 'türk'],
+    [/turk$/, 'türk'],
     [/^gok(?=.{2})/, 'gök'],
   ],
   words: {
