@@ -32,6 +32,14 @@ async function showToOpenCamera(base64) {
   if (wasPlaying) await video.play();
 }
 
+export async function showCard(camera, browser, lines, options) {
+  const jpeg = await renderCard(browser, lines, { frame: UPRIGHT_PHONE, ...options });
+  await camera.show(jpeg);
+  for (const page of browser.contexts().flatMap((context) => context.pages())) {
+    await page.evaluate(showToOpenCamera, jpeg.toString('base64'));
+  }
+}
+
 /**
  * Chromium's fake camera, for `useApp({ chromiumArgs: camera.chromiumArgs })`. A card given to
  * `hold` is in view from then on.
@@ -44,13 +52,7 @@ export function useCamera() {
       camera = await createFakeCamera('');
       return camera.args;
     },
-    async hold(browser, lines, options) {
-      const jpeg = await renderCard(browser, lines, { frame: UPRIGHT_PHONE, ...options });
-      await camera.show(jpeg);
-      for (const page of browser.contexts().flatMap((context) => context.pages())) {
-        await page.evaluate(showToOpenCamera, jpeg.toString('base64'));
-      }
-    },
+    hold: (...args) => showCard(camera, ...args),
   };
 }
 

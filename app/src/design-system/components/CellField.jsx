@@ -2,6 +2,7 @@ import { useId, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '../tokens/metrics';
 import { textVariants } from '../tokens/typography';
+import { useFocus } from '../useFocus';
 import { BareInput } from './BareInput';
 import { Field, FieldBox } from './Field';
 import { Icon } from './Icon';
@@ -26,21 +27,10 @@ function sizeToFit(text, width) {
  * A text field with its label inside, for a form that must fit one screen. A long value shrinks to
  * show whole until it is edited. `mark` is 'scanned' or 'doubtful'; `children` go under the value.
  */
-export function CellField({
-  label,
-  mark,
-  error,
-  hint,
-  style,
-  onFocus,
-  onBlur,
-  trailing,
-  children,
-  ...input
-}) {
+export function CellField({ label, mark, error, hint, style, trailing, children, ...input }) {
   const id = useId();
   const { fontScale } = useWindowDimensions();
-  const [focused, setFocused] = useState(false);
+  const [focused, focusListeners] = useFocus(input);
   const [width, setWidth] = useState(Infinity);
   const { tone, icon, loud, name } = MARKS[mark] ?? {};
   const describedBy = [mark && `${id}-scanned`, (error || hint) && `${id}-note`];
@@ -65,16 +55,9 @@ export function CellField({
             aria-invalid={Boolean(error)}
             aria-describedby={describedBy.filter(Boolean).join(' ') || undefined}
             accessibilityHint={error || hint || name}
-            onFocus={(event) => {
-              setFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setFocused(false);
-              onBlur?.(event);
-            }}
             style={[styles.input, input.multiline && styles.multiline, text]}
             {...input}
+            {...focusListeners}
           />
           {trailing}
         </View>

@@ -1,22 +1,12 @@
 import { useId, useState } from 'react';
+import { useFocus } from '../useFocus';
 import { BareInput } from './BareInput';
 import { IconButton } from './Button';
 import { Field, FieldBox, FieldIcon } from './Field';
 
-export function TextField({
-  label,
-  icon,
-  error,
-  hint,
-  password,
-  trailing,
-  style,
-  onFocus,
-  onBlur,
-  ...input
-}) {
+export function TextField({ label, icon, error, hint, password, trailing, style, ...input }) {
   const id = useId();
-  const [focused, setFocused] = useState(false);
+  const [focused, focusListeners] = useFocus(input);
   const [revealed, setRevealed] = useState(false);
   const passwordProps = { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false };
 
@@ -29,16 +19,9 @@ export function TextField({
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? `${id}-note` : undefined}
           accessibilityHint={error || hint}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
           {...(password && passwordProps)}
           {...input}
+          {...focusListeners}
         />
         {password ? (
           <IconButton

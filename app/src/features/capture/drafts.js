@@ -8,7 +8,11 @@ import { changedNames, formValuesOf, pick, withAllowedChoices } from './formValu
 
 const LAST_EVENT = 'last event';
 
-export const rememberEvent = (device, eventId) => device.setPreference(LAST_EVENT, eventId);
+/** It rarely changes, and a write would hold up every Save. */
+export async function rememberEvent(device, eventId) {
+  const lastId = await device.preference(LAST_EVENT);
+  if (eventId !== lastId) await device.setPreference(LAST_EVENT, eventId);
+}
 
 export async function activeEventId(device) {
   const { me } = await device.team();
