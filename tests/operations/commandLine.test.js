@@ -2,10 +2,20 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { anonymous, ok } from '../server/calls.js';
+import {
+  anonymous,
+  call,
+  newLead,
+  ok,
+  people,
+  refusal,
+  save,
+  sql,
+  upload,
+} from '../server/calls.js';
 import { postgresSkip } from '../support/postgres.js';
-import { createTeam } from '../support/server.js';
-import { ENGINES, fails, newFolder, newStorage, serve, succeeds } from './command.js';
+import { createTeam, signUp, startTestServer } from '../support/server.js';
+import { atEnd, ENGINES, fails, newFolder, newStorage, serve, succeeds } from './command.js';
 
 test('--help names every command and setting', async () => {
   const help = await succeeds(['--help'], { PORT: 'not checked' });
@@ -91,3 +101,34 @@ for (const [engine, options] of ENGINES) {
     },
   );
 }
+
+test('an operator lists and removes organisations, and closes the server to new ones', async (t) => {
+  const env = {};
+  const server = await startTestServer({ engine: 'embedded', env });
+  atEnd(t, () => server.close());
+  const [{ organiser }, { organiser: stranger }] = [
+    await createTeam(server),
+    await createTeam(server),
+  ];
+  await save(organiser, newLead());
+  await upload(stranger, (await save(stranger, newLead()))[0].id);
+  const { id } = stranger.organisation;
+
+  const listed = await succeeds(['organisations'], server.env);
+  assert.match(listed, new RegExp(`${id}.*Sample Ltd.*${stranger.email}`));
+  await fails(['remove-organisation', 'nobody', '--force'], server.env, 1, /No organisation/);
+  await fails(['remove-organisation', id], server.env, 1, /erases "Sample Ltd".*--force/);
+  await succeeds(['remove-organisation', id, '--force'], server.env);
+  assert.equal((await call(stranger, 'GET /sync')).body.error.removed, true);
+  assert.deepEqual(
+    await sql(server, 'SELECT id FROM organisations UNION ALL SELECT id FROM images'),
+    [{ id: organiser.organisation.id }],
+  );
+  assert.equal((await people(organiser)).length, 1);
+
+  await server.restart(() => (env.NEW_ORGANISATIONS = 'closed'));
+  const newcomer = await signUp(server, 'Sam');
+  const form = { name: 'Another Ltd', country: 'GB', currency: 'GBP' };
+  assert.deepEqual(await refusal(newcomer, 'POST /orgs', form), [403, 'closed']);
+  await ok(newcomer, 'POST /orgs/join', { invite_code: organiser.organisation.invite_code });
+});

@@ -11,11 +11,13 @@ import {
   jpeg,
   newLead,
   ok,
+  people,
   push,
   refusal,
   save,
   upload,
 } from '../server/calls.js';
+import { until } from '../server/engines/helpers.js';
 import { createTeam } from '../support/server.js';
 import { newStorage, serve } from './command.js';
 
@@ -78,6 +80,33 @@ test('limits, under a memory cap', async (t) => {
       );
       assert.deepEqual(await pushed({ items: [...items, newLead()] }), [413, 'too_many_items']);
       assert.equal((await save(organiser, ...items)).length, 500);
+    },
+  );
+
+  await t.test(
+    'pages are bounded in bytes, and pulls that nobody reads wait their turn',
+    async () => {
+      const long = () => Array.from({ length: 500 }, () => newLead({ notes: '語'.repeat(4000) }));
+      for (let batch = 0; batch < 4; batch += 1) await save(organiser, ...long());
+      const { body, headers } = await call(organiser, 'GET /sync?limit=5000', undefined, {
+        'Accept-Encoding': 'identity',
+      });
+      assert.ok(body.more && headers.get('Content-Length') < 8 * MB);
+
+      const unread = Array.from({ length: 60 }, () =>
+        http
+          .get(`${server.url}/sync?limit=5000`, {
+            headers: { Authorization: `Bearer ${organiser.token}` },
+          })
+          .on('error', () => {}),
+      );
+      let answered = 0;
+      for (const request of unread) request.on('response', () => (answered += 1));
+      await until('some are answered', () => answered >= 4);
+      for (let turn = 0; turn < 10; turn += 1) await save(organiser, newLead());
+      assert.equal(answered, 4);
+      unread.forEach((request) => request.destroy());
+      assert.equal((await people(organiser)).length, 2511);
     },
   );
 

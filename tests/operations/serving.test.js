@@ -149,6 +149,20 @@ for (const [engine, options] of ENGINES) {
   });
 }
 
+test('a body that is dripped is cut off at the deadline', async (t) => {
+  const server = await startTestServer({ env: { REQUEST_SECONDS: '1' } });
+  atEnd(t, () => server.close());
+  const headers = { 'Content-Type': 'application/json', 'Content-Length': 1000 };
+  const request = http.request(`${server.url}/auth/signin`, { method: 'POST', headers });
+  const drip = setInterval(() => request.write(' '), 100);
+  atEnd(t, () => clearInterval(drip));
+  const [response] = await once(
+    request.on('error', () => {}),
+    'response',
+  );
+  assert.deepEqual([response.statusCode, response.headers['x-lead-capture']], [408, undefined]);
+});
+
 test('the browser app is compressed and cached, and a missing build is explained', async (t) => {
   const webFolder = newFolder(t);
   const server = await startTestServer({ webFolder });

@@ -45,6 +45,22 @@ async function tablesHolding(text) {
   return found;
 }
 
+test('the commonest passwords are refused wherever one is chosen', async () => {
+  const sam = await signUp(server, 'Sam');
+  for (const [route, form] of [
+    [
+      'POST /auth/signup',
+      { email: 'new@team.example', display_name: 'Sam', password: 'Password1' },
+    ],
+    ['POST /account/password', { current_password: PASSWORD, password: '12345678' }],
+    ['POST /auth/reset', { email: sam.email, code: 'AAAAAAAA', password: 'qwertyuiop' }],
+  ]) {
+    const { status, body } = await call(sam, route, form);
+    assert.equal(status, 422);
+    assert.match(body.error.fields.password, /commonest/);
+  }
+});
+
 test('an e-mail address is one account, whatever its case and spaces', async () => {
   const { email } = await signUp(server, 'Sam');
   const typed = `  ${email.toUpperCase()} `;

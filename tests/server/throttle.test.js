@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
+import bcrypt from 'bcrypt';
+import { sha256 } from '../../server/src/lib/hashes.js';
+import { createPasswords } from '../../server/src/services/passwords.js';
 import { createTeam, PASSWORD, signUp, startTestServer } from '../support/server.js';
 import { anonymous, call, newLead, ok, people, save, sql } from './calls.js';
 
@@ -36,6 +39,35 @@ test('guessing a password stops the guesser, but no colleague and not the owner 
 
   await sql(server, "UPDATE attempts SET ends_at = ends_at - interval '15 minutes'");
   assert.equal((await signIn('203.0.113.1', sam, PASSWORD)).status, 200);
+});
+
+test('guessing at one e-mail address after another is stopped, and colleagues there sign in', async (t) => {
+  const { organiser } = await createTeam(server);
+  const hashing = ['hash', 'compare'].map((name) => t.mock.method(bcrypt, name).mock);
+  const answers = await atOnce(130, (n) =>
+    signIn('203.0.113.9', { email: `${n}@team.example` }, WRONG),
+  );
+  assert.deepEqual([countOf(answers, 401), countOf(answers, 429)], [100, 30]);
+  assert.deepEqual(
+    hashing.map((mock) => mock.callCount()),
+    [0, 0],
+  );
+
+  assert.equal((await signIn('203.0.113.9', organiser, WRONG)).status, 401);
+  assert.equal((await signIn('203.0.113.9', organiser, PASSWORD)).status, 200);
+});
+
+test('one network’s passwords wait in a line of their own, which has an end', async (t) => {
+  const passwordsFor = createPasswords(4);
+  const stored = await passwordsFor('home').hash(PASSWORD);
+  const comparing = t.mock.method(bcrypt, 'compare').mock;
+  const flood = Array.from({ length: 101 }, () => passwordsFor('far').matches(WRONG, stored));
+  const colleague = passwordsFor('home').matches(PASSWORD, stored);
+  await assert.rejects(flood.pop(), { status: 429 });
+  assert.equal(await colleague, true);
+  await Promise.all(flood);
+  const digests = comparing.calls.map((call) => call.arguments[0]);
+  assert.ok(digests.indexOf(sha256(PASSWORD)) <= 2);
 });
 
 test('right passwords never count, however many come at once', async () => {
