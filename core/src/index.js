@@ -16,7 +16,7 @@ export { activeEvent } from './leads/activeEvent.js';
 export { canConvert, canRefile } from './leads/conversion.js';
 export * from './leads/status.js';
 export { LIMITS } from './limits.js';
-export { HEADERS } from './protocol.js';
+export * from './protocol.js';
 export * from './refusal.js';
 export * from './schemas/account.js';
 export { isDay, localDay } from './schemas/days.js';

@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { answerErrors, unknownRoute } from './middleware/errors.js';
+import { agreeOnProtocol } from './middleware/protocol.js';
 import { requestLog } from './middleware/requestLog.js';
 import { webApp } from './middleware/webApp.js';
 import { apiRoutes } from './routes/index.js';
@@ -32,6 +33,7 @@ export function createApp({ db, log, webFolder, trustProxy, ...settings }) {
     res.set({ [HEADERS.server]: '1', 'Cache-Control': 'no-store' });
     next();
   });
+  app.use(agreeOnProtocol);
   app.use(apiRoutes(db, { ...settings, log }));
   if (webFolder) app.use(webApp(webFolder, log));
   app.use(unknownRoute, answerErrors(log));

@@ -57,7 +57,8 @@ export class SimulatedPhone {
       serverUrl: server.url,
       // With no token it could only capture, and its outbox could not be checked.
       token: this.token ?? 'ended',
-      member: this.member,
+      // Its real time of joining would make runs differ.
+      member: { ...this.member, created_at: undefined },
       organisation: team.organisation,
       openSocket: (handlers) => {
         this.socket = handlers;

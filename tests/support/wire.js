@@ -22,6 +22,13 @@ export async function forward(config) {
   };
 }
 
+/** As `forward`, to a server whose clock shows the time of `clock`. */
+export const forwardAt = (clock) => async (config) => {
+  const reply = await forward(config);
+  reply.headers[HEADERS.time.toLowerCase()] &&= clock.now().toISOString();
+  return reply;
+};
+
 export const isPush = ({ url }) => url === '/sync/push';
 export const isPull = ({ url }) => url === '/sync';
 export const isUpload = ({ url }) => url === '/images';

@@ -17,6 +17,7 @@ const convertBody = require('react-native/Libraries/Network/convertRequestBody')
 const { createServerApi } = require('@lead-capture/device');
 
 const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0x00, 0x80, 0xfe, 0xd9]).toString('base64');
+const OUR_HEADERS = { [HEADERS.server]: '1', [HEADERS.protocol]: '2' };
 const api = createServerApi({ serverUrl: 'https://crm.example', token: 'secret' });
 
 /** Answers the next request with `answer`, and gives what the native side was asked to send. */
@@ -26,7 +27,7 @@ function answerWith(answer) {
     async (_method, _name, url, headers, data, responseType, _updates, _timeout, onStarted) => {
       Object.assign(sent, { url, headers, responseType, body: convertBody(data) });
       await onStarted(1);
-      Networking.events.emit('didReceiveNetworkResponse', [1, 200, { [HEADERS.server]: '1' }, url]);
+      Networking.events.emit('didReceiveNetworkResponse', [1, 200, OUR_HEADERS, url]);
       Networking.events.emit('didReceiveNetworkData', [1, answer]);
       Networking.events.emit('didCompleteNetworkResponse', [1, null, false]);
     },

@@ -2,9 +2,10 @@ import { isClosed } from '../leads/status.js';
 import { attempt, noAccess, staleVersion } from '../refusal.js';
 import * as field from '../schemas/fields.js';
 import { distinctFrom, KINDS, readPerson } from '../schemas/person.js';
-import { checkAssignment, wasRemoved, withDealCurrency } from './leadRules.js';
+import { checkAssignment, standingEventId, wasRemoved, withDealCurrency } from './leadRules.js';
 import { withLink } from './link.js';
 import { mergeInto } from './merge.js';
+import { knownFieldsCheck } from './payload.js';
 import { newPerson } from './revise.js';
 import { notAfterNow } from './times.js';
 
@@ -19,6 +20,12 @@ const captureFields = {
   merge_into_id: field.id('The record to merge into'),
 };
 
+const checkKnown = knownFieldsCheck('people', [
+  ...Object.keys(captureFields),
+  'link_to',
+  'merge_into_status',
+]);
+
 // A capture outlives whatever it pointed to while it waited in the outbox.
 function asLead(rows, person, contactId, context) {
   const assigneeId = wasRemoved(rows, person.assignee_id) ? null : person.assignee_id;
@@ -28,7 +35,7 @@ function asLead(rows, person, contactId, context) {
     ...person,
     status: person.status ?? 'new',
     assignee_id: assigneeId,
-    event_id: rows.liveEvent(person.event_id)?.id ?? null,
+    event_id: standingEventId(rows, person.event_id, context),
     contact_id: contact?.kind === 'contact' ? contact.id : null,
   };
   return withDealCurrency(rows, lead, context);
@@ -42,6 +49,7 @@ function mergeAsChosen(rows, person, targetId, statusSeen, context) {
 }
 
 export function capture(rows, payload, context) {
+  checkKnown(payload);
   const meta = field.readFields(captureFields, payload);
   if (rows.people.has(meta.id)) throw rows.canSee(meta.id) ? staleVersion() : noAccess(meta.id);
 

@@ -1,7 +1,7 @@
 import { checkMove, isClosed } from '../leads/status.js';
 import { brokenRule } from '../refusal.js';
 import { readPerson, withoutLeadFields } from '../schemas/person.js';
-import { checkAssignment, dealCurrency, withDealCurrency } from './leadRules.js';
+import { checkAssignment, dealCurrency, standingEventId, withDealCurrency } from './leadRules.js';
 import { withLink } from './link.js';
 import { editedNames, readId, seenValues, withSeenRecords } from './payload.js';
 import { reconcile } from './reconcile.js';
@@ -25,7 +25,9 @@ function withLeadRules(rows, lead, values, context) {
     checkAssignment(rows, edited.assignee_id, context.actor);
     edited.former_assignee_id = null;
   }
-  if (edited.event_id !== lead.event_id && !rows.liveEvent(edited.event_id)) edited.event_id = null;
+  if (edited.event_id !== lead.event_id) {
+    edited.event_id = standingEventId(rows, edited.event_id, context);
+  }
   // An amount stays in the currency that it was entered in, unless it is new along with its event.
   const isNewDeal =
     edited.event_id !== lead.event_id && edited.deal_value_cents !== lead.deal_value_cents;

@@ -2,9 +2,11 @@ import { brokenRule, staleVersion } from '../refusal.js';
 import { readEvent } from '../schemas/event.js';
 import { blankRecord } from '../tables/index.js';
 import { isOrganiser } from '../team/roles.js';
-import { editedNames, readId, seenValues } from './payload.js';
+import { editedNames, knownFieldsCheck, readId, seenValues } from './payload.js';
 import { reconcile } from './reconcile.js';
 import { revise } from './revise.js';
+
+const checkKnown = knownFieldsCheck('events');
 
 function checkOrganiser({ actor }) {
   if (!isOrganiser(actor))
@@ -18,6 +20,7 @@ const activeAmong = (rows, ids) =>
 
 export function createEvent(rows, payload, context) {
   checkOrganiser(context);
+  checkKnown(payload);
   const id = readId(payload);
   if (rows.events.has(id)) throw staleVersion();
   const { actor, organisation, now } = context;

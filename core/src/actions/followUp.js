@@ -2,12 +2,14 @@ import { foundBy, nextDateAfter } from '../leads/nextDate.js';
 import { brokenRule } from '../refusal.js';
 import { readFollowUp } from '../schemas/followUp.js';
 import { blankRecord } from '../tables/index.js';
-import { readId, seenValues } from './payload.js';
+import { knownFieldsCheck, readId, seenValues } from './payload.js';
 import { revise } from './revise.js';
 import { replacedEntries } from './timeline.js';
 import { notAfterNow, timed, wasNextDateEditedSince } from './times.js';
 
 const FURTHEST_ZONE_MS = 14 * 60 * 60 * 1000;
+
+const checkKnown = knownFieldsCheck('follow_ups', ['base']);
 
 /** Never in the future, whatever the author's clock said. */
 export function whenDone(payload, values, context) {
@@ -18,6 +20,7 @@ export function whenDone(payload, values, context) {
 }
 
 export function logFollowUp(rows, payload, context) {
+  checkKnown(payload);
   const id = readId(payload);
   const person = rows.targetToAddTo(readId(payload, 'person_id'));
   const stored = rows.follow_ups.get(id);

@@ -27,3 +27,9 @@ export function withDealCurrency(rows, lead, { organisation }) {
       : dealCurrency(lead, rows.liveEvent(lead.event_id), organisation);
   return deal_currency === lead.deal_currency ? lead : { ...lead, deal_currency };
 }
+
+/** `eventId`, unless that event has gone. After a restore, it may be yet to come back. */
+export function standingEventId(rows, eventId, { firstAppliedAt }) {
+  const isAwaited = firstAppliedAt && !rows.events.has(eventId);
+  return isAwaited || rows.liveEvent(eventId) ? eventId : null;
+}

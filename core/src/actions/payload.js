@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.js';
 import { brokenRule, invalidFields } from '../refusal.js';
 import * as field from '../schemas/fields.js';
 import { distinctFrom } from '../schemas/person.js';
-import { fieldsWith } from '../tables/index.js';
+import { fieldNames, fieldsWith } from '../tables/index.js';
 import { sameValue } from './revise.js';
 
 export function readId(payload, name = 'id') {
@@ -15,6 +15,17 @@ export function readId(payload, name = 'id') {
 export function withSeenRecords(person, payload) {
   const seen = field.readFields({ distinct_from: distinctFrom }, payload).distinct_from;
   return field.uniqueIgnoringCase([...person.distinct_from, ...seen]).slice(-LIMITS.distinctFrom);
+}
+
+/** Gives a check that refuses a new record with a value that would be dropped. */
+export function knownFieldsCheck(table, options = []) {
+  const known = new Set([...fieldNames(table), ...options]);
+  return (payload) => {
+    const unknown = Object.keys(payload).find((name) => !known.has(name) && payload[name] != null);
+    if (!unknown) return;
+    const name = unknown.slice(0, 40);
+    throw invalidFields({ [name]: `The server does not know the field ${name}.` });
+  };
 }
 
 /** The names in an update's `changes`. A field that cannot be edited may only repeat its value. */

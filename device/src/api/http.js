@@ -1,4 +1,4 @@
-import { HEADERS, Refusal } from '@lead-capture/core';
+import { HEADERS, Refusal, serverTooOld } from '@lead-capture/core';
 import axios from 'axios';
 import { strFromU8 } from 'fflate';
 import { systemClock } from '../clock.js';
@@ -24,9 +24,16 @@ const explainStranger = ({ status }) =>
     ? `The server is down or restarting (error ${status} from a proxy).`
     : 'Something other than your server answered, such as a Wi-Fi sign-in page.';
 
+// Any later server compares the two versions itself.
+const isFirstVersion = (response) =>
+  response.config.headers[HEADERS.protocol] &&
+  response.status < 500 &&
+  !headerOf(response, HEADERS.protocol);
+
 // A Wi-Fi sign-in page or a proxy can answer with any status. Only our server's word counts.
 function checkAnswer(response) {
   if (!headerOf(response, HEADERS.server)) throw new NetworkError(explainStranger(response));
+  if (isFirstVersion(response)) throw serverTooOld();
   if (response.status < 300) return response;
   const error = errorBody(response);
   if ((response.status >= 500 && response.status !== STATUS.noRoom) || !error?.code) {
@@ -62,7 +69,10 @@ export function createHttp({ serverUrl, token, onSignedOut, adapter, clock = sys
     const deadline = new AbortController();
     const timer = clock.setTimeout(() => deadline.abort(), timeout);
     try {
-      return await http({ ...config, timeout, signal: deadline.signal });
+      const askedAt = clock.now().getTime();
+      const response = await http({ ...config, timeout, signal: deadline.signal });
+      const serverTime = Date.parse(headerOf(response, HEADERS.time));
+      return { ...response, timing: { serverTime, askedAt, answeredAt: clock.now().getTime() } };
     } finally {
       clock.clearTimeout(timer);
     }

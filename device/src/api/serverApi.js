@@ -1,4 +1,4 @@
-import { HEADERS, isObject } from '@lead-capture/core';
+import { HEADERS, isObject, PROTOCOL, PUSH_TYPES } from '@lead-capture/core';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { gzipSync, strToU8 } from 'fflate';
 import { NetworkError } from './errors.js';
@@ -16,11 +16,12 @@ function bodyOf({ status, data }) {
 const withRevision = (response) => ({
   ...bodyOf(response),
   revision: headerOf(response, HEADERS.revision),
+  timing: response.timing,
 });
 
-function revisionHeader(revisions = {}) {
+function syncHeaders(revisions = {}) {
   const heard = Object.values(revisions).join();
-  return heard ? { [HEADERS.revision]: heard } : {};
+  return { [HEADERS.protocol]: String(PROTOCOL), ...(heard && { [HEADERS.revision]: heard }) };
 }
 
 // axios sends a typed array's whole buffer, so the buffer must hold nothing else.
@@ -34,16 +35,16 @@ export function createServerApi(connection) {
 
   async function push(items, revisions) {
     const json = JSON.stringify({ items, brief: true });
-    const headers = { 'Content-Type': 'application/json', ...revisionHeader(revisions) };
+    const headers = { 'Content-Type': PUSH_TYPES.json, ...syncHeaders(revisions) };
     const isLarge = json.length > COMPRESS_FROM_CHARACTERS;
     // React Native on Android strips Content-Encoding from a binary body, so the type says it.
-    if (isLarge) headers['Content-Type'] = 'application/gzip';
+    if (isLarge) headers['Content-Type'] = PUSH_TYPES.gzip;
     const body = isLarge ? exactBuffer(gzipSync(strToU8(json), { level: 1 })) : json;
     return withRevision(await request({ method: 'post', url: '/sync/push', data: body, headers }));
   }
 
   async function pull({ since, limit }, revisions) {
-    const options = { params: { since, limit }, headers: revisionHeader(revisions) };
+    const options = { params: { since, limit }, headers: syncHeaders(revisions) };
     return withRevision(await request({ url: '/sync', ...options }));
   }
 
@@ -53,7 +54,7 @@ export function createServerApi(connection) {
       url: '/images',
       data: exactBuffer(toByteArray(base64)),
       params: { person_id: personId, side },
-      headers: { 'Content-Type': 'image/jpeg', ...revisionHeader(revisions) },
+      headers: { 'Content-Type': 'image/jpeg', ...syncHeaders(revisions) },
       timeout: IMAGE_TIMEOUT_MS,
     });
     return withRevision(response);

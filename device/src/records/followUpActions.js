@@ -1,5 +1,7 @@
 import { localDay, originOf, readFollowUp } from '@lead-capture/core';
+import { takeActionTime } from '../store/actionTime.js';
 import { withoutBlanks } from './payloads.js';
+import { getPerson } from './peopleQueries.js';
 import { perform } from './perform.js';
 
 const CORRECTABLE = ['type', 'outcome', 'done_on', 'next_date'];
@@ -23,20 +25,24 @@ const naming = (followUp) => ({
 
 export function followUpActions(parts) {
   const { commit, clock, newId } = parts;
-  const act = (op, payload) =>
-    commit((tx) => perform(tx, parts, { table: 'follow_ups', op, payload }));
+  const act = (tx, op, payload) => perform(tx, parts, { table: 'follow_ups', op, payload });
+
+  // A form that shows the phone's own day means today, however wrong that phone's date is.
+  async function whenDone(tx, day) {
+    const now = await takeActionTime(tx, clock);
+    const done_on = day && day !== localDay(clock.now()) ? day : localDay(now);
+    return { done_at: timeOn(done_on, now), done_on };
+  }
 
   return {
     /** `done_on` is a calendar day, today by default. `id` makes a second tap harmless. */
-    logFollowUp(personId, { type, outcome, done_on, next_date }, { id = newId() } = {}) {
-      const now = clock.now();
-      const day = done_on ?? localDay(now);
-      const done = { done_at: timeOn(day, now), done_on: day };
-      return act(
-        'insert',
-        withoutBlanks({ id, person_id: personId, type, outcome, ...done, next_date }),
-      );
-    },
+    logFollowUp: (personId, { type, outcome, done_on, next_date }, { id = newId() } = {}) =>
+      commit(async (tx) => {
+        const values = { type, outcome, ...(await whenDone(tx, done_on)), next_date };
+        const next_follow_up = (await getPerson(tx, personId))?.next_follow_up;
+        const payload = withoutBlanks({ id, person_id: personId, ...values });
+        return act(tx, 'insert', { ...payload, base: { next_follow_up } });
+      }),
 
     /** `before` is the follow-up as the timeline showed it. Only what differs from it is sent. */
     async correctFollowUp(before, values) {
@@ -44,10 +50,13 @@ export function followUpActions(parts) {
       const changes = Object.fromEntries(
         Object.entries(cleaned).filter(([name, value]) => value !== before[name]),
       );
-      if (changes.done_on) changes.done_at = timeOn(changes.done_on, clock.now());
-      if (Object.keys(changes).length > 0) await act('correct', { ...naming(before), changes });
+      if (Object.keys(changes).length === 0) return;
+      await commit(async (tx) => {
+        const done = changes.done_on && (await whenDone(tx, changes.done_on));
+        return act(tx, 'correct', { ...naming(before), changes: { ...changes, ...done } });
+      });
     },
 
-    deleteFollowUp: (followUp) => act('delete', naming(followUp)),
+    deleteFollowUp: (followUp) => commit((tx) => act(tx, 'delete', naming(followUp))),
   };
 }

@@ -1,15 +1,22 @@
 // What More shows of the two queues, and what the user can do about an item that did not go.
 import { brokenRule, subjectsOf } from '@lead-capture/core';
+import { takeActionTime } from '../store/actionTime.js';
 import { AWAITS_RECORD } from '../store/images.js';
-import { getTeam } from '../store/meta.js';
-import { getItems, outline, PROBLEMS, sendable, UNSENT } from '../store/outbox.js';
-import { confirmedRecord, rebase } from '../store/overlay.js';
-import { idsOf, list, LIST } from '../store/sql.js';
-import { editableValues, updatePayload } from './payloads.js';
-import { timeOn } from './followUpActions.js';
+import {
+  addItem,
+  createdIds,
+  getItems,
+  outline,
+  PROBLEMS,
+  removeItems,
+  sendable,
+  UNSENT,
+} from '../store/outbox.js';
+import { rebase } from '../store/overlay.js';
+import { idsOf } from '../store/sql.js';
+import { correctedPayload, formOf } from './correctItem.js';
 
 const MOST_WAITING_SHOWN = 100;
-const QUEUES = ['outbox', 'images'];
 
 /** A card that waits for its own record is part of that one pending capture. */
 export async function countUnsent(tx) {
@@ -23,26 +30,12 @@ export async function countUnsent(tx) {
 
 /** The later items that have no meaning without `item`, which creates their record. */
 async function dependentsOf(tx, item) {
-  if (item.op !== 'insert' || item.table === 'follow_ups') return [];
+  const id = (await createdIds(tx, PROBLEMS)).get(item.id);
+  if (!id) return [];
   const later = (await outline(tx, UNSENT)).filter(
-    ({ position, subjects }) => position > item.position && subjects.includes(item.payload.id),
+    ({ position, subjects }) => position > item.position && subjects.includes(id),
   );
-  const items = await getItems(tx, idsOf(later));
-  return items.filter((other) => subjectsOf(other)[0] === item.payload.id);
-}
-
-/** The values for a form that corrects `item`, with the server's record as `before`; or null. */
-async function formOf(tx, item) {
-  if (item.state !== 'refused' || !['insert', 'update'].includes(item.op)) return null;
-  if (item.op === 'insert' && item.table !== 'follow_ups')
-    return { before: null, values: item.payload };
-  const table = item.table === 'events' ? 'events' : 'people';
-  const before = await confirmedRecord(tx, table, subjectsOf(item)[0]);
-  if (!before) return null;
-  return {
-    before,
-    values: item.op === 'insert' ? item.payload : { ...before, ...item.payload.changes },
-  };
+  return (await getItems(tx, idsOf(later))).filter((other) => subjectsOf(other)[0] === id);
 }
 
 async function listUnsent(tx, mostWaiting) {
@@ -68,43 +61,49 @@ async function listUnsent(tx, mostWaiting) {
 }
 
 export function outboxReview({ store, commit, clock, newId, sync }) {
-  async function revisedPayload(tx, item, { before }, values) {
-    if (item.table === 'follow_ups') {
-      const { type, outcome, done_on, next_date } = values;
-      const done_at =
-        done_on === item.payload.done_on ? item.payload.done_at : timeOn(done_on, clock.now());
-      return { ...item.payload, type, outcome, done_on, done_at, next_date };
+  /**
+   * Queues `revised` for `item`, and gives its refusal if it does not apply. A change that was set
+   * aside goes behind what its user has done since, such as the reopening that it was waiting for.
+   */
+  async function requeue(tx, item, revised) {
+    const keepsItsPlace =
+      item.state === 'failed' || (item.op === 'insert' && item.table !== 'follow_ups');
+    if (keepsItsPlace) {
+      await tx.run(
+        "UPDATE outbox SET id = ?, payload = ?, applied_at = ?, state = 'queued', attempts = 0 WHERE id = ?",
+        [revised.id, JSON.stringify(revised.payload), revised.applied_at, item.id],
+      );
+    } else {
+      const dependents = await dependentsOf(tx, item);
+      await removeItems(tx, idsOf([item, ...dependents]));
+      const created_at = revised.applied_at
+        ? item.created_at
+        : (await takeActionTime(tx, clock)).toISOString();
+      for (const moved of [{ ...revised, created_at }, ...dependents]) {
+        await addItem(tx, moved, moved.subjects);
+      }
     }
-    if (item.op === 'insert') return { ...item.payload, ...editableValues(item.table, values) };
-    const { organisation } = await getTeam(tx);
-    return (
-      updatePayload(item.table, before, values, organisation) ?? { id: before.id, changes: {} }
-    );
+    return (await rebase(tx, { released: item.subjects }, newId)).get(revised.id);
   }
 
   async function reviseIn(tx, id, values) {
     const [item] = await getItems(tx, [id]);
     const form = item && (await formOf(tx, item));
     if (!form) throw brokenRule('not_editable', 'This change can no longer be edited.');
+    const now = await takeActionTime(tx, clock);
+    const payload = await correctedPayload(tx, item, { form, values, now });
     // A new id, because what was sent under the old one must stay what it was.
-    const revisedId = newId();
-    await tx.run(
-      "UPDATE outbox SET id = ?, payload = ?, state = 'queued', attempts = 0, last_error = NULL WHERE id = ?",
-      [revisedId, JSON.stringify(await revisedPayload(tx, item, form, values)), id],
-    );
-    const refusal = (await rebase(tx, { released: item.subjects }, newId)).get(revisedId);
+    const refusal = await requeue(tx, item, { ...item, id: newId(), payload, applied_at: null });
     if (refusal) throw refusal;
   }
 
   async function retryIn(tx, id) {
-    for (const queue of QUEUES) {
-      await tx.run(
-        `UPDATE ${queue} SET state = 'queued', attempts = 0 WHERE id = ? AND state IN ${PROBLEMS}`,
-        [id],
-      );
-    }
+    await tx.run(
+      `UPDATE images SET state = 'queued', attempts = 0 WHERE id = ? AND state IN ${PROBLEMS}`,
+      [id],
+    );
     const [item] = await getItems(tx, [id]);
-    if (item) await rebase(tx, { released: item.subjects }, newId);
+    if (item && PROBLEMS.includes(item.state)) await requeue(tx, item, item);
   }
 
   async function discardIn(tx, id) {
@@ -112,7 +111,7 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
     const [item] = await getItems(tx, [id]);
     if (!item || !PROBLEMS.includes(item.state)) return;
     const items = [item, ...(await dependentsOf(tx, item))];
-    await tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [list(idsOf(items))]);
+    await removeItems(tx, idsOf(items));
     if (item.op === 'insert')
       await tx.run('DELETE FROM images WHERE person_id = ?', [item.payload.id]);
     await rebase(tx, { released: items.flatMap(({ subjects }) => subjects) }, newId);
@@ -131,7 +130,7 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
       await sync.now();
     },
 
-    /** Replaces a refused item with corrected form `values`, in its place in the queue. */
+    /** Replaces a refused item with corrected form `values`. */
     revise: (id, values) => commit((tx) => reviseIn(tx, id, values)),
 
     discard: (id) => commit((tx) => discardIn(tx, id)),

@@ -1,5 +1,6 @@
 import { dealCurrency, fullName, namesDiffer } from '@lead-capture/core';
 import { holdDeleted } from '../store/deleted.js';
+import { takeActionTime } from '../store/actionTime.js';
 import { addImage } from '../store/images.js';
 import { getTeam } from '../store/meta.js';
 import { docsOf } from '../store/sql.js';
@@ -65,7 +66,7 @@ export function peopleActions(parts) {
         source: values.source,
         contact_id: values.contact_id,
         deal_currency: await shownCurrency(tx, values),
-        created_at: now,
+        created_at: (await takeActionTime(tx, clock)).toISOString(),
         distinct_from: distinctFrom,
         link_to: await counterpartId(tx, values, distinctFrom),
         merge_into_id: mergeInto?.id,

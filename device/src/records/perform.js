@@ -1,4 +1,5 @@
 import { fullName, subjectsOf } from '@lead-capture/core';
+import { takeActionTime } from '../store/actionTime.js';
 import { addItem } from '../store/outbox.js';
 import { overlayItem } from '../store/overlay.js';
 
@@ -7,7 +8,8 @@ import { overlayItem } from '../store/overlay.js';
  * that it worked on, as it now stands.
  */
 export async function perform(tx, { clock, newId }, action) {
-  const item = { ...action, id: newId(), created_at: clock.now().toISOString() };
+  const created_at = (await takeActionTime(tx, clock)).toISOString();
+  const item = { ...action, id: newId(), created_at };
   const named = subjectsOf(item);
   const rows = await overlayItem(tx, item, named, newId);
 

@@ -1,4 +1,5 @@
 // What the server also has stays on the phone within bounds. Unsent work never expires.
+import { clockOffset } from './actionTime.js';
 
 // How old a backup may be for this phone to make up for all that it lacks.
 const KEPT_MS = 60 * 24 * 60 * 60 * 1000;
@@ -37,7 +38,7 @@ async function makeShrinkable(sql) {
 export async function tidyUp(store, now) {
   try {
     await store.write(async (tx) => {
-      await expireSettled(tx, now);
+      await expireSettled(tx, now.getTime() + (await clockOffset(tx)));
       await expireImages(tx, now);
     });
     await store.read(makeShrinkable);

@@ -1,7 +1,7 @@
 // An item's states:
 //   queued    waits to be sent
 //   failed    got no answer 8 times; goes back in the queue when the server answers again
-//   refused   broke a rule; holds back later items of its record until the user decides
+//   refused   broke a rule; waits for the user, and holds back only work on a record that it creates
 //   denied    its record is out of the user's reach; stays only so that its text can be read
 //   accepted  applied by the server; still laid over the store until a pull brings its effect
 //   settled   kept to be sent again if the server is restored from an older backup
@@ -17,11 +17,16 @@ const SUBJECTS =
 
 const withSubjects = (row) => ({ ...row, subjects: row.subjects.split(',') });
 
-export async function addItem(tx, { id, table, op, payload, label, created_at }, subjects) {
+// The record that an item creates: its own, or the contact that a lead becomes.
+const CREATED_ID = `CASE WHEN table_name = 'follow_ups' THEN NULL
+  ELSE json_extract(payload, iif(op = 'insert', '$.id', '$.contact_id')) END`;
+
+export async function addItem(tx, item, subjects) {
+  const { id, table, op, payload, label, created_at, applied_at = null } = item;
   const [{ position }] = await tx.all(
-    `INSERT INTO outbox (id, table_name, op, payload, label, state, created_at)
-     VALUES (?, ?, ?, ?, ?, 'queued', ?) RETURNING position`,
-    [id, table, op, JSON.stringify(payload), label, created_at],
+    `INSERT INTO outbox (id, table_name, op, payload, label, state, created_at, applied_at)
+     VALUES (?, ?, ?, ?, ?, 'queued', ?, ?) RETURNING position`,
+    [id, table, op, JSON.stringify(payload), label, created_at, applied_at],
   );
   const rows = subjects.map((record_id) => ({ position, record_id }));
   await insertRows(tx, 'INSERT INTO outbox_subjects', rows);
@@ -39,7 +44,7 @@ export async function outline(tx, states) {
 async function readItems(tx, condition, params, limit = -1) {
   const rows = await tx.all(
     `SELECT position, id, table_name AS "table", op, payload, length(payload) AS characters, label,
-       state, attempts, last_error, created_at, ${SUBJECTS} AS subjects
+       state, attempts, last_error, created_at, applied_at, ${SUBJECTS} AS subjects
      FROM outbox WHERE ${condition} ORDER BY position LIMIT ?`,
     [...params, limit],
   );
@@ -47,6 +52,20 @@ async function readItems(tx, condition, params, limit = -1) {
 }
 
 export const getItems = (tx, ids) => readItems(tx, `id IN ${LIST}`, [list(ids)]);
+
+export const removeItems = (tx, ids) =>
+  tx.run(`DELETE FROM outbox WHERE id IN ${LIST}`, [list(ids)]);
+
+export const setPayload = (tx, id, payload) =>
+  tx.run('UPDATE outbox SET payload = ? WHERE id = ?', [JSON.stringify(payload), id]);
+
+/** By the id of each item in `states`, the record that it creates, if any. */
+export async function createdIds(tx, states) {
+  const rows = await tx.all(
+    `SELECT id, ${CREATED_ID} AS created FROM outbox WHERE state IN ${states}`,
+  );
+  return new Map(rows.map(({ id, created }) => [id, created]));
+}
 
 /** The server drops a reference to an event that it lacks, so these must not overtake theirs. */
 async function idsAwaitingEvent(tx, unsent) {
@@ -66,6 +85,7 @@ async function idsAwaitingEvent(tx, unsent) {
 export async function sendable(tx) {
   const unsent = await outline(tx, UNSENT);
   const awaitingEvent = await idsAwaitingEvent(tx, unsent);
+  const createdByRefused = await createdIds(tx, "('refused')");
   const blocked = new Set();
   const ready = [];
   const held = [];
@@ -75,7 +95,8 @@ export async function sendable(tx) {
       ready.push(item);
       continue;
     }
-    item.subjects.forEach((id) => blocked.add(id));
+    const heldUp = item.state === 'refused' ? [createdByRefused.get(item.id)] : item.subjects;
+    heldUp.forEach((id) => blocked.add(id));
     if (item.state === 'queued') held.push(item);
   }
   return { ready, held };
@@ -116,6 +137,17 @@ export async function requeueFailed(tx, queue) {
     `UPDATE ${queue} SET state = 'queued' WHERE state = 'failed' RETURNING id`,
   );
   return rows.length;
+}
+
+/** `results` are the server's. An item that was sent again keeps the time of its first arrival. */
+export async function markAccepted(tx, results) {
+  for (const time of new Set(results.map(({ applied_at }) => applied_at))) {
+    await tx.run(
+      `UPDATE outbox SET state = 'accepted', last_error = NULL, applied_at = coalesce(applied_at, ?)
+       WHERE id IN ${LIST}`,
+      [time ?? null, list(idsOf(results.filter(({ applied_at }) => applied_at === time)))],
+    );
+  }
 }
 
 /** Ends the overlay of the accepted items that `hasArrived`. Gives the records that they worked on. */

@@ -107,6 +107,8 @@ export async function rebase(tx, { refreshed = [], released = [] }, newId) {
   // Rights were checked when the user acted. Until the server rules, their work stays in view.
   const actor = { ...team.me, role: 'organiser' };
   for (const item of await getItems(tx, itemIds)) {
+    // A refused change shows in More alone. What a refused item would add stays in view.
+    if (item.state === 'refused' && item.op !== 'insert') continue;
     const context = { actor, organisation: team.organisation, now: item.created_at, newId };
     refusals.set(item.id, attempt(() => rows.apply(runItem(rows, item, context))).refusal);
   }

@@ -1,4 +1,5 @@
 import { forgetReports } from '../records/reports.js';
+import { noteServerTime } from '../store/actionTime.js';
 import { buildDeferredIndexes, deferIndexes } from '../store/bulkLoad.js';
 import { sweepLeftovers } from '../store/leftovers.js';
 import { noteRevision, setMeta, updateTeam } from '../store/meta.js';
@@ -15,6 +16,7 @@ import {
 import { idsOf } from '../store/sql.js';
 import { removeDeleted, removeUnlessUndone } from '../store/undo.js';
 import { forgetVersionsHeard } from '../store/versions.js';
+import { resendEarlyItems } from './recovery.js';
 
 /** Gives the ids of the people and events whose row the page brought or took away. */
 async function saveRows(tx, { changes, removed }, now) {
@@ -54,6 +56,7 @@ export async function applyPage(tx, page, { isFresh, now, newId }) {
   const team = { organisation, members: changes.members, isWhole: isFresh };
   const teamChanged = await updateTeam(tx, team);
   const rowIds = await saveRows(tx, page, now);
+  await resendEarlyItems(tx, rowIds);
 
   const released = await settleAccepted(tx, isCoveredBy(page, rowIds));
   const withHistory = HISTORY_TABLES.flatMap((table) => changes[table].map((row) => row.person_id));
@@ -64,5 +67,6 @@ export async function applyPage(tx, page, { isFresh, now, newId }) {
   if (!page.more) await finishPull(tx, now);
   await setMeta(tx, 'cursor', page.cursor);
   await noteRevision(tx, 'records', page.revision);
+  await noteServerTime(tx, page.timing);
   return isFresh || teamChanged || recordsChanged;
 }

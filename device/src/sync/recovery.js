@@ -1,4 +1,5 @@
 import { setMeta } from '../store/meta.js';
+import { list, LIST } from '../store/sql.js';
 import { forgetVersionsHeard } from '../store/versions.js';
 
 /**
@@ -7,10 +8,24 @@ import { forgetVersionsHeard } from '../store/versions.js';
  */
 export async function resendEverything(tx) {
   await tx.run(
-    "UPDATE outbox SET state = 'queued', attempts = 0 WHERE state IN ('accepted', 'settled')",
+    `UPDATE outbox SET state = 'queued', attempts = 0, applied_at = coalesce(applied_at, created_at)
+     WHERE state IN ('accepted', 'settled')`,
   );
   await tx.run("UPDATE images SET state = 'queued' WHERE state = 'sent'");
   await setMeta(tx, 'cursor', null);
   await setMeta(tx, 'revisions', null);
   await forgetVersionsHeard(tx);
+}
+
+/**
+ * An item that was sent again may have come before a colleague's that it needs. When its record
+ * changes it counts as failed, and so goes again by itself.
+ */
+export async function resendEarlyItems(tx, changedIds) {
+  if (changedIds.length === 0) return;
+  await tx.run(
+    `UPDATE outbox SET state = 'failed' WHERE state IN ('refused', 'denied') AND applied_at IS NOT NULL
+       AND EXISTS (SELECT 1 FROM outbox_subjects WHERE position = outbox.position AND record_id IN ${LIST})`,
+    [list(changedIds)],
+  );
 }

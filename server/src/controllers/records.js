@@ -25,6 +25,7 @@ export function recordsController(db, makeRoom) {
     });
     if (isWorthNoting(session)) await db.asSystem((system) => noteSync(system, session));
     res.set(HEADERS.revision, session.organisation.revision);
+    res.set(HEADERS.time, new Date().toISOString());
     return result;
   }
 
@@ -39,7 +40,7 @@ export function recordsController(db, makeRoom) {
     },
 
     async pull(req, res) {
-      const work = (session) => pullChanges(session, req.query);
+      const work = (session) => pullChanges(session, req.query, req.syncProtocol);
       res.type('json').send(await forDevice(db.read, req, res, work));
     },
 

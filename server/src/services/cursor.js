@@ -5,10 +5,12 @@ import { headOf, isKnownRevision, REVISION_PATTERN } from '../db/queries/revisio
 const NUMBERS = `(?:_\\d{1,15}){${1 + PAGED_FEEDS.length}}`;
 const CURSOR = new RegExp(`^([0-9a-f.]+)_(${REVISION_PATTERN})(${NUMBERS})$`);
 
-const scopeOf = ({ actor }) => `${actor.id.slice(0, 8)}.${actor.scope_version}`;
+// Each version is sent other rows, so an app that has been updated pulls afresh.
+const scopeOf = ({ actor }, protocol) =>
+  [actor.id.slice(0, 8), actor.scope_version, ...(protocol > 1 ? [protocol] : [])].join('.');
 
-export const writeCursor = (session, { base, positions }) =>
-  [scopeOf(session), session.organisation.revision, base, ...positions].join('_');
+export const writeCursor = (session, { base, positions }, protocol) =>
+  [scopeOf(session, protocol), session.organisation.revision, base, ...positions].join('_');
 
 /** Removals from before a first pull began concern nothing that the device holds. */
 export const startingPoint = ({ organisation }) => ({
@@ -18,9 +20,9 @@ export const startingPoint = ({ organisation }) => ({
 });
 
 /** Null for a cursor from another scope, from before a purge, or from a history that was lost. */
-export async function readCursor(session, text) {
+export async function readCursor(session, text, protocol) {
   const [, scope, revision, numbers] = CURSOR.exec(text) ?? [];
-  if (scope !== scopeOf(session)) return null;
+  if (scope !== scopeOf(session, protocol)) return null;
   const [base, ...positions] = numbers.slice(1).split('_').map(Number);
   if (base < session.organisation.purged_seq) return null;
   if (!(await isKnownRevision(session, revision))) return null;

@@ -21,14 +21,14 @@ function readLimit(limit = PAGE_SIZE.usual) {
 }
 
 /** One page of changes, as JSON text. */
-export async function pullChanges(session, query) {
+export async function pullChanges(session, query, protocol) {
   const limit = readLimit(query.limit);
-  const cursor = query.since ? await readCursor(session, String(query.since)) : null;
+  const cursor = query.since ? await readCursor(session, String(query.since), protocol) : null;
   const from = cursor ?? startingPoint(session);
   const head = headOf(session.organisation.revision);
 
   const isCurrent = [from.head, ...from.positions].every((position) => position === head);
-  const page = isCurrent ? {} : await readPage(session, from, limit);
+  const page = isCurrent ? {} : await readPage(session, from, { limit, protocol });
 
   const isCut = (feed) => page[feed]?.isCut;
   const more = PAGED_FEEDS.some(isCut);
@@ -38,7 +38,7 @@ export async function pullChanges(session, query) {
   ];
 
   const envelope = JSON.stringify({
-    cursor: writeCursor(session, { base: more ? from.base : head, positions }),
+    cursor: writeCursor(session, { base: more ? from.base : head, positions }, protocol),
     more,
     reset: query.since && !cursor ? true : undefined,
     organisation: showOrganisation(session.organisation),

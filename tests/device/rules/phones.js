@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
 import { openPhone } from '../../support/phone.js';
 import { createTeam, startTestServer } from '../../support/server.js';
+import { forwardAt } from '../../support/wire.js';
 
 export const LEADS = { kind: 'lead' };
 export const CONTACTS = { kind: 'contact' };
@@ -14,9 +15,11 @@ export function withServer() {
 
   return async function openPhones(t, roster, options) {
     const team = await createTeam(server, roster);
+    // A clock that a test sets is the true time, so the phones must not correct it.
+    const adapter = options?.clock && forwardAt(options.clock);
     const phones = {};
     for (const [name, account] of Object.entries(team)) {
-      phones[name] = await openPhone(account, options);
+      phones[name] = await openPhone(account, { adapter, ...options });
       await phones[name].sync.setOnline(true);
       t.after(() => phones[name].close());
     }

@@ -138,55 +138,6 @@ test('a capture is accepted without an event or an assignee that has gone', asyn
   assert.deepEqual([event_id, assignee_id], [null, null]);
 });
 
-/** Sam qualifies a lead that the organiser has closed, then goes on working. */
-async function refuseAnEdit(t) {
-  const scene = await shareLead(t);
-  const { organiser, sam, id } = scene;
-  await sam.edit(id, { status: 'qualified', company: 'Brightkeel' });
-  await sam.people.logFollowUp(id, CALL);
-  await sam.people.create(lead('Ilka'));
-  await organiser.edit(id, { status: 'lost' });
-  await sync(organiser, sam);
-  return { ...scene, problem: (await sam.problems())[0] };
-}
-
-test('a refused item holds back only later items of its own record', async (t) => {
-  const { sam, problem, stored } = await refuseAnEdit(t);
-  assert.equal(problem.state, 'refused');
-  assert.match(problem.last_error, /already lost/);
-  assert.deepEqual(
-    (await sam.outbox.list()).waiting.map(({ table, isHeld }) => [table, isHeld]),
-    [['follow_ups', true]],
-  );
-  assert.equal((await stored('people')).length, 2);
-  assert.deepEqual(await stored('follow_ups'), []);
-});
-
-test('Discard restores the server’s version and lets the held items go', async (t) => {
-  const { sam, id, problem, stored } = await refuseAnEdit(t);
-  await sam.outbox.discard(problem.id);
-  const { status, company } = await sam.people.get(id);
-  assert.deepEqual([status, company], ['lost', null]);
-  await sync(sam);
-  assert.equal((await stored('follow_ups')).length, 1);
-});
-
-test('Edit sends the corrected item in its place', async (t) => {
-  const { sam, id, problem } = await refuseAnEdit(t);
-  await sam.outbox.revise(problem.id, { ...problem.form.values, status: 'lost' });
-  await sync(sam);
-  assert.equal((await sam.people.get(id)).company, 'Brightkeel');
-  assert.deepEqual(await sam.counts(), { pending: 0, failed: 0 });
-});
-
-test('Retry succeeds once the reason has gone', async (t) => {
-  const { organiser, sam, id, problem } = await refuseAnEdit(t);
-  await organiser.edit(id, { status: 'contacted' });
-  await sam.outbox.retry(problem.id);
-  await sync(organiser, sam);
-  assert.equal((await sam.people.get(id)).status, 'qualified');
-});
-
 test('Undo brings back a record and its timeline after the delete has synced', async (t) => {
   const { organiser, sam, id } = await shareLead(t);
   await sam.people.logFollowUp(id, CALL);

@@ -41,23 +41,36 @@ function feed(table, { live = 'true', removedId = 'id', removed = 'false' }) {
       ORDER BY seq LIMIT ${limit ? hidden(limit) : 'ALL'}) page`;
 }
 
-const SLICE = [
-  ...Object.entries(TABLES).map(([table, { shape }]) => feed(table, SHAPES[shape])),
-  feed('departures', DEPARTURES),
-].join(' UNION ALL ');
+// An app of version 1 crashes on any other entry, and would show a deleted follow-up.
+const FIRST_ENTRY_TYPES = "('status', 'assignment', 'merge', 'conversion', 'notes', 'image')";
+const FOR_VERSION_1 = {
+  timeline_entries: { live: `type IN ${FIRST_ENTRY_TYPES} AND ${ON_LIVE_PERSON}` },
+  follow_ups: { live: `deleted_at IS NULL AND ${ON_LIVE_PERSON}` },
+};
+
+const sliceWith = (exceptions) =>
+  [
+    ...Object.entries(TABLES).map(([table, { shape }]) =>
+      feed(table, exceptions[table] ?? SHAPES[shape]),
+    ),
+    feed('departures', DEPARTURES),
+  ].join(' UNION ALL ');
+
+const [SLICE, SLICE_FOR_VERSION_1] = [{}, FOR_VERSION_1].map(sliceWith);
 
 /**
  * Reads up to `limit` rows of each feed, and stops early once the page is large. Gives by feed
  * `{records, removed, last_seq, isCut}`, where `records` are pieces of JSON text to join with commas.
  */
-export async function readPage(session, from, limit) {
+export async function readPage(session, from, { limit, protocol }) {
+  const query = prepared(protocol === 1 ? SLICE_FOR_VERSION_1 : SLICE);
   const page = {};
   let { head, positions } = from;
   let characters = 0;
   for (let left = limit; left > 0 && characters < PAGE_CHARACTERS; left -= SLICE_ROWS) {
     const wanted = Math.min(left, SLICE_ROWS);
     const params = [session.organisation.id, from.base, wanted, head, ...positions];
-    for (const slice of await session.own(prepared(SLICE), params)) {
+    for (const slice of await session.own(query, params)) {
       const feed = (page[slice.feed] ??= { records: [], removed: [] });
       if (slice.records) feed.records.push(slice.records);
       if (slice.removed) feed.removed = feed.removed.concat(slice.removed);

@@ -1,0 +1,81 @@
+// After a restored backup, phones send their work again in whatever order they reconnect.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { backUpOrganisation } from '../../support/serverRows.js';
+import { FAIR, lead, sync, useServer } from './rig.js';
+
+const NUMBERS = ['+442079460001', '+442079460002', '+442079460003'];
+
+const setUp = useServer();
+
+/** A lead of Sam's that a backup holds. */
+async function backUpOneLead(t) {
+  const scene = await setUp(t, { sam: {} });
+  const { organiser, sam, server, orgId } = scene;
+  const { id } = await sam.people.create(lead('Noor', { phone: NUMBERS[0] }));
+  await sync(sam, organiser);
+  return { ...scene, id, restore: await backUpOrganisation(server, orgId) };
+}
+
+test('an older edit that is sent again leaves a number that was corrected since', async (t) => {
+  const { organiser, sam, id, restore, stored } = await backUpOneLead(t);
+  await sam.edit(id, { phone: NUMBERS[1], company: 'Tarn' });
+  await sync(sam);
+  await restore();
+  await sync(organiser);
+  await organiser.edit(id, { phone: NUMBERS[2] });
+  await sync(organiser, sam);
+
+  const [{ phone, phone_norm, company }] = await stored('people');
+  assert.deepEqual([phone, phone_norm, company], [NUMBERS[2], NUMBERS[2], 'Tarn']);
+  const [{ type, detail }] = await stored('timeline_entries');
+  assert.deepEqual([type, detail], ['declined', { values: { phone: NUMBERS[1] } }]);
+});
+
+test('edits that are sent again in reverse end as they first did', async (t) => {
+  const { organiser, sam, id, restore, stored } = await backUpOneLead(t);
+  await sam.edit(id, { phone: NUMBERS[1], status: 'won', deal_value_cents: 100 });
+  await sync(sam, organiser);
+  await organiser.edit(id, { phone: NUMBERS[0], status: 'contacted' });
+  await sync(organiser);
+  await restore();
+  await sync(organiser, sam, organiser);
+
+  const [{ phone, status }] = await stored('people');
+  assert.deepEqual([phone, status], [NUMBERS[0], 'contacted']);
+  assert.deepEqual(await organiser.problems(), []);
+});
+
+test('deletions hold against an older Undo, and against a capture that comes after them', async (t) => {
+  const { organiser, sam, id, restore } = await backUpOneLead(t);
+  const undo = await sam.people.remove(id);
+  await undo();
+  const later = await sam.people.create(lead('Ilka'));
+  await sync(sam, organiser);
+  await organiser.people.remove(later.id);
+  await sync(organiser);
+  await restore();
+  await sync(organiser);
+  await organiser.people.remove(id);
+  await sync(organiser, sam, organiser, sam);
+
+  assert.deepEqual([await sam.names(), await organiser.names()], [[], []]);
+  assert.deepEqual([await sam.problems(), await organiser.problems()], [[], []]);
+  assert.ok(!organiser.heard.includes('noAccess'));
+});
+
+test('work that is sent again before its record or its event follows them', async (t) => {
+  const { organiser, sam, restore } = await backUpOneLead(t);
+  const event = await organiser.events.create(FAIR);
+  const theirs = await organiser.people.create(lead('Ilka', { assignee_id: sam.id }));
+  await sync(organiser, sam);
+  await sam.people.logFollowUp(theirs.id, { type: 'call', outcome: 'Wants a demo' });
+  const own = await sam.people.create(lead('Tomo', { event_id: event.id }));
+  await sync(sam);
+  await restore();
+  await sync(sam, organiser, sam, organiser);
+
+  assert.equal((await organiser.people.timeline(theirs.id))[0].outcome, 'Wants a demo');
+  assert.equal((await organiser.people.get(own.id)).event_id, event.id);
+  assert.deepEqual(await sam.problems(), []);
+});
