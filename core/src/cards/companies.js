@@ -79,7 +79,7 @@ function scoreOf({ parts, text }, phrases, clues) {
     [-5, REMARK.test(fold(text))],
     [-2, !saysWhatItIs && !namesTrade && brand < 0.5 && size < 1.5 && is(words[0], 'given')],
     [-2, !hasLegalForm && !isBrand && first.line.text.split(/[•·]/).length > 2],
-    [-2, !saysWhatItIs && first.above?.isAddress],
+    [-2, !saysWhatItIs && size < 1.3 && first.above?.isAddress],
     [-3, !saysWhatItIs && !isBrand && opensWithDegree(text)],
   ]);
 }

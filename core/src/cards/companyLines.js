@@ -1,4 +1,5 @@
 import { isTight, sizeRatio } from './neighbours.js';
+import { startsWithConnector } from './phrases.js';
 import { brandMatch } from './resemblance.js';
 import { fold, isCapitals, isLowerCase, lastOf } from './text.js';
 import { namesRole } from './titles.js';
@@ -74,7 +75,7 @@ function continues(parts, next, { brands }) {
   const words = wordsIn(parts);
   const joined = [...words, ...next.words];
   const ratio = sizeRatio(last, next);
-  if (is(lastOf(words), 'connector') || /^(?:&|and |of |for )/i.test(next.text)) return true;
+  if (is(lastOf(words), 'connector') || startsWithConnector(next.text)) return true;
   if (isDescriptor(next) && next.hasLegalForm) return true;
   if (last.runsOn === '-' && isLowerCase(next.text[0])) return true;
   if (LEADING_FORM.test(fold(parts.map(({ text }) => text).join(' '))) && words.every(isGeneric))

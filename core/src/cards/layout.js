@@ -13,6 +13,7 @@ function tidy(text) {
   return text
     .slice(0, MAX_LINE_LENGTH)
     .replace(/[®™]/g, ' ')
+    .replace(/\(?\b(?:s?he|they) ?\/ ?(?:her|him|them)\b\S*/i, '')
     .normalize('NFKC')
     .replace(/[‐-―−]/g, '-')
     .replace(/\b(?:[A-Za-z] ){3,}[A-Za-z]\b/g, (spacedOut) => spacedOut.replace(/ /g, ''))

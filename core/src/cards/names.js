@@ -103,6 +103,10 @@ function pairsOf(phrase) {
   return [phrase.after, phrase.below]
     .filter((next) => next && next.line !== phrase.line && isPlain(next, 1))
     .filter(
+      (next) =>
+        !(next.line.text.includes('|') && phrase.line.text.includes('|') && next.line.size < 1.2),
+    )
+    .filter(
       (next) => (next === phrase.after || isTight(phrase, next)) && sizeRatio(phrase, next) > 0.65,
     )
     .map((next) => [phrase, next]);

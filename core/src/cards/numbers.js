@@ -1,6 +1,8 @@
 import { digitsOf } from './text.js';
 
 const RUN = /(?:\( ?)?(?:\+ ?)?\(?\d(?:[ ().·/_-]{0,4}\d)*/g;
+// As in "555 01 08 (3 lines)".
+const OPENED_REMARK = / ?\(\d{1,3}$/;
 const INTERNATIONAL = /^\(?(?:\+|00)/;
 const POSTCODE_BEFORE_NUMBER =
   /^[1-9](?:\d{4}(?:-\d{4})?|\d\d ?\d{3})(?=[ .-]+(?:\(?\d{3}[) .-]+\d{3}[ .-]\d{4}|[6-9]\d{4} ?\d{5}|0\d{2,4}[ -]\d{6,8})$)/;
@@ -69,7 +71,7 @@ function tidy(number) {
 /** The stretches of a line that have the digits of one phone number each. */
 export function numbersIn(text) {
   return [...text.matchAll(RUN)]
-    .flatMap((run) => splitRun(run[0], run.index))
+    .flatMap((run) => splitRun(run[0].replace(OPENED_REMARK, ''), run.index))
     .filter((number) => lengthOf(number.text) >= MIN_DIGITS)
     .map((number) => ({ ...number, text: tidy(withoutRange(number.text)) }));
 }

@@ -29,6 +29,10 @@ export function describe(printed) {
   };
 }
 
+/** Whether a text starts in the middle of a name or title, with "and" or "of" in any language. */
+export const startsWithConnector = (text) =>
+  /^(?:&|(?:[Aa]nd|AND|[Oo]f|OF|[Ff]or|FOR|für|und|d[aeo]s?|e|y|et|ve|và|i|w) |ds\.)/.test(text);
+
 /** The text of phrases that are the lines of one name or title. */
 export function joined(phrases) {
   return phrases.reduce((text, phrase, index) => {

@@ -1,5 +1,5 @@
 import { isInitials, readName } from './personName.js';
-import { describe, saysNothing } from './phrases.js';
+import { describe, saysNothing, startsWithConnector } from './phrases.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
 import { mendLookalikes } from './spelling/lookalikes.js';
 import { fold, isCapitals, isLowerCase, trimMarks } from './text.js';
@@ -61,7 +61,11 @@ function endsNameOrCompany(head, tail, clues) {
 /** "Owner: Ann Lee" and "CEO, Acme Ltd". "Mgr. Jan Novak" is a name with its degree. */
 function endsTitle(head, tail, lastWord, clues) {
   const followsRole = is(lastWord, 'role') && !is(lastWord, 'honorific');
-  if (followsRole && looksPersonal(tail, clues, /[.:] ?$/.test(head) || isLowerCase(head)))
+  if (
+    followsRole &&
+    !startsWithConnector(tail) &&
+    looksPersonal(tail, clues, /[.:] ?$/.test(head) || isLowerCase(head))
+  )
     return true;
   return MARK.test(head) && looksCorporate(tail, clues);
 }

@@ -1,7 +1,7 @@
 import { ranked, weigh } from './evidence.js';
 import { distance } from './layout.js';
 import { isTight, sizeRatio } from './neighbours.js';
-import { joined } from './phrases.js';
+import { joined, startsWithConnector } from './phrases.js';
 import { brandMatch } from './resemblance.js';
 import { restoreJobWords } from './spelling/jobWords.js';
 import { isLowerCase, lastOf, trimMarks } from './text.js';
@@ -9,6 +9,8 @@ import { UNFINISHED } from './vocabulary/jobs.js';
 import { BUSINESS_TAGS, count, is } from './words.js';
 
 const ENDS_AS_OCCUPATION = /.{3}(?:er|or|ist|ian|eur|eute|log|ista)$/;
+
+const ROLES_AT_END = ['professional', 'staff'];
 
 const isPlain = (phrase) => !phrase.isAddress && !phrase.hasLegalForm;
 
@@ -18,7 +20,8 @@ export function namesRole(phrase) {
   const { words } = phrase;
   const roles = words.filter(
     (word, index) =>
-      (is(word, 'role') || (index > 0 && word === lastOf(words) && word.key === 'professional')) &&
+      (is(word, 'role') ||
+        (index > 0 && word === lastOf(words) && ROLES_AT_END.includes(word.key))) &&
       !(index === 0 && is(word, 'honorific') && count(words, 'given', 'surname') > 0) &&
       !(index === 1 && words.length === 2 && is(words[0], 'given')) &&
       !(word.key === 'head' && /^(?:office|quarter)/.test(words[index + 1]?.key)),
@@ -93,7 +96,7 @@ function scoreOf(phrase, name, clues) {
 function continues(upper, lower) {
   if (!isPlain(upper) || !isPlain(lower) || !isTight(upper, lower)) return false;
   if (is(lastOf(upper.words), 'connector') && lastOf(upper.words).text !== 'I') return true;
-  if (/^(?:&|(?:and|of|for|für|und|de|da|do|e|y|et|ve|i|w) |ds\.)/.test(lower.text)) return true;
+  if (startsWithConnector(lower.text)) return true;
   const onlyQualifies = upper.words.every((word) => is(word, 'rank', 'function'));
   if (onlyQualifies && !namesRole(upper) && namesRole(lower) && lower.words.length < 3) return true;
   if (upper.runsOn === '-' && isLowerCase(lower.text[0])) return true;

@@ -85,6 +85,8 @@ readsEach('phone', [
   ['IBAN DE89 3704 0044 0532 0130 00', undefined],
   ['H.No. 12-13-555/14, Tarnaka', undefined],
   ['ISO 9001:2008', undefined],
+  ['Telf./Fax 255 555 105', '255 555 105'],
+  ['Tel: (0224) 555 01 08 (3 Hat)', '(0224) 555 01 08'],
   ['CEP: 04555-902', undefined],
   ['4470-177 Maia', undefined],
   ['Cep: 0532 555 01 32', '0532 555 01 32'],

@@ -5,7 +5,7 @@ import { inCaseOf } from './lookalikes.js';
 
 const JOB_WORDS = [ROLES, RANKS, FUNCTIONS].flatMap(listOf).filter((word) => word.length > 6);
 
-/** Puts back the letter that an English job word lost, as in "Genera Manager". */
+/** Puts back the letter that an English job word lost, as in "Sales Managr". */
 export const restoreJobWords = (title) =>
   title.replace(/(?<![^ (/-])[A-Za-z]{6,}(?![^ ,)/-])/g, (word) => {
     const key = fold(word);

@@ -5,7 +5,7 @@ const wholeWord = (words) =>
 export const NUMBER_LABELS = [
   [
     'phone',
-    /(?:^|[^a-z])(?:te[li1]\.?|telefon|ph|phone|t|p) ?(?:[/&+,]|and|i) ?(?:fax|faks|f)(?![a-z])|tele[ -]fax/,
+    /(?:^|[^a-z])(?:te[li1]f?|tlf|telefone?|fone|dt|ph|phone|t|p)\.? ?(?:[/&+,]|and|i|e ) ?(?:fax|faks|f)(?![a-z])|tele[ -]fax/,
   ],
   ['fax', wholeWord('[a-z]*fax fax[a-z]* ax faks facsimile fx fak tax(?=\\W*$) telecopie')],
   [

@@ -16,7 +16,7 @@ export const german = {
   words: {
     given: `
       achim andré andreas anja annika antje armin axel beate benedikt bernd bernhard bettina
-      birgit björn britta burkhard carsten christa christiane christoph claudia detlef dieter
+      birgit björn britta carsten christa christiane christoph claudia detlef dieter
       dietmar dirk dörte eberhard eckhard elke fabian felix florian franz friedrich gabriele georg
       gerd gerhard gisela gudrun günter günther hannes hans hansjörg harald hartmut heike heiko
       heiner heinrich heinz helmut herbert hermann holger horst hubert ines ingo ingrid jannik

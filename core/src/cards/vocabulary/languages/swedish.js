@@ -10,7 +10,7 @@ export const swedish = {
   words: {
     given: `
       åke anders åsa astrid bengt björn bo elin fredrik göran gösta gunnar gustav håkan henrik
-      jesper johan jörgen kajsa kari knut lars leif linnea magnus malin måns märta mårten mats
+      jesper johan jörgen kari knut lars leif linnea magnus malin måns märta mårten mats
       mattias mette mikael morten niclas niels niklas nils ola ole örjan pär per pernilla rasmus
       sören stig timo torbjörn ulf`,
     surname: `
