@@ -10,6 +10,7 @@ import { outboxReview } from './records/outboxReview.js';
 import { peopleActions } from './records/peopleActions.js';
 import { peopleQueries } from './records/peopleQueries.js';
 import { reports } from './records/reports.js';
+import { unfinished } from './records/unfinished.js';
 import { unsavedFollowUp } from './records/unsavedFollowUp.js';
 import { claimStore } from './store/claimStore.js';
 import { tidyUp } from './store/expiry.js';
@@ -69,6 +70,7 @@ export async function createDevice({
     captures: captures(parts),
     outbox: outboxReview(parts),
     reports: reports(parts),
+    unfinished: unfinished(parts),
     sync,
     /** The calls that need a connection: team and account. */
     api,

@@ -2,6 +2,7 @@ import { NO_ACCESS_MESSAGE } from '@lead-capture/core';
 import { AppState } from 'react-native';
 import { showToast } from '../design-system';
 import { announceKnownVisitors, readInBackground } from '../features/capture';
+import { reportUnfinished } from '../features/sync';
 import { watchConnection } from '../native/network';
 import { useDeviceStore } from '../stores/deviceStore';
 import { expireSession } from '../stores/sessionStore';
@@ -33,7 +34,9 @@ export function connectDevice(device, serverUrl) {
   );
   const stopReading = readInBackground(device);
   const stopAnnouncing = announceKnownVisitors(device);
+  const stopReporting = reportUnfinished(device);
   return () => {
+    stopReporting();
     stopReading();
     stopAnnouncing();
     unsubscribe();

@@ -85,6 +85,7 @@ export function createServerApi(connection) {
     account: () => call('get', '/account'),
     changeProfile: (values) => call('patch', '/account', values),
     changePassword: (values) => call('post', '/account/password', values),
+    reportUnfinished: (phoneId, counts) => call('put', `/account/phones/${phoneId}`, counts),
     deleteAccount: () => call('delete', '/account'),
 
     createOrganisation: (values) => call('post', '/orgs', values),

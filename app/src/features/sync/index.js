@@ -7,6 +7,7 @@ export { ProblemList } from './components/ProblemList';
 export { SyncBanner } from './components/SyncBanner';
 export { SyncStatusCard } from './components/SyncStatusCard';
 export { useIsConnected, useServerChange } from './hooks';
+export { reportUnfinished } from './reportUnfinished';
 export { sendChange, unlessItHappened } from './sendChange';
 export { LeftBehindScreen };
 

@@ -1,31 +1,31 @@
-import { isOrganiser } from '@lead-capture/core';
+import { planLeaving } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, ConfirmSheet, MenuRow, Notice, Stack } from '../../../design-system';
-import { useSyncStatus, useTeam } from '../../../hooks/device';
-import { formatCount } from '../../../utils/format';
+import { useDeviceQuery, useTeam } from '../../../hooks/device';
+import { formatUnfinished } from '../../../utils/format';
 import { DeleteAccountSheet, signOut } from '../../auth';
 import { ConnectionNotice } from '../../sync';
 
 function UnsentNotice({ message }) {
-  const status = useSyncStatus();
-  const count = status ? status.pending + status.failed : 0;
-  if (count === 0) return null;
-  return <Notice tone="warning" title={formatCount(count, 'unsent change')} message={message} />;
+  const { data } = useDeviceQuery(['status', 'unfinished'], (device) => device.unfinished.count(), {
+    staleTime: 0,
+  });
+  const title = data && formatUnfinished(data);
+  return title ? <Notice tone="warning" title={title} message={message} /> : null;
 }
 
 function DeletionSheet({ visible, onClose }) {
   const navigation = useNavigation();
   const { me, members, organisation } = useTeam();
-  const colleagues = members.filter(({ id, active }) => active && id !== me.id);
-  const heir = colleagues.find(isOrganiser);
+  const { isLast, mustHandOver } = planLeaving(me, members);
 
   function openTeam() {
     onClose();
     navigation.navigate('Team');
   }
 
-  if (isOrganiser(me) && colleagues.length > 0 && !heir) {
+  if (mustHandOver) {
     return (
       <ConfirmSheet
         visible={visible}
@@ -38,8 +38,7 @@ function DeletionSheet({ visible, onClose }) {
     );
   }
 
-  const takesOrganisation = isOrganiser(me) && colleagues.length === 0;
-  const wording = takesOrganisation
+  const wording = isLast
     ? {
         consequence: `You are the only member, so ${organisation.name} is deleted too, with all its leads, contacts and events.`,
         confirmLabel: 'Delete account and organisation',
@@ -47,7 +46,7 @@ function DeletionSheet({ visible, onClose }) {
     : { consequence: 'The leads and contacts that you own go to an organiser.' };
   return (
     <DeleteAccountSheet visible={visible} onClose={onClose} {...wording}>
-      <UnsentNotice message="Unsent work is lost with the account. Sync first to keep it." />
+      <UnsentNotice message="This is lost with the account. Finish and sync first to keep it." />
       <ConnectionNotice />
     </DeleteAccountSheet>
   );
@@ -82,7 +81,7 @@ export function LeavingRows() {
         onConfirm={signOut}
         onClose={close}
       >
-        <UnsentNotice message="Your work stays on this phone, and is sent when you sign in here again. Nobody else who signs in sees it." />
+        <UnsentNotice message="This stays on this phone until you sign in here again. Nobody else who signs in sees it." />
       </ConfirmSheet>
       <DeletionSheet visible={question === 'delete'} onClose={close} />
     </Stack>
