@@ -96,3 +96,17 @@ test('a backup that is newer than the data brings its own passwords', async () =
   await restore();
   assert.equal((await signIn(sam, NEW_PASSWORD)).status, 200);
 });
+
+test('requests wait for a restore, and none fails', async () => {
+  const { organiser } = await createTeam(server);
+  const restore = await backUp();
+  let isOver = false;
+  async function keepSyncing() {
+    for (let round = 0; round < 200 && !isOver; round += 1) {
+      await save(organiser, newLead());
+      await ok(organiser, 'GET /sync?limit=1');
+    }
+  }
+  const restored = restore({ move: true }).finally(() => (isOver = true));
+  await Promise.all([restored, keepSyncing(), keepSyncing(), keepSyncing()]);
+});

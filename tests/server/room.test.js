@@ -7,8 +7,10 @@ import {
   imageForm,
   item,
   jpeg,
+  newEvent,
   newLead,
   people,
+  push,
   refusal,
   save,
   sql,
@@ -50,4 +52,16 @@ test('near its limit an organisation’s cards wait, and at the limit its record
   await sql(server, "UPDATE people SET deleted_at = '2020-01-01' WHERE id = $1", [lead.id]);
   await purge(server.db);
   await upload(organiser, other.id, waiting);
+});
+
+test('an organisation has at most 2,000 events', async () => {
+  const { organiser } = await createTeam(server);
+  for (const length of [500, 500, 500, 499]) {
+    await save(organiser, ...Array.from({ length }, () => newEvent()));
+  }
+  const results = await push(organiser, [newEvent(), newEvent(), newLead()]);
+  assert.deepEqual(
+    results.map(({ status, error }) => error?.code ?? status),
+    [200, 'too_many_events', 200],
+  );
 });

@@ -31,6 +31,9 @@ async function backUpOrRestore(world) {
   const restoreRows = await backUpOrganisation(world.server, world.team.organisation.id);
   const restoreArrivals = world.arrivals.noteBackup();
   world.restore = async () => {
+    // A restore ends every session, unless it is a move.
+    const signedIn = world.random.chance(0.7) ? world.phones.filter(({ token }) => token) : [];
+    await Promise.all(signedIn.map(({ token }) => expireSession(world.server, token)));
     await restoreRows();
     restoreArrivals();
     world.leaks.forgetRows();

@@ -27,7 +27,7 @@ export function readTables(server, orgId, tables) {
   });
 }
 
-/** Gives the function that puts the organisation back as it is now, as a restored backup would. */
+/** Gives the function that puts the organisation back as it is now, as `restore --move` would. */
 export async function backUpOrganisation(server, orgId) {
   const copies = TABLES.map(
     (table) => `(SELECT json_agg(${table})::text FROM ${table} WHERE org_id = $1) AS ${table}`,

@@ -15,6 +15,7 @@ import {
 import { findReceipts, saveReceipts } from '../db/queries/receipts.js';
 import { actionContext } from './actionContext.js';
 import { loadRows } from './loadRows.js';
+import { limitEvents } from './room.js';
 import { storeRows } from './storeRows.js';
 
 const ITEM_ID = /^[!-~]{1,100}$/;
@@ -46,14 +47,16 @@ function checkVersion(rows, item, repeatedSubjects) {
   if (!(item.after?.length > 0 && isOwnDoing)) throw staleVersion();
 }
 
-function applyItem(rows, item, { applied, repeatedSubjects }, context) {
+function applyItem(rows, item, { applied, repeatedSubjects, countIn }, context) {
   if (!hasId(item)) throw brokenRule('invalid', 'Each item needs an id of up to 100 characters.');
   if (applied.has(item.id)) return;
   if (Array.isArray(item.after) && !item.after.every((id) => applied.has(id))) {
     throw new Refusal(424, 'waiting', 'An earlier item that this one follows was not applied.');
   }
   checkVersion(rows, item, repeatedSubjects);
-  rows.apply(runItem(rows, item, context));
+  const changes = runItem(rows, item, context);
+  countIn(item);
+  rows.apply(changes);
   applied.set(item.id, timesOf(item, context).firstAppliedAt ?? context.now);
 }
 
@@ -92,10 +95,11 @@ export async function pushItems(session, items) {
   const repeatedSubjects = new Set(
     identified.filter(({ id }) => receipts.has(id)).flatMap(subjectsOf),
   );
+  const batch = { applied, repeatedSubjects, countIn: await limitEvents(session, identified) };
   const context = actionContext(session);
   const refusals = items.map((item, index) => {
     const inBatch = { ...context, itemsAfter: items.length - 1 - index };
-    return attempt(() => applyItem(rows, item, { applied, repeatedSubjects }, inBatch)).refusal;
+    return attempt(() => applyItem(rows, item, batch, inBatch)).refusal;
   });
 
   const newlyApplied = [...applied].filter(([id]) => !receipts.has(id));

@@ -1,11 +1,14 @@
 // Cards are nearly all of the bytes, so they stop first, and what is left is kept for the records.
-import { Refusal } from '@lead-capture/core';
+import { brokenRule, Refusal } from '@lead-capture/core';
 import { diskSpace, MB } from '../db/engines/disk.js';
+import { countEvents } from '../db/queries/storage.js';
 
 const CARDS_SHARE_OF_LIMIT = 0.9;
 // Records stop only when the database's log is about to run out of room, which would stop reads too.
 const RECORDS_FLOOR = 32 * MB;
 const RETRY_SECONDS = 600;
+// Events are not paged, so this is what bounds their part of a pull.
+const MOST_EVENTS = 2000;
 
 const WAITS = {
   card: 'Cards wait on this phone until there is room; records still arrive.',
@@ -48,5 +51,17 @@ export function createRoom(db, { organisationBytes, reserveBytes, log }) {
     }
     // Stored with the write's revision, so a repeat that changes nothing is not counted.
     organisation.stored_bytes += bytes;
+  };
+}
+
+const addsEvent = ({ table, op }) => table === 'events' && op === 'insert';
+
+/** Gives `countIn(item)` for the `items` of one push, which refuses an event that is one too many. */
+export async function limitEvents(session, items) {
+  let count = items.some(addsEvent) ? await countEvents(session) : 0;
+  return function countIn(item) {
+    if (!addsEvent(item) || ++count <= MOST_EVENTS) return;
+    const message = `An organisation can have ${MOST_EVENTS} events. A deleted one counts for 30 days.`;
+    throw brokenRule('too_many_events', message);
   };
 }

@@ -31,6 +31,13 @@ export async function measureCards(session) {
   return bytes;
 }
 
+export async function countEvents(session) {
+  const [{ count }] = await session.own('SELECT count(*) FROM events WHERE org_id = $1', [
+    session.organisation.id,
+  ]);
+  return count;
+}
+
 export function listStoredBytes(session) {
   return session.system('SELECT id, stored_bytes FROM organisations');
 }
