@@ -50,7 +50,7 @@ export async function openLonePhone(t, options) {
   const member = { id, role: 'organiser', active: true };
   const organisation = { id, country: 'GB', currency: 'EUR' };
   const phone = await openPhone(
-    { serverUrl: 'http://unused.invalid', member, organisation },
+    { serverUrl: 'http://unused.invalid', token: 'unused', member, organisation },
     options,
   );
   t?.after(() => phone.close());
