@@ -69,13 +69,22 @@ export function createServerApi(connection) {
     return fromByteArray(new Uint8Array((await request({ url: path, ...options })).data));
   }
 
+  async function deletedPeople() {
+    const people = [];
+    for (let more = true; more;) {
+      const page = await call('get', '/people/deleted', undefined, { offset: people.length });
+      people.push(...page.people);
+      ({ more } = page);
+    }
+    return { people };
+  }
+
   return {
     push,
     pull,
     uploadImage,
     downloadImage,
-
-    deletedPeople: () => call('get', '/people/deleted'),
+    deletedPeople,
 
     health: () => call('get', '/health'),
     signUp: (values) => call('post', '/auth/signup', values),
