@@ -60,11 +60,22 @@ describe('the Record Form', { skip: chromiumSkip }, () => {
 
     await fillForm(page, { ...NOOR, Tags: 'pumps, not yet confirmed' });
     await gone(text(page, 'Enter an e-mail address or a phone number.'));
+    for (const number of ['07911 123456', '123', '']) {
+      await button(page, 'Another phone').click();
+      await page.keyboard.type(number);
+    }
+    await button(page, 'Save').click();
+    await field(page, 'Phone 3').and(page.locator('[aria-invalid=true]:focus')).clear();
+    await field(page, 'Next follow-up').fill(dayFromToday(12));
     await button(page, 'Save').dblclick();
     const lead = await stored(office, 'Noor');
     assert.deepEqual(
       [lead.status, lead.owner_id, lead.assignee_id, lead.source, lead.tags],
       ['new', sam.member.id, null, 'manual', ['pumps', 'not yet confirmed']],
+    );
+    assert.deepEqual(
+      [lead.other_phones, lead.next_follow_up],
+      [['07911 123456'], dayFromToday(12)],
     );
   });
 

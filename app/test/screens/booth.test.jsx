@@ -46,6 +46,7 @@ test(`one camera serves ${DAY} cards, and a retake from Drafts`, async () => {
   await tap('Finish later');
   for (const next of queue) {
     await photograph(next);
+    await screen.findByText('Card read', {}, { interval: 5 });
     await press('Save and scan next');
   }
 

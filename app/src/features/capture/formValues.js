@@ -13,7 +13,7 @@ import { withLine } from '@lead-capture/device';
 import { amountText, readAmount } from '../../utils/amounts';
 
 export const TEXT_FIELDS = [...IDENTITY_FIELDS, 'notes'];
-
+export const LIST_FIELDS = ['other_phones', 'other_emails', 'tags'];
 const LEAD_FIELDS = fieldsWith('people', 'leadOnly');
 
 export const pick = (source, names) =>
@@ -27,9 +27,7 @@ export function formValuesOf(record, organisation) {
   const texts = Object.fromEntries(TEXT_FIELDS.map((name) => [name, record[name] ?? '']));
   return {
     ...texts,
-    other_phones: record.other_phones ?? [],
-    other_emails: record.other_emails ?? [],
-    tags: record.tags ?? [],
+    ...Object.fromEntries(LIST_FIELDS.map((name) => [name, record[name] ?? []])),
     event_id: record.event_id ?? null,
     interest: record.interest ?? null,
     next_follow_up: record.next_follow_up ?? null,

@@ -3,9 +3,18 @@ import { useEffect, useState } from 'react';
 import { showToast } from '../../design-system';
 import { asDraft } from './useScan';
 
+// Save appears where the shutter was, so the second half of a double tap would land on it.
+const DOUBLE_TAP_MS = 400;
+
 /** Holds a Save that is tapped before the card is read. It goes ahead unless the reading has doubts. */
 export function useSaveWhenRead(save, form, isReading) {
   const [held, setHeld] = useState(null);
+  const [isEarly, setEarly] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setEarly(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (!held || isReading) return;
@@ -17,5 +26,6 @@ export function useSaveWhenRead(save, form, isReading) {
   return {
     save: (onSaved) => (isReading ? setHeld({ onSaved }) : save(onSaved)),
     isHeld: Boolean(held),
+    isTooEarly: isEarly && isReading,
   };
 }

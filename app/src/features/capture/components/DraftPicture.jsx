@@ -3,7 +3,7 @@ import { CardThumbnail, useCardSource } from '../../../components/CardThumbnail'
 import { radius, useTheme } from '../../../design-system';
 import { usePicture } from '../hooks';
 
-const CROP_HEIGHT = 36;
+const CROP_HEIGHT = 30;
 
 const percent = (share) => `${100 * share}%`;
 
@@ -15,12 +15,12 @@ export function DraftPicture({ picture, label, style }) {
   );
 }
 
-/** The part of a read picture that `box` covers, with a margin of a third of its height. */
+/** The part of a read picture that `box` covers, with a margin of a fifth of its height. */
 export function PictureCrop({ picture, box, label }) {
   const { colors } = useTheme();
   const query = usePicture(picture);
   const source = useCardSource(query.isPlaceholderData ? null : query.data);
-  const margin = box.h / 3;
+  const margin = box.h / 5;
   const [width, height] = [box.w + 2 * margin, box.h + 2 * margin];
   const frame = {
     aspectRatio: width / height,

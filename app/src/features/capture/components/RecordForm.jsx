@@ -55,7 +55,7 @@ export function RecordForm({ draft, queue, isDuplicate }) {
   const ways = useWaysOut(draft, form, queue);
   const guard = useLeaveGuard(Boolean(outboxItem) && isTouched, { title: 'Discard your changes?' });
   const saving = useSaveRecord({ ...draft, kind }, form, keptDraft);
-  const { save, isHeld } = useSaveWhenRead(saving.save, form, scan.isReading);
+  const { save, isHeld, isTooEarly } = useSaveWhenRead(saving.save, form, scan.isReading);
   const discard = useDiscard((remove) => keptDraft.finish(remove).then(ways.moveOn));
   const [isChoosingKind, setChoosingKind] = useState(false);
 
@@ -66,7 +66,7 @@ export function RecordForm({ draft, queue, isDuplicate }) {
 
   const { errors } = form.formState;
   const isStuck = errors.first_name || errors.email || errors.phone || isIncomplete;
-  const busy = saving.busy || isHeld;
+  const busy = saving.busy || isHeld || isTooEarly;
   const footer = queue ? (
     <StackBar
       busy={busy}

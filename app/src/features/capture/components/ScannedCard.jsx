@@ -1,7 +1,7 @@
 import { acceptOffer, fieldsToCheck, isOffered, keptPicture } from '@lead-capture/device';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon, Notice, OptionSheet, Row, space, Text, Touchable } from '../../../design-system';
 import { useDevice } from '../../../hooks/device';
@@ -11,6 +11,7 @@ import { gapIn } from '../drafts';
 import { asDraft, changeForm } from '../useScan';
 import { DraftPicture } from './DraftPicture';
 
+const WORDS_WIDTH = 48;
 const SIDES = [
   { value: 'front', label: 'The front' },
   { value: 'back', label: 'The back' },
@@ -70,6 +71,7 @@ export function ScannedCard({ form, scan, onPicture }) {
   const [front, back] = SIDES.map(({ value }) => keptPicture(scan.pictures, draft.review, value));
   const [isChoosingSide, setChoosingSide] = useState(false);
   const { words, color } = progressOf(draft, scan);
+  const { fontScale } = useWindowDimensions();
   const retake = (side) => onPicture(side, true);
 
   return (
@@ -77,7 +79,7 @@ export function ScannedCard({ form, scan, onPicture }) {
       <Row wrap>
         <DraftPicture picture={front} style={styles.photo} />
         {back ? <DraftPicture picture={back} label="View the back" style={styles.photo} /> : null}
-        <Row role="status" style={styles.progress}>
+        <Row role="status" style={{ flexGrow: 1, flexBasis: WORDS_WIDTH * fontScale }}>
           {scan.isReading ? <ActivityIndicator aria-hidden size={14} /> : null}
           <Text variant="label" color={color} style={styles.words}>
             {words}
@@ -108,7 +110,6 @@ export function ScannedCard({ form, scan, onPicture }) {
 
 const styles = StyleSheet.create({
   photo: { width: 80 },
-  progress: { flexGrow: 1, flexBasis: 48 },
   words: { flexShrink: 1 },
   tools: { flexDirection: 'row' },
   tool: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs + space.xxs },

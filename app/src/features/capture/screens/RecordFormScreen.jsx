@@ -3,7 +3,7 @@ import { useDeviceQuery } from '../../../hooks/device';
 import { FIELD_LABELS } from '../../../utils/labels';
 import { RecordForm } from '../components/RecordForm';
 import { openDraft } from '../drafts';
-import { TEXT_FIELDS } from '../formValues';
+import { LIST_FIELDS, TEXT_FIELDS } from '../formValues';
 
 const GONE = {
   icon: 'account-off-outline',
@@ -13,7 +13,7 @@ const GONE = {
 
 /** An edit whose record has left the phone. What was typed stays readable until it is discarded. */
 function OrphanedEdit({ draft: { editOf, values } }) {
-  const typed = [...TEXT_FIELDS, 'tags'].filter((name) => values[name]?.length > 0);
+  const typed = [...TEXT_FIELDS, ...LIST_FIELDS].filter((name) => values[name]?.length > 0);
   return (
     <>
       <Notice
