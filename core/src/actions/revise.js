@@ -1,5 +1,5 @@
 // How actions make a record and its next version.
-import { matchKeys, MATCH_REASONS } from '../duplicates/match.js';
+import { identityOf } from '../duplicates/profile.js';
 import { blankRecord } from '../tables/index.js';
 
 const BLANK_PERSON = blankRecord('people');
@@ -21,7 +21,5 @@ export function revise(record, values, { now }) {
   return { ...record, ...values, updated_at: now, version: record.version + 1 };
 }
 
-export function changesIdentity(before, after) {
-  const [old, fresh] = [matchKeys(before), matchKeys(after)];
-  return MATCH_REASONS.some((reason) => old[reason] !== fresh[reason]);
-}
+/** True for an edit that the duplicate check must look at. */
+export const changesIdentity = (before, after) => identityOf(before) !== identityOf(after);

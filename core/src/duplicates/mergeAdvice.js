@@ -2,6 +2,8 @@ import { attempt } from '../refusal.js';
 import { linksInstead, planMerge, wouldSwallowOpportunity } from './mergePlan.js';
 import { namesDiffer } from './names.js';
 
+const SHARED_BY_MANY = { phone: 'switchboard', email: 'shared_mailbox' };
+
 /**
  * What the Duplicate sheet says before `other` is merged into `kept`: the plan, `cautions` as
  * `{code, id?}`, a `refusal` when the actor may not merge, and whether Merge is `recommended`.
@@ -11,7 +13,7 @@ export function adviseMerge(kept, other, { reason, actor }) {
   const linksOnly = linksInstead(kept, other);
   const cautions = [];
 
-  if (reason === 'phone' && namesDiffer(kept, other)) cautions.push({ code: 'switchboard' });
+  if (namesDiffer(kept, other)) cautions.push({ code: SHARED_BY_MANY[reason] ?? 'names_differ' });
   if (wouldSwallowOpportunity(kept, other) || wouldSwallowOpportunity(other, kept)) {
     cautions.push({ code: 'closed_lead' });
   }

@@ -1,6 +1,3 @@
-import { LIMITS } from '../limits.js';
-
-const EMAIL_CHARACTERS = 'abcdefghijklmnopqrstuvwxyz0123456789._-';
 const RUN_TOGETHER = { rn: 'm', cl: 'd', vv: 'w' };
 const LOOK_ALIKES = { ...RUN_TOGETHER, 1: 'i', l: 'i', 0: 'o', 5: 's', 8: 'b' };
 const LOOK_ALIKE = new RegExp(Object.keys(LOOK_ALIKES).reverse().join('|'), 'g');
@@ -9,22 +6,14 @@ const LOOK_ALIKE = new RegExp(Object.keys(LOOK_ALIKES).reverse().join('|'), 'g')
 export const printedShape = (text) =>
   text.replace(/c1/g, 'cl').replace(LOOK_ALIKE, (found) => LOOK_ALIKES[found]);
 
-/** Every text that one misread, dropped, added or swapped character turns `text` into. */
-export function misreadings(text) {
-  const variants = new Set();
-  if (text.length > LIMITS.email) return variants;
-  for (let at = 0; at <= text.length; at++) {
-    const [before, rest] = [text.slice(0, at), text.slice(at)];
-    variants.add(before + rest.slice(1));
-    variants.add(before + rest.charAt(1) + rest.charAt(0) + rest.slice(2));
-    for (const character of EMAIL_CHARACTERS) {
-      variants.add(before + character + rest).add(before + character + rest.slice(1));
-    }
-    for (const [pair, single] of Object.entries(RUN_TOGETHER)) {
-      if (rest.startsWith(pair)) variants.add(before + single + rest.slice(2));
-      if (rest.startsWith(single)) variants.add(before + pair + rest.slice(1));
-    }
-  }
-  variants.delete(text);
-  return variants;
+/** True when one misread, dropped, added or swapped character turns `a` into `b`. */
+export function isOneSlipApart(a, b) {
+  const shorter = Math.min(a.length, b.length);
+  let [start, end] = [0, 0];
+  while (start < shorter && a[start] === b[start]) start++;
+  while (start + end < shorter && a[a.length - 1 - end] === b[b.length - 1 - end]) end++;
+  const [was, is] = [a, b].map((text) => text.slice(start, text.length - end));
+  if (was.length > 2 || is.length > 2) return false;
+  if (was.length <= 1 && is.length <= 1) return was !== is;
+  return is === was[1] + was[0] || RUN_TOGETHER[was] === is || RUN_TOGETHER[is] === was;
 }

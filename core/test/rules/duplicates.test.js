@@ -103,6 +103,69 @@ test('colleagues with different names are never similar', () => {
   expectAll(undefined, [['Ann Lee,Acme,info@acme.example', 'Bo Ek,Acne,info@acne.example']]);
 });
 
+test('one mailbox or one phone is a match however it is spelt', () => {
+  expectAll('match email', [
+    ['Uta,,uta@bücher.example', 'Uta,,uta@xn--bcher-kva.example'],
+    ['Selin,,SELİN@DERMAK.EXAMPLE', 'Selin,,selin@dermak.example'],
+    ['Rory,,mailto:rory%2Bexpo@fen.example', 'Rory,,rory+expo@fen.example'],
+  ]);
+  expectAll('match phone', [
+    ['Ximena,,+52 55 5012 3478', 'Ximena,,+52 1 55 5012 3478'],
+    ['Ximena,,+54 9 11 5012 3478', 'Ximena,,+54 11 5012 3478'],
+    ['Ximena,,+55 11 98012-3478', 'Ximena,,+55 11 8012-3478'],
+  ]);
+  expectAll(undefined, [['Ximena,,+55 11 93012-3478', 'Ximena,,+55 11 3012-3478']]);
+  expectAll('similar similar_phone', [['Ann,,(415) 555-0134', 'Ann,,+1 415 555 0134']]);
+});
+
+test('a name is found with or without its middle name, second surname or spaces', () => {
+  expectAll('match name', [
+    ['晓岚 欧阳,Hanrui', '欧阳晓岚,Hanrui'],
+    ['서윤 한,Hanrui', '한서윤,Hanrui'],
+  ]);
+  expectAll('similar similar_name', [
+    ['欧阳 晓岚,Hanrui', '欧阳晓岚,Hanrui'],
+    ['Lucía Ferrán Ortega,Solmar SL,lf@solmar.example', 'Lucia Ferran,Solmar,+34612345678'],
+    ['Hedda Marie Brunvoll,Tessaro,hb@tessaro.example', 'Hedda Brunvoll,Tessaro,h@holm.example'],
+    ['Hedda Brunvoll PhD,Tessaro', 'Brunvoll Hedda,Tessaro Nord GmbH'],
+    ['Jürgen Weiß,Kranbau GmbH,jw@kranbau.example', 'J. Weiss,Kranbau,+49 30 23125456'],
+  ]);
+  expectAll(undefined, [
+    ['伟 王,Hanrui', '伟明 王,Hanrui'],
+    ['明华 王,Hanrui', '华明 王,Hanrui'],
+    ['Lucía Ferrán Ortega,Solmar', 'Lucía Ferrán Soler,Solmar'],
+    ['Jürgen Weiß,Kranbau,juergen@kranbau.example', 'J. Weiß,Kranbau,jana@kranbau.example'],
+    ['Ann Lee,Nord Bank', 'Ann Lee,Nord Bahn'],
+  ]);
+});
+
+test('two people at like addresses of two companies are not similar', () => {
+  expectAll(undefined, [
+    ['Jane Doe,,info@alpha.example', 'Mark Evans,,info@alphb.example'],
+    ['Jane Doe,,sales@alpha.example', 'Mark Evans,Alpha,sales@a1pha.example'],
+    ['John Doe,,john@alpha.example', 'John Evans,,john@alphb.example'],
+  ]);
+  expectAll('similar similar_email', [
+    ['Jane Doe,,info@alpha.example', 'Jane Doe,,info@alphb.example'],
+  ]);
+});
+
+test('a further number or address raises only someone whose name does not differ', () => {
+  const stored = {
+    ...person('Ann Lee,,ann@tarn.example,020 7946 0111'),
+    other_phones: ['07400 123456'],
+    other_emails: ['Lee@holm.example'],
+  };
+  const reasons = (typed) =>
+    [
+      [person(typed), stored],
+      [stored, person(typed)],
+    ].map(([one, other]) => findDuplicates(one, [other], { country: 'GB' })[0]?.reason);
+  assert.deepEqual(reasons('Ann,,+44 7400 123456'), ['phone', 'phone']);
+  assert.deepEqual(reasons('A. Lee,,lee@holm.example'), ['email', 'email']);
+  assert.deepEqual(reasons('Bo Ek,,07400 123456,lee@holm.example'), [undefined, undefined]);
+});
+
 test('a record never matches itself, a gone record, a linked one or one told apart', () => {
   const suvi = (id, values) => ({ ...person('Suvi,,suvi@tarn.example'), id, ...values });
   const records = [
@@ -123,11 +186,11 @@ test('a record never matches itself, a gone record, a linked one or one told apa
   );
 });
 
-test('matches come before similar records', () => {
+test('matches come before similar records, and the person before others on their address', () => {
   const records = ['Lee Ann,Tarn', 'Ann Lee,Tarn', 'Bo,,ann@tarn.example'].map(person);
   const found = findDuplicates(person('Ann Lee,Tarn,ann@tarn.example'), records);
   assert.deepEqual(
     found.map(({ reason }) => reason),
-    ['email', 'name', 'similar_name'],
+    ['name', 'similar_name', 'email'],
   );
 });

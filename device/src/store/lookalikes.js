@@ -1,21 +1,32 @@
-import { looseNameKey, misreadings, phoneTail } from '@lead-capture/core';
+import { keysOf, profileOf, termsOf } from '@lead-capture/core';
 import { docsOf, list, LIST } from './sql.js';
 
-// A switchboard number can be on hundreds of records, and nobody reads that many.
+// A switchboard number can be on thousands of records, and nobody reads that many.
 const MOST_PER_KEY = 50;
+const MOST_TERMS = 8;
 
-/** The few stored people worth comparing with `person`, found through indexes alone. */
+const spaced = (term) => ` ${term} `;
+
+/** The columns of `people` from which triggers keep `person_keys`. */
+export function lookalikeColumns(person) {
+  const profile = profileOf(person);
+  return { match_keys: list(keysOf(profile)), match_terms: spaced(termsOf(profile).join(' ')) };
+}
+
+/** The few stored people worth comparing with `person`, and those that it was told apart from. */
 export async function findLookalikes(tx, person) {
-  const emails = person.email_norm ? [person.email_norm, ...misreadings(person.email_norm)] : [];
-  const sharing = (condition, order = 'created_at') =>
-    `SELECT * FROM (SELECT rowid FROM people WHERE ${condition} AND +kind IS NOT NULL ORDER BY ${order} LIMIT ${MOST_PER_KEY})`;
+  const profile = profileOf(person);
+  const terms = termsOf(profile).slice(0, MOST_TERMS).map(spaced);
+  const sharedTerms = ['0.0', ...terms.map(() => '(instr(match_terms, ?) > 0)')].join(' + ');
   const rows = await tx.all(
     `SELECT doc FROM people WHERE rowid IN (
-       ${sharing(`email_norm IN ${LIST}`, 'email_norm <> ?, created_at')}
-       UNION ${sharing('phone_tail = ?', 'phone_norm <> ?, created_at')}
-       UNION ${sharing('loose_name = ?')})
+       SELECT people.rowid FROM json_each(?) wanted JOIN people ON people.rowid IN (
+         SELECT person FROM person_keys JOIN people holder ON holder.rowid = person
+         WHERE person_keys.key = wanted.value
+         ORDER BY ${sharedTerms} DESC, created_at LIMIT ${MOST_PER_KEY})
+       UNION SELECT rowid FROM people WHERE id IN ${LIST})
      ORDER BY created_at`,
-    [list(emails), person.email_norm, phoneTail(person), person.phone_norm, looseNameKey(person)],
+    [list(keysOf(profile)), ...terms, list(person.distinct_from)],
   );
   return docsOf(rows);
 }

@@ -3,13 +3,12 @@ import {
   captorOf,
   HISTORY_TABLES,
   isOpen,
-  looseNameKey,
-  phoneTail,
   searchableDigits,
   searchableWords,
   VERSIONED_TABLES,
 } from '@lead-capture/core';
 import { noteLeftovers } from './leftovers.js';
+import { lookalikeColumns } from './lookalikes.js';
 import { searchableTags } from './peopleFilters.js';
 import { insertRows, list, LIST } from './sql.js';
 
@@ -32,10 +31,7 @@ function personRow({ doc: person, confirmed }) {
     tags: searchableTags(person.tags),
     words: searchableWords(person),
     digits: searchableDigits(person),
-    email_norm: person.email_norm,
-    phone_norm: person.phone_norm,
-    phone_tail: phoneTail(person),
-    loose_name: looseNameKey(person),
+    ...lookalikeColumns(person),
     contact_id: person.contact_id,
     merged_into: person.merged_into,
     confirmed,

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import Postgrator from 'postgrator';
+import { refreshKeys } from './refreshKeys.js';
 
 const MIGRATION_LOCK = 7_240_001;
 const PLAIN_ROLE = 'lead_capture_app';
@@ -69,6 +70,7 @@ export async function migrateForward(tx) {
     throw new Error('This database belongs to a newer release. Upgrade the server to open it.');
   }
   await postgrator.migrate();
+  await refreshKeys(tx);
 
   const [{ rolsuper }] = await tx.query(
     'SELECT rolsuper FROM pg_roles WHERE rolname = current_user',

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findDuplicates } from '@lead-capture/core';
+import { CROWD, findDuplicates } from '@lead-capture/core';
 import fc from 'fast-check';
-import { CONTACTS, LEADS, openLonePhone } from './phones.js';
+import { CONTACTS, LEADS, openLonePhone, sync, withServer } from './phones.js';
+
+const openPhones = withServer();
 
 const some = (...choices) => fc.constantFrom(null, ...choices);
 
@@ -11,7 +13,7 @@ const people = fc
     kind: fc.constantFrom('lead', 'contact'),
     first_name: fc.constantFrom('Jörg', 'JOERG', 'J.', 'Müller', 'Dr. Jörg', 'Maria', '李', '?'),
     last_name: some('Müller', 'Mueller', 'Jörg', 'Holm', 'Ho1m'),
-    company: some('Tarn', 'TARN', 'Tarn GmbH', 'Tarn & Co.', 'Holm Ltd', '-'),
+    company: some('Tarn', 'TARN', 'Tarn GmbH', 'Tarn & Co.', 'Tarn Nord', 'Holm Ltd', '-'),
     email: some(
       'jm@tarn.example',
       'JM@tarn.example',
@@ -19,6 +21,9 @@ const people = fc
       'jm@tam.example',
       'jm+@tarn.example',
       'jö@tarn.example',
+      'info@tarn.example',
+      'inf0@tarn.example',
+      'info@barn.example',
     ),
     phone: some(
       '+49 30 23125456',
@@ -28,6 +33,8 @@ const people = fc
       '7946 0123',
       '+1 202 312 5456',
     ),
+    other_phones: fc.subarray(['020 7946 0123', '+49 30 23125456'], { maxLength: 1 }),
+    other_emails: fc.subarray(['jm@tarn.example', 'info@barn.example'], { maxLength: 1 }),
   })
   .filter(({ email, phone }) => email || phone);
 
@@ -57,16 +64,31 @@ test('the indexed look-up finds exactly what comparing with every record finds',
   assert.equal(reasons.size, 6, 'every kind of match and similarity was met');
 });
 
-test('on a crowded switchboard the person is still found, and comes first', async (t) => {
-  const phone = await openLonePhone(t);
-  const caller = (first_name) => ({
-    ...LEADS,
-    first_name,
-    company: 'Tarn',
-    phone: '020 7946 0000',
-  });
-  for (let desk = 0; desk < 60; desk++) await phone.people.create(caller(`Colleague${desk}`));
+test('on a crowded switchboard the person comes first, and a few colleagues stand for all', async (t) => {
+  const { organiser: phone } = await openPhones(t, {});
+  const caller = (first_name) => ({ ...LEADS, first_name, phone: '020 7946 0000' });
+  await phone.sync.setOnline(false);
+  for (let desk = 0; desk < 60; desk++) await phone.people.create(caller(`Desk${desk}x`));
   const noor = await phone.people.create(caller('Noor'));
   const [first] = await phone.people.duplicates(caller('Noor'));
   assert.deepEqual([first.record.id, first.recommended], [noor.id, true]);
+
+  await sync(phone);
+  const flagged = await phone.people.get(noor.id);
+  assert.equal(flagged.possible_duplicate, true);
+  const shown = (await phone.people.duplicates({}, flagged)).slice(0, CROWD);
+  await phone.people.dismissDuplicate(
+    noor.id,
+    shown.map(({ record }) => record.id),
+  );
+  await sync(phone);
+  const dismissed = await phone.people.get(noor.id);
+  assert.equal(dismissed.possible_duplicate, false);
+  assert.deepEqual(await phone.people.duplicates({}, dismissed), []);
+
+  const again = await phone.people.create(caller('Noor'), {
+    distinctFrom: dismissed.distinct_from,
+  });
+  await sync(phone);
+  assert.equal((await phone.people.get(again.id)).possible_duplicate, true);
 });

@@ -22,16 +22,12 @@ async function flaggedPair() {
   return pair;
 }
 
-test('within one batch each match flags the later record, and similar flags none', async () => {
+test('within one batch either tier flags the later record', async () => {
   const pairs = [
     [{ email: 'ann@holm.example' }, { email: ' ANN@holm.example', kind: 'contact' }, true],
     [{ phone: '020 7946 0123' }, { phone: '+44 (0)20 7946 0123 x4', first_name: 'Bo' }, true],
     [{ last_name: 'Özil', company: 'Holm' }, { last_name: 'ÖZIL', company: 'holm' }, true],
-    [
-      { last_name: 'Müller', company: 'Holm' },
-      { last_name: 'Mueller', company: 'Holm Ltd' },
-      false,
-    ],
+    [{ last_name: 'Müller', company: 'Holm' }, { last_name: 'Mueller', company: 'Holm Ltd' }, true],
     [{ email: '', phone: '020 7946 0111' }, { email: ' ', phone: '020 7946 0222' }, false],
     [{ last_name: 'Marrow' }, { last_name: 'Marrow', possible_duplicate: true }, false],
   ];
@@ -64,6 +60,23 @@ test("a match with a colleague's record is flagged and reveals nothing of it", a
   assert.doesNotMatch(heard, new RegExp(`Undisclosed|${hidden.id}|${tess.id}`));
   const dismissed = await sam.store(item('people', 'dismiss_duplicate', { id: result.record.id }));
   assert.equal(dismissed.possible_duplicate, true);
+});
+
+test("a near miss with a colleague's record is flagged, as is a further number", async () => {
+  const stored = { first_name: 'Jürgen', last_name: 'Weiß', company: 'Kranbau GmbH' };
+  await tess.create({ ...stored, email: 'jw@kranbau.example', other_phones: ['07400 123456'] });
+  const attempts = [
+    [{ ...stored, company: 'Kranbau', email: null, phone: '+49 30 23125456' }, true],
+    [{ first_name: 'Jürgen', email: 'jw@kranbou.example' }, true],
+    [{ first_name: 'Jürgen', phone: '+44 7400 123456' }, true],
+    [{ first_name: 'Jana', phone: '+44 7400 123456' }, false],
+    [{ ...stored, first_name: 'Jana', email: 'jaw@kranbau.example' }, false],
+  ];
+  for (const [values, expected] of attempts) {
+    const record = await sam.create(values);
+    assert.equal(record.possible_duplicate, expected, JSON.stringify(values));
+    await sam.remove(record);
+  }
 });
 
 test('a deleted record, and one of another organisation, match nothing', async () => {

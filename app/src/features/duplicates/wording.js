@@ -14,6 +14,8 @@ export const REASONS = {
 
 const CAUTIONS = {
   switchboard: () => 'The names differ, so this number may be a switchboard.',
+  shared_mailbox: () => 'The names differ, so this address may be a shared mailbox.',
+  names_differ: () => 'The names differ.',
   closed_lead: () => 'One lead is closed and the other is open. Keep both if this is a new deal.',
   two_wins: () => 'Both leads are won. After a merge, only one value counts in reports.',
   leaves_pipeline: () => 'The contact is kept, so the lead will leave the pipeline.',

@@ -1,13 +1,7 @@
 import { fieldNames } from '@lead-capture/core';
 
 /** Columns of synced tables that no phone gets. Every other one is a field declared in core. */
-export const UNSYNCED_COLUMNS = [
-  'seq',
-  'name_key',
-  'scope_version',
-  'last_synced_at',
-  'unfinished',
-];
+export const UNSYNCED_COLUMNS = ['seq', 'scope_version', 'last_synced_at', 'unfinished'];
 
 export const columnList = (table) => fieldNames(table).join(', ');
 

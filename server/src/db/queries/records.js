@@ -1,4 +1,4 @@
-import { fieldNames, nameKey } from '@lead-capture/core';
+import { fieldNames } from '@lead-capture/core';
 import { columnList, NEXT_SEQ, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
@@ -44,15 +44,13 @@ export async function findEvents(session, ids) {
 /** Inserts or replaces `records` in one statement, giving each a new place in the change feed. */
 export async function saveRecords(session, table, records) {
   if (records.length === 0) return;
-  const isPeople = table === 'people';
-  const columns = isPeople ? [...fieldNames(table), 'name_key'] : fieldNames(table);
-  const rows = isPeople ? records.map((row) => ({ name_key: nameKey(row), ...row })) : records;
+  const columns = fieldNames(table);
   await session.wide(
     prepared(`INSERT INTO ${table} (${columns.join(', ')})
      SELECT ${columns.join(', ')} FROM json_populate_recordset(null::${table}, $1::json)
      ON CONFLICT (org_id, id) DO UPDATE
      SET ${[...columns, 'seq'].map((name) => `${name} = excluded.${name}`).join(', ')}`),
-    [JSON.stringify(rows)],
+    [JSON.stringify(records)],
   );
 }
 

@@ -1,4 +1,4 @@
-import { isOrganiser } from '@lead-capture/core';
+import { CROWD, isOrganiser } from '@lead-capture/core';
 import { useState } from 'react';
 import { Button, Notice, Row, Sheet, showToast, Stack } from '../../../design-system';
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
@@ -82,8 +82,7 @@ function Matches({ person, matches }) {
 async function readMatches(device, id) {
   const person = await device.people.get(id);
   if (!person?.possible_duplicate) return null;
-  const candidates = await device.people.duplicates({}, person);
-  const matches = candidates.filter(({ tier }) => tier === 'match');
+  const matches = (await device.people.duplicates({}, person)).slice(0, CROWD);
   // A flag can outlive its match until the next sync, and then no colleague is to blame.
   const mayBeStale = person.unsent === 'pending' || isOrganiser((await device.team()).me);
   return matches.length === 0 && mayBeStale ? null : matches;

@@ -1,0 +1,39 @@
+import { likenesses } from './findDuplicates.js';
+import { keysOf } from './keys.js';
+import { profileOf } from './profile.js';
+
+/** Answers "may anyone here be this person?" for many people, without comparing every pair. */
+export function createDuplicateIndex(country) {
+  const entries = new Map();
+  const holders = new Map();
+  const added = new Map();
+
+  function entryOf(person) {
+    if (!entries.has(person)) {
+      const profile = profileOf(person, country);
+      entries.set(person, { profile, keys: keysOf(profile) });
+    }
+    return entries.get(person);
+  }
+
+  function add(person) {
+    const { profile, keys } = entryOf(person);
+    added.set(person.id, profile);
+    for (const key of keys) {
+      if (holders.has(key)) holders.get(key).push(profile);
+      else holders.set(key, [profile]);
+    }
+  }
+
+  function* sharingKeys(keys) {
+    for (const key of keys) yield* holders.get(key) ?? [];
+  }
+
+  function hasDuplicate(person) {
+    const { profile, keys } = entryOf(person);
+    const seen = person.distinct_from.flatMap((id) => added.get(id) ?? []);
+    return !likenesses(profile, sharingKeys(keys), seen).next().done;
+  }
+
+  return { add, hasDuplicate, keysOf: (person) => entryOf(person).keys };
+}
