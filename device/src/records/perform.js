@@ -1,4 +1,4 @@
-import { fullName, subjectsOf } from '@lead-capture/core';
+import { fullName, HISTORY_TABLES, subjectsOf } from '@lead-capture/core';
 import { takeActionTime } from '../store/actionTime.js';
 import { addItem } from '../store/outbox.js';
 import { overlayItem } from '../store/overlay.js';
@@ -15,7 +15,12 @@ export async function perform(tx, { clock, newId }, action) {
 
   const record = item.table === 'events' ? rows.events.get(named[0]) : rows.keptRecord(named[0]);
   const label = record?.name ?? fullName(rows.people.get(named[0]) ?? {});
-  const subjects = new Set([...named, record?.id ?? named[0], ...rows.changedIds.people]);
+  const subjects = new Set([
+    ...named,
+    record?.id ?? named[0],
+    ...rows.changedIds.people,
+    ...HISTORY_TABLES.flatMap((table) => rows.changes(table)).map(({ person_id }) => person_id),
+  ]);
   await addItem(tx, { ...item, label }, [...subjects]);
   return record;
 }

@@ -13,7 +13,7 @@ export const clockOffset = async (tx) => (await getMeta(tx, 'clock'))?.offset ??
 
 /** The server said `serverTime` between the phone's `askedAt` and `answeredAt`. All are in ms. */
 export async function noteServerTime(tx, { serverTime, askedAt, answeredAt }) {
-  if (!serverTime) return;
+  if (Number.isNaN(serverTime)) return;
   const explainsIt = (offset) =>
     askedAt + offset - TOLERANCE_MS <= serverTime &&
     serverTime <= answeredAt + offset + TOLERANCE_MS;

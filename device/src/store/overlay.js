@@ -44,7 +44,7 @@ function toRows(stored, { members }, jsonOf) {
   });
 }
 
-async function saveOverlay(tx, stored, rows, idsIn) {
+async function saveOverlay(tx, stored, rows, { idsIn, showsHistoryOf = () => true }) {
   for (const table of VERSIONED_TABLES) {
     const versions = idsIn(table).map((id) => ({
       doc: rows[table].get(id),
@@ -52,8 +52,10 @@ async function saveOverlay(tx, stored, rows, idsIn) {
     }));
     await saveVersions(tx, table, versions);
   }
-  for (const table of HISTORY_TABLES)
-    await saveHistory(tx, table, rows.changes(table), { isLocal: true });
+  for (const table of HISTORY_TABLES) {
+    const history = rows.changes(table).filter(({ person_id }) => showsHistoryOf(person_id));
+    await saveHistory(tx, table, history, { isLocal: true });
+  }
 }
 
 /** Runs a new item over what the user sees, and stores the outcome. Throws the action's refusal. */
@@ -63,7 +65,7 @@ export async function overlayItem(tx, item, subjects, newId) {
   const rows = toRows(stored, team, ({ doc }) => doc);
   const context = { actor: team.me, organisation: team.organisation, now: item.created_at, newId };
   rows.apply(runItem(rows, item, context));
-  await saveOverlay(tx, stored, rows, (table) => [...rows.changedIds[table]]);
+  await saveOverlay(tx, stored, rows, { idsIn: (table) => [...rows.changedIds[table]] });
   return rows;
 }
 
@@ -115,9 +117,11 @@ export async function rebase(tx, { refreshed = [], released = [] }, newId) {
 
   const needsWriting = (table, id) =>
     rows.changedIds[table].has(id) || stored[table].get(id)?.confirmed;
-  await saveOverlay(tx, stored, rows, (table) =>
-    [...recordIds].filter((id) => rows[table].has(id) && needsWriting(table, id)),
-  );
+  await saveOverlay(tx, stored, rows, {
+    idsIn: (table) => [...recordIds].filter((id) => rows[table].has(id) && needsWriting(table, id)),
+    // An item may now reach a record that is not its own. Nothing would clear what it left there.
+    showsHistoryOf: (id) => recordIds.has(id),
+  });
   for (const table of VERSIONED_TABLES) {
     const gone = [...stored[table].keys()].filter((id) => !rows[table].has(id));
     if (gone.length > 0) await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(gone)]);

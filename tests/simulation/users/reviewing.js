@@ -12,7 +12,7 @@ async function discard(problem, { device, ledger }) {
 }
 
 /** Takes back what was probably refused, and may type more while the form is open. */
-async function revise({ id, table, payload, form }, scene) {
+export async function revise({ id, table, payload, form }, scene) {
   const { phone, device, random, ledger } = scene;
   const { before, values } = form;
   const changes = { assignee_id: before?.assignee_id ?? null };

@@ -69,6 +69,8 @@ async function correctionDraft(device, outboxItem) {
   const { before, values: refused } = outboxItem.form;
   const untouched = formValuesOf(refused, organisation);
   const values = withAllowedChoices(untouched, before, me);
+  // A win stays in the form until the user takes it back, or Save would drop its amount unseen.
+  if (untouched.status === 'won') values.status = 'won';
   return { kind: refused.kind, before, outboxItem, values, untouched, review: NO_REVIEW };
 }
 

@@ -15,7 +15,7 @@ export function LeadFields({ control, context }) {
     name: ['status', 'event_id', 'assignee_id'],
   });
   const [wasWon] = useState(status === 'won');
-  const statuses = statusChoices(context.before, me);
+  const statuses = [...new Set([...statusChoices(context.before, me), ...(wasWon ? ['won'] : [])])];
   // The present assignee is shown even when they are outside this manager's team.
   const assignable = assignableMembers(me, members);
   const assignees = members.filter((one) => one.id === assigneeId || assignable.includes(one));
