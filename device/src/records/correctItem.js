@@ -24,8 +24,10 @@ export async function formOf(tx, item) {
 // The form shows the item's own values, so for those fields its user has seen nothing newer.
 function correctedUpdate({ table, payload }, form, values, organisation) {
   const further = updatePayload(table, form.values, values, organisation);
+  const isTakenBack = (name) =>
+    further && name in further.changes && sameValue(further.changes[name], form.before[name]);
   const changes = Object.entries({ ...payload.changes, ...further?.changes }).filter(
-    ([name, value]) => !sameValue(value, form.before[name]),
+    ([name]) => !isTakenBack(name),
   );
   return {
     ...payload,

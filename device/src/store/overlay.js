@@ -1,5 +1,6 @@
 // What the user sees is the server's rows with the outbox's actions run over them.
 import { attempt, Rows, runItem } from '@lead-capture/core';
+import { noteLeftovers } from './leftovers.js';
 import { getTeam } from './meta.js';
 import { getItems, outline, OVERLAID } from './outbox.js';
 import {
@@ -124,7 +125,9 @@ export async function rebase(tx, { refreshed = [], released = [] }, newId) {
   });
   for (const table of VERSIONED_TABLES) {
     const gone = [...stored[table].keys()].filter((id) => !rows[table].has(id));
-    if (gone.length > 0) await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(gone)]);
+    if (gone.length === 0) continue;
+    await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(gone)]);
+    await noteLeftovers(tx);
   }
   return refusals;
 }
