@@ -1,5 +1,5 @@
 // The phone numbers of a record as a search reads them, and the ways to read a typed number.
-import { AsYouType } from 'libphonenumber-js';
+import { AsYouType, getCountryCallingCode } from 'libphonenumber-js';
 import { dialledDigits, normalisePhone } from '../schemas/phone.js';
 import { digitsOf, plainLine } from '../schemas/text.js';
 
@@ -34,18 +34,26 @@ function asDialledIn(country, digits) {
   return reader.getNationalNumber() ? reader.getNumberValue() : null;
 }
 
+/** Further numbers are stored as typed, so one of `country` may lack its code. */
+function nationalAtHome(dialled, country) {
+  const code = `+${getCountryCallingCode(country)}`;
+  const national = dialled.startsWith(code) ? dialled.slice(code.length) : '';
+  return national.length >= DIGITS_OF_A_START && national;
+}
+
 function readingsOf(text, country) {
-  if (text.includes('+')) return [dialledDigits(text), normalisePhone(text, country)];
   const digits = digitsOf(text);
+  const abroad = [dialledDigits(text), normalisePhone(text, country)];
+  if (text.includes('+')) return [...abroad, nationalAtHome(dialledDigits(text), country)];
   if (digits.length < DIGITS_OF_A_START) {
     const isArea = digits.length >= DIGITS_OF_AN_AREA && !digits.startsWith('00');
     return [digits, isArea && asDialledIn(country, digits)];
   }
   return [
     digits,
-    dialledDigits(text),
+    ...abroad,
+    nationalAtHome(dialledDigits(text), country),
     asDialledIn(country, digits),
-    normalisePhone(text, country),
     ...TRUNKS.map(([trunk, code]) => digits.replace(trunk, code)),
   ];
 }

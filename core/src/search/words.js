@@ -2,6 +2,7 @@
 import { foldAccents, fullName, plainLine } from '../schemas/text.js';
 
 const MOST_TERMS = 8;
+const LONGEST_SEARCH = 500;
 const ASCII = /^[ -~]*$/;
 const APOSTROPHES = /['`´‘’ʼ]/g;
 const SEPARATORS = /(?:[ ,;/()"“”„«»、・·\u2010-\u2015-]|\.(?= |$))+/;
@@ -65,4 +66,5 @@ function spellingsOf(word) {
 }
 
 /** For each typed word, the texts of which a match's `searchableWords` holds one. */
-export const wordPatterns = (typed) => split(typed).slice(0, MOST_TERMS).map(spellingsOf);
+export const wordPatterns = (typed) =>
+  split(typed.slice(0, LONGEST_SEARCH)).slice(0, MOST_TERMS).map(spellingsOf);

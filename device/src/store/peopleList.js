@@ -1,7 +1,7 @@
 import { PROBLEMS, UNSENT } from './outbox.js';
 import { conditionOf, isOneOf } from './peopleFilters.js';
 import { searchFor } from './peopleSearch.js';
-import { idsOf } from './sql.js';
+import { idsOf, joinSql } from './sql.js';
 
 const PAGE_SIZE = 50;
 const NEWEST = 'created_at DESC, id DESC';
@@ -27,15 +27,7 @@ export const SHOWN = `doc,
 export const shownPeople = (rows) =>
   rows.map(({ doc, unsent }) => ({ ...JSON.parse(doc), unsent }));
 
-/** A search shows its best matches first, and the chosen order holds among equals. */
-function orderOf({ sort = 'newest', search = '' }, { country }) {
-  const [rank, ...params] = searchFor(search, country)?.rank ?? [];
-  return [rank ? `${rank}, ${ORDERS[sort]}` : ORDERS[sort], ...params];
-}
-
-export async function listPeople(tx, filters, context, { offset = 0, limit = PAGE_SIZE } = {}) {
-  const [condition, ...params] = conditionOf(filters, context);
-  const [order, ...orderParams] = orderOf(filters, context);
+async function selectPage(tx, [condition, ...params], [order, ...orderParams], { offset, limit }) {
   const rows = await tx.all(
     `SELECT ${SHOWN} FROM people
      WHERE rowid IN (SELECT rowid FROM people WHERE ${condition} ORDER BY ${order} LIMIT ? OFFSET ?)
@@ -43,6 +35,24 @@ export async function listPeople(tx, filters, context, { offset = 0, limit = PAG
     [...params, ...orderParams, limit, offset, ...orderParams],
   );
   return shownPeople(rows);
+}
+
+/** A search shows its best matches first, and the chosen order holds among equals. */
+export async function listPeople(tx, filters, context, { offset = 0, limit = PAGE_SIZE } = {}) {
+  const page = { offset, limit };
+  const condition = conditionOf(filters, context);
+  const order = ORDERS[filters.sort ?? 'newest'];
+  const search = searchFor(filters.search ?? '', context.country);
+  if (!search) return selectPage(tx, condition, [order], page);
+
+  const [rank, ...rankParams] = search.rank;
+  // One letter matches nearly everyone, and its best matches fill a page long before all are ranked.
+  if (search.isInitials) {
+    const isBest = joinSql([condition, [`${rank} = 0`, ...rankParams]], 'AND');
+    const best = await selectPage(tx, isBest, [order], page);
+    if (best.length === limit) return best;
+  }
+  return selectPage(tx, condition, [`${rank}, ${order}`, ...rankParams], page);
 }
 
 export async function listIds(tx, filters, context) {

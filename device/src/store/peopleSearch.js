@@ -2,29 +2,33 @@
 import { numberPatterns, wordPatterns } from '@lead-capture/core';
 import { joinSql } from './sql.js';
 
-// instr has no wildcards, so % and _ are only characters.
-const holds = (column, patterns) => patterns.map((pattern) => [`instr(${column}, ?)`, pattern]);
+// GLOB finds text faster than instr does. In brackets, its wildcards are only characters.
+const holds = (column, texts) =>
+  texts.map((text) => [`${column} GLOB ?`, `*${text.replace(/[*?[]/g, '[$&]')}*`]);
 const anyOf = (pieces) => joinSql(pieces, 'OR');
 
 /** `words` and `numbers` are the patterns of one term. */
 const matches = ({ words, numbers }) =>
   anyOf([...holds('digits', numbers), ...holds('words', words)]);
 
-/** 0 for a whole word or the end of a number, 1 for the start of a word, and otherwise 2. */
+const isInitial = ([word]) => /^[a-z\d]$/.test(word);
+
+/** 0 for a whole word, an initial or the end of a number, 1 for the start of a word, and otherwise 2. */
 function distance({ words, numbers }) {
   const starts = words.map((word) => ` ${word}`);
-  const wholes = starts.map((start) => `${start.trimEnd()} `);
+  const wholes = isInitial(words) ? starts : starts.map((start) => `${start.trimEnd()} `);
   const endings = numbers.map((number) => `${number} `);
   const [isWhole, ...wholeParams] = anyOf([...holds('digits', endings), ...holds('words', wholes)]);
-  const [isStart, ...startParams] = anyOf(holds('words', starts));
+  const [isEdge, ...edgeParams] = anyOf([...holds('digits', endings), ...holds('words', starts)]);
+  // Most matches of a short search are inside a word, and take one look.
   return [
-    `CASE WHEN ${isWhole} THEN 0 WHEN ${isStart} THEN 1 ELSE 2 END`,
+    `CASE WHEN NOT ${isEdge} THEN 2 WHEN ${isWhole} THEN 0 ELSE 1 END`,
+    ...edgeParams,
     ...wholeParams,
-    ...startParams,
   ];
 }
 
-/** `{condition, rank}`, the best matches having the lowest rank. Null when nothing was typed. */
+/** `{condition, rank, isInitials}`. The best matches have rank 0. Null when nothing was typed. */
 export function searchFor(typed, country) {
   const spellings = wordPatterns(typed);
   if (spellings.length === 0) return null;
@@ -35,6 +39,7 @@ export function searchFor(typed, country) {
     numbers: numbers.length > 0 ? [] : numberPatterns(words[0], country),
   }));
   return {
+    isInitials: spellings.every(isInitial),
     condition: anyOf([...holds('digits', numbers), joinSql(terms.map(matches), 'AND')]),
     rank: joinSql(
       terms.map((term) => distance({ ...term, numbers: [...numbers, ...term.numbers] })),

@@ -137,7 +137,7 @@ test('every tag is listed and can be filtered by, however many there are', async
 });
 
 test('leads filter by who captured them, and by the days of capture on this phone', async (t) => {
-  const clock = settableClock(0);
+  const clock = settableClock(new Date(2026, 2, 1).getTime());
   const { team, organiser, sam } = await openPhones(t, { sam: {} }, { clock });
   for (const [name, phone, time] of [
     ['Eve', organiser, new Date(2026, 2, 8, 23, 59, 59)],

@@ -11,8 +11,8 @@ async function searchAmong(t, people, country = 'GB') {
     clock.time += 1000;
     await phone.people.create({ ...LEADS, first_name: 'X', email: 'x@x.xx', notes, ...values });
   }
-  return async (search) =>
-    (await phone.people.list({ ...LEADS, search }, { limit: 500 })).map(({ notes }) => notes);
+  return async (search, limit = 500) =>
+    (await phone.people.list({ ...LEADS, search }, { limit })).map(({ notes }) => notes);
 }
 
 async function assertFinds(find, searches) {
@@ -44,7 +44,34 @@ test('search finds a name however it is spelt, and a number however it is spaced
     Lev: ['_', 'жуков', 'LEV_Z@TARN', '1000', ' hall  lev ', 'ete'],
     Ute: ['schröder', 'malmoe', 'pump™', 'pump'],
     'Ute Lev Kai Jo': ['  ', ','],
-    '': ['m%r', 'm_ller', "' OR 1=1 --", '\\', 'jo wool', 'null', 'jo 0456', '+1'],
+    '': [
+      'm%r',
+      'm*r',
+      'm?ller',
+      '[jk]',
+      'x'.repeat(60_000),
+      'm_ller',
+      "' OR 1=1 --",
+      '\\',
+      'jo wool',
+      'null',
+      'jo 0456',
+      '+1',
+    ],
+  });
+});
+
+test('further numbers and addresses are found too', async (t) => {
+  const find = await searchAmong(t, {
+    Ida: {
+      other_phones: ['020 7946 0999', '+49 30 2312 5000'],
+      other_emails: ['ida@Home.example'],
+    },
+    Other: { company: 'A* [Labs]?' },
+  });
+  await assertFinds(find, {
+    Ida: ['0999', '+44 20 7946 0999', '0044 2079460999', '030 23125000', 'ida@home'],
+    Other: ['a*', '[labs]?'],
   });
 });
 
@@ -137,7 +164,13 @@ function distance(term, word) {
   }
   const holds = (before, after) =>
     pairs.some(([part, whole]) => new RegExp(before + part + after).test(whole));
-  return holds('^', '$') ? 0 : holds('^', '') ? 1 : holds('', '') ? 2 : Infinity;
+  return holds('^', term.length === 1 ? '' : '$')
+    ? 0
+    : holds('^', '')
+      ? 1
+      : holds('', '')
+        ? 2
+        : Infinity;
 }
 
 function reference(people, terms) {
@@ -165,9 +198,11 @@ test('search finds, leaves out and orders what a plain reference does', async (t
   const people = fc.sample(person, { seed: 15, numRuns: 150 });
   const find = await searchAmong(t, { ...people });
   await fc.assert(
-    fc.asyncProperty(fc.array(word(4), { minLength: 1, maxLength: 2 }), async (terms) =>
-      assert.deepEqual(await find(terms.join(' ')), reference(people, terms)),
-    ),
+    fc.asyncProperty(fc.array(word(4), { minLength: 1, maxLength: 2 }), async (terms) => {
+      const expected = reference(people, terms);
+      assert.deepEqual(await find(terms.join(' ')), expected);
+      assert.deepEqual(await find(terms.join(' '), 5), expected.slice(0, 5));
+    }),
     { seed: 15, numRuns: 400 },
   );
 });

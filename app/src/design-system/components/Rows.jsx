@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A label over its value, which is text or any element. */
-export function DetailRow({ icon, label, value, color, onPress, children }) {
+export function DetailRow({ icon, label, value, color, trailing, onPress, children }) {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame style={styles.row} onPress={onPress}>
@@ -20,6 +20,7 @@ export function DetailRow({ icon, label, value, color, onPress, children }) {
           </Text>
         )}
       </View>
+      {trailing}
     </Frame>
   );
 }

@@ -1,7 +1,7 @@
 import { fullName, isOpen } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Card, DetailRow, Section } from '../../../../design-system';
+import { Card, DetailRow, Icon, Section } from '../../../../design-system';
 import { useEventOf, usePerson, useTeam } from '../../../../hooks/device';
 import { useToday } from '../../../../hooks/useToday';
 import { formatMoney } from '../../../../utils/format';
@@ -27,6 +27,7 @@ export function PipelineFields({ lead }) {
             label={FIELD_LABELS.next_follow_up}
             value={next?.text ?? 'None planned'}
             color={next?.color}
+            trailing={<Icon name="chevron-right" />}
             onPress={() => setPlanning(true)}
           />
         ) : null}

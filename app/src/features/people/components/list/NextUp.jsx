@@ -16,10 +16,11 @@ const COUNTS = {
 
 function Count({ count, label, tone, selected, onPress }) {
   const { colors, tones } = useTheme();
-  const { tint, edge, text } = tones[count > 0 || selected ? tone : 'neutral'];
-  const ink = count > 0 || selected ? tone : 'muted';
+  const isLit = count > 0 || selected;
+  const { tint, edge, text } = tones[isLit ? tone : 'neutral'];
+  const ink = isLit ? tone : 'muted';
   const surface = {
-    backgroundColor: count > 0 || selected ? tint : colors.card,
+    backgroundColor: isLit ? tint : colors.card,
     borderColor: selected ? text : edge,
   };
   return (
@@ -30,7 +31,7 @@ function Count({ count, label, tone, selected, onPress }) {
       style={[styles.count, surface, selected && styles.selected]}
       onPress={onPress}
     >
-      <Text variant="strong" color={ink} maxFontSizeMultiplier={1.5}>
+      <Text variant="subheading" color={ink} maxFontSizeMultiplier={1.5}>
         {count === undefined ? ' ' : formatNumber(count)}
       </Text>
       <Text variant="caption" color={ink} maxFontSizeMultiplier={1.5}>

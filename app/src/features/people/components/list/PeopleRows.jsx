@@ -1,12 +1,13 @@
 import { captorOf } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../../../design-system';
-import { useEventOf, useTeam } from '../../../../hooks/device';
+import { useEvents, useTeam } from '../../../../hooks/device';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { useToday } from '../../../../hooks/useToday';
+import { eventOptions } from '../../../../utils/labels';
 import { useReachOut } from '../../useReachOut';
 import { PersonRow } from './PersonRow';
 
@@ -18,7 +19,11 @@ const idOf = (person) => person.id;
 export function PeopleRows({ people, filters, selection, onEndReached }) {
   const navigation = useNavigation();
   const { me, nameOf } = useTeam();
-  const eventOf = useEventOf();
+  const events = useEvents().data;
+  const eventNames = useMemo(
+    () => new Map(eventOptions(events ?? []).map(({ value, label }) => [value, label])),
+    [events],
+  );
   const today = useToday();
   const { reachOut, offer } = useReachOut();
   const open = useCallback((id) => navigation.navigate('PersonDetail', { id }), [navigation]);
@@ -33,7 +38,7 @@ export function PeopleRows({ people, filters, selection, onEndReached }) {
       person={person}
       assignee={nameOf(person.assignee_id)}
       captor={captorOf(person) === me.id ? null : nameOf(captorOf(person))}
-      eventName={eventOf(person.event_id)?.name}
+      eventName={eventNames.get(person.event_id)}
       today={today}
       selected={selection?.ids?.has(person.id)}
       onOpen={open}
