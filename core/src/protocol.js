@@ -37,3 +37,24 @@ export function checkProtocol(named = FIRST_PROTOCOL) {
   if (named >= FIRST_PROTOCOL) return Number(named);
   throw new Refusal(426, 'app_too_old', 'This app is too old for the server. Update the app.');
 }
+
+/** Rows as one list of values a field. Like values then stand together, which gzip likes. */
+export const toColumns = (rows) =>
+  Object.fromEntries(
+    Object.keys(rows[0] ?? {}).map((name) => [name, rows.map((row) => row[name])]),
+  );
+
+export function fromColumns(columns) {
+  const entries = Object.entries(columns);
+  return (columns.id ?? []).map((_, index) => {
+    const row = {};
+    for (const [name, values] of entries) row[name] = values[index];
+    return row;
+  });
+}
+
+/** A page of the feed with each table's changes passed through `reshape`. */
+export function reshapePage(page, reshape) {
+  const tables = Object.entries(page.changes).map(([table, rows]) => [table, reshape(rows)]);
+  return { ...page, changes: Object.fromEntries(tables) };
+}

@@ -1,5 +1,6 @@
 // Follows who could ever see which record, and checks each reply and each write against that.
 import assert from 'node:assert/strict';
+import { fromColumns, reshapePage } from '@lead-capture/core';
 import { runSql } from '../support/serverRows.js';
 import { isPull, isPush } from '../support/wire.js';
 import { numbersIn } from './ledger.js';
@@ -32,8 +33,11 @@ function peopleIn({ config, data }, images) {
   }
   if (config.url === '/people/deleted') return JSON.parse(data).people.map(({ id }) => id);
   if (!isPull(config) && !isPush(config)) return [];
-  const { changes = {}, results = [] } = JSON.parse(data);
-  const { people = [], follow_ups = [], timeline_entries = [] } = changes;
+  const answer = JSON.parse(data);
+  const { results = [], page } = isPush(config)
+    ? answer
+    : { page: reshapePage(answer, fromColumns) };
+  const { people = [], follow_ups = [], timeline_entries = [] } = page?.changes ?? {};
   return [
     ...people.map(({ id }) => id),
     ...[...follow_ups, ...timeline_entries].map(({ person_id }) => person_id),

@@ -17,6 +17,15 @@ const REACTIONS = {
     showToast(`${label} was changed by someone else too. Your changes were added.`, {
       type: 'info',
     }),
+  mergeDeclined: ({ labels }) =>
+    showToast(
+      `Not merged, because the other record had changed. Saved by itself, with its follow-ups: ${labels.join(', ')}`,
+      { type: 'error' },
+    ),
+  discardedTooLate: ({ labels }) =>
+    showToast(`Your team already had what you discarded, so it stands: ${labels.join(', ')}`, {
+      type: 'error',
+    }),
   noAccess: () => showToast(NO_ACCESS_MESSAGE, { type: 'error' }),
   signedOut: expireSession,
   damaged: ({ error }) => useDeviceStore.setState({ error }),

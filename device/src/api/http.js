@@ -60,7 +60,7 @@ export function createHttp({ serverUrl, token, onSignedOut, adapter, clock = sys
   });
   http.interceptors.response.use(checkAnswer, explainFailure);
   http.interceptors.response.use(null, (error) => {
-    if (isSignedOut(error)) onSignedOut?.({ removed: error.details.removed === true });
+    if (isSignedOut(error)) onSignedOut?.(error.details);
     throw error;
   });
 

@@ -1,4 +1,11 @@
-import { HEADERS, isObject, PROTOCOL, PUSH_TYPES } from '@lead-capture/core';
+import {
+  fromColumns,
+  HEADERS,
+  isObject,
+  PROTOCOL,
+  PUSH_TYPES,
+  reshapePage,
+} from '@lead-capture/core';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { gzipSync, strToU8 } from 'fflate';
 import { NetworkError } from './errors.js';
@@ -33,19 +40,20 @@ export function createServerApi(connection) {
   const call = async (method, url, data, params) =>
     bodyOf(await request({ method, url, data, params }));
 
-  async function push(items, revisions) {
-    const json = JSON.stringify({ items, brief: true });
+  /** With a cursor in `since` the answer has a `page` too. The `socket` is not told of these changes. */
+  async function push(items, revisions, { since, socket } = {}) {
+    const json = JSON.stringify({ items, brief: true, since, socket });
     const headers = { 'Content-Type': PUSH_TYPES.json, ...syncHeaders(revisions) };
     const isLarge = json.length > COMPRESS_FROM_CHARACTERS;
     // React Native on Android strips Content-Encoding from a binary body, so the type says it.
     if (isLarge) headers['Content-Type'] = PUSH_TYPES.gzip;
-    const body = isLarge ? exactBuffer(gzipSync(strToU8(json), { level: 1 })) : json;
+    const body = isLarge ? exactBuffer(gzipSync(strToU8(json))) : json;
     return withRevision(await request({ method: 'post', url: '/sync/push', data: body, headers }));
   }
 
   async function pull({ since, limit }, revisions) {
-    const options = { params: { since, limit }, headers: syncHeaders(revisions) };
-    return withRevision(await request({ url: '/sync', ...options }));
+    const options = { params: { since, limit, shape: 'columns' }, headers: syncHeaders(revisions) };
+    return reshapePage(withRevision(await request({ url: '/sync', ...options })), fromColumns);
   }
 
   async function uploadImage(personId, base64, revisions, side) {
@@ -82,6 +90,7 @@ export function createServerApi(connection) {
   return {
     push,
     pull,
+    receipts: (ids) => call('get', '/sync/receipts', undefined, { ids: ids.join() }),
     uploadImage,
     downloadImage,
     deletedPeople,

@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-/** Opens the live connection. Gives `{reconnect, close}`. */
+/** Opens the live connection. Gives `{id, reconnect, close}`. */
 export function openLiveSocket({ serverUrl, token, onConnect, onDisconnect, onChanged }) {
   const socket = io(serverUrl, {
     auth: { token },
@@ -10,6 +10,9 @@ export function openLiveSocket({ serverUrl, token, onConnect, onDisconnect, onCh
   });
   socket.on('connect', onConnect).on('disconnect', onDisconnect).on('changed', onChanged);
   return {
+    get id() {
+      return socket.id;
+    },
     // socket.io retries a lost connection by itself, but not one that the server ended or refused.
     reconnect: () => socket.active || socket.connect(),
     close: () => socket.off().close(),

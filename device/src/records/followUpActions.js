@@ -1,5 +1,6 @@
 import { localDay, originOf, readFollowUp } from '@lead-capture/core';
 import { takeActionTime } from '../store/actionTime.js';
+import { captureMergedInto } from '../store/mergedCaptures.js';
 import { withoutBlanks } from './payloads.js';
 import { getPerson } from './peopleQueries.js';
 import { perform } from './perform.js';
@@ -40,7 +41,8 @@ export function followUpActions(parts) {
       commit(async (tx) => {
         const values = { type, outcome, ...(await whenDone(tx, done_on)), next_date };
         const next_follow_up = (await getPerson(tx, personId))?.next_follow_up;
-        const payload = withoutBlanks({ id, person_id: personId, ...values });
+        const person_id = await captureMergedInto(tx, personId);
+        const payload = withoutBlanks({ id, person_id, ...values });
         return act(tx, 'insert', { ...payload, base: { next_follow_up } });
       }),
 

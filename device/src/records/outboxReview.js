@@ -1,6 +1,7 @@
 // What More shows of the two queues, and what the user can do about an item that did not go.
 import { brokenRule, subjectsOf } from '@lead-capture/core';
 import { takeActionTime } from '../store/actionTime.js';
+import { noteDiscarded } from '../store/discarded.js';
 import { AWAITS_RECORD } from '../store/images.js';
 import {
   addItem,
@@ -112,6 +113,7 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
     if (!item || !PROBLEMS.includes(item.state)) return;
     const items = [item, ...(await dependentsOf(tx, item))];
     await removeItems(tx, idsOf(items));
+    if (item.state === 'failed') await noteDiscarded(tx, item);
     if (item.op === 'insert')
       await tx.run('DELETE FROM images WHERE person_id = ?', [item.payload.id]);
     await rebase(tx, { released: items.flatMap(({ subjects }) => subjects) }, newId);

@@ -1,8 +1,6 @@
 import { NetworkError } from '../api/errors.js';
 import { keepReport, keptReport } from '../store/reports.js';
 
-export { forgetReports } from '../store/reports.js';
-
 /** Each gives `{figures, at, isCurrent}`. With no connection, those last fetched under `name`. */
 export function reports({ store, api, clock }) {
   async function fetchOrRecall(name, fetchFigures) {

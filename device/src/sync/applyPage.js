@@ -1,4 +1,3 @@
-import { forgetReports } from '../records/reports.js';
 import { noteServerTime } from '../store/actionTime.js';
 import { buildDeferredIndexes, deferIndexes } from '../store/bulkLoad.js';
 import { sweepLeftovers } from '../store/leftovers.js';
@@ -13,6 +12,7 @@ import {
   saveHistory,
   VERSIONED_TABLES,
 } from '../store/records.js';
+import { forgetReports } from '../store/reports.js';
 import { idsOf } from '../store/sql.js';
 import { removeDeleted, removeUnlessUndone } from '../store/undo.js';
 import { forgetVersionsHeard } from '../store/versions.js';

@@ -36,6 +36,8 @@ export function createChangeListener({ clock, openSocket, isWorkStuck, onChanged
   }
 
   return {
+    socketId: () => socket?.id,
+
     setOn(isOn) {
       if (isOn && !socket) open();
       if (isOn || !socket) return;

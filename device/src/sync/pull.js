@@ -1,11 +1,15 @@
+import { fullName } from '@lead-capture/core';
+import { watchMergedCaptures } from '../store/mergedCaptures.js';
 import { getMeta, getRevisions } from '../store/meta.js';
 import { applyPage } from './applyPage.js';
 import { createBatchSize } from './batchSize.js';
+import { checkDiscarded } from './checkDiscarded.js';
 
 const PAGE_SIZE = { most: 2000, least: 25 };
 
 /** Gives `pull()`, which fetches pages until the phone is level with the server. */
-export function createPull({ store, api, clock, newId, emit, onReceived }) {
+export function createPull(parts) {
+  const { store, api, clock, newId, emit, onReceived } = parts;
   const size = createBatchSize(clock, PAGE_SIZE);
 
   function fetchPage(since, revisions) {
@@ -13,12 +17,22 @@ export function createPull({ store, api, clock, newId, emit, onReceived }) {
     return size.measure(limit, () => api.pull({ since, limit }, revisions));
   }
 
-  return async function pull({ onProgress }) {
+  async function storePage(page, isFresh) {
+    const now = clock.now().toISOString();
+    const [changed, unmerged] = await store.write(async (tx) => {
+      const findUnmerged = await watchMergedCaptures(tx);
+      return [await applyPage(tx, page, { isFresh, now, newId }), await findUnmerged()];
+    });
+    if (changed) emit({ type: 'records', fromServer: true });
+    if (unmerged.length > 0) emit({ type: 'mergeDeclined', labels: unmerged.map(fullName) });
+  }
+
+  return async function pull({ firstPage, onProgress }) {
     const [cursor, revisions] = await store.read(async (tx) => [
       await getMeta(tx, 'cursor'),
       await getRevisions(tx),
     ]);
-    let upcoming = fetchPage(cursor, revisions);
+    let upcoming = firstPage ?? fetchPage(cursor, revisions);
     let hasCursor = Boolean(cursor);
     let received = 0;
     while (upcoming) {
@@ -29,12 +43,11 @@ export function createPull({ store, api, clock, newId, emit, onReceived }) {
       upcoming = page.more && fetchPage(page.cursor, { ...revisions, records: page.revision });
       if (upcoming) upcoming.catch(() => {});
 
-      const now = clock.now().toISOString();
-      const changed = await store.write((tx) => applyPage(tx, page, { isFresh, now, newId }));
+      await storePage(page, isFresh);
       received += page.changes.people.length;
       onProgress();
       onReceived(page.more ? received : null);
-      if (changed) emit({ type: 'records', fromServer: true });
     }
+    await checkDiscarded(parts);
   };
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@lead-capture/core';
 import { NetworkError } from '../api/errors.js';
 import { noteServerTime } from '../store/actionTime.js';
-import { getRevisions, noteRevision } from '../store/meta.js';
+import { getMeta, getRevisions, noteRevision } from '../store/meta.js';
 import { nextItems } from '../store/outbox.js';
 import { idsOf } from '../store/sql.js';
 import { knownVersions } from '../store/versions.js';
@@ -11,6 +11,8 @@ import { createBatchSize } from './batchSize.js';
 
 // Characters of payload: 500 usual items, and what 256 kbit/s carries in time even uncompressed.
 const BATCH_SIZE = { most: 300_000, least: 100 };
+// A few saves bring their pull back with the answer. After more, the answer comes first.
+const MOST_ITEMS_WITH_A_PULL = 20;
 const MOST_ROUNDS_WITHOUT_PROGRESS = 5;
 
 /** The first of `items` that fit in `room`, and always one. */
@@ -51,22 +53,30 @@ async function nextBatch(tx, room) {
   const { items, characters } = fit(candidates, room);
   const updatedIds = items.filter(({ op }) => op === 'update').map(({ payload }) => payload.id);
   const wire = toWire(items, await knownVersions(tx, updatedIds));
-  return { items, characters, wire, revisions: await getRevisions(tx) };
+  const since = candidates.length <= MOST_ITEMS_WITH_A_PULL ? await getMeta(tx, 'cursor') : null;
+  return { items, characters, wire, since, revisions: await getRevisions(tx) };
 }
 
-/** Gives `drain()`, which sends until nothing can be sent. A failure carries its `attempts`. */
+/**
+ * Gives `drain()`, which sends until nothing can be sent, and gives the page of changes that came
+ * with the last answer, if any. A failure carries its `attempts`.
+ */
 export function createPush(parts) {
-  const { store, api, clock, newId, emit } = parts;
+  const { store, api, clock, newId, emit, socketId } = parts;
   const size = createBatchSize(clock, BATCH_SIZE);
   const conflictedIds = new Set();
 
-  async function send({ items, characters, wire, revisions }, isFree) {
+  async function send({ items, characters, wire, since, revisions }, isFree) {
+    const request = () => api.push(wire, revisions, { since, socket: socketId() });
     try {
-      const { results, ...heard } = await size.measure(characters, () => api.push(wire, revisions));
-      if (!items.every(({ id }, index) => results?.[index]?.id === id)) {
+      const { results, ...heard } = await size.measure(characters, request);
+      if (results?.length !== items.length) {
         throw new NetworkError('The answer did not match what was sent.');
       }
-      return { answers: items.map((item, index) => ({ ...results[index], item })), ...heard };
+      return {
+        answers: items.map((item, index) => ({ ...results[index], id: item.id, item })),
+        ...heard,
+      };
     } catch (error) {
       await chargeFailure(parts, 'outbox', idsOf(items), error, { isFree });
       throw error;
@@ -87,10 +97,12 @@ export function createPush(parts) {
 
   return async function drain({ isFree, onProgress }) {
     let roundsWithoutProgress = 0;
+    let lastPage;
     while (roundsWithoutProgress < MOST_ROUNDS_WITHOUT_PROGRESS) {
       const batch = await store.read((tx) => nextBatch(tx, size.value));
-      if (!batch) return;
-      const { answers, revision, timing } = await send(batch, isFree);
+      if (!batch) return lastPage;
+      const { answers, page, revision, timing } = await send(batch, isFree);
+      lastPage = page && { ...page, revision, timing };
       await store.write(async (tx) => {
         await noteRevision(tx, 'records', revision);
         await noteServerTime(tx, timing);

@@ -37,19 +37,22 @@ export function createRetriedStep(work, { clock, canSync, onDue }) {
       wait = null;
     },
 
-    /** True when it worked. A try that `isFree` uses up no attempt, and leaves the wait as it is. */
+    /**
+     * Gives `{result}` when it worked, else null. A try that `isFree` uses up no attempt, and its
+     * failure leaves the wait as it is.
+     */
     async run(options) {
       if (!options?.isFree) step.skipWait();
       try {
-        await work({ ...options, onProgress });
+        const result = await work({ ...options, onProgress });
         onProgress();
-        return true;
+        return { result };
       } catch (error) {
         step.failure = error;
-        if (wait || !canSync()) return false;
+        if (wait || !canSync()) return null;
         failuresInARow++;
         startWait(error);
-        return false;
+        return null;
       }
     },
   };

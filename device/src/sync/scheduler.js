@@ -23,6 +23,7 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
   const stepParts = {
     ...parts,
     isOnline: () => state.online,
+    socketId: () => listener.socketId(),
     onReceived: (received) => update({ received }),
   };
   // Each wait ends in a sync of changes, whose pull finds out whether the server answers again.
@@ -54,11 +55,12 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
   }
 
   async function pushThenPull() {
-    const hasJustFailed = !isPushWaiting() && !(await push.run());
+    const isPushDue = !isPushWaiting();
+    const pushed = isPushDue ? await push.run() : null;
     if (!canSync() || isHistoryLost(push.failure)) return;
-    if (!(await pull.run())) return;
+    if (!(await pull.run({ firstPage: pushed?.result }))) return;
     emit({ type: 'synced' });
-    if (!hasJustFailed) await pushAgain();
+    if (pushed || !isPushDue) await pushAgain();
   }
 
   // Until this is stored the server goes on refusing, so a kill before it loses nothing.
@@ -128,10 +130,10 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
       return foreground ? now() : undefined;
     },
 
-    noteSignedOut({ removed }) {
+    noteSignedOut({ removed, deleted }) {
       if (state.signedOut) return;
       update({ signedOut: true });
-      emit({ type: 'signedOut', removed });
+      emit({ type: 'signedOut', removed, deleted });
     },
 
     /**

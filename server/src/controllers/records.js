@@ -1,15 +1,15 @@
-import { HEADERS } from '@lead-capture/core';
+import { HEADERS, reshapePage, toColumns } from '@lead-capture/core';
 import { noteSync } from '../db/queries/accounts.js';
+import { findReceipts } from '../db/queries/receipts.js';
 import { listDeleted } from '../services/deleted.js';
 import { readImage, storeImage } from '../services/images.js';
 import { checkHistory, pullChanges } from '../services/pull.js';
-import { mergePeople, pushItems } from '../services/push.js';
+import { isItemId, mergePeople, pushItems } from '../services/push.js';
 import { eventReport, pipelineReport } from '../services/reports.js';
+import { briefResult } from './pushAnswer.js';
 
-const withVersionOnly = ({ record, ...result }) => ({
-  ...result,
-  record: record && { id: record.id, version: record.version },
-});
+// Enough for a few saves and their effects. More would hold up the answer that they travel with.
+const ROWS_WITH_A_PUSH = 50;
 
 // Noting a sync is a write, so one that closely follows another is left out.
 const NOTE_SYNC_EVERY_MS = 20_000;
@@ -29,19 +29,33 @@ export function recordsController(db, makeRoom) {
     return result;
   }
 
+  const readPage = (req, res, query) =>
+    forDevice(db.read, req, res, (session) => pullChanges(session, query, req.syncProtocol));
+
   return {
     async push(req, res) {
+      const { items, brief, since, socket } = req.body ?? {};
       function work(session) {
         makeRoom(session, 'records', req.bodyBytes ?? 0);
-        return pushItems(session, req.body?.items);
+        session.senderSocket = socket;
+        return pushItems(session, items);
       }
       const results = await forDevice(db.write, req, res, work);
-      res.json({ results: req.body.brief ? results.map(withVersionOnly) : results });
+      res.json({
+        results: brief ? results.map((result) => briefResult(result, req.syncProtocol)) : results,
+        page: since ? await readPage(req, res, { since, limit: ROWS_WITH_A_PUSH }) : undefined,
+      });
     },
 
     async pull(req, res) {
-      const work = (session) => pullChanges(session, req.query, req.syncProtocol);
-      res.type('json').send(await forDevice(db.read, req, res, work));
+      const page = await readPage(req, res, req.query);
+      res.json(req.query.shape === 'columns' ? reshapePage(page, toColumns) : page);
+    },
+
+    async receipts({ token, query }, res) {
+      const ids = String(query.ids).split(',').filter(isItemId);
+      const receipts = await db.read(token, (session) => findReceipts(session, ids));
+      res.json({ applied: [...receipts.keys()] });
     },
 
     async listDeleted({ token, query }, res) {

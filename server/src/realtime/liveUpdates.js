@@ -2,6 +2,8 @@ import { Refusal } from '@lead-capture/core';
 import { Server } from 'socket.io';
 import { createRelay } from './relay.js';
 
+const SOCKET_ID = /^[\w-]{20}$/;
+
 const memberRoom = (id) => `member:${id}`;
 const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 
@@ -41,8 +43,12 @@ export async function startLiveUpdates(httpServer, db, log) {
   });
 
   // With no rooms, socket.io would address everyone.
-  db.notices.on('changed', ({ memberIds }) => {
-    if (memberIds.length > 0) io.to(memberIds.map(memberRoom)).emit('changed');
+  db.notices.on('changed', ({ memberIds, senderSocket }) => {
+    if (memberIds.length === 0) return;
+    // The sender pulls by itself. Any other room's name would let it silence a colleague.
+    const sender =
+      typeof senderSocket === 'string' && SOCKET_ID.test(senderSocket) ? senderSocket : [];
+    io.to(memberIds.map(memberRoom)).except(sender).emit('changed');
   });
   db.notices.on('signedOut', ({ tokenHashes }) => {
     if (tokenHashes.length > 0) io.in(tokenHashes.map(sessionRoom)).disconnectSockets(true);

@@ -18,8 +18,9 @@ export function apiRoutes(db, settings) {
   const records = recordsController(db, createRoom(db, settings));
   const withLargeBody = largeBodies(db);
 
+  // gzip's smaller memory makes shorter blocks, so that each of a page's columns gets its own codes.
   return Router()
-    .use(['/sync', '/members', '/people'], compression({ level: 1 }))
+    .use(['/sync', '/members', '/people'], compression({ memLevel: 6 }))
     .get('/health', healthController(db, settings.log))
 
     .post('/auth/signup', formBody, accounts.signUp)
@@ -42,6 +43,7 @@ export function apiRoutes(db, settings) {
     .post('/members/:id/reset-code', signedIn, team.giveResetCode)
 
     .get('/sync', signedIn, withLargeAnswer(db, records.pull))
+    .get('/sync/receipts', signedIn, records.receipts)
     .post('/sync/push', signedIn, withLargeBody(pushBody, records.push))
     .get('/people/deleted', signedIn, withLargeAnswer(db, records.listDeleted))
     .post('/people/:id/merge', signedIn, formBody, records.merge)

@@ -20,7 +20,7 @@ function readLimit(limit = PAGE_SIZE.usual) {
   throw brokenRule('invalid', 'limit must be a whole number above 0.');
 }
 
-/** One page of changes, as JSON text. */
+/** One page of changes. */
 export async function pullChanges(session, query, protocol) {
   const limit = readLimit(query.limit);
   const cursor = query.since ? await readCursor(session, String(query.since), protocol) : null;
@@ -37,15 +37,14 @@ export async function pullChanges(session, query, protocol) {
     ...new Set(feeds.flatMap((feed) => page[feed]?.removed ?? [])),
   ];
 
-  const envelope = JSON.stringify({
+  return {
     cursor: writeCursor(session, { base: more ? from.base : head, positions }, protocol),
     more,
     reset: query.since && !cursor ? true : undefined,
     organisation: showOrganisation(session.organisation),
     removed: { people: removedFrom('people', 'departures'), events: removedFrom('events') },
-  });
-  const changes = Object.keys(TABLES).map(
-    (table) => `"${table}":[${page[table]?.records.join(',') ?? ''}]`,
-  );
-  return `${envelope.slice(0, -1)},"changes":{${changes.join(',')}}}`;
+    changes: Object.fromEntries(
+      Object.keys(TABLES).map((table) => [table, page[table]?.records ?? []]),
+    ),
+  };
 }

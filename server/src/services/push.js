@@ -20,7 +20,9 @@ import { storeRows } from './storeRows.js';
 
 const ITEM_ID = /^[!-~]{1,100}$/;
 
-const hasId = (item) => isObject(item) && typeof item.id === 'string' && ITEM_ID.test(item.id);
+export const isItemId = (id) => typeof id === 'string' && ITEM_ID.test(id);
+
+const hasId = (item) => isObject(item) && isItemId(item.id);
 
 /** The person or event that an item works on, if the actor may see it. */
 function subjectOf(rows, item) {

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PASSWORD } from '../../support/server.js';
 import { runSql } from '../../support/serverRows.js';
-import { isPull } from '../../support/wire.js';
-import { deadLink, failing, lead, newCard, openRig, sync, useServer } from './rig.js';
+
+import { deadLink, lead, newCard, openRig, sync, useServer, withoutPulls } from './rig.js';
 
 const CALL = { type: 'call', outcome: 'Met at the stand' };
 
@@ -74,7 +74,7 @@ test('a 403 removes the record and its card at once, and what was typed stays re
   await sam.people.create(lead('Ilka'));
   await organiser.edit(id, { assignee_id: tess.id });
   await sync(organiser);
-  sam.link = failing(isPull);
+  sam.link = withoutPulls;
   await sam.trySync();
 
   assert.ok(sam.heard.includes('noAccess'));

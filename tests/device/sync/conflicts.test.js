@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { forward, isPull, isPush } from '../../support/wire.js';
-import { failing, FAIR, lead, losingReply, sync, useServer } from './rig.js';
+import { forward, isPush } from '../../support/wire.js';
+import { failing, FAIR, lead, losingReply, sync, useServer, withoutPulls } from './rig.js';
 
 const CALL = { type: 'call', outcome: 'Wants a demo' };
 
@@ -63,7 +63,7 @@ test('notes that an edit overwrote unseen are kept on the timeline', async (t) =
 
 test('a user’s own changes never conflict, though no pull comes between them', async (t) => {
   const { organiser: phone, stored } = await setUp(t);
-  phone.link = failing(isPull);
+  phone.link = withoutPulls;
   const { id } = await phone.people.create(lead('Noor'));
   const changes = [
     () => phone.edit(id, { company: 'Brightkeel' }),
@@ -153,7 +153,7 @@ test('Undo brings back a record and its timeline after the delete has synced', a
 test('an Undo that is still queued outlives the pull that reports the delete', async (t) => {
   const { sam, id } = await shareLead(t);
   const undo = await sam.people.remove(id);
-  sam.link = failing(isPull);
+  sam.link = withoutPulls;
   await sam.trySync();
   await undo();
   sam.link = failing(isPush);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { purge } from '@lead-capture/server';
 import { backUpOrganisation, runSql } from '../../support/serverRows.js';
 import { forward, isPull, isPush, isUpload, timedOut } from '../../support/wire.js';
-import { deadLink, failing, lead, newCard, openRig, sync, useServer } from './rig.js';
+import { deadLink, failing, lead, newCard, openRig, sync, useServer, withoutPulls } from './rig.js';
 
 const setUp = useServer();
 
@@ -61,7 +61,7 @@ test('midway through a pull, an accepted edit does not hide a colleague’s late
   const { organiser, sam } = await setUp(t, { sam: {} });
   const [id] = await captureAll(sam, ['Noor']);
   await sam.edit(id, { company: 'Brightkeel' });
-  sam.link = failing(isPull);
+  sam.link = withoutPulls;
   await sam.trySync();
   await sync(organiser);
   await organiser.edit(id, { company: 'Keldan' });

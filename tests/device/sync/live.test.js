@@ -63,6 +63,25 @@ test('an assignment arrives over the socket, and nobody else is told anything', 
   }
 });
 
+test('a save is one request, which also brings the server’s row', async (t) => {
+  const rigs = await setUp(t, { sam: {} });
+  const [organiser, sam] = [await connect(t, rigs.organiser), await connect(t, rigs.sam)];
+  await organiser.people.create(lead('Noor'));
+  await organiser.sync.idle();
+
+  sam.requests.length = 0;
+  const told = once(organiser.socket, 'onChanged');
+  const { id } = await sam.people.create(lead('Noor'));
+  await Promise.all([told, sam.sync.idle()]);
+  assert.equal((await sam.people.get(id)).possible_duplicate, true);
+  assert.deepEqual(
+    sam.requests.map(({ url }) => url),
+    ['/sync/push'],
+  );
+  await Promise.all([once(sam.socket, 'onDisconnect'), sam.api.signOut()]);
+  assert.equal(sam.nudges(), 0);
+});
+
 test('it polls every 60 s while the socket is down, and not once it is back', async (t) => {
   const { server, organiser } = await setUp(t);
   const phone = await connect(t, organiser);

@@ -6,7 +6,7 @@ import { createFakeClock } from '../../support/fakeClock.js';
 import { openPhone, openSqlite } from '../../support/phone.js';
 import { createTeam, startTestServer } from '../../support/server.js';
 import { readTables } from '../../support/serverRows.js';
-import { forward, isPush, unreachable } from '../../support/wire.js';
+import { forward, isPull, isPush, unreachable } from '../../support/wire.js';
 
 export const LEADS = { kind: 'lead' };
 export const FAIR = {
@@ -33,6 +33,14 @@ export const failing =
   (matches, fault = deadLink) =>
   (config) =>
     matches(config) ? fault(config) : forward(config);
+
+/** Pushes go through, and bring no page back. */
+export async function withoutPulls(config) {
+  if (isPull(config)) return deadLink();
+  const reply = await forward(config);
+  if (!isPush(config)) return reply;
+  return { ...reply, data: JSON.stringify({ ...JSON.parse(reply.data), page: undefined }) };
+}
 
 /** The server commits, and the phone never hears. */
 export const losingReply = (config) => forward(config).then(deadLink);

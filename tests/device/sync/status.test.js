@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HEADERS } from '@lead-capture/core';
 import { foreignPage, forward, isPush, isUpload, serverFailure } from '../../support/wire.js';
-import { deadLink, failing, lead, newCard, openRig, sync, useServer } from './rig.js';
+import { deadLink, failing, lead, losingReply, newCard, openRig, sync, useServer } from './rig.js';
 
 const MINUTE = 60_000;
 
@@ -122,4 +122,52 @@ test('a conflict is announced only when the change went in', async (t) => {
   await sync(organiser, sam);
   assert.equal((await sam.problems()).length, 1);
   assert.ok(!sam.heard.includes('conflict'));
+});
+
+/** Offline, Sam merges a new capture into his lead and logs a follow-up there. */
+async function mergeAndFollowUp(t, meanwhile) {
+  const { organiser, sam, stored } = await setUp(t, { sam: {} });
+  const known = await sam.people.create(lead('Noor'));
+  await sync(sam, organiser);
+  const merged = await sam.people.create(lead('Noor', { notes: 'Again' }), { mergeInto: known });
+  assert.equal(merged.id, known.id);
+  await sam.people.logFollowUp(known.id, { type: 'meeting', outcome: 'New project' });
+  assert.equal((await sam.people.timeline(known.id))[0].outcome, 'New project');
+  await organiser.edit(known.id, meanwhile);
+  await sync(organiser, sam);
+  const [{ person_id }] = await stored('follow_ups');
+  return { sam, known, followedUp: await sam.people.get(person_id) };
+}
+
+test('a merge that a closed lead declines is announced, and the follow-up stays with the capture', async (t) => {
+  const { sam, known, followedUp } = await mergeAndFollowUp(t, { status: 'lost' });
+  assert.notEqual(followedUp.id, known.id);
+  assert.deepEqual([followedUp.notes, followedUp.status], ['Again', 'contacted']);
+  assert.equal(sam.heard.filter((type) => type === 'mergeDeclined').length, 1);
+});
+
+test('a merge that holds takes the follow-up along, and is no news', async (t) => {
+  const { sam, known, followedUp } = await mergeAndFollowUp(t, { company: 'Noor & Co' });
+  assert.deepEqual([followedUp.id, followedUp.notes], [known.id, 'Again']);
+  assert.ok(!sam.heard.includes('mergeDeclined'));
+});
+
+test('a discarded item that the server had applied is announced, and no other', async (t) => {
+  const { organiser: phone } = await setUp(t);
+  const announced = [];
+  phone.subscribe(({ type, labels }) => type === 'discardedTooLate' && announced.push(...labels));
+  for (const [name, link] of [
+    ['Noor', losingReply],
+    ['Ilka', deadLink],
+  ]) {
+    await phone.people.create(lead(name));
+    phone.link = link;
+    for (let attempt = 0; attempt < 8; attempt++) await phone.trySync();
+    await phone.outbox.discard((await phone.problems())[0].id);
+  }
+  assert.deepEqual(await phone.names(), []);
+
+  phone.link = forward;
+  await sync(phone, phone);
+  assert.deepEqual([await phone.names(), announced], [['Noor'], ['Noor']]);
 });

@@ -1,4 +1,4 @@
-// One page of the change feed. PostgreSQL writes the JSON, so large pages never become objects here.
+// One page of the change feed.
 import { PAGED_TABLES, TABLES } from '@lead-capture/core';
 import { jsonColumnList, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
@@ -34,8 +34,8 @@ function feed(table, { live = 'true', removedId = 'id', removed = 'false' }) {
   const record = live === 'false' ? '' : jsonColumnList(table);
   return `
     SELECT '${table}' AS feed, count(*) AS count, max(seq) AS last_seq,
-      string_agg((SELECT row_to_json(record)::text FROM (SELECT ${record}) record), ',')
-        FILTER (WHERE ${live}) AS records,
+      json_agg((SELECT record FROM (SELECT ${record}) record))
+        FILTER (WHERE ${live})::text AS records,
       array_agg(${removedId}) FILTER (WHERE seq > $2 AND ${removed}) AS removed
     FROM (SELECT * FROM ${table} WHERE ${THROUGH_ORG} AND seq > ${hidden(since)}
       ORDER BY seq LIMIT ${limit ? hidden(limit) : 'ALL'}) page`;
@@ -60,7 +60,7 @@ const [SLICE, SLICE_FOR_VERSION_1] = [{}, FOR_VERSION_1].map(sliceWith);
 
 /**
  * Reads up to `limit` rows of each feed, and stops early once the page is large. Gives by feed
- * `{records, removed, last_seq, isCut}`, where `records` are pieces of JSON text to join with commas.
+ * `{records, removed, last_seq, isCut}`.
  */
 export async function readPage(session, from, { limit, protocol }) {
   const query = prepared(protocol === 1 ? SLICE_FOR_VERSION_1 : SLICE);
@@ -72,7 +72,7 @@ export async function readPage(session, from, { limit, protocol }) {
     const params = [session.organisation.id, from.base, wanted, head, ...positions];
     for (const slice of await session.own(query, params)) {
       const feed = (page[slice.feed] ??= { records: [], removed: [] });
-      if (slice.records) feed.records.push(slice.records);
+      if (slice.records) feed.records.push(...JSON.parse(slice.records));
       if (slice.removed) feed.removed = feed.removed.concat(slice.removed);
       Object.assign(feed, { last_seq: slice.last_seq, isCut: slice.count === wanted });
       characters += slice.records?.length ?? 0;

@@ -18,7 +18,7 @@ export async function publish(session, memberIds) {
     [session.organisation.id, randomBytes(6).toString('hex'), session.organisation.stored_bytes],
   );
   session.organisation.revision = revision;
-  session.afterCommit('changed', { memberIds });
+  session.afterCommit('changed', { memberIds, senderSocket: session.senderSocket });
 }
 
 export async function isKnownRevision(session, revision) {

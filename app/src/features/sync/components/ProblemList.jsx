@@ -14,9 +14,13 @@ const MORE_AT_A_TIME = 20;
 const reasonOf = ({ state, last_error }) =>
   state === 'failed' ? `${last_error} It goes again when the server answers.` : last_error;
 
-function discardWarning({ label, summary, dependents }) {
+function discardWarning({ label, summary, dependents, state }) {
   const later = dependents > 0 ? `, with ${formatCount(dependents, 'later change')} to it` : '';
-  return `${label} (${summary.toLowerCase()}) has not reached your team. It will be erased from this phone${later}. This cannot be undone.`;
+  const name = `${label} (${summary.toLowerCase()})`;
+  const erasure = `It will be erased from this phone${later}. This cannot be undone.`;
+  return state === 'failed'
+    ? `${name} got no answer, so your team may have it all the same. If so, it comes back at the next sync. ${erasure}`
+    : `${name} has not reached your team. ${erasure}`;
 }
 
 async function retryAndReport(device, { id }) {
@@ -55,7 +59,7 @@ export function ProblemList({ first = MORE_AT_A_TIME }) {
   const discard = useAction(async () => {
     await device.outbox.discard(doomedId);
     setDoomedId(null);
-    showToast('Discarded');
+    showToast('Discarded from this phone');
   });
   if (problems.length === 0) return null;
 
