@@ -106,6 +106,8 @@ export default [
       'tests/browser/**',
       'tests/support/**',
       'bench/**',
+      'app/public/recover.js',
+      'scripts/accents/**',
     ],
     languageOptions: { globals: globals.browser },
   },

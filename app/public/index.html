@@ -10,8 +10,11 @@
     <meta name="theme-color" content="#6D29D9" />
     <title>Lead Capture</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="stylesheet" href="/page.css" />
-    <script src="/register-service-worker.js" defer></script>
+    <script src="/recover.js"></script>
+    <script id="reader-files" type="application/json"></script>
   </head>
   <body>
     <noscript>Lead Capture needs JavaScript.</noscript>

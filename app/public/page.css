@@ -13,3 +13,8 @@ body {
 #root {
   display: flex;
 }
+
+#root > p {
+  margin: auto;
+  font-family: system-ui, sans-serif;
+}

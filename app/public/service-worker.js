@@ -1,5 +1,5 @@
-// Keeps one whole build in the cache, so that the app opens and reads cards with no network.
-/* global BUILD -- `{id, files}`, which the web build writes above this script */
+// Keeps one whole build in the cache, so that the app opens with no network.
+/* global BUILD -- `{id, files}` with each file's hash, which the web build writes above */
 
 const CACHE = `build-${BUILD.id}`;
 const PAGE = '/index.html';
@@ -8,17 +8,21 @@ const PAGE_WAIT_MS = 2500;
 
 async function storeBuild() {
   const cache = await caches.open(CACHE);
-  await cache.addAll(BUILD.files.map((file) => new Request(file, { cache: 'no-cache' })));
+  // The hashes keep out a Wi-Fi's sign-in page, and the files of a build that came out meanwhile.
+  const toRequest = ([file, integrity]) => new Request(file, { cache: 'no-cache', integrity });
+  await cache.addAll(Object.entries(BUILD.files).map(toRequest));
   await self.skipWaiting();
 }
 
+/** The build before this one stays, for a page that is still open and starts its workers later. */
 async function dropOlderBuilds() {
-  const older = (await caches.keys()).filter((name) => name !== CACHE);
-  await Promise.all(older.map((name) => caches.delete(name)));
+  const older = (await caches.keys()).filter((name) => name.startsWith('build-') && name !== CACHE);
+  await Promise.all(older.slice(0, -1).map((name) => caches.delete(name)));
   await self.clients.claim();
 }
 
-const stored = (path) => caches.match(path, { cacheName: CACHE, ignoreVary: true });
+const stored = (path) =>
+  caches.match(path, { cacheName: path in BUILD.files ? CACHE : undefined, ignoreVary: true });
 
 async function newestPage(request) {
   const answer = fetch(request).catch(() => null);
@@ -37,7 +41,7 @@ self.addEventListener('fetch', (event) => {
 
   if (request.mode === 'navigate' && pathname === '/') {
     event.respondWith(newestPage(request));
-  } else if (BUILD.files.includes(pathname)) {
+  } else if (pathname in BUILD.files || pathname.startsWith('/_expo/')) {
     event.respondWith(stored(pathname).then((response) => response ?? fetch(request)));
   }
 });

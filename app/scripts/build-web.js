@@ -2,7 +2,8 @@
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
-const { APP_DIR, failLoudly, listFiles, runExpo, withScratchDir } = require('./tools');
+const { addReaderFiles } = require('./reader-files');
+const { APP_DIR, failLoudly, integrityOf, listFiles, runExpo, withScratchDir } = require('./tools');
 
 const INPUTS = [
   'app.json',
@@ -18,15 +19,6 @@ const INPUTS = [
   '../device/src',
   '../package-lock.json',
 ].map((input) => path.join(APP_DIR, input));
-
-// Served from /recognition, where recognise.web.js looks for them.
-const RECOGNITION_FILES = [
-  'tesseract.js/dist/worker.min.js',
-  'tesseract.js-core/tesseract-core-simd-lstm.js',
-  'tesseract.js-core/tesseract-core-simd-lstm.wasm',
-  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
-  '@tesseract.js-data/deu/4.0.0_best_int/deu.traineddata.gz',
-];
 
 const MANIFEST = 'build.json';
 const SERVICE_WORKER = 'service-worker.js';
@@ -44,27 +36,38 @@ function hashInputs() {
 
 function readManifest(dir) {
   const file = path.join(dir, MANIFEST);
-  return fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : { files: [] };
+  return fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : {};
 }
 
-function addRecognitionFiles(dir) {
-  for (const file of RECOGNITION_FILES) {
-    fs.cpSync(require.resolve(file), path.join(dir, 'recognition', path.basename(file)));
-  }
-}
+const pathsIn = (dir) => listFiles(dir).map((name) => `/${name}`);
 
-function addManifest(dir, id) {
-  const files = listFiles(dir).filter((name) => name !== SERVICE_WORKER);
-  const manifest = JSON.stringify({ id, files: files.map((name) => `/${name}`) });
+/** Tells the service worker what to store: all that is in `dir` but itself and the reader. */
+function addServiceWorkerList(dir, id, readerPaths) {
+  const paths = pathsIn(dir).filter(
+    (file) => file !== `/${SERVICE_WORKER}` && !readerPaths.includes(file),
+  );
+  const files = Object.fromEntries(
+    paths.map((file) => [file, integrityOf(fs.readFileSync(path.join(dir, file)))]),
+  );
   const worker = path.join(dir, SERVICE_WORKER);
-  fs.writeFileSync(worker, `const BUILD = ${manifest};\n${fs.readFileSync(worker, 'utf8')}`);
-  fs.writeFileSync(path.join(dir, MANIFEST), manifest);
+  fs.writeFileSync(
+    worker,
+    `const BUILD = ${JSON.stringify({ id, files })};\n${fs.readFileSync(worker, 'utf8')}`,
+  );
 }
 
-/** Replaces the build file by file: a server may be reading `outDir`, and it may hold other files. */
-function publish(builtDir, outDir) {
-  const { files } = readManifest(builtDir);
-  const stale = readManifest(outDir).files.filter((file) => !files.includes(file));
+/**
+ * Replaces the build file by file: a server may be reading `outDir`, and it may hold other files.
+ * The last build's own files stay until the next, since a browser may be halfway through them.
+ */
+function publish(builtDir, outDir, id) {
+  const files = pathsIn(builtDir);
+  const last = readManifest(outDir);
+  const outdated = (list = []) => list.filter((file) => !files.includes(file));
+  fs.writeFileSync(
+    path.join(builtDir, MANIFEST),
+    JSON.stringify({ id, files, kept: outdated(last.files) }),
+  );
   const assets = listFiles(builtDir).filter((name) => !ENTRY_FILES.includes(name));
 
   for (const name of [...assets, ...ENTRY_FILES]) {
@@ -73,7 +76,7 @@ function publish(builtDir, outDir) {
     fs.cpSync(path.join(builtDir, name), partial);
     fs.renameSync(partial, target);
   }
-  for (const file of stale) fs.rmSync(path.join(outDir, file), { force: true });
+  for (const file of outdated(last.kept)) fs.rmSync(path.join(outDir, file), { force: true });
 }
 
 /** Builds the app for the browser, unless `outDir` already holds the build of these sources. */
@@ -87,9 +90,8 @@ async function buildWeb(outDir) {
   console.log('Building the browser app. The first build takes about a minute.');
   await withScratchDir(async (dir) => {
     await runExpo(['export', '--platform', 'web', '--output-dir', dir], { show: true });
-    addRecognitionFiles(dir);
-    addManifest(dir, id);
-    publish(dir, outDir);
+    addServiceWorkerList(dir, id, await addReaderFiles(dir));
+    publish(dir, outDir, id);
   });
   console.log(`Built the browser app in ${outDir}`);
 }

@@ -3,16 +3,23 @@ const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
 const { dependencies } = require('../package.json');
-const { APP_DIR, failLoudly, listFiles, runExpo, runScript, withScratchDir } = require('./tools');
+const {
+  APP_DIR,
+  failLoudly,
+  listFiles,
+  packageDir,
+  runExpo,
+  runScript,
+  withScratchDir,
+} = require('./tools');
 
 const PLATFORMS = ['android', 'ios'];
 const HERMES_MAGIC = 'c61fbc03c103191f';
 // Found in a phone's bundle only if it has picked up a browser twin.
-const BROWSER_ONLY = ['tesseract-core', 'getUserMedia'];
+const BROWSER_ONLY = ['reader-files', 'getUserMedia'];
 
 function readPackage(name) {
-  const dir = module.paths.map((root) => path.join(root, name)).find(fs.existsSync);
-  assert(dir, `${name} is not installed.`);
+  const dir = packageDir(name);
   return { dir, ...JSON.parse(fs.readFileSync(path.join(dir, 'package.json'), 'utf8')) };
 }
 

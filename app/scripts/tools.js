@@ -1,4 +1,5 @@
 const { spawn } = require('node:child_process');
+const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -36,6 +37,13 @@ async function withScratchDir(work) {
   }
 }
 
+/** Many packages export none of their files, so `require.resolve` cannot find them. */
+function packageDir(name) {
+  const dir = module.paths.map((root) => path.join(root, name)).find(fs.existsSync);
+  if (!dir) throw new Error(`${name} is not installed.`);
+  return dir;
+}
+
 /** Every file under `dir`, as sorted relative paths with forward slashes. */
 function listFiles(dir) {
   return fs
@@ -45,9 +53,21 @@ function listFiles(dir) {
     .sort();
 }
 
+/** The hash with which a browser's `fetch` checks that it got these bytes. */
+const integrityOf = (bytes) => `sha256-${createHash('sha256').update(bytes).digest('base64')}`;
+
 function failLoudly(error) {
   console.error(error.message);
   process.exitCode = 1;
 }
 
-module.exports = { APP_DIR, failLoudly, listFiles, runExpo, runScript, withScratchDir };
+module.exports = {
+  APP_DIR,
+  failLoudly,
+  integrityOf,
+  listFiles,
+  packageDir,
+  runExpo,
+  runScript,
+  withScratchDir,
+};

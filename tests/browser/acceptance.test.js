@@ -229,11 +229,11 @@ describe('acceptance', { skip }, () => {
     await press(organiser, 'Back');
     await openTab(organiser, 'Leads');
 
-    // A browser has the recognition files offline only once its service worker has stored them.
     const colleague = await app.open(t, null, { ...WITH_CAMERA, serviceWorkers: 'allow' });
     await signUp(colleague, 'Sam Staff', 'sam@team.example');
     await joinOrganisation(colleague, code);
-    await colleague.waitForFunction(() => navigator.serviceWorker.controller);
+    await openTab(colleague, 'More');
+    await colleague.getByText('Scanning works offline').waitFor();
     await colleague.context().setOffline(true);
 
     await camera.hold(app.browser, CARD);

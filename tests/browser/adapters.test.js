@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
+import { integrityOf } from '../../app/scripts/tools.js';
 import { serveAdaptersPage } from '../support/adaptersPage.js';
 import { chromiumSkip, launchChromium } from '../support/chromium.js';
 
@@ -125,24 +126,38 @@ describe('adapters in the browser', { skip: chromiumSkip }, () => {
     });
   });
 
+  async function edit(name, from, to) {
+    const file = path.join(site.dir, name);
+    const text = (await readFile(file, 'utf8')).replace(from, to);
+    await writeFile(file, text);
+    return text;
+  }
+
   test('a new build is shown on the next load, and then opens without the server', async (t) => {
     const page = await visit(t);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    async function edit(name, from, to) {
-      const file = path.join(site.dir, name);
-      await writeFile(file, (await readFile(file, 'utf8')).replace(from, to));
-    }
-    await edit('index.html', '<title>', '<title>New ');
+    const hash = integrityOf(await edit('index.html', '<title>', '<title>New '));
+    await edit('service-worker.js', /(?<="\/index.html":")[^"]+/, hash);
     await edit('service-worker.js', /"id":"\w+"/, '"id":"new"');
 
     await page.reload();
     assert.equal(await page.title(), 'New Lead Capture');
     await page.evaluate(async () => {
-      while ((await caches.keys()).join() !== 'build-new') {
+      const registration = await navigator.serviceWorker.ready;
+      const isChanging = () => registration.installing ?? registration.waiting;
+      while (!(await caches.has('build-new')) || isChanging()) {
         await new Promise((resolve) => setTimeout(resolve, 50));
       }
     });
     await site.whileDown(() => page.reload());
     assert.equal(await page.title(), 'New Lead Capture');
+  });
+
+  test('a page whose script a new build has just removed says so, and loads again', async (t) => {
+    const page = await visit(t, { serviceWorkers: 'block' });
+    await page.route('**/index-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+    await page.reload();
+    await page.getByRole('alert').getByText('did not load').waitFor();
+    await page.getByText('Day: none').waitFor();
   });
 });

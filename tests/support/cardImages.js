@@ -17,7 +17,7 @@ const GRAIN = `<svg xmlns='http://www.w3.org/2000/svg' width='300' height='300'>
   <filter id='f'><feTurbulence baseFrequency='0.12' numOctaves='2'/></filter>
   <rect width='300' height='300' filter='url(#f)'/></svg>`;
 
-const TABLES = {
+export const TABLES = {
   carpet: `url("data:image/svg+xml,${encodeURIComponent(GRAIN)}") #ddd`,
   wood: 'repeating-linear-gradient(4deg, #7a5433 0 9px, #845c3a 14px, #6f4b2d 31px, #7a5433 47px)',
   white: 'radial-gradient(circle at 30% 20%, #fff, #c9c9c4)',
@@ -28,18 +28,18 @@ const TABLES = {
 const STORED_TURN = { 1: 0, 3: 180, 6: 270, 8: 90 };
 
 const escapeHtml = (text) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-const toRows = (lines) => lines.map((line) => `<p>${escapeHtml(line)}</p>`).join('');
+export const toRows = (lines) => lines.map((line) => `<p>${escapeHtml(line)}</p>`).join('');
 
-function qrSvg(text) {
+function qrSvg(bytes) {
   const code = qrcode(0, 'M');
-  code.addData(Buffer.from(text).toString('latin1'));
+  code.addData(bytes.toString('latin1'));
   code.make();
   return code.createSvgTag({ scalable: true });
 }
 
-function sceneHtml(lines, options, storedTurn) {
-  const { style = 'plain', font = 'sans-serif', rightColumn = [], qr, portrait = false } = options;
-  const { table = 'wood', fill = 0.9, rotation = 0, blur = 0, shadow = false, frame } = options;
+function sceneHtml(cardHtml, options, storedTurn) {
+  const { style = 'plain', portrait = false, table = 'wood', fill = 0.9, frame } = options;
+  const { rotation = 0, lean = 0, blur = 0, shadow = false } = options;
   const [cardWidth, cardHeight] = portrait ? [550, 850] : [850, 550];
   const sideways = Math.round(rotation / 90) % 2 !== 0;
   const [across, down] = sideways ? [cardHeight, cardWidth] : [cardWidth, cardHeight];
@@ -49,22 +49,15 @@ function sceneHtml(lines, options, storedTurn) {
     body { margin: 0; overflow: hidden }
     main, article { position: absolute; left: 50%; top: 50%; translate: -50% -50% }
     main { width: ${frame.width}px; height: ${frame.height}px; rotate: ${storedTurn}deg;
-      background: ${TABLES[table]}; filter: blur(${blur}px) }
+      background: ${TABLES[table]}; filter: blur(${blur}px); perspective: 1800px }
     main::after { content: ''; position: absolute; inset: 0;
       background: ${shadow ? 'linear-gradient(110deg, transparent 35%, #0008 60%)' : 'none'} }
-    article { width: ${cardWidth}px; height: ${cardHeight}px; box-sizing: border-box; padding: 50px;
-      display: flex; align-items: center; justify-content: space-between; white-space: nowrap;
-      scale: ${scale}; rotate: ${rotation}deg; box-shadow: 3px 5px 12px #0007;
-      font: 26px/44px ${font}; ${CARD_STYLES[style]} }
+    article { width: ${cardWidth}px; height: ${cardHeight}px; box-sizing: border-box;
+      transform: rotateX(${lean}deg) rotate(${rotation}deg) scale(${scale});
+      white-space: nowrap; box-shadow: 3px 5px 12px #0007; ${CARD_STYLES[style]} }
     p { margin: 0 }
-    .left p:first-child { font-size: ${rightColumn.length || portrait ? 38 : 50}px; font-weight: bold }
-    .right { color: var(--right); font-size: 23px }
-    svg { width: 260px }
   </style>
-  <main><article>
-    <div class="left">${toRows(lines)}</div>
-    <div class="right">${toRows(rightColumn)}${qr ? qrSvg(qr) : ''}</div>
-  </article></main>`;
+  <main><article>${cardHtml}</article></main>`;
 }
 
 /** Adds an EXIF segment holding the orientation and a GPS latitude reference. */
@@ -86,25 +79,40 @@ function withExif(jpeg, orientation) {
 }
 
 /**
- * A JPEG of a card on a table. The first of `lines` is printed largest.
+ * A JPEG of a card on a table.
  *
- * The card: `style` (a key of CARD_STYLES), `font`, `portrait`, `rightColumn` (more lines), `qr` (text).
- * The scene: `table` (wood, carpet, white, black), `fill` (the card's share of the frame's width or height),
- * `rotation` (degrees clockwise), `blur` (pixels), `shadow`.
- * The file: `frame` ({width, height}), `exifOrientation` (1, 3, 6 or 8).
+ * The card: `style` (a key of CARD_STYLES), `portrait`.
+ * The scene: `table` (a key of TABLES), `fill` (the card's share of the frame's width or height),
+ * `rotation` (degrees clockwise), `lean` (degrees away from the camera), `blur` (pixels), `shadow`.
+ * The file: `frame` ({width, height}), `quality`, `exifOrientation` (1, 3, 6 or 8).
  */
-export async function renderCard(browser, lines, options = {}) {
-  const { frame = { width: 1600, height: 1200 }, exifOrientation } = options;
+export async function photograph(browser, cardHtml, options) {
+  const { frame = { width: 1600, height: 1200 }, quality = 90, exifOrientation } = options;
   const storedTurn = STORED_TURN[exifOrientation ?? 1];
   const viewport = storedTurn % 180 ? { width: frame.height, height: frame.width } : frame;
   const page = await browser.newPage({ viewport });
   try {
-    await page.setContent(sceneHtml(lines, { ...options, frame }, storedTurn));
-    const jpeg = await page.screenshot({ type: 'jpeg', quality: 90 });
+    await page.setContent(sceneHtml(cardHtml, { ...options, frame }, storedTurn));
+    const jpeg = await page.screenshot({ type: 'jpeg', quality });
     return exifOrientation ? withExif(jpeg, exifOrientation) : jpeg;
   } finally {
     await page.close();
   }
+}
+
+/** A photograph of `lines`, the first printed largest, with a `font`, `rightColumn` or `qr` text. */
+export function renderCard(browser, lines, options = {}) {
+  const { font = 'sans-serif', rightColumn = [], qr, qrCharset = 'utf8', portrait } = options;
+  const html = `<style>
+    article { padding: 50px; display: flex; align-items: center; justify-content: space-between;
+      font: 26px/44px ${font} }
+    .left p:first-child { font-size: ${rightColumn.length || portrait ? 38 : 50}px; font-weight: bold }
+    .right { color: var(--right); font-size: 23px }
+    svg { width: 260px }
+  </style>
+  <div class="left">${toRows(lines)}</div>
+  <div class="right">${toRows(rightColumn)}${qr ? qrSvg(Buffer.from(qr, qrCharset)) : ''}</div>`;
+  return photograph(browser, html, options);
 }
 
 /**

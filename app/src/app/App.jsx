@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { DesignProvider } from '../design-system';
+import { useOfflineCopy } from '../native/offlineCopy';
 import { AppNavigator } from '../navigation/AppNavigator';
 import { AuthNavigator } from '../navigation/AuthNavigator';
 import { useSession } from '../stores/sessionStore';
@@ -15,6 +16,7 @@ function Screens() {
   useEffect(() => {
     useSession.persist.rehydrate().then(() => setRestored(true));
   }, []);
+  useOfflineCopy({ isShown: isRestored, isSignedIn: Boolean(token || isCapturingOffline) });
 
   if (!isRestored) return null;
   if (!organisation || !(token || isCapturingOffline)) return <AuthNavigator />;

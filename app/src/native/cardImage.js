@@ -1,49 +1,40 @@
 import { LIMITS } from '@lead-capture/core';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { discardPhoto } from './photoFiles';
+import { openPicture } from './pictures';
+import { wholeOf } from './reader/areas';
 
 const MAX_BASE64_LENGTH = Math.floor(LIMITS.imageBytes / 3) * 4;
-const QUALITIES = [0.85, 0.7, 0.5, 0.3, 0.1];
+// A photo that is yet to be read keeps more detail than a person needs.
+const FOR_READING = [0.9, 0.8, 0.7, 0.5, 0.3, 0.1];
+const FOR_SHOWING = FOR_READING.slice(2);
 
-/** Lends `work` the pixels of `source` after `edit`. They are native memory, so are freed at once. */
-async function withPixels(source, edit, work) {
-  const context = ImageManipulator.manipulate(source);
-  const pixels = await edit(context).renderAsync();
+async function using(opening, work) {
+  const picture = await opening;
   try {
-    return await work(pixels);
+    return await work(picture);
   } finally {
-    // Only the browser backs pixels with a file.
-    if (pixels.uri) discardPhoto(pixels.uri);
-    pixels.release();
-    context.release();
+    picture.release();
   }
 }
 
-async function compress(pixels) {
-  for (const quality of QUALITIES) {
-    const options = { format: SaveFormat.JPEG, compress: quality, base64: true };
-    const image = await pixels.saveAsync(options);
+async function compress(picture, qualities) {
+  for (const quality of qualities) {
+    const image = await picture.toJpeg(quality);
     if (image.base64.length <= MAX_BASE64_LENGTH) return image;
     discardPhoto(image.uri);
   }
   throw new Error('This photo could not be made small enough. Take it again.');
 }
 
-function shrinkAndCompress(pixels) {
-  const { width, height } = pixels;
-  if (Math.max(width, height) <= LIMITS.imageSide) return compress(pixels);
-  const size = width >= height ? { width: LIMITS.imageSide } : { height: LIMITS.imageSide };
-  return withPixels(pixels, (context) => context.resize(size), compress);
+function redraw(source, area, scale, qualities) {
+  const fitting = Math.min(1, scale, LIMITS.imageSide / Math.max(area.w, area.h));
+  return using(source.draw(area, fitting), (picture) => compress(picture, qualities));
 }
 
-/**
- * A JPEG `{uri, base64, width, height}` within the limits. Redrawing applies the photo's EXIF
- * orientation and leaves its other tags, such as the location, behind.
- */
-export function fitPhoto(uri) {
-  return withPixels(uri, (context) => context, shrinkAndCompress);
-}
+/** The photo as a JPEG `{uri, base64, width, height}` within the limits, and without its tags. */
+export const fitPhoto = (uri) =>
+  using(openPicture(uri), (source) => redraw(source, wholeOf(source), 1, FOR_READING));
 
-export function turnImage({ uri }, degreesClockwise) {
-  return withPixels(uri, (context) => context.rotate(degreesClockwise), compress);
-}
+/** An area of an image, drawn level at up to `scale`, as a JPEG of the same kind. */
+export const cutOut = ({ uri }, area, scale = 1) =>
+  using(openPicture(uri), (source) => redraw(source, area, scale, FOR_SHOWING));

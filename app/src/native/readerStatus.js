@@ -1,7 +1,17 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
+// A phone's reader is part of the app.
+const isBuiltIn = Platform.OS !== 'web';
+
 /**
- * Whether cards can be read with no network: `{isReady, progress, problem}`. `progress` runs from 0
- * to 1 while the reader's files load, and `problem` says why they do not. A phone's are in the app.
+ * `isReady` once cards can be read, and `opensOffline` once the app itself needs no network.
+ * `progress` runs from 0 to 1 while the reader loads, and `problem` says what holds it up:
+ * 'connection' or 'space'.
  */
-export const useReaderStatus = create(() => ({ isReady: true, progress: 1, problem: null }));
+export const useReaderStatus = create(() => ({
+  isReady: isBuiltIn,
+  opensOffline: isBuiltIn,
+  progress: Number(isBuiltIn),
+  problem: null,
+}));

@@ -1,29 +1,19 @@
-import { fitPhoto, turnImage } from './cardImage';
+import { cutOut, fitPhoto } from './cardImage';
 import { readCodes } from './codes';
 import { discardPhoto } from './photoFiles';
+import { thumbnailOf } from './pictures';
+import { intoPicture } from './reader/areas';
+import { cardArea } from './reader/cardArea';
 import { prepareRecognition, recognise } from './recognise';
 
 export { useReaderStatus } from './readerStatus';
 
-// Clockwise degrees, likeliest first. The camera cannot know which way the card lies.
-const TURNS = [0, 90, 270, 180];
-// About a name and a phone number: a card read the wrong way up gives less.
-const CONVINCING_CHARACTERS = 20;
+const THUMBNAIL_SIDE = 160;
+// Pixels. The stored card has this long side, or more if its smallest line would be lower than this.
+const STORED_SIDE = 1200;
+const LEGIBLE_LINE = 22;
 
-const characterCount = (lines) => lines.reduce((sum, line) => sum + line.text.length, 0);
-
-async function readUpright(taken) {
-  let best = { image: taken, lines: [] };
-  for (const degrees of TURNS) {
-    const image = degrees === 0 ? taken : await turnImage(taken, degrees);
-    const lines = await recognise(image).finally(() => image !== taken && discardPhoto(image.uri));
-    if (characterCount(lines) > characterCount(best.lines)) best = { image, lines };
-    if (characterCount(lines) >= CONVINCING_CHARACTERS) break;
-  }
-  return best;
-}
-
-/** Loads the recognition engine, so that the first card is read as quickly as the rest. */
+/** Starts the recognition engine, so that the first card is read as quickly as the rest. */
 export function prepareScanning() {
   // The scan itself tries again.
   return prepareRecognition().catch(() => {});
@@ -36,31 +26,52 @@ export async function keepPhoto({ uri }) {
   return kept.base64;
 }
 
+function toBox({ x, y, w, h }) {
+  const [left, top] = [x - w / 2, y - h / 2];
+  return { x: Math.round(left), y: Math.round(top), w: Math.round(w), h: Math.round(h) };
+}
+
+/** The upright `image` of the card that bears the lines, and the `lines` with their boxes in it. */
+async function cropToCard(photo, lines) {
+  const areas = lines.map((line) => line.area);
+  const thumbnail = await thumbnailOf(
+    photo,
+    THUMBNAIL_SIDE / Math.max(photo.width, photo.height),
+  ).catch(() => null);
+  const card = cardArea(photo, areas, thumbnail);
+  const smallest = Math.min(...areas.map((area) => area.h));
+  const image = await cutOut(
+    photo,
+    card,
+    Math.max(STORED_SIDE / Math.max(card.w, card.h), LEGIBLE_LINE / smallest),
+  );
+  discardPhoto(image.uri);
+  const boxOf = (area) => toBox(intoPicture(area, card, image.width / card.w));
+  return { image, lines: lines.map(({ area, ...line }) => ({ ...line, box: boxOf(area) })) };
+}
+
 async function read(base64) {
-  const taken = await fitPhoto(`data:image/jpeg;base64,${base64}`);
-  const [{ image, lines }, codes] = await Promise.all([
-    readUpright(taken).catch(() => ({ image: taken, lines: [] })),
-    readCodes(taken).catch(() => []),
-  ]);
-  discardPhoto(taken.uri);
-  return { image: image.base64, width: image.width, height: image.height, lines, codes };
+  const photo = await fitPhoto(`data:image/jpeg;base64,${base64}`);
+  try {
+    const found = await recognise(photo);
+    const codes = await readCodes(photo).catch(() => []);
+    const { image, lines } =
+      found.length > 0 ? await cropToCard(photo, found) : { image: photo, lines: [] };
+    return { image: image.base64, width: image.width, height: image.height, lines, codes };
+  } finally {
+    discardPhoto(photo.uri);
+  }
 }
 
 let queue = Promise.resolve();
 
 /**
  * Reads a kept photo into `{image, width, height, lines, codes}`, after those asked for earlier.
- * `image` is the upright card as a base64 JPEG, and the lines' boxes are in its pixels. Until
- * `useReaderStatus` is ready, it rejects with the code `reader_not_ready`.
+ * `image` is the upright card as a base64 JPEG, and the lines' boxes are in its pixels. It rejects
+ * if the engine fails, and with the code `reader_not_ready` until `useReaderStatus` is ready.
  */
 export function scanImage(base64) {
   const reading = queue.then(() => read(base64));
   queue = reading.catch(() => {});
   return reading;
-}
-
-export async function scanPhoto(photo, { onImage } = {}) {
-  const image = await keepPhoto(photo);
-  await onImage?.(image);
-  return scanImage(image);
 }

@@ -29,20 +29,23 @@ function imageRef(picture) {
   };
 }
 
-function resized(picture, { width, height }) {
-  const scale = width ? width / picture.width : height / picture.height;
-  const [newWidth, newHeight] = [picture.width, picture.height].map((it) => Math.round(it * scale));
-  return { ...picture, width: newWidth, height: newHeight };
+function rotated(picture, degrees) {
+  const [sin, cos] = [Math.sin, Math.cos].map((of) => Math.abs(of((degrees * Math.PI) / 180)));
+  const width = Math.round(picture.width * cos + picture.height * sin);
+  const height = Math.round(picture.width * sin + picture.height * cos);
+  return { ...picture, width, height, turn: (Math.round(picture.turn + degrees) + 720) % 360 };
 }
 
-function rotated(picture, degrees) {
-  const size = degrees % 180 ? { width: picture.height, height: picture.width } : {};
-  return { ...picture, ...size, turn: (picture.turn + degrees) % 360 };
+function cropped(picture, { originX, originY, width, height }) {
+  const fits = originX + width <= picture.width && originY + height <= picture.height;
+  if (originX < 0 || originY < 0 || !fits) throw new Error('Invalid crop options');
+  return { ...picture, width, height };
 }
 
 function editing(load) {
   return {
-    resize: (size) => editing(() => resized(load(), size)),
+    resize: (size) => editing(() => ({ ...load(), ...size })),
+    crop: (rectangle) => editing(() => cropped(load(), rectangle)),
     rotate: (degrees) => editing(() => rotated(load(), degrees)),
     renderAsync: async () => imageRef(load()),
     release() {},
@@ -62,9 +65,20 @@ export const imageManipulator = {
   },
 };
 
+/** Its pixels are all one colour, so nothing but the text shows where the card is. */
+const plainImage = (picture) => ({
+  picture,
+  resizeAsync: async (width, height) => plainImage({ width, height }),
+  toRawPixelDataAsync: async () => ({
+    ...picture,
+    buffer: new ArrayBuffer(picture.width * picture.height * 4),
+  }),
+  dispose() {},
+});
+
 export const nitroImage = {
   Images: {
-    loadFromFileAsync: async (path) => ({ picture: phone.openPicture(path), dispose() {} }),
+    loadFromFileAsync: async (path) => plainImage(phone.openPicture(path)),
   },
 };
 

@@ -16,20 +16,7 @@ function textLine(lineText, index, degrees) {
     [halfWidth, halfHeight],
     [-halfWidth, halfHeight],
   ].map((corner) => turnAbout(centre, degrees, corner));
-  const span = (axis) => {
-    const values = lineCornerPoints.map((point) => point[axis]);
-    return Math.max(...values) - Math.min(...values);
-  };
-  const lineFrame = {
-    boundingCenterX: centre[0],
-    boundingCenterY: centre[1],
-    width: span('x'),
-    height: span('y'),
-    // The real plugin's are wrong, so nothing may rely on them.
-    x: NaN,
-    y: NaN,
-  };
-  return { lineText, lineFrame, lineCornerPoints };
+  return { lineText, lineCornerPoints };
 }
 
 function read({ lines, turn }) {
@@ -54,8 +41,11 @@ export const text = {
   },
 };
 
+const toBarcode = (code) =>
+  Array.isArray(code) ? { rawBytes: Uint8Array.from(code).buffer } : { rawValue: code };
+
 export const codes = {
   createBarcodeScanner: () => ({
-    scanCodesInImageAsync: async ({ picture }) => picture.codes.map((rawValue) => ({ rawValue })),
+    scanCodesInImageAsync: async ({ picture }) => picture.codes.map(toBarcode),
   }),
 };

@@ -2,13 +2,17 @@ import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { Platform } from 'react-native';
+
+const iconFont = require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 
 export const fontFiles = {
   PlusJakartaSans_400Regular,
   PlusJakartaSans_500Medium,
   PlusJakartaSans_600SemiBold,
   SpaceGrotesk_700Bold,
-  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+  // At 1.3 MB it would hold up a browser's first screen. There the first icon loads it.
+  ...(Platform.OS !== 'web' && { MaterialDesignIcons: iconFont }),
 };
 
 // Each weight is its own family, so styles never set fontWeight.

@@ -19,8 +19,5 @@ export function pixelsOf(context) {
   return context.getImageData(0, 0, context.canvas.width, context.canvas.height);
 }
 
-export async function loadPixels(uri) {
-  const image = Object.assign(new Image(), { src: uri });
-  await image.decode();
-  return pixelsOf(drawWithin(image, Infinity));
-}
+/** Decodes off the main thread, and applies the photo's EXIF orientation. */
+export const decodeImage = async (uri) => createImageBitmap(await (await fetch(uri)).blob());

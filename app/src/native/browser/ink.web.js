@@ -106,8 +106,8 @@ function* traceMarks(levels, width, edge) {
   }
 }
 
-/** Each pixel's `ink`, from 0 to 255 whether the print is pale or strong, and its separate `marks`. */
-export function findInk(pixels) {
+/** The separate marks of ink, whether the print is pale or strong. */
+export function findMarks(pixels) {
   const { width, height } = pixels;
   const contrast = contrastWithBackground(toGrey(pixels), width, height);
   const grainAt = localMedians(contrast, width, height);
@@ -120,5 +120,5 @@ export function findInk(pixels) {
     if (peak < grainAt(centreY)[Math.floor(centreX)] * ABOVE_GRAIN) continue;
     for (const point of points) ink[point] = (contrast[point] / peak) * 255;
   }
-  return { ink, marks: [...traceMarks(ink, width, LETTER_EDGE)] };
+  return [...traceMarks(ink, width, LETTER_EDGE)];
 }

@@ -18,6 +18,7 @@ import { capitalised } from '../../../utils/labels';
 import { countryName } from '../../../utils/places';
 import { LeftBehindNotice, ProblemList, SyncStatusCard } from '../../sync';
 import { LeavingRows } from '../components/LeavingRows';
+import { ScanningStatus } from '../components/ScanningStatus';
 
 const PROBLEMS_SHOWN = 3;
 
@@ -48,6 +49,10 @@ export function MoreScreen({ navigation }) {
         <SyncStatusCard onPress={opens('Sync')} />
       </Section>
       <ProblemList first={PROBLEMS_SHOWN} />
+
+      <Section title="Scanning">
+        <ScanningStatus />
+      </Section>
 
       <Section title={organisation.name}>
         <Card divided>

@@ -1,2 +1,0 @@
-// Browsers offer service workers only on HTTPS and localhost.
-navigator.serviceWorker?.register('/service-worker.js');
