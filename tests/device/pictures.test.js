@@ -4,6 +4,10 @@ import { LEADS, sync, withServer } from './rules/phones.js';
 
 const jpeg = (mark) => Buffer.from(`ffd8ffe0${mark}`, 'hex').toString('base64');
 const [FRONT, BACK, OTHER_FRONT, OTHER_BACK] = ['01', '02', '03', '04'].map(jpeg);
+const BOTH_SIDES = [
+  [null, FRONT],
+  ['back', BACK],
+];
 const NOOR = { ...LEADS, first_name: 'Noor', phone: '020 7946 0555' };
 
 const openPhones = withServer();
@@ -18,14 +22,10 @@ test('both sides of a card show on every phone, before and after a merge', async
   const { organiser, sam } = await openPhones(t, { sam: {} });
   await sam.sync.setOnline(false);
   const { id } = await sam.people.create(NOOR, { image: FRONT, backImage: BACK });
-  const bothSides = [
-    [null, FRONT],
-    ['back', BACK],
-  ];
-  assert.deepEqual(await picturesOn(sam, id), bothSides);
+  assert.deepEqual(await picturesOn(sam, id), BOTH_SIDES);
   await sync(sam, sam, organiser);
-  assert.deepEqual(await picturesOn(sam, id), bothSides);
-  assert.deepEqual(await picturesOn(organiser, id), bothSides);
+  assert.deepEqual(await picturesOn(sam, id), BOTH_SIDES);
+  assert.deepEqual(await picturesOn(organiser, id), BOTH_SIDES);
 
   const second = await organiser.people.create(NOOR, { image: OTHER_FRONT, backImage: OTHER_BACK });
   await sync(organiser, organiser);
@@ -36,6 +36,15 @@ test('both sides of a card show on every phone, before and after a merge', async
     assert.equal(images[0], FRONT);
     assert.deepEqual(images.toSorted(), [FRONT, BACK, OTHER_FRONT, OTHER_BACK].toSorted());
   }
+});
+
+test('a contact made from a lead has both sides of its card', async (t) => {
+  const { organiser, sam } = await openPhones(t, { sam: {} });
+  await sam.sync.setOnline(false);
+  const lead = await sam.people.create(NOOR, { image: FRONT, backImage: BACK });
+  const { contact_id } = await sam.people.convert(lead.id, { deal_value_cents: 0 });
+  await sync(sam, sam, organiser);
+  assert.deepEqual(await picturesOn(organiser, contact_id), BOTH_SIDES);
 });
 
 test('two organisers’ changes to an event’s tags are both kept', async (t) => {
