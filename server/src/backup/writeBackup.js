@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
+import { promisify } from 'node:util';
+import { constants, createGzip } from 'node:zlib';
 import * as queries from '../db/queries/backup.js';
 import { END_LINE, FORMAT, tableLine } from './format.js';
 
@@ -30,11 +31,12 @@ async function writeSnapshot(session, addLines, counts) {
 }
 
 // Images are most of the bytes and never change, so they follow the snapshot in short transactions.
-async function writeLines(db, addLines) {
+async function writeLines(db, addLines, expectHex) {
   const counts = { images: 0 };
   const snapshot = (session) => writeSnapshot(session, addLines, counts);
   const keys = await db.asSystem(snapshot, { snapshot: true });
   await addLines([tableLine('images')]);
+  await expectHex();
   while (keys.length > 0) {
     const step = keys.splice(0, IMAGES_PER_STEP);
     const rows = await db.asSystem((session) => queries.readImages(session, step));
@@ -57,13 +59,15 @@ export async function writeBackup(db, write) {
   });
   delivered.catch(() => {});
 
-  function addLines(lines) {
-    const text = lines.map((line) => `${line}\n`).join('');
-    return Promise.race([delivered, new Promise((taken) => gzip.write(text, taken))]);
-  }
+  // A write that waits is never answered once the stream has failed.
+  const call = (method, ...args) =>
+    Promise.race([delivered, promisify(gzip[method]).apply(gzip, args)]);
+  const addLines = (lines) => call('write', lines.map((line) => `${line}\n`).join(''));
+  // The hex of a JPEG has no repeats to look for. Without that search it packs smaller and sooner.
+  const expectHex = () => call('params', 1, constants.Z_HUFFMAN_ONLY);
 
   try {
-    const counts = await writeLines(db, addLines);
+    const counts = await writeLines(db, addLines, expectHex);
     gzip.end();
     await delivered;
     return counts;

@@ -8,7 +8,7 @@ import { measureCards } from '../db/queries/storage.js';
 import { spareBytes } from '../services/room.js';
 
 // Written as hex and compressed again, a card takes this much of its own size.
-const CARD_GROWTH = 1.15;
+const CARD_GROWTH = 1.02;
 
 const sizeOf = (files) => files.reduce((sum, file) => sum + fs.statSync(file).size, 0);
 const localDay = (now) =>
