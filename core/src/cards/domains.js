@@ -46,6 +46,19 @@ export function ownerLabels(address) {
 
 export const isMailHost = (address) => MAIL_HOSTS.has(lastOf(ownerLabels(address)));
 
+/** A host whose ending is cut short or misread, as one of the card's other `hosts` or `countries` has it. */
+export function withWholeEnding(host, hosts, countries) {
+  if (isWhole(host)) return host;
+  const endings = ['com', ...countries.map((country) => country.toLowerCase())];
+  const guesses = endings.map((ending) => `${host.replace(/\.[a-z]*$/, '')}.${ending}`);
+  const candidates = [...hosts, ...guesses];
+  return (
+    candidates.find((each) => each.startsWith(host)) ??
+    candidates.find((each) => isOneEditApart(each, host)) ??
+    host
+  );
+}
+
 /** Mends "gmall.com". These hosts are so common that a near miss is one of them. */
 export function mendMailHost(domain) {
   const [label, ...endings] = domain.split('.');

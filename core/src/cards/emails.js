@@ -1,4 +1,4 @@
-import { hostOf, mendMailHost, readDomain } from './domains.js';
+import { hostOf, mendMailHost, readDomain, withWholeEnding } from './domains.js';
 import { ranked, weigh } from './evidence.js';
 import { lineAbove, lineBelow } from './layout.js';
 import { mailboxMatch } from './resemblance.js';
@@ -123,7 +123,7 @@ function withoutIcon({ text, lines }, name) {
 }
 
 /** The addresses with the person's own first. */
-export function rankEmails(emails, name = '') {
+export function rankEmails(emails, name = '', countries) {
   const scoreOf = ({ text: email }) =>
     weigh([
       [4, true],
@@ -133,6 +133,8 @@ export function rankEmails(emails, name = '') {
     ]);
   return ranked(emails, scoreOf).map((email) => ({
     ...email,
-    text: withoutIcon(email, name),
+    text: withoutIcon(email, name).replace(/(?<=@).+\..+/, (host) =>
+      withWholeEnding(host, [], countries),
+    ),
   }));
 }

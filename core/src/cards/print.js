@@ -37,10 +37,10 @@ export function readPrint(rawLines, country) {
   };
   const phrases = linkNeighbours(phrasesOf(lines, clues), lines);
   const countries = countriesOf({ phones: textsOf(phones), addresses, lines });
-  const withAccents = accentsFor({ phrases, countries, addresses });
+  const withAccents = accentsFor({ lines, phrases, countries, addresses });
   const { identity, name, unused } = chooseIdentity(phrases, clues);
 
-  const [email, ...otherEmails] = rankEmails(emails, name?.text);
+  const [email, ...otherEmails] = rankEmails(emails, name?.text, countries);
   const [phone, ...otherPhones] = rankPhones(phones, name?.phrases[0].line, { countries, country });
   const [website] = rankWebsites(websites, mailAddresses, countries);
   const spelt = mapValues(identity, (value) => ({ ...value, text: withAccents(value.text) }));

@@ -1,4 +1,11 @@
-import { hostOf, isEnding, isMailHost, isWhole, ownerLabels, readDomain } from './domains.js';
+import {
+  hostOf,
+  isEnding,
+  isMailHost,
+  ownerLabels,
+  readDomain,
+  withWholeEnding,
+} from './domains.js';
 import { ranked, weigh } from './evidence.js';
 import { lineBelow } from './layout.js';
 import { fold, isCapitals } from './text.js';
@@ -76,17 +83,12 @@ export function takeWebsites(cardLines) {
 
 export const isSocialSite = (address) => SOCIAL_SITES.has(ownerLabels(address).pop());
 
-/** An address whose last letters were lost gets them from the e-mail, or the likeliest ending. */
+/** An address whose ending was misread gets it from the e-mail, or the likeliest one. */
 function completed(site, mailHosts, countries) {
   const host = hostOf(site.text);
-  const endings = ['com', ...countries.map((country) => country.toLowerCase())];
-  const guesses = endings.map((ending) => `${host.replace(/\.[a-z]{0,2}$/, '')}.${ending}`);
-  const whole =
-    !isWhole(host) &&
-    site.text.endsWith(host) &&
-    [...mailHosts, ...guesses].find((each) => each.startsWith(host));
-  const text = whole ? site.text.replace(host, whole) : site.text;
-  return { ...site, text, printed: site.text, isCompleted: whole && !mailHosts.includes(whole) };
+  const whole = site.text.endsWith(host) ? withWholeEnding(host, mailHosts, countries) : host;
+  const isCompleted = whole !== host && !mailHosts.includes(whole);
+  return { ...site, text: site.text.replace(host, whole), printed: site.text, isCompleted };
 }
 
 /** The addresses that can be the company's site, likeliest first. */

@@ -44,6 +44,8 @@ readsEach('fields that check each other', [
   ['Nordwerk GmbH ¦ ann@ordwerk.de ¦ www.nordwerk.de', 'email', 'ann@nordwerk.de'],
   ['Jorin Vask ¦ Minfo@torvane.com', 'email', 'info@torvane.com'],
   ['2x OVRIN TECHNIK ¦ ann@ovrin-technic.de ¦ www.ovrin-technic.de', 'company', 'OVRIN TECHNIK'],
+  ['ann@torvane.n ¦ +84 24 3555 0146', 'email', 'ann@torvane.vn'],
+  ['ann@torvane.co.jp ¦ www.torvane.co.jip', 'website', 'www.torvane.co.jp'],
   ['ann77@gmall.com', 'email', 'ann77@gmail.com'],
   ['ann77@ymail.com', 'email', 'ann77@ymail.com'],
   ['ann@torvane.com ¦ www.torvane.c', 'website', 'www.torvane.com'],
@@ -68,3 +70,25 @@ readsEach('accents', [
   ['Jose Muller ¦ Café Manager ¦ jose@ovrin.com', 'name', 'Jose Muller'],
   ['Michal Zielinski ¦ Export Manager ¦ +48 601 555 171', 'name', 'Michal Zielinski'],
 ]);
+
+describe('accents that the engine is unsure of', () => {
+  const read = (sketch, confidence) => {
+    const lines = linesOf(sketch).map((line) => ({
+      ...line,
+      confidences: [...line.text].map((letter) => (letter > '~' ? confidence : 1)),
+    }));
+    const { name, job_title } = withFullName(parseCard(lines));
+    return [name, job_title];
+  };
+
+  test('go where neither the word nor the card has them', () => {
+    assert.deepEqual(read('JORÍN VASK\nSąles Manager', 0.7), ['Jorin Vask', 'Sales Manager']);
+    assert.deepEqual(read('Ann Vask\nKonsulłant\nann@ovrin.pl', 0.7), ['Ann Vask', 'Konsultant']);
+  });
+
+  test("stay in a known name, in the card's language, and when the engine is sure", () => {
+    assert.deepEqual(read('José Vask\nBuyer', 0.6), ['José Vask', 'Buyer']);
+    assert.deepEqual(read('Ann Węgla\nBuyer\nann@ovrin.pl', 0.6), ['Ann Węgla', 'Buyer']);
+    assert.deepEqual(read('Ann Vaškas\nCafé Manager', 0.99), ['Ann Vaškas', 'Café Manager']);
+  });
+});

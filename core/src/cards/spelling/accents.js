@@ -1,7 +1,8 @@
 import { LETTER, fold, isCapitals } from '../text.js';
 import { tagsByWord } from '../vocabulary/index.js';
 import { isKnownAs, wordsOf } from '../words.js';
-import { languagesOf } from './language.js';
+import { languagesOf, spellingIn } from './language.js';
+import { strayAccentsFor } from './strayAccents.js';
 
 const TOKEN = new RegExp(`[${LETTER}]+`, 'g');
 
@@ -53,8 +54,8 @@ function restore(text, languages, addresses) {
     return spelling === fold(printed) ? printed : withAccentsOf(spelling, printed, main);
   });
   return wordsOf(byShape).reduce((mended, { key, start, end }) => {
-    const language = languages.find(({ names, terms }) => names.has(key) || terms.has(key));
-    const spelling = language?.terms.get(key) ?? language?.names.get(key);
+    const language = languages.find((each) => spellingIn(each, key));
+    const spelling = language && spellingIn(language, key);
     if (!spelling || isDisproved(key, spelling, language, addresses)) return mended;
     return (
       mended.slice(0, start) +
@@ -65,12 +66,15 @@ function restore(text, languages, addresses) {
 }
 
 /**
- * Gives a function that puts back the accents that recognition dropped from a text of this card.
- * A card on which no accent was read is taken to be printed without, as many for export are.
+ * Gives a function that sets right the accents in a text of this card. A card on which no accent
+ * was read is taken to be printed without, as many for export are.
  */
-export function accentsFor({ phrases, countries, addresses }) {
+export function accentsFor({ lines, phrases, countries, addresses }) {
   const languages = languagesOf(phrases, countries);
-  const printsAccents = phrases.some(({ text }) => /[À-ÖØ-öø-ɏ\u1e00-\u1eff]/.test(text));
-  if (languages.length === 0 || !printsAccents) return (text) => text;
-  return (text) => restore(text, languages, addresses.join(' '));
+  const withoutStrays = strayAccentsFor(lines, languages);
+  const printsAccents = phrases.some(({ text }) =>
+    /[À-ÖØ-öø-ɏ\u1e00-\u1eff]/.test(withoutStrays(text)),
+  );
+  if (languages.length === 0 || !printsAccents) return withoutStrays;
+  return (text) => restore(withoutStrays(text), languages, addresses.join(' '));
 }

@@ -1,5 +1,5 @@
 import { ranked, weigh } from '../evidence.js';
-import { listOf } from '../text.js';
+import { fold, listOf } from '../text.js';
 import { keysOf } from '../vocabulary/index.js';
 import { LANGUAGES } from '../vocabulary/languages/index.js';
 
@@ -21,6 +21,12 @@ const languages = LANGUAGES.map((language) => {
     terms: spelt(Object.values(others)),
   };
 });
+
+export const spellingIn = ({ names, terms }, key) => terms.get(key) ?? names.get(key);
+
+/** Whether a word in lower case is spelt so in any language. */
+export const isKnownSpelling = (word) =>
+  languages.some((language) => spellingIn(language, fold(word)) === word);
 
 /** The languages that a card's words and countries clearly show, likeliest first. */
 export function languagesOf(phrases, cardCountries) {
