@@ -58,6 +58,7 @@ describe('who is next', { skip: chromiumSkip }, () => {
       await planning.getByRole('checkbox', { name: shortcut }).click();
       await button(planning, 'Save').click();
       await gone(planning);
+      await nextDate.getByText(new RegExp(`^${Number(dayFromToday(days).slice(8))} `)).waitFor();
       await phone.assertStored(lead.id, { next_follow_up: dayFromToday(days), status: 'new' });
     }
     await nextDate.click();
