@@ -1,9 +1,7 @@
-import { hostOf, mendMailHost, readDomain, withWholeEnding } from './domains.js';
-import { ranked, weigh } from './evidence.js';
+import { hostOf, mendMailHost, readDomain } from './domains.js';
 import { lineAbove, lineBelow } from './layout.js';
-import { mailboxMatch } from './resemblance.js';
-import { fold, isLowerCase, squash } from './text.js';
-import { MAIL_HOSTS, SHARED_MAILBOXES } from './vocabulary/internet.js';
+import { fold, isLowerCase, isOneEditApart } from './text.js';
+import { MAIL_HOSTS } from './vocabulary/internet.js';
 import { isKnownAs } from './words.js';
 
 const LABEL =
@@ -19,9 +17,12 @@ function restoreAtSign(printed, siteHosts) {
   const text = printed.replace(BEFORE_DOMAIN, '@');
   if (/@|www|http|web/i.test(text)) return text;
   for (const host of siteHosts) {
-    const start = fold(text).indexOf(host);
-    const mailbox = start > 0 && /^(.*[a-z0-9]{2}) ?[aeoq&(] ?$/i.exec(text.slice(0, start))?.[1];
-    if (mailbox) return `${mailbox}@${text.slice(start)}`;
+    const [owner] = host.split('.');
+    const start = fold(text).lastIndexOf(owner);
+    const mailbox = start > 0 && /^(.*[a-z0-9]{2}) ?[aegoq&(] ?$/i.exec(text.slice(0, start))?.[1];
+    const domain = fold(text.slice(start)).split(' ')[0];
+    if (mailbox && isOneEditApart(domain, host))
+      return `${mailbox}@${host}${text.slice(start + domain.length)}`;
   }
   return text.replace(BEFORE_MAIL_HOST, '$1@$2');
 }
@@ -103,38 +104,4 @@ export function takeEmails(cardLines) {
     ),
     lines: lines.map((line, index) => ({ ...line, text: cuts[index].rest })),
   };
-}
-
-/** Drops an icon or a label "E" that was read as a first letter, unless it is the person's initial. */
-function withoutIcon({ text, lines }, name) {
-  const parts = fold(name)
-    .split(/[ .-]+/)
-    .filter(Boolean);
-  const [, letter, rest] = /^(.)\.?(.*)$/.exec(text);
-  if (parts.some((part) => part.startsWith(letter))) return text;
-  const [first, second] = rest.split(/[._@-]/);
-  const startsWithName = first.length > 2 && parts.includes(first);
-  const standsOut = lines[0].text.includes(letter.toUpperCase() + first);
-  const isLabel = letter === 'e' && name && squash(rest).startsWith(squash(name).slice(0, 3));
-  const isIcon = startsWithName
-    ? parts.includes(second) || standsOut
-    : SHARED_MAILBOXES.has(first) && standsOut && !SHARED_MAILBOXES.has(letter + first);
-  return isLabel || isIcon ? rest : text;
-}
-
-/** The addresses with the person's own first. */
-export function rankEmails(emails, name = '', countries) {
-  const scoreOf = ({ text: email }) =>
-    weigh([
-      [4, true],
-      [2, mailboxMatch(name, [email])],
-      [-1, SHARED_MAILBOXES.has(email.split('@')[0])],
-      [-2, !/@.+\./.test(email)],
-    ]);
-  return ranked(emails, scoreOf).map((email) => ({
-    ...email,
-    text: withoutIcon(email, name).replace(/(?<=@).+\..+/, (host) =>
-      withWholeEnding(host, [], countries),
-    ),
-  }));
 }

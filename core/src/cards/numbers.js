@@ -19,6 +19,7 @@ export const isInternational = (number) => INTERNATIONAL.test(number);
 /** Reads letters among digits as the digits that they resemble. */
 export const mendDigits = (text) =>
   text
+    .replace(/(?<![\d*])\*(?=[1-9]\d?\d? ?\d)/g, '+')
     .replace(/(?<=\(\d{1,4})[jJ\]}](?= ?\d)/g, ')')
     .replace(/(?<![A-Za-z])[\dOo]*\d[\dOo]*(?![A-Za-z:])/g, asDigits)
     .replace(/(?<=\d)(?:[Il](?=[ -]?\d)|[OoSB]+(?=\d))/g, asDigits);

@@ -106,9 +106,10 @@ export function fitsPlan(text, { countries, country }) {
 export function rankPhones(phones, nameLine, places) {
   const closeness = ({ line }) => nameLine && 1 / (1 + Math.floor(distance(nameLine, line) / 4));
   // A switchboard that was read whole is of more use than a mobile number that was not.
-  const isLegible = ({ text, line }) =>
-    !(confidenceIn(text, [line]) < FAINT) &&
-    !(isInternational(text) && !parsePrinted(text)?.isPossible());
+  const lengthOf = ({ text }) => dialledDigits(text).length;
+  const validLengths = phones.filter(({ text }) => fitsPlan(text, places) !== false).map(lengthOf);
+  const isLegible = (phone) =>
+    !(confidenceIn(phone.text, [phone.line]) < FAINT) && validLengths.includes(lengthOf(phone));
   const preference = (phone) =>
     weigh([
       [1, scoreOf(phone)],

@@ -1,6 +1,7 @@
 import { countriesOf } from './countries.js';
 import { doubtsAbout } from './doubts/index.js';
-import { rankEmails, takeEmails } from './emails.js';
+import { rankEmails } from './emailChoice.js';
+import { takeEmails } from './emails.js';
 import { chooseIdentity } from './identity.js';
 import { boxAround, layOut } from './layout.js';
 import { linkNeighbours } from './neighbours.js';

@@ -46,6 +46,8 @@ readsEach('fields that check each other', [
   ['2x OVRIN TECHNIK ¦ ann@ovrin-technic.de ¦ www.ovrin-technic.de', 'company', 'OVRIN TECHNIK'],
   ['ann@torvane.n ¦ +84 24 3555 0146', 'email', 'ann@torvane.vn'],
   ['ann@torvane.co.jp ¦ www.torvane.co.jip', 'website', 'www.torvane.co.jp'],
+  ['Lena Vask ¦ Ivask@torvane.com', 'email', 'lvask@torvane.com'],
+  ['E avask gtorvanedk ¦ www.torvane.dk', 'email', 'avask@torvane.dk'],
   ['ann77@gmall.com', 'email', 'ann77@gmail.com'],
   ['ann77@ymail.com', 'email', 'ann77@ymail.com'],
   ['ann@torvane.com ¦ www.torvane.c', 'website', 'www.torvane.com'],

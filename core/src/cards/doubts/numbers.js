@@ -23,6 +23,9 @@ function isWholeWithPlus(text) {
 }
 
 function isValid({ text, kind }, card) {
+  const groups = text.match(/\d+/g).join(' ');
+  // Firms from everywhere print an American number without its country code.
+  if (/^\d{3} \d{3} \d{4}$/.test(groups) && parsePrinted(text, 'US')?.isValid()) return true;
   const fits = fitsPlan(text, card);
   // The plans of mobile numbers are known more closely.
   if (fits)
@@ -31,9 +34,6 @@ function isValid({ text, kind }, card) {
       [...card.countries, card.country].some((country) => isMobileIn(text, country))
     );
   if (isInternational(text)) return false;
-  const groups = text.match(/\d+/g).join(' ');
-  // Firms from everywhere print an American number without its country code.
-  if (/^\d{3} \d{3} \d{4}$/.test(groups) && parsePrinted(text, 'US')?.isValid()) return true;
   return (
     isWholeWithPlus(text) ||
     (fits === undefined && USUAL_GROUPINGS.some((usual) => usual.test(groups)))

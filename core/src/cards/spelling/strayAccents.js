@@ -17,13 +17,18 @@ const plainKey = (word) => {
 function withoutStrays(word, confidences, languages) {
   if (isKnownSpelling(word.toLowerCase())) return word;
   const key = plainKey(word);
-  const spelling = languages.map((language) => spellingIn(language, key)).find(Boolean);
+  const spelling = languages
+    .map((language) => spellingIn(language, key))
+    .find((each) => each?.length === word.length);
   return word.replace(ACCENTED, (letter, index) => {
     const isNative = languages.some(({ alphabet }) => alphabet.includes(letter.toLowerCase()[0]));
-    const isMisspelt = spelling ? spelling[index] === key[index] : !isNative && tagsByWord.has(key);
+    const isMisspelt = spelling
+      ? spelling[index] !== letter.toLowerCase()[0]
+      : !isNative && tagsByWord.has(key);
     const needed = isMisspelt ? IN_KNOWN_WORD : isNative ? 0 : FOREIGN;
     if (!(confidences[index] < needed)) return letter;
-    return isCapitals(letter) ? key[index].toUpperCase() : key[index];
+    const meant = (spelling ?? key)[index];
+    return isCapitals(letter) ? meant.toUpperCase() : meant;
   });
 }
 
