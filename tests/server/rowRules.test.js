@@ -78,6 +78,7 @@ function expectedRows(name, table) {
     departures: (row) => scope.includes(row.member_id),
     receipts: (row) => row.member_id === id,
     invite_codes: () => false,
+    person_keys: () => false,
   };
   return ours(table).filter(({ row }) => isVisible[table]?.(row) ?? true);
 }

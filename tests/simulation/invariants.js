@@ -104,12 +104,15 @@ async function checkPhone({ name, member, device, disk }, rows) {
 
   const people = visibleTo(member.id, rows).filter(isLive);
   const isVisible = (id) => people.some((person) => person.id === id);
+  const inSight = new Set(visibleTo(member.id, rows).map(({ id }) => id));
   const history = [...rows.follow_ups, ...rows.timeline_entries];
   same('records', await docsIn('people'), people);
   same(
     'timelines',
     await docsIn('history'),
-    history.filter(({ person_id }) => isVisible(person_id)),
+    history.filter(
+      ({ person_id, about_id }) => isVisible(person_id) && (!about_id || inSight.has(about_id)),
+    ),
   );
   same('events', await docsIn('events'), rows.events.filter(isLive));
   same('members', (await device.team()).members, rows.members);

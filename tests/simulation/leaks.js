@@ -41,6 +41,8 @@ function peopleIn({ config, data }, images) {
   return [
     ...people.map(({ id }) => id),
     ...[...follow_ups, ...timeline_entries].map(({ person_id }) => person_id),
+    ...timeline_entries.flatMap(({ about_id }) => about_id ?? []),
+    ...(page?.merged ?? []).flatMap(({ id, kept_id }) => [id, kept_id ?? id]),
     ...results.flatMap(({ record, person }) => (person ?? record)?.id ?? []),
   ];
 }

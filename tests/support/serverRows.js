@@ -8,6 +8,7 @@ const TABLES = [
   'members',
   'events',
   'people',
+  'person_keys',
   'follow_ups',
   'timeline_entries',
   'images',

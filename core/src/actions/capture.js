@@ -4,7 +4,7 @@ import * as field from '../schemas/fields.js';
 import { distinctFrom, KINDS, readPerson } from '../schemas/person.js';
 import { checkAssignment, standingEventId, wasRemoved, withDealCurrency } from './leadRules.js';
 import { withLink } from './link.js';
-import { mergeInto } from './merge.js';
+import { mergeInto, takenFields } from './merge.js';
 import { knownFieldsCheck } from './payload.js';
 import { newPerson } from './revise.js';
 import { notAfterNow } from './times.js';
@@ -18,6 +18,7 @@ const captureFields = {
   converted_from: field.id('The lead'),
   distinct_from: distinctFrom,
   merge_into_id: field.id('The record to merge into'),
+  take: takenFields,
 };
 
 const checkKnown = knownFieldsCheck('people', [
@@ -42,10 +43,10 @@ function asLead(rows, person, contactId, context) {
 }
 
 // When the chosen merge no longer holds, the capture stays a record of its own and gets flagged.
-function mergeAsChosen(rows, person, targetId, statusSeen, context) {
-  const target = rows.findLive(targetId);
+function mergeAsChosen(rows, person, { merge_into_id, take }, statusSeen, context) {
+  const target = rows.findLive(merge_into_id);
   if (!target || (isClosed(target) && target.status !== statusSeen)) return undefined;
-  return attempt(() => mergeInto(rows, target, person, context)).value;
+  return attempt(() => mergeInto(rows, [target, person], take, context)).value;
 }
 
 export function capture(rows, payload, context) {
@@ -67,13 +68,7 @@ export function capture(rows, payload, context) {
     created_at: notAfterNow(meta.created_at, context),
   });
   const person = kind === 'lead' ? asLead(rows, record, meta.contact_id, context) : record;
-  const merged = mergeAsChosen(
-    rows,
-    person,
-    meta.merge_into_id,
-    payload.merge_into_status,
-    context,
-  );
+  const merged = mergeAsChosen(rows, person, meta, payload.merge_into_status, context);
   if (merged) return merged;
 
   const link_to = payload.link_to ?? meta.converted_from;

@@ -10,20 +10,23 @@ import { createEvent, deleteEvent, editEvent } from './events.js';
 import { logFollowUp } from './followUp.js';
 import { withHandovers } from './handover.js';
 import { merge } from './merge.js';
+import { alsoForMerged } from './lateWork.js';
 import { refile } from './refile.js';
 import { remove, restore } from './remove.js';
 import { timesOf } from './times.js';
+import { unmerge } from './unmerge.js';
 
 const ACTIONS = new Map([
   ['people.insert', capture],
-  ['people.update', edit],
+  ['people.update', alsoForMerged(edit, 'id')],
   ['people.delete', remove],
   ['people.restore', restore],
   ['people.merge', merge],
+  ['people.unmerge', unmerge],
   ['people.convert', convert],
   ['people.refile', refile],
   ['people.dismiss_duplicate', dismissDuplicate],
-  ['follow_ups.insert', logFollowUp],
+  ['follow_ups.insert', alsoForMerged(logFollowUp, 'person_id')],
   ['follow_ups.correct', correctFollowUp],
   ['follow_ups.delete', deleteFollowUp],
   ['events.insert', createEvent],

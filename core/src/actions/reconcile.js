@@ -5,7 +5,7 @@ import { sameValue } from './revise.js';
 import { isSuperseded, timed } from './times.js';
 
 /** Applies to `current` only what the editor added to, or removed from, the list that they saw. */
-function mergeListEdit(current, seen, edited) {
+export function mergeListEdit(current, seen, edited) {
   if (!Array.isArray(seen)) return edited;
   const [before, after] = [new Set(seen), new Set(edited)];
   return field.uniqueIgnoringCase([

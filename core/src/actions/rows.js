@@ -22,6 +22,7 @@ export class Rows {
     this.members = members;
     this.hiddenIds = new Set(hiddenIds);
     this.moves = [];
+    this.handBacks = [];
     this.duplicateChecks = new Set();
   }
 
@@ -75,7 +76,13 @@ export class Rows {
   }
 
   followUpsOf(personId) {
-    return [...(this.followUpIds.get(personId) ?? [])].map((id) => this.follow_ups.get(id));
+    return [...(this.followUpIds.get(personId) ?? [])]
+      .map((id) => this.follow_ups.get(id))
+      .filter(({ person_id }) => person_id === personId);
+  }
+
+  entriesOf(personId) {
+    return [...this.timeline_entries.values()].filter(({ person_id }) => person_id === personId);
   }
 
   indexFollowUp({ id, person_id }) {
@@ -96,17 +103,20 @@ export class Rows {
     }
     for (const id of changes.duplicateChecks ?? []) this.duplicateChecks.add(id);
     changes.follow_ups?.forEach((followUp) => this.indexFollowUp(followUp));
-    if (changes.move) this.moveFollowUps(changes.move);
+    if (changes.move) this.moveHistory(changes.move);
+    if (changes.handBack) this.handBacks.push(changes.handBack);
   }
 
-  moveFollowUps({ from, to }) {
+  moveHistory({ from, to }) {
     this.moves.push({ from, to });
     for (const followUp of this.followUpsOf(from)) {
       const moved = { ...followUp, person_id: to };
       this.follow_ups.set(moved.id, moved);
       this.indexFollowUp(moved);
     }
-    this.followUpIds.delete(from);
+    for (const entry of this.entriesOf(from)) {
+      this.timeline_entries.set(entry.id, { ...entry, person_id: to });
+    }
   }
 
   changes(table) {

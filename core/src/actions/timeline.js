@@ -20,6 +20,7 @@ export const timelineEntry = (person, type, detail, { actor, organisation, now, 
   author_id: actor.id,
   type,
   detail,
+  about_id: null,
   created_at: now,
 });
 

@@ -8,8 +8,8 @@ const SHARED_BY_MANY = { phone: 'switchboard', email: 'shared_mailbox' };
  * What the Duplicate sheet says before `other` is merged into `kept`: the plan, `cautions` as
  * `{code, id?}`, a `refusal` when the actor may not merge, and whether Merge is `recommended`.
  */
-export function adviseMerge(kept, other, { reason, actor }) {
-  const { value: plan, refusal } = attempt(() => planMerge(kept, other, actor));
+export function adviseMerge(kept, other, { reason, actor, country, take }) {
+  const { value: plan, refusal } = attempt(() => planMerge(kept, other, { actor, country, take }));
   const linksOnly = linksInstead(kept, other);
   const cautions = [];
 

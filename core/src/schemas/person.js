@@ -74,3 +74,14 @@ export function withoutLeadFields(person) {
   for (const name of LEAD_FIELDS) if (name in contact) contact[name] = null;
   return contact;
 }
+
+/** `person` with `values`, which have been read already, and its normalised e-mail and phone. */
+export function withNorms(person, values, country) {
+  const changed = { ...person, ...values };
+  const { email, phone } = changed;
+  return {
+    ...changed,
+    email_norm: email === person.email ? person.email_norm : (email?.toLowerCase() ?? null),
+    phone_norm: phone === person.phone ? person.phone_norm : normalisePhone(phone, country),
+  };
+}

@@ -43,6 +43,8 @@ export const timeline_entries = {
     author_id: {},
     type: {},
     detail: {},
+    // A second record that a reader must see as well.
+    about_id: {},
     created_at: {},
   },
 };

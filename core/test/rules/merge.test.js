@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { adviseMerge, STATUSES } from '../../src/index.js';
+import { adviseMerge, fullName, STATUSES } from '../../src/index.js';
 import { manager, openOffice, organiser, staff } from './office.js';
 
 const inStatus = (status) => ({ status, deal_value_cents: status === 'won' ? 5000 : null });
@@ -18,9 +18,9 @@ test('the older record is kept, filled from the newer, and shows both notes', ()
   const kept = office.merge(newer, older);
   assert.deepEqual(
     [kept.id, kept.phone_norm, kept.tags, kept.notes],
-    [older.id, '+442079460123', ['VIP', 'Pumps'], 'Wants a demo'],
+    [older.id, '+442079460123', ['VIP', 'Pumps'], 'Wants a demo\n\nBudget signed for May'],
   );
-  assert.deepEqual(office.entries('merge')[0].values, { notes: 'Budget signed for May' });
+  assert.deepEqual(office.entries('merge')[0].values, {});
   assert.equal(office.get(newer).merged_into, older.id);
   assert.ok(office.get(newer).deleted_at);
 });
@@ -30,10 +30,74 @@ test('another extension of one number is kept, another spelling is not', () => {
   const kept = office.lead({ phone: '020 7946 0123 x11' });
   office.merge(kept, office.lead({ phone: '+44 20 7946 0123' }));
   office.merge(kept, office.lead({ phone: '020 7946 0123 x12' }));
+  assert.deepEqual(office.get(kept).other_phones, ['020 7946 0123 x12']);
+});
+
+test('the newer value is taken where the user picks it, and the older one stays readable', () => {
+  const office = openOffice();
+  const older = office.lead({
+    job_title: 'Buyer',
+    company: 'Tarn',
+    interest: 'cold',
+    phone: '020 7946 0111',
+  });
+  const newer = {
+    job_title: 'Owner',
+    company: 'Holm',
+    interest: 'hot',
+    phone: '07400 123456',
+    email: 'new@holm.example',
+  };
+  const kept = office.lead({
+    ...newer,
+    merge_into_id: older.id,
+    take: ['job_title', 'interest', 'phone'],
+  });
   assert.deepEqual(
-    office.entries('merge').map(({ values }) => values),
-    [{}, { phone: '020 7946 0123 x12' }],
+    [
+      kept.job_title,
+      kept.company,
+      kept.interest,
+      kept.phone_norm,
+      kept.other_phones,
+      kept.other_emails,
+    ],
+    ['Owner', 'Tarn', 'hot', '+447400123456', ['020 7946 0111'], ['new@holm.example']],
   );
+  assert.deepEqual(office.entries('merge')[0].values, {
+    job_title: 'Buyer',
+    company: 'Holm',
+    interest: 'cold',
+  });
+  assert.throws(() => office.lead({ merge_into_id: older.id, take: ['owner_id'] }), {
+    status: 422,
+  });
+});
+
+test('what would pass a limit goes to the timeline', () => {
+  const office = openOffice();
+  const many = (count, make) => Array.from({ length: count }, (_, at) => make(at));
+  const [older, newer] = ['a', 'b'].map((mark) =>
+    office.lead({
+      tags: many(30, (at) => mark + at),
+      other_emails: many(6, (at) => `${mark}${at}@tarn.example`),
+      notes: mark.repeat(3000),
+    }),
+  );
+  const kept = office.merge(older, newer);
+  const [{ values }] = office.entries('merge');
+  assert.deepEqual([kept.tags.length, kept.other_emails.length, kept.notes], [50, 10, older.notes]);
+  for (const name of ['tags', 'other_emails']) {
+    assert.deepEqual([...kept[name], ...values[name]], [...older[name], ...newer[name]]);
+  }
+  assert.equal(values.notes, newer.notes);
+});
+
+test('a surname that the first name holds already is not added again', () => {
+  const office = openOffice();
+  const whole = office.lead({ first_name: '欧阳晓岚' });
+  const kept = office.merge(whole, office.lead({ first_name: '晓岚', last_name: '欧阳' }));
+  assert.equal(fullName(kept), '欧阳晓岚');
 });
 
 test('two leads give the further status, and only a manager reopens a lost one', () => {
@@ -135,6 +199,9 @@ test('the sheet says what a merge would cost, and when not to put it forward', (
     false,
     'switchboard',
   ]);
+  const mark = office.lead({ first_name: 'Mark' });
+  assert.deepEqual(advice(lead, mark), [false, 'shared_mailbox']);
+  assert.deepEqual(advice(lead, mark, 'similar_email'), [false, 'names_differ']);
   assert.deepEqual(advice(office.lead(inStatus('won')), lead), [false, 'closed_lead']);
   assert.deepEqual(advice(office.lead(inStatus('lost')), lead), [false, 'closed_lead']);
   assert.deepEqual(advice(office.contact(), lead), [false, 'leaves_pipeline']);
@@ -181,10 +248,11 @@ test('a chain of merges loses no value, tag or follow-up', () => {
     for (const person of people) {
       const kept = office.rows.keptRecord(person.id);
       for (const name of Object.keys({ ...typed, ...pipeline }).filter((one) => person[one])) {
-        assert.ok(
-          [kept, ...displaced].some((holder) => holder[name] === person[name]),
-          name,
-        );
+        const held = [kept, ...displaced].flatMap((holder) => [
+          holder[name],
+          holder[`other_${name}s`],
+        ]);
+        assert.ok(held.join().includes(person[name]), name);
       }
       assert.ok(person.tags.every((tag) => kept.tags.includes(tag)));
     }

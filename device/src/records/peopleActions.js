@@ -1,7 +1,8 @@
-import { dealCurrency, fullName, namesDiffer } from '@lead-capture/core';
+import { dealCurrency, fullName, IDENTITY_FIELDS, namesDiffer } from '@lead-capture/core';
 import { holdDeleted } from '../store/deleted.js';
 import { takeActionTime } from '../store/actionTime.js';
 import { addImage } from '../store/images.js';
+import { markNewsRead, releasePictures } from '../store/merges.js';
 import { getTeam } from '../store/meta.js';
 import { docsOf } from '../store/sql.js';
 import { removeDraft } from './drafts.js';
@@ -9,6 +10,8 @@ import { followUpActions } from './followUpActions.js';
 import { editableValues, updatePayload, withoutBlanks } from './payloads.js';
 import { getPerson } from './peopleQueries.js';
 import { perform } from './perform.js';
+
+const CARD_FIELDS = [...IDENTITY_FIELDS, 'other_emails', 'other_phones', 'source'];
 
 /** The currency that the user saw beside the amount. The event may be gone by the time it is sent. */
 async function shownCurrency(tx, lead) {
@@ -54,7 +57,7 @@ export function peopleActions(parts) {
     });
   }
 
-  async function createIn(tx, values, { id, image, backImage, distinctFrom, mergeInto }) {
+  async function createIn(tx, values, { id, image, backImage, distinctFrom, mergeInto, take }) {
     const now = clock.now().toISOString();
     const record = await act(
       tx,
@@ -71,6 +74,7 @@ export function peopleActions(parts) {
         link_to: await counterpartId(tx, values, distinctFrom),
         merge_into_id: mergeInto?.id,
         merge_into_status: mergeInto?.status,
+        take,
       }),
     );
     const about = { person_id: id, holder_id: record.id, label: fullName(record), created_at: now };
@@ -79,6 +83,19 @@ export function peopleActions(parts) {
     }
     await removeDraft(tx, id);
     return record;
+  }
+
+  /** For a customer who is back: gives `contact` its `updates`, or makes `lastLead` a contact. */
+  async function keepContact(tx, values, { past: { contact, updates, lastLead }, distinctFrom }) {
+    if (contact) return (await getPerson(tx, contact.id)) && updateIn(tx, contact, updates);
+    const card = Object.fromEntries(CARD_FIELDS.map((name) => [name, values[name]]));
+    const seen = { id: newId(), distinctFrom: [lastLead.id, ...distinctFrom] };
+    return createIn(tx, { ...card, kind: 'contact' }, seen);
+  }
+
+  async function captureIn(tx, values, options) {
+    const contact = options.past && (await keepContact(tx, values, options));
+    return createIn(tx, contact ? { ...values, contact_id: contact.id } : values, options);
   }
 
   const restore = (deleted) =>
@@ -91,20 +108,23 @@ export function peopleActions(parts) {
     /**
      * Captures a lead or a contact, and gives the record that holds it. `id` is the draft's, which
      * makes a second tap on Save harmless. `image` and `backImage` are base64 JPEGs. `distinctFrom` lists the ids
-     * that the Duplicate sheet showed; `mergeInto` is the candidate chosen there.
+     * that the Duplicate sheet showed; `mergeInto` is the candidate chosen there, and `take` the
+     * fields whose new value it takes. A candidate's `past` brings their contact up to date.
      */
     create: (values, { id = newId(), ...options } = {}) =>
-      commit(async (tx) => (await getPerson(tx, id)) ?? createIn(tx, values, { id, ...options })),
+      commit(async (tx) => (await getPerson(tx, id)) ?? captureIn(tx, values, { id, ...options })),
 
     /**
      * `before` is the record as the user saw it. `mergeWith` is an id to merge with afterwards.
      * Only the form that holds a draft gives `draftId`, so a quick change elsewhere leaves it be.
      */
-    update: (before, values, { distinctFrom, mergeWith, draftId } = {}) =>
+    update: (before, values, { distinctFrom, mergeWith, take, draftId } = {}) =>
       commit(async (tx) => {
         const record = await updateIn(tx, before, values, distinctFrom);
         if (draftId) await removeDraft(tx, draftId);
-        return mergeWith ? act(tx, 'merge', { id: record.id, other_id: mergeWith }) : record;
+        return mergeWith
+          ? act(tx, 'merge', withoutBlanks({ id: record.id, other_id: mergeWith, take }))
+          : record;
       }),
 
     /**
@@ -123,7 +143,19 @@ export function peopleActions(parts) {
 
     ...followUpActions(parts),
 
-    merge: (id, otherId) => commitOne('merge', { id, other_id: otherId }),
+    /** Gives the kept record. `take` names the fields for which it takes the newer one's value. */
+    merge: (id, otherId, take) =>
+      commitOne('merge', withoutBlanks({ id, other_id: otherId, take })),
+
+    /** Gives the record that came back. */
+    unmerge: (keptId, otherId) =>
+      commit(async (tx) => {
+        await act(tx, 'unmerge', { id: keptId, other_id: otherId });
+        await releasePictures(tx, [keptId]);
+        return getPerson(tx, otherId);
+      }),
+
+    markMergeNewsRead: (ids) => commit((tx) => markNewsRead(tx, ids)),
 
     /** As with Save anyway, a lead and a contact of the same person end up linked. */
     dismissDuplicate: (id, otherIds) =>

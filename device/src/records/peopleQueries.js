@@ -1,14 +1,6 @@
-import {
-  adviseMerge,
-  byCapture,
-  findDuplicates,
-  KINDS,
-  localDay,
-  newPerson,
-  readPerson,
-} from '@lead-capture/core';
+import { byCapture, KINDS, localDay } from '@lead-capture/core';
 import { listDeleted } from '../store/deleted.js';
-import { findLookalikes } from '../store/lookalikes.js';
+import { mergedRecord, mergeNews } from '../store/merges.js';
 import { getTeam } from '../store/meta.js';
 import {
   countNextUp,
@@ -22,31 +14,20 @@ import {
 } from '../store/peopleList.js';
 import { countLeavingSight } from '../store/sight.js';
 import { historyOf, linkedLeadsOf, timelineOf } from '../store/timeline.js';
-import { editableValues } from './payloads.js';
+import { candidatesFor, withAdvice } from './candidates.js';
 
-/** The live record, following a merge that is still in the outbox. Null when it is not here. */
+/** The live record, following its merges. Null when it is not here. */
 export async function getPerson(tx, id) {
   const [person] = shownPeople(await tx.all(`SELECT ${SHOWN} FROM people WHERE id = ?`, [id]));
-  if (person?.merged_into) return getPerson(tx, person.merged_into);
+  const keptId = person ? person.merged_into : (await mergedRecord(tx, id))?.kept_id;
+  if (keptId) return getPerson(tx, keptId);
   return person && !person.deleted_at ? person : null;
 }
 
-async function duplicatesOf(tx, values, before, now) {
-  const { me, organisation } = await getTeam(tx);
-  const { country } = organisation;
-  const context = { actor: me, organisation, now };
-  const current =
-    before ?? newPerson({ kind: values.kind, contact_id: values.contact_id }, context);
-  const names = before ? Object.keys(editableValues('people', values)) : undefined;
-  const person = { ...current, ...readPerson(values, { current, country, names }) };
-  if (person.kind === 'lead') person.status ??= 'new';
-
-  const candidates = findDuplicates(person, await findLookalikes(tx, person), { country });
-  return candidates.map((candidate) => {
-    const [kept, other] = before ? byCapture(person, candidate.record) : [candidate.record, person];
-    const advice = adviseMerge(kept, other, { reason: candidate.reason, actor: me });
-    return { ...candidate, kept, other, ...advice };
-  });
+async function previewMerge(tx, id, otherId) {
+  const [person, record] = [await getPerson(tx, id), await getPerson(tx, otherId)];
+  if (!person || !record || person.id === record.id) return null;
+  return withAdvice({ record }, byCapture(person, record), await getTeam(tx));
 }
 
 export function peopleQueries({ store, clock, memberId }) {
@@ -82,9 +63,15 @@ export function peopleQueries({ store, clock, memberId }) {
 
     /**
      * Candidates for form `values`, as a new record or as changes to `before`. Each is
-     * `{record, tier, reason, kept, other}` with the merge advice. Refuses invalid values.
+     * `{record, tier, reason, recordIds, kept, other}` with the merge advice, and the `past` of a
+     * customer who is back. Refuses invalid values.
      */
     duplicates: (values, before) =>
-      store.read((tx) => duplicatesOf(tx, values, before, clock.now().toISOString())),
+      store.read((tx) => candidatesFor(tx, values, before, clock.now().toISOString())),
+
+    /** Any two records as such a candidate, or null when they are no longer two. */
+    previewMerge: (id, otherId) => store.read((tx) => previewMerge(tx, id, otherId)),
+    mergedRecord: (id) => store.read(async (tx) => (await mergedRecord(tx, id)) ?? null),
+    mergeNews: () => store.read(mergeNews),
   };
 }

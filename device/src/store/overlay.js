@@ -26,21 +26,23 @@ async function loadStored(tx, ids) {
     [list(ids)],
   );
   const events = await tx.all(`SELECT ${VERSION_COLUMNS} FROM events`);
-  const followUps = await tx.all(
-    `SELECT doc FROM history WHERE table_name = 'follow_ups' AND person_id IN ${LIST}`,
-    [list(ids)],
-  );
+  const history = await tx.all(`SELECT table_name, doc FROM history WHERE person_id IN ${LIST}`, [
+    list(ids),
+  ]);
   const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
-  return { people: byId(people), events: byId(events), follow_ups: docsOf(followUps) };
+  return { people: byId(people), events: byId(events), history };
 }
 
 function toRows(stored, { members }, jsonOf) {
   const recordsOf = (table) =>
     [...stored[table].values()].map((row) => JSON.parse(jsonOf(row))).filter(Boolean);
+  const historyIn = (table) =>
+    docsOf(stored.history.filter(({ table_name }) => table_name === table));
   return new Rows({
     people: recordsOf('people'),
     events: recordsOf('events'),
-    follow_ups: stored.follow_ups,
+    follow_ups: historyIn('follow_ups'),
+    timeline_entries: historyIn('timeline_entries'),
     members,
   });
 }
@@ -55,7 +57,8 @@ async function saveOverlay(tx, stored, rows, { idsIn, showsHistoryOf = () => tru
   }
   for (const table of HISTORY_TABLES) {
     const history = rows.changes(table).filter(({ person_id }) => showsHistoryOf(person_id));
-    await saveHistory(tx, table, history, { isLocal: true });
+    const wasStored = (id) => rows.stored(id, table);
+    await saveHistory(tx, table, history, { isLocal: true, wasStored });
   }
 }
 

@@ -62,13 +62,11 @@ const historyRow = (table, isLocal) => (record) => ({
   doc: JSON.stringify(record),
 });
 
-const isCorrected = ({ edited_at, deleted_at }) => Boolean(edited_at || deleted_at);
-
-/** A local correction of one of the server's rows keeps that row as `confirmed`. */
-export async function saveHistory(tx, table, records, { isLocal }) {
+/** A local row for which `wasStored(id)` holds is laid over that one, which is kept as `confirmed`. */
+export async function saveHistory(tx, table, records, { isLocal, wasStored = () => false }) {
   const toRow = historyRow(table, isLocal);
   await insertRows(tx, `INSERT OR ${isLocal ? 'IGNORE' : 'REPLACE'} INTO history`, records, toRow);
-  for (const { id, person_id, doc } of isLocal ? records.filter(isCorrected).map(toRow) : []) {
+  for (const { id, person_id, doc } of records.filter((one) => wasStored(one.id)).map(toRow)) {
     await tx.run(
       `UPDATE history SET confirmed = iif(is_local, confirmed, doc), doc = ?, person_id = ?, is_local = 1
        WHERE id = ?`,
@@ -80,7 +78,11 @@ export async function saveHistory(tx, table, records, { isLocal }) {
 /** Leaves these people's history as the server gave it. */
 export async function dropLocalHistory(tx, personIds) {
   const isLocal = `is_local AND person_id IN ${LIST}`;
-  await tx.run(`DELETE FROM history WHERE ${isLocal} AND confirmed IS NULL`, [list(personIds)]);
+  await tx.run(
+    `DELETE FROM history WHERE ${isLocal}
+       AND NOT EXISTS (SELECT 1 FROM people WHERE id = json_extract(history.confirmed, '$.person_id'))`,
+    [list(personIds)],
+  );
   await tx.run(
     `UPDATE history SET doc = confirmed, person_id = json_extract(confirmed, '$.person_id'),
        confirmed = NULL, is_local = 0 WHERE ${isLocal}`,
@@ -90,6 +92,7 @@ export async function dropLocalHistory(tx, personIds) {
 
 export async function removeRecords(tx, ids) {
   if (ids.length === 0) return;
+  await dropLocalHistory(tx, ids);
   for (const table of VERSIONED_TABLES) {
     await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(ids)]);
   }
@@ -101,6 +104,8 @@ export async function removeRecords(tx, ids) {
 }
 
 export async function removeAllRecords(tx) {
-  await tx.exec('DELETE FROM people; DELETE FROM events; DELETE FROM history');
+  await tx.exec(
+    'DELETE FROM people; DELETE FROM events; DELETE FROM history; DELETE FROM merged_records',
+  );
   await noteLeftovers(tx);
 }

@@ -4,6 +4,7 @@ import { SHOWN, shownPeople } from './peopleList.js';
 const MERGED_INTO_IT = `WITH RECURSIVE family(id) AS (
   SELECT ? UNION SELECT people.id FROM people JOIN family ON merged_into = family.id)`;
 
+/** A merge that this user may undo has the `mergedId` of its other record. */
 export async function timelineOf(tx, id, { withDeleted } = {}) {
   const rows = await tx.all(
     `${MERGED_INTO_IT} SELECT table_name, is_local, doc FROM history WHERE person_id IN family ORDER BY rowid DESC`,
@@ -14,8 +15,15 @@ export async function timelineOf(tx, id, { withDeleted } = {}) {
     const at = entry.done_at ?? entry.created_at;
     return { ...entry, at, isFollowUp: table_name === 'follow_ups', unsent: Boolean(is_local) };
   });
+  const undoOf = ({ id: entryId }) =>
+    entries.find(
+      ({ about_id, detail }) => about_id && detail.entry_id === entryId && detail.kept_id === id,
+    );
   return entries
-    .filter(({ deleted_at }) => withDeleted || !deleted_at)
+    .filter(({ about_id, deleted_at }) => !about_id && (withDeleted || !deleted_at))
+    .map((entry) =>
+      entry.type === 'merge' ? { ...entry, mergedId: undoOf(entry)?.about_id } : entry,
+    )
     .sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
 }
 

@@ -1,6 +1,7 @@
 import { noteServerTime } from '../store/actionTime.js';
 import { buildDeferredIndexes, deferIndexes } from '../store/bulkLoad.js';
 import { sweepLeftovers } from '../store/leftovers.js';
+import { applyMerges } from '../store/merges.js';
 import { noteRevision, setMeta, updateTeam } from '../store/meta.js';
 import { settleAccepted } from '../store/outbox.js';
 import { overlaidRecordIds, rebase } from '../store/overlay.js';
@@ -19,11 +20,13 @@ import { forgetVersionsHeard } from '../store/versions.js';
 import { resendEarlyItems } from './recovery.js';
 
 /** Gives the ids of the people and events whose row the page brought or took away. */
-async function saveRows(tx, { changes, removed }, now) {
+async function saveRows(tx, page, now) {
+  const { changes, removed } = page;
   for (const table of VERSIONED_TABLES) await saveConfirmed(tx, table, changes[table]);
   for (const table of HISTORY_TABLES) {
     await saveHistory(tx, table, changes[table], { isLocal: false });
   }
+  await applyMerges(tx, page, now);
   await removeRecords(tx, removed.events);
   await removeUnlessUndone(tx, removed.people, now);
   return VERSIONED_TABLES.flatMap((table) => [...idsOf(changes[table]), ...removed[table]]);

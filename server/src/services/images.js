@@ -6,6 +6,7 @@ import {
   noAccess,
   Refusal,
   timelineEntry,
+  withLateWork,
 } from '@lead-capture/core';
 import { findImage, insertImage, listImages } from '../db/queries/images.js';
 import { sha256 } from '../lib/hashes.js';
@@ -68,8 +69,11 @@ export async function storeImage(session, { personId, side = 'front' }, bytes) {
   }
 
   await insertImage(session, image);
+  const context = actionContext(session);
+  const attachTo = (record) =>
+    attach(record, pathOf(image.id), { isMerged: person.id !== id, side }, context);
   rows.apply(
-    attach(person, pathOf(image.id), { isMerged: person.id !== id, side }, actionContext(session)),
+    withLateWork(rows, id, attachTo(person), (named) => attachTo(named).people?.[0], context),
   );
   await storeRows(session, rows, { newImage: image });
   return pathOf(image.id);

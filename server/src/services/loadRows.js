@@ -1,9 +1,13 @@
 import { isId, Rows, subjectsOf } from '@lead-capture/core';
+import { findEntries } from '../db/queries/merges.js';
 import { findEvents, findFollowUps, findPeople, visibleIds } from '../db/queries/records.js';
 import { listReportingLines } from '../db/queries/team.js';
 
 const unique = (ids) => [...new Set(ids.filter(isId))];
-const readsFollowUps = ({ table, op }) => table === 'follow_ups' || op === 'convert';
+const merges = ({ op, payload }) =>
+  ['merge', 'unmerge'].includes(op) || Boolean(payload?.merge_into_id);
+const readsFollowUps = (item) =>
+  item.table === 'follow_ups' || item.op === 'convert' || merges(item);
 
 /** The named records, and those that they were merged into or are linked to. */
 async function loadPeople(session, ids, { withLinkedLeads }) {
@@ -28,6 +32,14 @@ async function loadPeople(session, ids, { withLinkedLeads }) {
   return [...people.values()];
 }
 
+/** A merge or its undo reads whole timelines. Other work reads only what it must note for an undo. */
+function loadEntries(session, items, people) {
+  const idsOf = (records) => records.map(({ id }) => id);
+  return items.some(merges)
+    ? findEntries(session, 'person_id', idsOf(people))
+    : findEntries(session, 'about_id', idsOf(people.filter(({ merged_into }) => merged_into)));
+}
+
 /** Everything that `items` read. The row rules say which of the people are hidden from the actor. */
 export async function loadRows(session, items) {
   const idsIn = (isWanted, pick) => unique(items.filter(isWanted).flatMap(pick));
@@ -39,6 +51,17 @@ export async function loadRows(session, items) {
     {
       withLinkedLeads: items.some(({ op }) => ['merge', 'delete', 'restore'].includes(op)),
     },
+  );
+  const timeline_entries = await loadEntries(session, items, people);
+  const undoable = timeline_entries.filter(({ about_id }) => about_id).map(({ detail }) => detail);
+  const loadedIds = new Set(people.map(({ id }) => id));
+  const relinkedIds = unique(undoable.flatMap(({ lead_ids }) => lead_ids));
+  people.push(
+    ...(await findPeople(
+      session,
+      'id',
+      relinkedIds.filter((id) => !loadedIds.has(id)),
+    )),
   );
   const personIds = people.map(({ id }) => id);
   const members = await listReportingLines(session);
@@ -55,9 +78,10 @@ export async function loadRows(session, items) {
       ...idsIn(isEvent, subjectsOf),
       ...items.flatMap(({ payload }) => [payload?.event_id, payload?.changes?.event_id]),
       ...people.map(({ event_id }) => event_id),
+      ...undoable.flatMap(({ steps }) => steps.flatMap(({ event_id = [] }) => event_id)),
     ]),
   );
   const visible = await visibleIds(session, personIds);
   const hiddenIds = personIds.filter((id) => !visible.has(id));
-  return new Rows({ people, follow_ups, events, members, hiddenIds });
+  return new Rows({ people, follow_ups, timeline_entries, events, members, hiddenIds });
 }

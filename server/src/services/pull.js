@@ -1,5 +1,6 @@
 import { brokenRule, Refusal, TABLES } from '@lead-capture/core';
 import { PAGED_FEEDS, readPage } from '../db/queries/feed.js';
+import { findMerged } from '../db/queries/merges.js';
 import { headOf, isKnownRevision } from '../db/queries/revisions.js';
 import { readCursor, startingPoint, writeCursor } from './cursor.js';
 import { showOrganisation } from './identity.js';
@@ -20,6 +21,8 @@ function readLimit(limit = PAGE_SIZE.usual) {
   throw brokenRule('invalid', 'limit must be a whole number above 0.');
 }
 
+const unlessEmpty = (list) => (list.length > 0 ? list : undefined);
+
 /** One page of changes. */
 export async function pullChanges(session, query, protocol) {
   const limit = readLimit(query.limit);
@@ -36,13 +39,19 @@ export async function pullChanges(session, query, protocol) {
   const removedFrom = (...feeds) => [
     ...new Set(feeds.flatMap((feed) => page[feed]?.removed ?? [])),
   ];
+  const history = (page.departures?.records ?? []).map(({ id }) => id);
 
   return {
     cursor: writeCursor(session, { base: more ? from.base : head, positions }, protocol),
     more,
     reset: query.since && !cursor ? true : undefined,
     organisation: showOrganisation(session.organisation),
-    removed: { people: removedFrom('people', 'departures'), events: removedFrom('events') },
+    removed: {
+      people: removedFrom('people', 'departures'),
+      events: removedFrom('events'),
+      history: unlessEmpty(history),
+    },
+    merged: unlessEmpty(await findMerged(session, removedFrom('people'))),
     changes: Object.fromEntries(
       Object.keys(TABLES).map((table) => [table, page[table]?.records ?? []]),
     ),

@@ -1,4 +1,5 @@
 import { holdersOf, RECORD_TABLES, sameValue, sightOf } from '@lead-capture/core';
+import { handBack } from '../db/queries/merges.js';
 import { moveHistory, saveDepartures, saveRecords, untagEvents } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
 import { everyone, watchersOf } from './audience.js';
@@ -30,6 +31,7 @@ export async function storeRows(session, rows, { newImage } = {}) {
     .filter(({ before }) => before);
   const handedOn = revised.filter(({ before, after }) => isHeldAnew(before, after));
   const events = rows.changes('events');
+  for (const undone of rows.handBacks) await handBack(session, undone);
   await moveHistory(session, historyMoves(rows, revised));
   const heirs = await passOnToContacts(session, rows, newImage);
   await saveDepartures(

@@ -43,7 +43,7 @@ const verdicts = (candidates) =>
 
 test('the indexed look-up finds exactly what comparing with every record finds', async () => {
   const reasons = new Set();
-  const stores = fc.array(people, { minLength: 2, maxLength: 12 });
+  const stores = fc.array(people, { minLength: 2, maxLength: CROWD + 1 });
   const property = fc.asyncProperty(stores, people, async (stored, typed) => {
     const phone = await openLonePhone();
     const saved = [];
@@ -60,7 +60,7 @@ test('the indexed look-up finds exactly what comparing with every record finds',
     expected.forEach(({ reason }) => reasons.add(reason));
     await phone.close();
   });
-  await fc.assert(property, { seed: 1, numRuns: 150 });
+  await fc.assert(property, { seed: 1, numRuns: 250 });
   assert.equal(reasons.size, 6, 'every kind of match and similarity was met');
 });
 
@@ -76,7 +76,8 @@ test('on a crowded switchboard the person comes first, and a few colleagues stan
   await sync(phone);
   const flagged = await phone.people.get(noor.id);
   assert.equal(flagged.possible_duplicate, true);
-  const shown = (await phone.people.duplicates({}, flagged)).slice(0, CROWD);
+  const shown = await phone.people.duplicates({}, flagged);
+  assert.equal(shown.length, CROWD);
   await phone.people.dismissDuplicate(
     noor.id,
     shown.map(({ record }) => record.id),

@@ -106,7 +106,7 @@ test('a flag clears when its cause goes, and the change reaches a cursor', async
     'other edited': (older) => sam.update(older, someone()),
     'itself edited': (_, newer) => sam.update(newer, someone()),
     'merged elsewhere': async (older) =>
-      sam.merge(older, await sam.create({ created_at: '2020-01-01T00:00:00Z' })),
+      sam.merge(older, await sam.create({ first_name: 'Bo', created_at: '2020-01-01T00:00:00Z' })),
   };
   for (const [name, remedy] of Object.entries(remedies)) {
     const [older, newer] = await flaggedPair();

@@ -8,6 +8,7 @@ import { FOLLOW_UP_LOOKS, joined } from './labels';
 const PIPELINE_ENTRIES = ['status', 'assignment', 'conversion', 'deal_value'];
 
 export const STATUS_ICONS = {
+  new: 'backup-restore',
   contacted: 'backup-restore',
   qualified: 'check-decagram-outline',
   won: 'trophy-outline',
@@ -46,6 +47,11 @@ const APP_ENTRIES = {
     icon: 'call-merge',
     title: `Merged with the ${kind} ${name}`,
     text: displacedText(values, known),
+  }),
+  unmerge: ({ name, kind }) => ({
+    icon: 'call-split',
+    title: 'Merge undone',
+    text: `The ${kind} ${name} is a record of its own again.`,
   }),
   deal_value: ({ from, to }) => ({
     icon: 'cash-edit',
@@ -116,6 +122,7 @@ export function timelineItems(person, entries, { nameOf, eventOf }) {
   const items = entries.filter(isShown).map((entry) => ({
     id: entry.id,
     tone: 'neutral',
+    merge: entry.mergedId && entry,
     ...(entry.isFollowUp
       ? followUpWords(entry, person)
       : (APP_ENTRIES[entry.type] ?? unknownEntry)(entry.detail, known)),

@@ -7,6 +7,7 @@ const SUMMARIES = {
   'people.delete': 'Deletion',
   'people.restore': 'Undone deletion',
   'people.merge': 'Merge',
+  'people.unmerge': 'Undone merge',
   'people.convert': 'Conversion to a contact',
   'people.refile': 'Move to Contacts',
   'people.dismiss_duplicate': 'Marked as not a duplicate',

@@ -29,3 +29,21 @@ CREATE TRIGGER organisation_drops_keys AFTER DELETE ON organisations
 -- Where this is false, db/refreshKeys.js works the keys out after the migrations.
 ALTER TABLE organisations ADD COLUMN has_current_keys boolean NOT NULL DEFAULT false;
 ALTER TABLE organisations ALTER has_current_keys SET DEFAULT true;
+
+-- What undoing a merge needs is sent only to those who see the other record too, and goes with it.
+ALTER TABLE timeline_entries ADD COLUMN about_id uuid,
+  ADD FOREIGN KEY (about_id, org_id) REFERENCES people ON DELETE CASCADE;
+CREATE INDEX timeline_entries_by_subject ON timeline_entries (about_id) WHERE about_id IS NOT NULL;
+ALTER POLICY own ON timeline_entries USING (
+  EXISTS (
+    SELECT FROM people WHERE org_id = timeline_entries.org_id AND id = timeline_entries.person_id OFFSET 0
+  ) AND (about_id IS NULL OR EXISTS (
+    SELECT FROM people WHERE org_id = timeline_entries.org_id AND id = timeline_entries.about_id OFFSET 0
+  ))
+);
+
+-- A follow-up or an entry left this record when a merge was undone. Whoever sees the record is told.
+ALTER TABLE departures ADD COLUMN history_id uuid, ALTER member_id DROP NOT NULL;
+CREATE POLICY own_history ON departures FOR SELECT USING (history_id IS NOT NULL AND EXISTS (
+  SELECT FROM people WHERE org_id = departures.org_id AND id = departures.person_id OFFSET 0
+));

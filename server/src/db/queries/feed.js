@@ -1,5 +1,5 @@
 // One page of the change feed.
-import { PAGED_TABLES, TABLES } from '@lead-capture/core';
+import { HISTORY_TABLES, PAGED_TABLES, TABLES } from '@lead-capture/core';
 import { jsonColumnList, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
@@ -22,16 +22,26 @@ const SHAPES = {
   history: { live: ON_LIVE_PERSON },
   team: {},
 };
-const DEPARTURES = { live: 'false', removedId: 'person_id', removed: OUT_OF_SIGHT };
+const isOutOfSight = (table) =>
+  `NOT EXISTS (SELECT FROM ${table} WHERE org_id = $1 AND id = history_id OFFSET 0)`;
+// Its records are the follow-ups and entries that an undone merge took out of sight.
+const DEPARTURES = {
+  record: 'history_id AS id',
+  live: ['seq > $2', 'history_id IS NOT NULL', ...HISTORY_TABLES.map(isOutOfSight)].join(' AND '),
+  removedId: 'person_id',
+  removed: OUT_OF_SIGHT,
+};
 
 // Planning this query costs more than running it. With its numbers hidden from the planner, one plan
 // serves every page.
 const hidden = (param) => `(SELECT ${param}::bigint)`;
 
-function feed(table, { live = 'true', removedId = 'id', removed = 'false' }) {
+function feed(
+  table,
+  { record = jsonColumnList(table), live = 'true', removedId = 'id', removed = 'false' },
+) {
   const position = PAGED_FEEDS.indexOf(table);
   const [since, limit] = position < 0 ? ['$4'] : [`$${5 + position}`, '$3'];
-  const record = live === 'false' ? '' : jsonColumnList(table);
   return `
     SELECT '${table}' AS feed, count(*) AS count, max(seq) AS last_seq,
       json_agg((SELECT record FROM (SELECT ${record}) record))

@@ -20,4 +20,13 @@ export default `
   -- REPLACE would drop the old row without firing the trigger above.
   CREATE TRIGGER people_replace BEFORE INSERT ON people BEGIN
     DELETE FROM people WHERE id = new.id;
-  END`;
+  END;
+
+  -- Records that a merge took off this phone. kept_id is null when the user cannot see that record.
+  CREATE TABLE merged_records (
+    id TEXT PRIMARY KEY,
+    kept_id TEXT,
+    name TEXT NOT NULL,
+    is_news INTEGER NOT NULL,
+    heard_at TEXT NOT NULL
+  )`;
