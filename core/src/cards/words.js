@@ -17,9 +17,14 @@ export const is = (word, ...tags) => tags.some((tag) => word?.tags.includes(tag)
 export const count = (words, ...tags) => words.filter((word) => is(word, ...tags)).length;
 export const isKnownAs = (key, ...tags) => is({ tags: tagsByWord.get(key) ?? [] }, ...tags);
 
-const longBusinessWords = [...tagsByWord.keys()].filter(
-  (word) => word.length >= LONG_WORD && isKnownAs(word, ...BUSINESS_TAGS),
-);
+// One slip leaves a long word's start or its end whole, so those find it.
+const endsOf = (key) => [`${key.slice(0, 3)}-`, `-${key.slice(-3)}`];
+const longBusinessWords = new Map();
+for (const word of tagsByWord.keys()) {
+  if (word.length < LONG_WORD || !isKnownAs(word, ...BUSINESS_TAGS)) continue;
+  for (const end of endsOf(word))
+    longBusinessWords.set(end, [...(longBusinessWords.get(end) ?? []), word]);
+}
 
 /** "Opticians" names a trade, where "Optician" names a role. */
 function tagsOfPlural(key) {
@@ -40,7 +45,9 @@ function tagsOfMisreadWord(key) {
   if (key.length < 5) return undefined;
   if (tagsByBlurredWord.has(blur(key))) return tagsByBlurredWord.get(blur(key));
   if (key.length < LONG_WORD - 1) return undefined;
-  const near = longBusinessWords.filter((word) => isOneEditApart(word, key));
+  const near = endsOf(key)
+    .flatMap((end) => longBusinessWords.get(end) ?? [])
+    .filter((word) => isOneEditApart(word, key));
   return tagsByWord.get(near.find((word) => !isKnownAs(word, 'role')) ?? near[0]);
 }
 
