@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { readSettings, startServer } from '@lead-capture/server';
+import { purge, readSettings, startServer } from '@lead-capture/server';
 import { listDailyBackups } from '../../server/src/db/engines/data-folder.js';
 import { MB } from '../../server/src/db/engines/disk.js';
 import { backUpDaily } from '../../server/src/jobs/dailyBackup.js';
-import { call, imageForm, jpeg, newLead, ok, people, save, upload } from '../server/calls.js';
+import { call, imageForm, jpeg, newLead, ok, people, save, sql, upload } from '../server/calls.js';
 import { until } from '../server/engines/helpers.js';
 import { prepareTemplate } from '../support/dataFolder.js';
 import { createTeam } from '../support/server.js';
@@ -100,7 +100,20 @@ test('a server whose disk fills up', { skip }, async (t) => {
     },
   );
 
+  await t.test(
+    'the room of erased cards is used again, though the disk does not show it',
+    async () => {
+      const ids = leads.slice(0, 40).map(({ id }) => id);
+      disk.leaveFree(99);
+      await sql(server, "UPDATE people SET deleted_at = '2020-01-01' WHERE id = ANY ($1)", [ids]);
+      await purge(server.db);
+      disk.leaveFree(99);
+      await upload(organiser, leads.at(-1).id, jpeg(500_000));
+    },
+  );
+
   await t.test('a full disk gives 503 at steady memory, and room brings it back', async () => {
+    const stored = await people(organiser);
     disk.leaveFree(0);
     // Pushes are refused before it comes to this, so the log is filled directly.
     const fillLog = (session) =>
@@ -119,7 +132,7 @@ test('a server whose disk fills up', { skip }, async (t) => {
 
     disk.leaveFree(400);
     await until('it is back', async () => (await call(organiser, 'GET /health')).status === 200);
-    assert.equal((await people(organiser)).length, CARDS + 1);
+    assert.deepEqual(await people(organiser), stored);
     await ok(organiser, 'POST /sync/push', { items: [newLead()] });
   });
 });

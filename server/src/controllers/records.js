@@ -35,8 +35,8 @@ export function recordsController(db, makeRoom) {
   return {
     async push(req, res) {
       const { items, brief, since, socket } = req.body ?? {};
-      function work(session) {
-        makeRoom(session, 'records', req.bodyBytes ?? 0);
+      async function work(session) {
+        await makeRoom(session, 'records', req.bodyBytes ?? 0);
         session.senderSocket = socket;
         return pushItems(session, items);
       }
@@ -71,8 +71,8 @@ export function recordsController(db, makeRoom) {
       const field = (name) => req.body?.[name] ?? req.query[name];
       const card = { personId: field('person_id'), side: field('side') };
       const bytes = req.file?.buffer ?? req.body;
-      function work(session) {
-        makeRoom(session, 'card', Buffer.isBuffer(bytes) ? bytes.length : 0);
+      async function work(session) {
+        await makeRoom(session, 'card', Buffer.isBuffer(bytes) ? bytes.length : 0);
         return storeImage(session, card, bytes);
       }
       res.json({ card_image_path: await forDevice(db.write, req, res, work) });

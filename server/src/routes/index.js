@@ -44,7 +44,7 @@ export function apiRoutes(db, settings) {
 
     .get('/sync', signedIn, withLargeAnswer(db, records.pull))
     .get('/sync/receipts', signedIn, records.receipts)
-    .post('/sync/push', signedIn, withLargeBody(pushBody, records.push))
+    .post('/sync/push', signedIn, withLargeBody(pushBody, withLargeAnswer(db, records.push)))
     .get('/people/deleted', signedIn, withLargeAnswer(db, records.listDeleted))
     .post('/people/:id/merge', signedIn, formBody, records.merge)
     .post('/images', signedIn, withLargeBody(imageBody, records.uploadImage))

@@ -1,7 +1,7 @@
 // Cards are nearly all of the bytes, so they stop first, and what is left is kept for the records.
 import { brokenRule, Refusal } from '@lead-capture/core';
 import { diskSpace, MB } from '../db/engines/disk.js';
-import { countEvents } from '../db/queries/storage.js';
+import { countEvents, measureVacatedSpace } from '../db/queries/storage.js';
 
 const CARDS_SHARE_OF_LIMIT = 0.9;
 // Records stop only when the database's log is about to run out of room, which would stop reads too.
@@ -33,15 +33,18 @@ export function spareBytes(folder, reserveBytes) {
 
 /** Gives `makeRoom(session, kind, bytes)`, which counts a `card` or `records` in, or refuses them. */
 export function createRoom(db, { organisationBytes, reserveBytes, log }) {
-  const hasDisk = {
-    card: (bytes) => bytes <= spareBytes(db.folder.path, reserveBytes),
-    records: (bytes) => bytes <= spareBytes(db.folder.path, RECORDS_FLOOR),
-  };
+  async function hasDisk(session, kind, bytes) {
+    if (bytes > spareBytes(db.folder.path, RECORDS_FLOOR)) return false;
+    if (kind === 'records' || bytes <= spareBytes(db.folder.path, reserveBytes)) return true;
+    return bytes <= (await measureVacatedSpace(session));
+  }
+
   const limitOf = { card: organisationBytes * CARDS_SHARE_OF_LIMIT, records: organisationBytes };
 
-  return function makeRoom({ organisation }, kind, bytes) {
+  return async function makeRoom(session, kind, bytes) {
+    const { organisation } = session;
     const full = kind === 'card' ? 'nearly full' : 'full';
-    if (db.folder && !hasDisk[kind](bytes)) {
+    if (db.folder && !(await hasDisk(session, kind, bytes))) {
       log.warn({ refused: kind }, `the disk is ${full}`);
       throw noRoom(`The server’s disk is ${full}.`, kind);
     }

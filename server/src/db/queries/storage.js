@@ -31,6 +31,16 @@ export async function measureCards(session) {
   return bytes;
 }
 
+/** At least this much, left by erased cards, is free inside the database's files for new ones. */
+export async function measureVacatedSpace(session) {
+  // A page holds 3% more than its share of a card.
+  const [{ bytes }] = await session.system(`
+    SELECT (pg_relation_size(reltoastrelid) - 1.05 * (SELECT sum(stored_bytes) FROM organisations))::int8
+      AS bytes
+    FROM pg_class WHERE oid = 'images'::regclass`);
+  return bytes;
+}
+
 export async function countEvents(session) {
   const [{ count }] = await session.own('SELECT count(*) FROM events WHERE org_id = $1', [
     session.organisation.id,
