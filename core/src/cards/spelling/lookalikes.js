@@ -5,6 +5,7 @@ const TOKEN = new RegExp(`[${LETTER}0-9]+`, 'g');
 // A word this long is not another word with an i for an l, as "Mall" is beside "Mail".
 const UNMISTAKABLE_LENGTH = 8;
 const LEGAL_FORMS = [
+  [/Ś(?=p\. ?z\b)/, 'S'],
   [/\b(sp\W{0,2})z(\W{0,2})[o0](\W{0,2})[o0](?<=0.*)(?![a-z0-9])/i, '$1z$2o$3o'],
   [/\b([sd]\.[ro0]\.)0/, (_, start) => `${start.replace('0', 'o')}o`],
   [/\b[I1](?=tda?\b)/, 'l'],
