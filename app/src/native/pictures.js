@@ -53,8 +53,9 @@ function toPicture(pixels) {
 /** Opening applies the photo's EXIF orientation and leaves its other tags, such as the location. */
 export const openPicture = async (uri) => toPicture(await render(uri));
 
-/** The image as `{data, width, height}` at `scale`, with four bytes a pixel in any order. */
-export async function thumbnailOf({ uri, width, height }, scale) {
+/** The image as `{data, width, height}` with a long `side`, and four bytes a pixel in any order. */
+export async function thumbnailOf({ uri, width, height }, side) {
+  const scale = side / Math.max(width, height);
   const image = await Images.loadFromFileAsync(uri);
   const small = await image
     .resizeAsync(Math.round(width * scale), Math.round(height * scale))

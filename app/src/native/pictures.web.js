@@ -1,5 +1,5 @@
 // The manipulator's own browser version resizes in script, which stalls the screen.
-import { createContext, decodeImage, drawWithin, pixelsOf } from './browser/canvas';
+import { createContext, decodeImage, loadPixels } from './browser/canvas';
 
 function draw(source, area, scale) {
   const context = createContext(Math.round(area.w * scale), Math.round(area.h * scale));
@@ -27,9 +27,4 @@ function toPicture(source) {
 
 export const openPicture = async (uri) => toPicture(await decodeImage(uri));
 
-export async function thumbnailOf({ uri, width, height }, scale) {
-  const image = await decodeImage(uri);
-  const pixels = pixelsOf(drawWithin(image, Math.max(width, height) * scale));
-  image.close();
-  return pixels;
-}
+export const thumbnailOf = ({ uri }, side) => loadPixels(uri, side);

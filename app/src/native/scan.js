@@ -3,12 +3,11 @@ import { readCodes } from './codes';
 import { discardPhoto } from './photoFiles';
 import { thumbnailOf } from './pictures';
 import { intoPicture } from './reader/areas';
-import { cardArea } from './reader/cardArea';
+import { THUMBNAIL_SIDE, cardArea } from './reader/cardArea';
 import { prepareRecognition, recognise } from './recognise';
 
 export { useReaderStatus } from './readerStatus';
 
-const THUMBNAIL_SIDE = 160;
 // Pixels. The stored card has this long side, or more if its smallest line would be lower than this.
 const STORED_SIDE = 1200;
 const LEGIBLE_LINE = 22;
@@ -34,10 +33,7 @@ function toBox({ x, y, w, h }) {
 /** The upright `image` of the card that bears the lines, and the `lines` with their boxes in it. */
 async function cropToCard(photo, lines) {
   const areas = lines.map((line) => line.area);
-  const thumbnail = await thumbnailOf(
-    photo,
-    THUMBNAIL_SIDE / Math.max(photo.width, photo.height),
-  ).catch(() => null);
+  const thumbnail = await thumbnailOf(photo, THUMBNAIL_SIDE).catch(() => null);
   const card = cardArea(photo, areas, thumbnail);
   const smallest = Math.min(...areas.map((area) => area.h));
   const image = await cutOut(

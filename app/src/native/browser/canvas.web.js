@@ -1,6 +1,8 @@
 /** A 2D context kept in main memory, where reading pixels back is quick. */
 export function createContext(width, height) {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  const canvas = self.document
+    ? Object.assign(document.createElement('canvas'), { width, height })
+    : new OffscreenCanvas(width, height);
   return canvas.getContext('2d', { willReadFrequently: true });
 }
 
@@ -21,3 +23,10 @@ export function pixelsOf(context) {
 
 /** Decodes off the main thread, and applies the photo's EXIF orientation. */
 export const decodeImage = async (uri) => createImageBitmap(await (await fetch(uri)).blob());
+
+export async function loadPixels(uri, maxSide = Infinity) {
+  const image = await decodeImage(uri);
+  const pixels = pixelsOf(drawWithin(image, maxSide));
+  image.close();
+  return pixels;
+}

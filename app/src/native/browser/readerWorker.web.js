@@ -1,7 +1,8 @@
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { THUMBNAIL_SIDE } from '../reader/cardArea';
 import { openModels } from '../reader/models';
 import { readCard } from '../reader/readCard';
-import { decodeImage } from './canvas';
+import { loadPixels } from './canvas';
 
 const MAX_THREADS = 4;
 
@@ -27,22 +28,14 @@ function startRuntime(files) {
   return self.ort;
 }
 
-async function loadPixels(uri) {
-  const image = await decodeImage(uri);
-  const { width, height } = image;
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  context.drawImage(image, 0, 0);
-  image.close();
-  return context.getImageData(0, 0, width, height);
-}
-
 const JOBS = {
   async start(packed) {
     const files = Object.fromEntries(await Promise.all(Object.entries(packed).map(unpack)));
     prepareZXingModule({ overrides: { wasmBinary: files.codesWasm } });
     models = await openModels(startRuntime(files), files);
   },
-  recognise: async (uri) => readCard(models, await loadPixels(uri)),
+  recognise: async (uri) =>
+    readCard(models, await loadPixels(uri), await loadPixels(uri, THUMBNAIL_SIDE)),
   async readCodes(uri) {
     const codes = await readBarcodes(await loadPixels(uri), {
       formats: ['QRCode'],

@@ -11,6 +11,8 @@ import {
   wholeOf,
 } from './areas.js';
 
+export const THUMBNAIL_SIDE = 160;
+
 // In lines of ordinary print: the most that a card measures, and the margin that is kept.
 const CARD_LENGTH = 36;
 const CARD_BREADTH = 24;
