@@ -39,8 +39,8 @@ const app = useApp({ chromiumArgs: camera.chromiumArgs });
 
 describe('scanning a card', { skip: chromiumSkip }, () => {
   async function offlineWith(t, lines, options) {
+    const stand = await atTheStand(t, app, camera);
     await camera.hold(app.browser, lines, options);
-    const stand = await atTheStand(t, app);
     return { ...stand, reconnect: await loseNetwork(stand.page) };
   }
 

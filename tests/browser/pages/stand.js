@@ -6,7 +6,9 @@ import { button, gone, openTab, otherPhone, text } from './people.js';
 export const READER_MISSING = 'Photos are kept, and read later';
 
 /** Gives Sam's `page`, the organiser's `office` phone, the `fair`, and the `taps` since the list. */
-export async function atTheStand(t, app, { how = 'Scan card', beforeCamera } = {}) {
+export async function atTheStand(t, app, camera, { how = 'Scan card', beforeCamera } = {}) {
+  // Chromium decodes its fake camera's file 30 times a second, so that file is kept tiny.
+  await camera.hold(app.browser, [], { frame: { width: 48, height: 64 } });
   const { organiser, sam } = await createTeam(app.server, { sam: {} });
   const office = await otherPhone(t, organiser);
   const tags = ['Dosing', 'Wants demo'];
@@ -25,6 +27,7 @@ export async function atTheStand(t, app, { how = 'Scan card', beforeCamera } = {
   await button(page, 'Event: Harbour Expo').waitFor();
   await button(page, how).click();
   await text(page, '0 saved today').waitFor();
+  await button(page, 'Take photo').and(page.locator(':enabled')).waitFor();
   return { page, office, fair, taps: () => count };
 }
 
