@@ -3,6 +3,7 @@ const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
 const { dependencies } = require('../package.json');
+const { swiftFiles } = require('./patch-nitro');
 const {
   APP_DIR,
   failLoudly,
@@ -58,6 +59,17 @@ async function checkCodegen(platform, dir) {
   console.log(`${platform}: codegen wrote all ${specs.length} specs.`);
 }
 
+function checkSwift() {
+  const rejected = nativePackages
+    .flatMap(({ dir }) => swiftFiles(dir))
+    .filter((file) => fs.readFileSync(file, 'utf8').includes('Bool(fromCxx:'));
+  assert(
+    rejected.length === 0,
+    `Xcode would reject these. See patch-nitro.js.\n${rejected.join('\n')}`,
+  );
+  console.log('ios: the generated Swift is patched.');
+}
+
 function checkBundle(platform, dir) {
   const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(dir, 'metadata.json'), 'utf8'));
   const bundle = fs.readFileSync(path.join(dir, fileMetadata[platform].bundle));
@@ -76,6 +88,7 @@ async function checkBundles(dir) {
 }
 
 async function checkPhones() {
+  checkSwift();
   for (const platform of PLATFORMS) {
     await checkAutolinking(platform);
     await withScratchDir((dir) => checkCodegen(platform, dir));

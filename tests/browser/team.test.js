@@ -43,7 +43,7 @@ test('an organiser shares and renews the code, and arranges the team', { skip },
   await toast(page, 'Invitation copied').waitFor();
   assert.equal(
     await page.evaluate(() => navigator.clipboard.readText()),
-    `Join Sample Ltd on Lead Capture.\nServer address: ${app.server.url}\nInvite code: ${invite_code}`,
+    `Join Sample Ltd on Lead Capture: ${app.server.url}/#invite=${invite_code}\nServer address: ${app.server.url}\nInvite code: ${invite_code}`,
   );
 
   await openMember(page, 'Mona');

@@ -7,6 +7,7 @@ import { watchConnection } from '../native/network';
 import { useDeviceStore } from '../stores/deviceStore';
 import { expireSession } from '../stores/sessionStore';
 import { refresh } from './queryClient';
+import { hasWaitingWork } from './sendWaitingWork';
 
 const REACTIONS = {
   records: () => ['records', 'drafts', 'status'].forEach(refresh),
@@ -38,9 +39,10 @@ export function connectDevice(device, serverUrl) {
     device.sync.setOnline(online);
     refresh('server');
   });
-  const focus = AppState.addEventListener('change', (state) =>
-    device.sync.setForeground(state !== 'background'),
-  );
+  const focus = AppState.addEventListener('change', async (state) => {
+    device.sync.setForeground(state !== 'background');
+    if (state === 'background' && (await hasWaitingWork(device))) device.sync.now();
+  });
   const stopReading = readInBackground(device);
   const stopAnnouncing = announceKnownVisitors(device);
   const stopReporting = reportUnfinished(device);

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
-import { AppState, Linking, Platform, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import {
   Camera,
   CommonResolutions,
@@ -11,6 +11,7 @@ import {
 } from 'react-native-vision-camera';
 import { useTextRecognition } from 'react-native-vision-camera-ocr-plus';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+import { useInForeground } from './useInForeground';
 import { useReport } from './useReport';
 
 // Just above the stored size: more pixels would only slow the shutter and the compression.
@@ -44,15 +45,6 @@ export function useCameraAccess() {
   if (hasCamera === false) return { status: 'unavailable', openSettings };
   if (hasPermission) return { status: 'granted', openSettings };
   return { status: hasCamera ? 'denied' : 'asking', openSettings };
-}
-
-function useInForeground() {
-  const [state, setState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setState);
-    return () => subscription.remove();
-  }, []);
-  return state !== 'background';
 }
 
 /** A camera output that watches for text, and whether it sees any. */

@@ -1,2 +1,7 @@
 // Expo writes this variable's value into the bundle at build time.
 export const defaultServerAddress = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+
+export const openingLink = '';
+
+/** The native projects allow plain HTTP in debug builds only. */
+export const refusesPlainHttp = () => !__DEV__;

@@ -11,10 +11,20 @@ export const useDeviceStore = create(() => ({ device: null, error: null }));
 // Opening, closing and erasing take turns: a store must be closed before it is opened again.
 const inTurn = pLimit(1);
 
+// Opened by the background task while no screen has one. Screens that start meanwhile close it.
+let unseenDevice = null;
+
+async function closeUnseenDevice() {
+  const device = unseenDevice;
+  unseenDevice = null;
+  await device?.close();
+}
+
 async function closeOpenDevice(state = { error: null }) {
   const { device } = useDeviceStore.getState();
   useDeviceStore.setState({ ...state, device: null });
   await device?.close();
+  await closeUnseenDevice();
 }
 
 async function deviceFor({ file, ...session }) {
@@ -68,6 +78,20 @@ export const rebuildDevice = (session) =>
   });
 
 export const closeDevice = () => inTurn(closeOpenDevice);
+
+async function findOrOpen(session) {
+  const open = useDeviceStore.getState().device ?? unseenDevice;
+  if (open) return open;
+  unseenDevice = await deviceFor({ ...session, file: rememberStore(session).file });
+  unseenDevice.sync.setForeground(false);
+  return unseenDevice;
+}
+
+/** Lends `work` the session's device: the screens' if they have one, so that only one is open. */
+export async function withSessionDevice(session, work) {
+  const device = await inTurn(findOrOpen, session);
+  return work(device).finally(() => inTurn(closeUnseenDevice));
+}
 
 /** Lends `work` a store other than the open one. It stays offline, so it sends nothing. */
 export const withFormerDevice = (store, token, work) =>

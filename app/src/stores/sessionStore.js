@@ -25,6 +25,10 @@ export const useSession = create(
   }),
 );
 
+/** Reads the stored session, unless that has been done. */
+export const restoreSession = async () =>
+  useSession.persist.hasHydrated() || useSession.persist.rehydrate();
+
 export const startSession = ({ serverUrl, token, member, organisation }) =>
   useSession.setState({ ...SIGNED_OUT, serverUrl, token, member, organisation });
 

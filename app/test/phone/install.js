@@ -16,6 +16,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-task-manager', () => require('./backgroundTasks').taskManager);
+jest.mock('expo-background-task', () => require('./backgroundTasks').backgroundTask);
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getLocales: () => require('.').phone.locales,

@@ -1,4 +1,5 @@
 // The fake recogniser: answers in the shape of the ML Kit plugins with what a picture says it shows.
+import { useEffect, useRef } from 'react';
 import { phone } from '.';
 
 function turnAbout([centreX, centreY], degrees, [x, y]) {
@@ -45,6 +46,16 @@ const toBarcode = (code) =>
   Array.isArray(code) ? { rawBytes: Uint8Array.from(code).buffer } : { rawValue: code };
 
 export const codes = {
+  useBarcodeScannerOutput({ onBarcodeScanned }) {
+    const output = useRef({ running: false }).current;
+    useEffect(() => {
+      const scan = () =>
+        output.running && onBarcodeScanned(phone.card.codes.map((rawValue) => ({ rawValue })));
+      phone.events.on('frame', scan);
+      return () => phone.events.off('frame', scan);
+    });
+    return output;
+  },
   createBarcodeScanner: () => ({
     scanCodesInImageAsync: async ({ picture }) => picture.codes.map(toBarcode),
   }),

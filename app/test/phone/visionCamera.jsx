@@ -86,7 +86,7 @@ function createSession(latest) {
       await new Promise((resolve) => setTimeout(resolve, SESSION_STEP_MS));
       if (!state.isBound || state.isRunning === isRunning) return;
       change({ isRunning });
-      latest.current[isRunning ? 'onStarted' : 'onStopped']();
+      latest.current[isRunning ? 'onStarted' : 'onStopped']?.();
     });
   }
 

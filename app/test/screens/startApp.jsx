@@ -33,7 +33,7 @@ const MEMBER = {
 jest.setTimeout(180_000);
 configure({ asyncUtilTimeout: 60_000 });
 
-export async function startApp() {
+export async function startApp(account) {
   // The app runs on real timers and redraws between a test's steps, as it does on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.connected = false;
@@ -43,6 +43,7 @@ export async function startApp() {
     token: 'sample',
     member: MEMBER,
     organisation: ORGANISATION,
+    ...account,
   };
   await AsyncStorage.setItem('session', JSON.stringify({ state, version: 0 }));
   render(<App />);

@@ -2,12 +2,14 @@ import { Refusal } from '@lead-capture/core';
 
 /** No usable answer. The request may or may not have been applied, and is worth repeating. */
 export class NetworkError extends Error {
-  constructor(message, { timedOut = false, answered = false } = {}) {
+  constructor(message, { timedOut = false, answered = false, systemReason } = {}) {
     super(message);
     this.name = 'NetworkError';
     this.timedOut = timedOut;
     /** Our own server answered, with a failure. */
     this.answered = answered;
+    /** Why the phone's system gave up, in its words. */
+    this.systemReason = systemReason;
   }
 }
 

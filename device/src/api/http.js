@@ -43,12 +43,14 @@ function checkAnswer(response) {
   throw new Refusal(response.status, code, message, details);
 }
 
-function explainFailure({ code }) {
+function explainFailure({ code, request }) {
   const timedOut = TIMEOUT_CODES.includes(code);
   const message = timedOut
     ? 'The server took too long to answer.'
     : 'The server cannot be reached.';
-  throw new NetworkError(message, { timedOut });
+  // React Native puts the system's reason where the answer would be.
+  const systemReason = typeof request?.response === 'string' ? request.response : undefined;
+  throw new NetworkError(message, { timedOut, systemReason });
 }
 
 /** Gives `request(axiosConfig)`, which fails only with a `NetworkError` or the server's `Refusal`. */

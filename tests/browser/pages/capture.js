@@ -52,6 +52,8 @@ export function useCamera() {
       camera = await createFakeCamera('');
       return camera.args;
     },
+    /** As `hold`, for a JPEG and a camera that is not open yet. */
+    holdPicture: (jpeg) => camera.show(jpeg),
     hold: (...args) => showCard(camera, ...args),
   };
 }

@@ -1,11 +1,12 @@
 import { attempt, invalidFields, readForm } from '@lead-capture/core';
-import { createServerApi, NetworkError } from '@lead-capture/device';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAction } from '../../hooks/useAction';
 import { startSession, useSession } from '../../stores/sessionStore';
 import { resolverFor } from '../../utils/resolver';
+import { useInvitation } from './invitation';
+import { reachServer } from './reachServer';
 import { serverOrigin } from './serverAddress';
 
 const NO_ADDRESS =
@@ -39,18 +40,6 @@ function readWithServer(schema, typed) {
   return { ...value, serverUrl };
 }
 
-/** Asks who is there first, so that a mistyped address never gets the password. */
-async function reachServer(serverUrl) {
-  const api = createServerApi({ serverUrl });
-  await api.health().catch((error) => {
-    if (!(error instanceof NetworkError) || error.answered) throw error;
-    throw invalidFields({
-      serverUrl: `No Lead Capture server answered at ${serverUrl}. Check the address and your connection.`,
-    });
-  });
-  return api;
-}
-
 /**
  * A form that ends in a session, by the server's call named `call`. `open(route)` goes to another
  * such form and takes the e-mail and server addresses along.
@@ -59,6 +48,7 @@ export function useSessionForm(schema, call) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const { serverUrl: lastServer, member } = useSession();
+  const invitation = useInvitation();
   const blanks = Object.fromEntries(Object.keys(schema.fields).map((name) => [name, '']));
 
   const form = useAuthForm({
@@ -69,6 +59,12 @@ export function useSessionForm(schema, call) {
       startSession({ serverUrl, ...(await api[call](values)) });
     },
   });
+
+  const { resetField } = form;
+  const invitedTo = params?.serverUrl ? null : invitation;
+  useEffect(() => {
+    if (invitedTo) resetField('serverUrl', { defaultValue: invitedTo.serverUrl });
+  }, [invitedTo, resetField]);
 
   function open(route) {
     const { email, serverUrl } = form.getValues();

@@ -1,4 +1,5 @@
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+import { ScanInvitationScreen } from './screens/ScanInvitationScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
@@ -11,10 +12,12 @@ export {
   PasswordField,
 } from './components/fields';
 export { CaptureOnlyScreen } from './screens/CaptureOnlyScreen';
+export { invitationLink } from './invitation';
 export { OrganisationScreen } from './screens/OrganisationScreen';
 
 export const signInScreens = {
   SignIn: SignInScreen,
   SignUp: SignUpScreen,
+  ScanInvitation: ScanInvitationScreen,
   ResetPassword: ResetPasswordScreen,
 };

@@ -9,3 +9,6 @@ export function serverOrigin(typed) {
   if (!host || /^https?$/.test(host)) return null;
   return `${scheme ?? (LOCAL_HOST.test(host) ? 'http' : 'https')}://${host}${port}`;
 }
+
+/** The address as users know it. Plain HTTP keeps its scheme, so that it stands out. */
+export const serverName = (serverUrl) => serverUrl.replace(/^https:\/\//, '');

@@ -8,7 +8,7 @@ export { SyncBanner } from './components/SyncBanner';
 export { SyncStatusCard } from './components/SyncStatusCard';
 export { useIsConnected, useServerChange } from './hooks';
 export { reportUnfinished } from './reportUnfinished';
-export { sendChange, unlessItHappened } from './sendChange';
+export { isUnanswered, sendChange, unlessItHappened } from './sendChange';
 export { LeftBehindScreen };
 
 export const syncScreens = { Sync: SyncScreen, LeftBehind: LeftBehindScreen };

@@ -4,6 +4,7 @@ import { startSession, useSession } from '../../../stores/sessionStore';
 import { usualCurrency } from '../../../utils/places';
 import { accountApi } from '../account';
 import { useAuthForm } from '../hooks';
+import { setInvitation } from '../invitation';
 import { CodeField, OrganisationFields } from './fields';
 import { FormCard } from './FormCard';
 
@@ -18,6 +19,7 @@ const useEntryForm = (schema, call, defaultValues) =>
         if (error.code === 'already_member') return api.account();
         throw error;
       });
+      setInvitation(null);
       startSession({ ...useSession.getState(), ...identity });
     },
   });
@@ -45,8 +47,8 @@ export function CreateForm() {
   );
 }
 
-export function JoinForm() {
-  const form = useEntryForm(joinSchema, 'joinOrganisation', { invite_code: '' });
+export function JoinForm({ code }) {
+  const form = useEntryForm(joinSchema, 'joinOrganisation', { invite_code: code });
   return (
     <FormCard
       form={form}

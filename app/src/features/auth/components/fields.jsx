@@ -58,19 +58,6 @@ export const CodeField = (props) => (
   />
 );
 
-export const ServerField = (props) => (
-  <FormTextField
-    name="serverUrl"
-    label="Server address"
-    icon="server-outline"
-    inputMode="url"
-    placeholder="crm.example.com"
-    returnKeyType="go"
-    {...VERBATIM}
-    {...props}
-  />
-);
-
 export function OrganisationFields({ control, onCountryChange }) {
   const countries = useMemo(() => countryOptions(), []);
   return (

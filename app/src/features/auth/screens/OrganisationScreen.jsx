@@ -5,6 +5,7 @@ import { LeftBehindNotice } from '../../sync';
 import { signOut } from '../account';
 import { DeleteAccountSheet } from '../components/DeleteAccountSheet';
 import { CreateForm, JoinForm } from '../components/OrganisationForms';
+import { useInvitation } from '../invitation';
 
 const WAYS = [
   { value: 'create', label: 'Create', icon: 'plus' },
@@ -12,18 +13,24 @@ const WAYS = [
 ];
 
 export function OrganisationScreen() {
-  const email = useSession(({ member }) => member?.email);
-  const [way, setWay] = useState('create');
+  const { member, serverUrl } = useSession();
+  const invitation = useInvitation();
+  const code = invitation?.serverUrl === serverUrl ? invitation.invite_code : '';
+  const [way, setWay] = useState(code ? 'join' : 'create');
   const [isDeleting, setDeleting] = useState(false);
   const hero = (
-    <GradientHero icon="domain" title="Your organisation" subtitle={`Signed in as ${email}`} />
+    <GradientHero
+      icon="domain"
+      title="Your organisation"
+      subtitle={`Signed in as ${member?.email}`}
+    />
   );
 
   return (
     <Screen hero={hero}>
       <LeftBehindNotice />
       <Segmented label="Create or join" options={WAYS} value={way} onChange={setWay} />
-      {way === 'create' ? <CreateForm /> : <JoinForm />}
+      {way === 'create' ? <CreateForm /> : <JoinForm code={code} />}
       <Stack gap="xs">
         <Button variant="quiet" label="Sign out" onPress={signOut} />
         <Button variant="quiet" label="Delete account" onPress={() => setDeleting(true)} />

@@ -1,7 +1,8 @@
 import { resetPasswordSchema } from '@lead-capture/core';
 import { Screen } from '../../../design-system';
-import { CodeField, EmailField, NewPasswordField, ServerField } from '../components/fields';
+import { CodeField, EmailField, NewPasswordField } from '../components/fields';
 import { FormCard } from '../components/FormCard';
+import { ServerField } from '../components/ServerField';
 import { useSessionForm } from '../hooks';
 
 export function ResetPasswordScreen() {

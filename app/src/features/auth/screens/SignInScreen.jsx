@@ -2,9 +2,12 @@ import { signInSchema } from '@lead-capture/core';
 import { Button, GradientHero, Notice, Screen, Stack } from '../../../design-system';
 import { setCapturingOffline, useSession } from '../../../stores/sessionStore';
 import { LeftBehindNotice } from '../../sync';
-import { EmailField, PasswordField, ServerField } from '../components/fields';
+import { EmailField, PasswordField } from '../components/fields';
 import { FormCard } from '../components/FormCard';
+import { ServerField } from '../components/ServerField';
 import { useSessionForm } from '../hooks';
+import { useInvitation } from '../invitation';
+import { serverName } from '../serverAddress';
 
 function ExpiryNotice() {
   const { member, organisation, removedFrom, wasDeleted } = useSession();
@@ -42,7 +45,8 @@ function ExpiryNotice() {
   );
 }
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
+  const invitation = useInvitation();
   const form = useSessionForm(signInSchema, 'signIn');
   const { control, submit } = form;
   const hero = <GradientHero title="Lead Capture" subtitle="Scan a card. Never lose the lead." />;
@@ -50,12 +54,26 @@ export function SignInScreen() {
     <Screen hero={hero}>
       <ExpiryNotice />
       <LeftBehindNotice />
+      {invitation ? (
+        <Notice
+          icon="email-open-outline"
+          title={`You are invited to ${serverName(invitation.serverUrl)}`}
+          message="Go on only if this is your team’s server, since it will get your password."
+          actions={[{ label: 'Join with a new account', onPress: () => form.open('SignUp') }]}
+        />
+      ) : null}
       <FormCard form={form} submitLabel="Sign in">
         <EmailField control={control} {...form.thenFocus('password')} />
         <PasswordField control={control} returnKeyType="go" onSubmitEditing={submit} />
         <ServerField control={control} onSubmitEditing={submit} />
       </FormCard>
       <Stack gap="sm">
+        <Button
+          variant="secondary"
+          icon="qrcode-scan"
+          label="Scan an invitation"
+          onPress={() => navigation.navigate('ScanInvitation')}
+        />
         <Button variant="secondary" label="Create an account" onPress={() => form.open('SignUp')} />
         <Button
           variant="quiet"

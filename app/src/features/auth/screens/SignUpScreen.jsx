@@ -1,7 +1,8 @@
 import { signUpSchema } from '@lead-capture/core';
 import { Screen } from '../../../design-system';
-import { EmailField, NameField, NewPasswordField, ServerField } from '../components/fields';
+import { EmailField, NameField, NewPasswordField } from '../components/fields';
 import { FormCard } from '../components/FormCard';
+import { ServerField } from '../components/ServerField';
 import { useSessionForm } from '../hooks';
 
 export function SignUpScreen() {

@@ -12,12 +12,14 @@ import { useTeam } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { shareText } from '../../../native/share';
 import { useSession } from '../../../stores/sessionStore';
+import { invitationLink } from '../../auth';
 import { useIsConnected, useServerChange } from '../../sync';
 import { useServerTeam } from '../hooks';
 import { Code } from './Code';
+import { QrCode } from './QrCode';
 
 const invitation = (organisation, serverUrl, code) =>
-  `Join ${organisation.name} on Lead Capture.\nServer address: ${serverUrl}\nInvite code: ${code}`;
+  `Join ${organisation.name} on Lead Capture: ${invitationLink(serverUrl, code)}\nServer address: ${serverUrl}\nInvite code: ${code}`;
 
 export function InviteCard() {
   const { organisation } = useTeam();
@@ -43,11 +45,12 @@ export function InviteCard() {
   return (
     <Section title="Invite code">
       <Card role="group" aria-label="Invite code">
+        {code ? <QrCode label="Invitation QR code" text={invitationLink(serverUrl, code)} /> : null}
         {code ? <Code>{code}</Code> : null}
         <Text center variant="caption" color="muted">
           {isError && !code
             ? 'The code shows when the server can be reached.'
-            : 'Colleagues sign up, enter this code and join as staff.'}
+            : 'Colleagues scan this on the app’s first screen, or type the code. They join as staff.'}
         </Text>
         <Stack gap="xs">
           <Button

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button, FormTextField, Icon, Row, Text } from '../../../design-system';
+import { serverName } from '../serverAddress';
+
+/** An address that is already known is only named, until the user asks to change it. */
+export function ServerField({ control, ...props }) {
+  const { field, fieldState } = useController({ control, name: 'serverUrl' });
+  const [isOpen, setOpen] = useState(false);
+
+  if (isOpen || !field.value || fieldState.isDirty || fieldState.error) {
+    return (
+      <FormTextField
+        control={control}
+        name="serverUrl"
+        label="Server address"
+        icon="server-outline"
+        inputMode="url"
+        placeholder="crm.example.com"
+        returnKeyType="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...props}
+      />
+    );
+  }
+  return (
+    <Row>
+      <Icon name="server-outline" />
+      <Text color="muted" style={styles.name}>
+        {serverName(field.value)}
+      </Text>
+      <Button compact variant="quiet" label="Change server" onPress={() => setOpen(true)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1, minWidth: 0 } });

@@ -1,0 +1,2 @@
+/** A page cannot run once it is closed. */
+export async function runInBackground() {}
