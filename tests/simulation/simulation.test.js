@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { PUSH_TYPES } from '@lead-capture/core';
 import { runSql } from '../support/serverRows.js';
-import { forward, isPull } from '../support/wire.js';
+import { forward, isPull, isPush, pushedItems } from '../support/wire.js';
 import { startSimulationServer } from './server.js';
 import { simulate } from './simulate.js';
 import { openSession } from './team.js';
@@ -51,3 +52,25 @@ test('it catches a feed that ignores scope', () =>
     const Authorization = `Bearer ${await openSession(server, team.members.olga.id)}`;
     return forward({ ...config, headers: { ...config.headers, Authorization } });
   }, /Seed \d+: .* received a record outside their scope/));
+
+/** A way to the server on which each pushed item passes through `change`. */
+const changingItems = (change) => (config) => {
+  if (!isPush(config)) return forward(config);
+  return forward({
+    ...config,
+    headers: { ...config.headers, 'Content-Type': PUSH_TYPES.json },
+    data: JSON.stringify({ items: pushedItems(config).map(change), brief: true }),
+  });
+};
+
+test('it catches edits that do not say what their author saw', () =>
+  assertCaught(
+    changingItems((item) => ({ ...item, payload: { ...item.payload, base: undefined } })),
+    /Seed \d+: values were lost/,
+  ));
+
+test('it catches items that are sent again after a restore as if they were new', () =>
+  assertCaught(
+    changingItems((item) => ({ ...item, applied_at: undefined })),
+    /Seed \d+: (an older edit replaced|.* is back after its deletion)/,
+  ));
