@@ -21,15 +21,8 @@ export { originOf, readFollowUp } from './schemas/followUp.js';
 export { emailLink, phoneLink, websiteLink } from './schemas/links.js';
 export { editableAmount, formatAmount, parseAmount } from './schemas/money.js';
 export { IDENTITY_FIELDS, KINDS, personFields, readPerson } from './schemas/person.js';
-export { dialledDigits, isCountry, needsCountryCode, normalisePhone } from './schemas/phone.js';
-export {
-  cleanLine,
-  digitsOf,
-  foldAccents,
-  foldSpelling,
-  fullName,
-  plainLine,
-} from './schemas/text.js';
+export { isCountry, needsCountryCode, normalisePhone } from './schemas/phone.js';
+export { cleanLine, digitsOf, foldAccents, fullName } from './schemas/text.js';
 export { numberPatterns, searchableDigits } from './search/numbers.js';
 export { foldForSearch, searchableWords, wordPatterns } from './search/words.js';
 export { FOLLOW_UP_TYPES } from './tables/history.js';
