@@ -1,6 +1,7 @@
 // When to push, pull and upload. Pushes and pulls take turns in one loop; images have their own.
 import { isHistoryLost } from '../api/errors.js';
 import { countUnsent } from '../records/outboxReview.js';
+import { clockOffset } from '../store/actionTime.js';
 import { getMeta } from '../store/meta.js';
 import { MAX_ATTEMPTS, requeueFailed } from '../store/outbox.js';
 import { createChangeListener } from './changeListener.js';
@@ -137,13 +138,15 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
     },
 
     /**
-     * `{pending, failed, online, signedOut, syncing, received, lastSyncedAt}`, and while a step fails
-     * `{failedStep, lastError, nextTryAt}`. `received` counts records during a pull of several pages.
+     * `{pending, failed, online, signedOut, syncing, received, lastSyncedAt, clockOffset}`, and while
+     * a step fails `{failedStep, lastError, nextTryAt}`. `received` counts records during a pull of
+     * several pages.
      */
     status: () =>
       store.read(async (tx) => ({
         ...(await countUnsent(tx)),
         lastSyncedAt: await getMeta(tx, 'lastSyncedAt'),
+        clockOffset: await clockOffset(tx),
         ...state,
         ...trouble(),
       })),

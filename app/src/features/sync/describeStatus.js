@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { formatCount } from '../../utils/format';
 
 const STEP_FAILURES = { push: 'Not sent', pull: 'Not up to date', upload: 'Cards are waiting' };
+const WRONG_DATE_MS = 12 * 60 * 60 * 1000;
 
 const countsOf = ({ failed, pending }) =>
   [
@@ -66,6 +67,14 @@ function stateOf(status) {
       icon: 'cloud-upload-outline',
       name: 'Sending',
       detail: 'Your work is saved on this phone.',
+    };
+  }
+  if (Math.abs(status.clockOffset) > WRONG_DATE_MS) {
+    return {
+      tone: 'warning',
+      icon: 'clock-alert-outline',
+      name: 'Check the date on this phone',
+      detail: "It differs from the server's, so what shows as due or overdue may be wrong.",
     };
   }
   return null;
