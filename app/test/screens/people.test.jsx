@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, RefreshControl } from 'react-native';
+import { phone } from '../phone';
 import { killApp, openedDevice, startApp, tap } from './startApp';
 
 afterEach(async () => {
@@ -7,10 +8,15 @@ afterEach(async () => {
   jest.restoreAllMocks();
 });
 
-async function startWithLead() {
+async function startWithLead(values) {
   await startApp();
   await act(() =>
-    openedDevice().people.create({ kind: 'lead', first_name: 'Noor', phone: '020 7946 0555' }),
+    openedDevice().people.create({
+      kind: 'lead',
+      first_name: 'Noor',
+      phone: '020 7946 0555',
+      ...values,
+    }),
   );
   await screen.findByText('Noor');
 }
@@ -49,6 +55,30 @@ test('a lead is called, followed up and converted', async () => {
   fireEvent.changeText(await screen.findByLabelText('Deal value'), '5');
   await tap('Convert');
   expect(await screen.findByText('Converted to a contact')).toBeOnTheScreen();
+});
+
+test('an address opens the mail app, and a phone without one says so', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity'));
+  await startWithLead({ email: 'noor+fair@visitor.example' });
+  await tap(/Noor/);
+  await tap(/noor\+fair/);
+  expect(openURL).toHaveBeenCalledWith('mailto:noor%2Bfair@visitor.example');
+  expect(await screen.findByText('No mail app could be opened.')).toBeOnTheScreen();
+});
+
+// In a German locale iOS's decimal keypad has only a comma, and Android's often only a point.
+test.each(['1250,50', '1250.50'])('the decimal keypad’s %s is read as typed', async (typed) => {
+  phone.locales = [{ languageTag: 'de-DE', regionCode: 'DE' }];
+  await startWithLead();
+  await tap(/Noor/);
+  await tap('Convert to Contact');
+  const amount = await screen.findByLabelText('Deal value');
+  expect(amount.props.inputMode).toBe('decimal');
+  fireEvent.changeText(amount, typed);
+  await tap('Convert');
+  await screen.findByText('Converted to a contact');
+  const [lead] = await openedDevice().people.list({ kind: 'lead' });
+  expect(lead.deal_value_cents).toBe(125_050);
 });
 
 test('Back closes a sheet before its screen, and asks before it drops typed text', async () => {
