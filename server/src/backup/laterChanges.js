@@ -1,13 +1,10 @@
 // A backup must not let anyone back in who has since been shut out of the data that it replaces.
-import { isOrganiser } from '@lead-capture/core';
 import * as accounts from '../db/queries/accounts.js';
 import * as access from '../db/queries/access.js';
 import { headOf, publish } from '../db/queries/revisions.js';
 import { listMembers, saveInviteCode } from '../db/queries/team.js';
 import { hasNoAccount } from '../services/leavers.js';
-import { retire, saveMembers } from '../services/members.js';
-
-const isActiveOrganiser = (member) => member.active && isOrganiser(member);
+import { isActiveOrganiser, retire, saveMembers } from '../services/members.js';
 
 /** Who can get in now. Only the teams that changed after the backup's `position` are read. */
 export async function readAccess(session, position) {

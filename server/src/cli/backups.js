@@ -10,6 +10,9 @@ const SERVER_IS_RUNNING =
   'The server is running, and only one process can open the embedded database. ' +
   'Stop the server, run this again, then start it. Phones keep capturing meanwhile.';
 
+// PostgreSQL's codes for a damaged table or index.
+const CORRUPTED = ['XX001', 'XX002'];
+
 const summary = ({ accounts, people, images }) =>
   `accounts: ${accounts}, records: ${people}, images: ${images}`;
 
@@ -34,11 +37,16 @@ export async function backup(settings, { argument: file, options }) {
 
 function restoreInto(settings, file, options) {
   const load = (db) => thenClose(db, () => restoreBackup(db, file, options));
-  return open(settings).then(load, (error) => {
+
+  function replace(error) {
     if (error.code === 'DATA_DIR_IN_USE') throw new Error(SERVER_IS_RUNNING);
     if (settings.databaseUrl || !options.force || isDiskFull(error)) throw error;
     return replaceFolder(settings.dataDir, (dataDir) => open({ ...settings, dataDir }).then(load));
-  });
+  }
+
+  const replaceIfCorrupted = (error) =>
+    CORRUPTED.includes(error.code) ? replace(error) : Promise.reject(error);
+  return open(settings).then((db) => load(db).catch(replaceIfCorrupted), replace);
 }
 
 export async function restore(settings, { argument: file, options }) {
@@ -46,7 +54,7 @@ export async function restore(settings, { argument: file, options }) {
   const { createdAt, counts, kept, setAside } = await restoreInto(settings, file, options);
   const report = [
     `Restored the backup of ${createdAt} (${summary(counts)}).`,
-    setAside && `The database that did not start is now in ${setAside}.`,
+    setAside && `The database that could not be used is now in ${setAside}.`,
     kept
       ? `Kept from the replaced data: later removals: ${kept.removals}, passwords: ${kept.passwords}.`
       : 'Repeat any removal of a member and any password change that came after the backup.',

@@ -1,6 +1,6 @@
 // Someone leaves in one short transaction. What they leave behind can be large, so it is dealt with
 // afterwards, in steps between which others get their turn. The purge finishes what a crash cut off.
-import { isOrganiser, teamOf, timelineEntry } from '@lead-capture/core';
+import { teamOf, timelineEntry } from '@lead-capture/core';
 import { detachAccount, endSessionsAsRemoved } from '../db/queries/accounts.js';
 import { saveRecords } from '../db/queries/records.js';
 import { publish } from '../db/queries/revisions.js';
@@ -8,6 +8,7 @@ import { deleteSomeRows, listOwnedTables } from '../db/queries/storage.js';
 import * as team from '../db/queries/team.js';
 import { actionContext } from './actionContext.js';
 import { everyone } from './audience.js';
+import { isActiveOrganiser } from './members.js';
 
 /** What stays of a member who deleted their account. */
 export const NAMELESS = { display_name: 'Former member', email: '' };
@@ -56,7 +57,7 @@ async function handOverSome(session, members, heir) {
 
 async function clearUpSome(session, authorId) {
   const members = await team.listMembers(session);
-  const heir = members.find((member) => member.active && isOrganiser(member));
+  const heir = members.find(isActiveOrganiser);
   if (!members.some(({ active }) => active)) return eraseSome(session);
 
   const leavers = members.filter(({ active }) => !active);

@@ -20,7 +20,7 @@ import { issueResetCode } from './auth.js';
 import { showMember } from './identity.js';
 import { newCode } from './secrets.js';
 
-const isActiveOrganiser = (member) => member.active && isOrganiser(member);
+export const isActiveOrganiser = (member) => member.active && isOrganiser(member);
 
 /** Stores `changed` over `members`, and resets the phones of all whose scope that alters. */
 export async function saveMembers(session, members, changed) {
