@@ -2,16 +2,16 @@ import { createServerApi } from './api/serverApi.js';
 import { openLiveSocket } from './api/socket.js';
 import { captureOnly, unlockDrafts } from './captureOnly.js';
 import { systemClock } from './clock.js';
-import { captures } from './records/captures.js';
-import { cards } from './records/cards.js';
-import { drafts } from './records/drafts.js';
-import { events } from './records/events.js';
-import { outboxReview } from './records/outboxReview.js';
-import { peopleActions } from './records/peopleActions.js';
-import { peopleQueries } from './records/peopleQueries.js';
-import { reports } from './records/reports.js';
-import { unfinished } from './records/unfinished.js';
-import { unsavedFollowUp } from './records/unsavedFollowUp.js';
+import { captures } from './services/captures.js';
+import { cards } from './services/cards.js';
+import { drafts } from './services/drafts.js';
+import { events } from './services/events.js';
+import { outboxReview } from './services/outboxReview.js';
+import { peopleActions } from './services/peopleActions.js';
+import { peopleQueries } from './services/peopleQueries.js';
+import { reports } from './services/reports.js';
+import { unfinished } from './services/unfinished.js';
+import { unsavedFollowUp } from './services/unsavedFollowUp.js';
 import { claimStore } from './store/claimStore.js';
 import { tidyUp } from './store/expiry.js';
 import { keepOnlyUnsent } from './store/formerMember.js';
@@ -86,9 +86,9 @@ export async function createDevice({
     setPreference: (name, value) => store.write((tx) => setMeta(tx, `preference ${name}`, value)),
 
     /**
-     * Events by `type`: records (with `fromServer` after a pull), synced, drafts, status, conflict
-     * (with `label`), noAccess, damaged (with `error`), and signedOut (with `removed` when the member
-     * has left the team). Gives the function that unsubscribes.
+     * Events by `type`: records (with `fromServer` after a pull), synced, drafts, status, noAccess,
+     * conflict (with `label`), mergeDeclined and discardedTooLate (with `labels`), damaged (with
+     * `error`) and signedOut (with `removed` and `deleted`). Gives the function that unsubscribes.
      */
     subscribe(listener) {
       listeners.add(listener);

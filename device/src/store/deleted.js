@@ -1,4 +1,4 @@
-import { saveConfirmed } from './records.js';
+import { saveConfirmed } from './syncedRows.js';
 import { docsOf, idsOf, list, LIST } from './sql.js';
 
 /** The server's deleted people as this phone's unsent work leaves them, the latest first. */

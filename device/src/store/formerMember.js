@@ -1,11 +1,11 @@
-import { AWAITS_RECORD } from './images.js';
-import { sweepLeftovers } from './leftovers.js';
+import { draftIds } from './drafts.js';
+import { removeOrphans } from './orphans.js';
 import { setMeta } from './meta.js';
-import { PROBLEMS, UNSENT } from './outbox.js';
-import { removeRecords } from './records.js';
+import { removeRecords } from './syncedRows.js';
 import { forgetReports } from './reports.js';
 import { idsOf } from './sql.js';
 import { getUnsavedFollowUp } from './unsavedFollowUp.js';
+import { countUnsent } from './unsent.js';
 
 /**
  * Drops the team's people, with their timelines, cards and reports. Events and members stay, since
@@ -14,12 +14,10 @@ import { getUnsavedFollowUp } from './unsavedFollowUp.js';
  */
 export async function keepOnlyUnsent(tx) {
   await removeRecords(tx, idsOf(await tx.all('SELECT id FROM people')));
-  await sweepLeftovers(tx);
+  await removeOrphans(tx);
   await forgetReports(tx);
   await setMeta(tx, 'cursor', null);
-  const [{ count }] = await tx.all(`SELECT
-    (SELECT count(*) FROM outbox WHERE state IN ${UNSENT} OR state IN ${PROBLEMS})
-      + (SELECT count(*) FROM images WHERE state IN ${UNSENT} AND NOT ${AWAITS_RECORD})
-      + (SELECT count(*) FROM drafts) AS count`);
-  return count + ((await getUnsavedFollowUp(tx)) ? 1 : 0);
+  const { pending, failed } = await countUnsent(tx);
+  const followUps = (await getUnsavedFollowUp(tx)) ? 1 : 0;
+  return pending + failed + (await draftIds(tx)).length + followUps;
 }

@@ -1,5 +1,5 @@
 // An image's states are an outbox item's (queued, failed, refused), then `sent`; or `cached`.
-import { noteLeftovers } from './leftovers.js';
+import { noteOrphans } from './orphans.js';
 import { insertRows } from './sql.js';
 
 /** True for an image whose record has not reached the server yet. */
@@ -28,7 +28,7 @@ export async function markUploaded(tx, id, path) {
      WHERE id = ? RETURNING holder_id`,
     [path, id],
   );
-  if (image && !(await isOnPhone(tx, image.holder_id))) await noteLeftovers(tx);
+  if (image && !(await isOnPhone(tx, image.holder_id))) await noteOrphans(tx);
 }
 
 /** Keeps a downloaded image, unless its record left the phone while it was on the way. */

@@ -33,7 +33,7 @@ export async function addItem(tx, item, subjects) {
 }
 
 /** `{position, id, table, op, state, subjects}` of the items in `states`, in order. */
-export async function outline(tx, states) {
+export async function listItemHeads(tx, states) {
   const rows = await tx.all(
     `SELECT position, id, table_name AS "table", op, state, ${SUBJECTS} AS subjects
      FROM outbox WHERE state IN ${states} ORDER BY position`,
@@ -83,7 +83,7 @@ async function idsAwaitingEvent(tx, unsent) {
 
 /** Splits the unsent items into those that may go now and those behind a problem of their record. */
 export async function sendable(tx) {
-  const unsent = await outline(tx, UNSENT);
+  const unsent = await listItemHeads(tx, UNSENT);
   const awaitingEvent = await idsAwaitingEvent(tx, unsent);
   const createdByRefused = await createdIds(tx, "('refused')");
   const blocked = new Set();
@@ -152,7 +152,7 @@ export async function markAccepted(tx, results) {
 
 /** Ends the overlay of the accepted items that `hasArrived`. Gives the records that they worked on. */
 export async function settleAccepted(tx, hasArrived) {
-  const items = (await outline(tx, "('accepted')")).filter(hasArrived);
+  const items = (await listItemHeads(tx, "('accepted')")).filter(hasArrived);
   if (items.length > 0) await setState(tx, 'outbox', idsOf(items), 'settled');
   return items.flatMap(({ subjects }) => subjects);
 }

@@ -1,15 +1,9 @@
 // What the user sees is the server's rows with the outbox's actions run over them.
-import { attempt, Rows, runItem } from '@lead-capture/core';
-import { noteLeftovers } from './leftovers.js';
+import { attempt, HISTORY_TABLES, Rows, runItem, VERSIONED_TABLES } from '@lead-capture/core';
+import { noteOrphans } from './orphans.js';
 import { getTeam } from './meta.js';
-import { getItems, outline, OVERLAID } from './outbox.js';
-import {
-  dropLocalHistory,
-  HISTORY_TABLES,
-  saveHistory,
-  saveVersions,
-  VERSIONED_TABLES,
-} from './records.js';
+import { getItems, listItemHeads, OVERLAID } from './outbox.js';
+import { dropLocalHistory, saveHistory, saveVersions } from './syncedRows.js';
 import { docsOf, list, LIST } from './sql.js';
 
 const VERSION_COLUMNS = 'id, doc, confirmed';
@@ -99,7 +93,7 @@ function connected(items, ids) {
  * refusal, if it no longer applies.
  */
 export async function rebase(tx, { refreshed = [], released = [] }, newId) {
-  const overlaid = await outline(tx, OVERLAID);
+  const overlaid = await listItemHeads(tx, OVERLAID);
   const { recordIds, itemIds } = connected(overlaid, [...refreshed, ...released]);
   released.forEach((id) => recordIds.add(id));
   const refusals = new Map();
@@ -130,7 +124,7 @@ export async function rebase(tx, { refreshed = [], released = [] }, newId) {
     const gone = [...stored[table].keys()].filter((id) => !rows[table].has(id));
     if (gone.length === 0) continue;
     await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(gone)]);
-    await noteLeftovers(tx);
+    await noteOrphans(tx);
   }
   return refusals;
 }
@@ -141,4 +135,4 @@ export async function confirmedRecord(tx, table, id) {
 }
 
 export const overlaidRecordIds = async (tx) =>
-  (await outline(tx, OVERLAID)).flatMap(({ subjects }) => subjects);
+  (await listItemHeads(tx, OVERLAID)).flatMap(({ subjects }) => subjects);

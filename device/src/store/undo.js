@@ -1,14 +1,14 @@
 // The server sends no deleted records, so Undo works on a deleted row that only this phone holds.
 import { confirmedRecord } from './overlay.js';
-import { outline, OVERLAID } from './outbox.js';
-import { removeRecords, saveConfirmed } from './records.js';
+import { listItemHeads, OVERLAID } from './outbox.js';
+import { removeRecords, saveConfirmed } from './syncedRows.js';
 import { idsOf } from './sql.js';
 
 /** Of the people that the server has removed, keeps as deleted those with an Undo still to send. */
 export async function removeUnlessUndone(tx, ids, now) {
   if (ids.length === 0) return;
   const undone = new Set(
-    (await outline(tx, OVERLAID))
+    (await listItemHeads(tx, OVERLAID))
       .filter(({ op, state }) => op === 'restore' && state !== 'accepted')
       .flatMap(({ subjects }) => subjects),
   );

@@ -1,6 +1,6 @@
 import { blankRecord, VERSIONED_TABLES } from '@lead-capture/core';
 import { MIGRATIONS } from './migrations/index.js';
-import { saveVersions } from './records.js';
+import { saveVersions } from './syncedRows.js';
 
 const ROWS_AT_A_TIME = 1000;
 

@@ -1,5 +1,5 @@
 // The version that an update must name is the server's, never the overlay's.
-import { VERSIONED_TABLES } from './records.js';
+import { VERSIONED_TABLES } from '@lead-capture/core';
 import { insertRows, list, LIST } from './sql.js';
 
 const FIRST_VERSION = 1;

@@ -1,7 +1,7 @@
 // What the server's answer to each item does to the outbox and the store.
 import { addItem, markAccepted, setPayload, setState } from '../store/outbox.js';
 import { rebase } from '../store/overlay.js';
-import { removeRecords } from '../store/records.js';
+import { removeRecords } from '../store/syncedRows.js';
 import { noteVersions } from '../store/versions.js';
 import { splitRefused } from './splitRefused.js';
 

@@ -1,23 +1,21 @@
+import { HISTORY_TABLES, VERSIONED_TABLES } from '@lead-capture/core';
 import { noteServerTime } from '../store/actionTime.js';
-import { buildDeferredIndexes, deferIndexes } from '../store/bulkLoad.js';
-import { sweepLeftovers } from '../store/leftovers.js';
+import { removeOrphans } from '../store/orphans.js';
 import { applyMerges } from '../store/merges.js';
 import { noteRevision, setMeta, updateTeam } from '../store/meta.js';
 import { settleAccepted } from '../store/outbox.js';
 import { overlaidRecordIds, rebase } from '../store/overlay.js';
 import {
-  HISTORY_TABLES,
   removeAllRecords,
   removeRecords,
   saveConfirmed,
   saveHistory,
-  VERSIONED_TABLES,
-} from '../store/records.js';
+} from '../store/syncedRows.js';
 import { forgetReports } from '../store/reports.js';
+import { resendEarlyItems } from '../store/resend.js';
 import { idsOf } from '../store/sql.js';
 import { removeDeleted, removeUnlessUndone } from '../store/undo.js';
 import { forgetVersionsHeard } from '../store/versions.js';
-import { resendEarlyItems } from './recovery.js';
 
 /** Gives the ids of the people and events whose row the page brought or took away. */
 async function saveRows(tx, page, now) {
@@ -41,10 +39,9 @@ function isCoveredBy(page, rowIds) {
 }
 
 async function finishPull(tx, now) {
-  await buildDeferredIndexes(tx);
   await forgetVersionsHeard(tx);
   await removeDeleted(tx);
-  await sweepLeftovers(tx);
+  await removeOrphans(tx);
   await setMeta(tx, 'lastSyncedAt', now);
 }
 
@@ -54,7 +51,6 @@ export async function applyPage(tx, page, { isFresh, now, newId }) {
   if (isFresh) {
     await removeAllRecords(tx);
     await forgetReports(tx);
-    if (page.more) await deferIndexes(tx);
   }
   const team = { organisation, members: changes.members, isWhole: isFresh };
   const teamChanged = await updateTeam(tx, team);

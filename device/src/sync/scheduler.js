@@ -1,14 +1,14 @@
 // When to push, pull and upload. Pushes and pulls take turns in one loop; images have their own.
 import { isHistoryLost } from '../api/errors.js';
-import { countUnsent } from '../records/outboxReview.js';
 import { clockOffset } from '../store/actionTime.js';
 import { getMeta } from '../store/meta.js';
 import { MAX_ATTEMPTS, requeueFailed } from '../store/outbox.js';
+import { resendEverything } from '../store/resend.js';
+import { countUnsent } from '../store/unsent.js';
 import { createChangeListener } from './changeListener.js';
 import { createLoop } from './loop.js';
 import { createPull } from './pull.js';
 import { createPush } from './push.js';
-import { resendEverything } from './recovery.js';
 import { createRetriedStep } from './retriedStep.js';
 import { createUploads } from './uploads.js';
 

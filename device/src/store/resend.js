@@ -1,6 +1,6 @@
-import { setMeta } from '../store/meta.js';
-import { list, LIST } from '../store/sql.js';
-import { forgetVersionsHeard } from '../store/versions.js';
+import { setMeta } from './meta.js';
+import { list, LIST } from './sql.js';
+import { forgetVersionsHeard } from './versions.js';
 
 /**
  * The server was restored from a backup: everything that this phone sent goes again, in order. The

@@ -1,18 +1,15 @@
 // Writing people, events and their history, with the columns that lists and checks read.
 import {
   captorOf,
-  HISTORY_TABLES,
   isOpen,
   searchableDigits,
   searchableWords,
   VERSIONED_TABLES,
 } from '@lead-capture/core';
-import { noteLeftovers } from './leftovers.js';
+import { noteOrphans } from './orphans.js';
 import { lookalikeColumns } from './lookalikes.js';
 import { searchableTags } from './peopleFilters.js';
-import { insertRows, list, LIST } from './sql.js';
-
-export { HISTORY_TABLES, VERSIONED_TABLES };
+import { docsOf, insertRows, list, LIST } from './sql.js';
 
 function personRow({ doc: person, confirmed }) {
   return {
@@ -46,6 +43,15 @@ export function saveVersions(tx, table, versions) {
   const toRow = table === 'people' ? personRow : eventRow;
   return insertRows(tx, `INSERT OR REPLACE INTO ${table}`, versions, toRow);
 }
+
+/** The person or event as the user sees it, unless it is deleted or not here. */
+export async function liveRecord(tx, table, id) {
+  const [record] = docsOf(await tx.all(`SELECT doc FROM ${table} WHERE id = ?`, [id ?? null]));
+  return record?.deleted_at ? undefined : record;
+}
+
+export const liveEvents = async (tx) =>
+  docsOf(await tx.all('SELECT doc FROM events')).filter(({ deleted_at }) => !deleted_at);
 
 export const saveConfirmed = (tx, table, records) =>
   saveVersions(
@@ -100,12 +106,12 @@ export async function removeRecords(tx, ids) {
   await tx.run(`DELETE FROM images WHERE state IN ('sent', 'cached') AND holder_id IN ${LIST}`, [
     list(ids),
   ]);
-  await noteLeftovers(tx);
+  await noteOrphans(tx);
 }
 
 export async function removeAllRecords(tx) {
   await tx.exec(
     'DELETE FROM people; DELETE FROM events; DELETE FROM history; DELETE FROM merged_records',
   );
-  await noteLeftovers(tx);
+  await noteOrphans(tx);
 }

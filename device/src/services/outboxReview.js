@@ -2,12 +2,11 @@
 import { brokenRule, subjectsOf } from '@lead-capture/core';
 import { takeActionTime } from '../store/actionTime.js';
 import { noteDiscarded } from '../store/discarded.js';
-import { AWAITS_RECORD } from '../store/images.js';
 import {
   addItem,
   createdIds,
   getItems,
-  outline,
+  listItemHeads,
   PROBLEMS,
   removeItems,
   sendable,
@@ -15,25 +14,22 @@ import {
 } from '../store/outbox.js';
 import { rebase } from '../store/overlay.js';
 import { idsOf } from '../store/sql.js';
+import {
+  discardImage,
+  discardImagesOf,
+  requeueInPlace,
+  retryImage,
+  unsentImages,
+} from '../store/unsent.js';
 import { correctedPayload, formOf } from './correctItem.js';
 
 const MOST_WAITING_SHOWN = 100;
-
-/** A card that waits for its own record is part of that one pending capture. */
-export async function countUnsent(tx) {
-  const [counts] = await tx.all(`SELECT
-    (SELECT count(*) FROM outbox WHERE state = 'queued')
-      + (SELECT count(*) FROM images WHERE state = 'queued' AND NOT ${AWAITS_RECORD}) AS pending,
-    (SELECT count(*) FROM outbox WHERE state IN ${PROBLEMS})
-      + (SELECT count(*) FROM images WHERE state IN ${PROBLEMS}) AS failed`);
-  return counts;
-}
 
 /** The later items that have no meaning without `item`, which creates their record. */
 async function dependentsOf(tx, item) {
   const id = (await createdIds(tx, PROBLEMS)).get(item.id);
   if (!id) return [];
-  const later = (await outline(tx, UNSENT)).filter(
+  const later = (await listItemHeads(tx, UNSENT)).filter(
     ({ position, subjects }) => position > item.position && subjects.includes(id),
   );
   return (await getItems(tx, idsOf(later))).filter((other) => subjectsOf(other)[0] === id);
@@ -42,15 +38,12 @@ async function dependentsOf(tx, item) {
 async function listUnsent(tx, mostWaiting) {
   const { ready, held } = await sendable(tx);
   const problems = [];
-  for (const item of await getItems(tx, idsOf(await outline(tx, PROBLEMS)))) {
+  for (const item of await getItems(tx, idsOf(await listItemHeads(tx, PROBLEMS)))) {
     const dependents = (await dependentsOf(tx, item)).length;
     problems.push({ ...item, dependents, form: await formOf(tx, item) });
   }
   const waiting = await getItems(tx, idsOf([...held, ...ready]).slice(0, mostWaiting));
-  const images = await tx.all(
-    `SELECT id, 'images' AS "table", 'insert' AS op, person_id, label, state, attempts, last_error, created_at
-     FROM images WHERE state IN ${UNSENT} AND NOT ${AWAITS_RECORD} ORDER BY position`,
-  );
+  const images = await unsentImages(tx);
   const heldIds = new Set(idsOf(held));
   return {
     problems: [...problems, ...images.filter(({ state }) => state !== 'queued')],
@@ -70,10 +63,7 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
     const keepsItsPlace =
       item.state === 'failed' || (item.op === 'insert' && item.table !== 'follow_ups');
     if (keepsItsPlace) {
-      await tx.run(
-        "UPDATE outbox SET id = ?, payload = ?, applied_at = ?, state = 'queued', attempts = 0 WHERE id = ?",
-        [revised.id, JSON.stringify(revised.payload), revised.applied_at, item.id],
-      );
+      await requeueInPlace(tx, item.id, revised);
     } else {
       const dependents = await dependentsOf(tx, item);
       await removeItems(tx, idsOf([item, ...dependents]));
@@ -99,23 +89,19 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
   }
 
   async function retryIn(tx, id) {
-    await tx.run(
-      `UPDATE images SET state = 'queued', attempts = 0 WHERE id = ? AND state IN ${PROBLEMS}`,
-      [id],
-    );
+    await retryImage(tx, id);
     const [item] = await getItems(tx, [id]);
     if (item && PROBLEMS.includes(item.state)) await requeue(tx, item, item);
   }
 
   async function discardIn(tx, id) {
-    await tx.run(`DELETE FROM images WHERE id = ? AND state IN ${PROBLEMS}`, [id]);
+    await discardImage(tx, id);
     const [item] = await getItems(tx, [id]);
     if (!item || !PROBLEMS.includes(item.state)) return;
     const items = [item, ...(await dependentsOf(tx, item))];
     await removeItems(tx, idsOf(items));
     if (item.state === 'failed') await noteDiscarded(tx, item);
-    if (item.op === 'insert')
-      await tx.run('DELETE FROM images WHERE person_id = ?', [item.payload.id]);
+    if (item.op === 'insert') await discardImagesOf(tx, item.payload.id);
     await rebase(tx, { released: items.flatMap(({ subjects }) => subjects) }, newId);
   }
 

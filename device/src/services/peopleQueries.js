@@ -2,6 +2,7 @@ import { byCapture, KINDS, localDay } from '@lead-capture/core';
 import { listDeleted } from '../store/deleted.js';
 import { mergedRecord, mergeNews } from '../store/merges.js';
 import { getTeam } from '../store/meta.js';
+import { getPerson } from '../store/people.js';
 import {
   countNextUp,
   countPeople,
@@ -9,20 +10,10 @@ import {
   listPeople,
   listTags,
   readPage,
-  SHOWN,
-  shownPeople,
 } from '../store/peopleList.js';
 import { countLeavingSight } from '../store/sight.js';
 import { historyOf, linkedLeadsOf, timelineOf } from '../store/timeline.js';
 import { candidatesFor, withAdvice } from './candidates.js';
-
-/** The live record, following its merges. Null when it is not here. */
-export async function getPerson(tx, id) {
-  const [person] = shownPeople(await tx.all(`SELECT ${SHOWN} FROM people WHERE id = ?`, [id]));
-  const keptId = person ? person.merged_into : (await mergedRecord(tx, id))?.kept_id;
-  if (keptId) return getPerson(tx, keptId);
-  return person && !person.deleted_at ? person : null;
-}
 
 async function previewMerge(tx, id, otherId) {
   const [person, record] = [await getPerson(tx, id), await getPerson(tx, otherId)];

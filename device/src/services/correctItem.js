@@ -1,7 +1,7 @@
 // Editing a refused outbox item in the form that made it.
 import { sameValue, subjectsOf } from '@lead-capture/core';
 import { getTeam } from '../store/meta.js';
-import { docsOf } from '../store/sql.js';
+import { liveRecord } from '../store/syncedRows.js';
 import { timeOn } from './followUpActions.js';
 import { editableValues, updatePayload } from './payloads.js';
 
@@ -11,10 +11,8 @@ export async function formOf(tx, item) {
   if (item.op === 'insert' && item.table !== 'follow_ups')
     return { before: null, values: item.payload };
   const table = item.table === 'events' ? 'events' : 'people';
-  const [before] = docsOf(
-    await tx.all(`SELECT doc FROM ${table} WHERE id = ?`, [subjectsOf(item)[0]]),
-  );
-  if (!before || before.deleted_at) return null;
+  const before = await liveRecord(tx, table, subjectsOf(item)[0]);
+  if (!before) return null;
   return {
     before,
     values: item.op === 'insert' ? item.payload : { ...before, ...item.payload.changes },

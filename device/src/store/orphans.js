@@ -1,5 +1,7 @@
-// What must go when a record leaves the phone.
+// Cards and sent items whose record has left the phone, and which must go too.
 import { getMeta, setMeta } from './meta.js';
+
+const MAY_HAVE_ORPHANS = 'hasLeftovers';
 
 const IMAGES_OF_ABSENT = `DELETE FROM images WHERE state IN ('sent', 'cached')
   AND NOT EXISTS (SELECT 1 FROM people WHERE id = holder_id)`;
@@ -16,15 +18,15 @@ const IS_OF_ABSENT = `state = 'settled' AND table_name <> 'events'
 // These stay too, or a restore would bring a deleted record back. They hold only its id.
 const IS_DELETION_OR_UNDO = "(table_name = 'people' AND op IN ('delete', 'restore'))";
 
-export const noteLeftovers = (tx) => setMeta(tx, 'hasLeftovers', true);
+export const noteOrphans = (tx) => setMeta(tx, MAY_HAVE_ORPHANS, true);
 
 /** Only for the end of a pull. Before that, a record that is absent may not have arrived yet. */
-export async function sweepLeftovers(tx) {
-  if (!(await getMeta(tx, 'hasLeftovers'))) return;
+export async function removeOrphans(tx) {
+  if (!(await getMeta(tx, MAY_HAVE_ORPHANS))) return;
   await tx.run(IMAGES_OF_ABSENT);
   await tx.run(`DELETE FROM outbox WHERE NOT ${IS_DELETION_OR_UNDO} AND ${IS_OF_ABSENT}`);
   await tx.run(
     `UPDATE outbox SET label = 'A deleted record' WHERE ${IS_DELETION_OR_UNDO} AND ${IS_OF_ABSENT}`,
   );
-  await setMeta(tx, 'hasLeftovers', false);
+  await setMeta(tx, MAY_HAVE_ORPHANS, false);
 }

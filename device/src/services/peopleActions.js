@@ -1,14 +1,14 @@
 import { dealCurrency, fullName, IDENTITY_FIELDS, namesDiffer } from '@lead-capture/core';
 import { holdDeleted } from '../store/deleted.js';
 import { takeActionTime } from '../store/actionTime.js';
+import { removeDraft } from '../store/drafts.js';
 import { addImage } from '../store/images.js';
 import { markNewsRead, releasePictures } from '../store/merges.js';
 import { getTeam } from '../store/meta.js';
-import { docsOf } from '../store/sql.js';
-import { removeDraft } from './drafts.js';
+import { getPerson } from '../store/people.js';
+import { liveRecord } from '../store/syncedRows.js';
 import { followUpActions } from './followUpActions.js';
 import { editableValues, updatePayload, withoutBlanks } from './payloads.js';
-import { getPerson } from './peopleQueries.js';
 import { perform } from './perform.js';
 
 const CARD_FIELDS = [...IDENTITY_FIELDS, 'other_emails', 'other_phones', 'source'];
@@ -17,14 +17,7 @@ const CARD_FIELDS = [...IDENTITY_FIELDS, 'other_emails', 'other_phones', 'source
 async function shownCurrency(tx, lead) {
   if (lead.deal_value_cents == null) return null;
   const { organisation } = await getTeam(tx);
-  const events = docsOf(
-    await tx.all('SELECT doc FROM events WHERE id = ?', [lead.event_id ?? null]),
-  );
-  return dealCurrency(
-    lead,
-    events.find(({ deleted_at }) => !deleted_at),
-    organisation,
-  );
+  return dealCurrency(lead, await liveRecord(tx, 'events', lead.event_id), organisation);
 }
 
 /** Among the records that the Duplicate sheet showed, this person's own of the other kind. */

@@ -1,8 +1,8 @@
 import { localDay, originOf, readFollowUp } from '@lead-capture/core';
 import { takeActionTime } from '../store/actionTime.js';
 import { captureMergedInto } from '../store/mergedCaptures.js';
+import { getPerson } from '../store/people.js';
 import { withoutBlanks } from './payloads.js';
-import { getPerson } from './peopleQueries.js';
 import { perform } from './perform.js';
 
 const CORRECTABLE = ['type', 'outcome', 'done_on', 'next_date'];

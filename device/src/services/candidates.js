@@ -13,7 +13,7 @@ import {
 } from '@lead-capture/core';
 import { findLookalikes } from '../store/lookalikes.js';
 import { getTeam } from '../store/meta.js';
-import { docsOf } from '../store/sql.js';
+import { liveRecord } from '../store/syncedRows.js';
 import { historyOf, linkedLeadsOf } from '../store/timeline.js';
 import { editableValues } from './payloads.js';
 
@@ -47,10 +47,8 @@ function onePerCustomer(person, found) {
 
 /** What the team knows of a customer who is back: `{contact, updates, lastLead, lastNote}`. */
 async function pastOf(tx, record, person, country) {
-  const rows = await tx.all("SELECT doc FROM people WHERE id = ? AND +kind = 'contact'", [
-    record.contact_id ?? record.id,
-  ]);
-  const [contact] = docsOf(rows);
+  const linked = await liveRecord(tx, 'people', record.contact_id ?? record.id);
+  const contact = linked?.kind === 'contact' ? linked : undefined;
   const [lastLead] = contact ? await linkedLeadsOf(tx, contact) : [record];
   const followUp = (await historyOf(tx, contact ?? record)).find(({ isFollowUp }) => isFollowUp);
   return {

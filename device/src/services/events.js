@@ -1,4 +1,4 @@
-import { docsOf } from '../store/sql.js';
+import { liveEvents } from '../store/syncedRows.js';
 import { editableValues, updatePayload } from './payloads.js';
 import { perform } from './perform.js';
 
@@ -9,12 +9,7 @@ export function events(parts) {
   const act = (op, payload) => commit((tx) => perform(tx, parts, { table: 'events', op, payload }));
 
   return {
-    async list() {
-      const rows = await store.read((tx) => tx.all('SELECT doc FROM events'));
-      return docsOf(rows)
-        .filter(({ deleted_at }) => !deleted_at)
-        .sort(latestFirst);
-    },
+    list: async () => (await store.read(liveEvents)).sort(latestFirst),
 
     create: (values, { id = newId() } = {}) =>
       act('insert', { ...editableValues('events', values), id }),
