@@ -24,7 +24,7 @@ export async function expireImages(tx, now) {
 const expireSettled = (tx, now) =>
   tx.run(
     `DELETE FROM outbox WHERE state = 'settled'
-       AND (created_at < ? OR position <= (SELECT max(position) FROM outbox) - ${SETTLED_ITEMS_KEPT})`,
+       AND (coalesce(applied_at, created_at) < ? OR position <= (SELECT max(position) FROM outbox) - ${SETTLED_ITEMS_KEPT})`,
     [oldestKept(now)],
   );
 
