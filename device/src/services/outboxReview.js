@@ -77,12 +77,12 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
     return (await rebase(tx, { released: item.subjects }, newId)).get(revised.id);
   }
 
-  async function reviseIn(tx, id, values) {
+  async function reviseIn(tx, id, values, shown) {
     const [item] = await getItems(tx, [id]);
     const form = item && (await formOf(tx, item));
     if (!form) throw brokenRule('not_editable', 'This change can no longer be edited.');
     const now = await takeActionTime(tx, clock);
-    const payload = await correctedPayload(tx, item, { form, values, now });
+    const payload = await correctedPayload(tx, item, { form: shown ?? form, values, now });
     // A new id, because what was sent under the old one must stay what it was.
     const refusal = await requeue(tx, item, { ...item, id: newId(), payload, applied_at: null });
     if (refusal) throw refusal;
@@ -118,8 +118,8 @@ export function outboxReview({ store, commit, clock, newId, sync }) {
       await sync.now();
     },
 
-    /** Replaces a refused item with corrected form `values`. */
-    revise: (id, values) => commit((tx) => reviseIn(tx, id, values)),
+    /** Replaces a refused item with corrected `values`. `shown` is its `form` as the user opened it. */
+    revise: (id, values, shown) => commit((tx) => reviseIn(tx, id, values, shown)),
 
     discard: (id) => commit((tx) => discardIn(tx, id)),
   };

@@ -62,6 +62,15 @@ test('Edit of an item that was refused whole keeps what a colleague wrote meanwh
   assert.deepEqual(await earlierNotes(stored), ['No budget']);
 });
 
+test('Save in the form of a refused item leaves what arrived while it was open', async (t) => {
+  const { mona, sam, id, problem } = await meetLostLead(t, 'sam', { status: 'qualified' });
+  await mona.edit(id, { notes: 'Budget found' });
+  await sync(mona, sam);
+  await sam.outbox.revise(problem.id, { ...problem.form.values, status: 'lost' }, problem.form);
+  await sync(sam);
+  assert.equal((await sam.people.get(id)).notes, 'Budget found');
+});
+
 for (const [name, resend] of Object.entries({
   Retry: (phone, { id }) => phone.outbox.retry(id),
   Edit: (phone, { id, form }) => phone.outbox.revise(id, form.values),

@@ -24,7 +24,7 @@ export async function revise({ id, table, payload, form }, scene) {
       Object.assign(changes, { status: before.status, deal_value_cents: before.deal_value_cents });
     }
   }
-  await device.outbox.revise(id, { ...values, ...changes });
+  await device.outbox.revise(id, { ...values, ...changes }, form);
   ledger.saved(changes);
 }
 

@@ -56,7 +56,7 @@ function CorrectEvent({ item }) {
     <EventForm
       title="Correct event"
       initial={item.form.values}
-      onSave={(values) => device.outbox.revise(item.id, values)}
+      onSave={(values) => device.outbox.revise(item.id, values, item.form)}
     />
   );
 }
