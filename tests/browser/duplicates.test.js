@@ -13,7 +13,17 @@ import {
   startCapture,
   waitForDetail,
 } from './pages/capture.js';
-import { button, gone, openPerson, openTab, otherPhone, row, sheet, text } from './pages/people.js';
+import {
+  button,
+  gone,
+  openPerson,
+  openTab,
+  otherPhone,
+  row,
+  sheet,
+  text,
+  toast,
+} from './pages/people.js';
 
 const EMAIL = 'noor@brightkeel.example';
 const NOOR = {
@@ -23,8 +33,21 @@ const NOOR = {
 };
 const app = useApp();
 
-const firstChoice = (duplicates) =>
-  duplicates.getByRole('button', { name: /^(Merge into existing|Save anyway)$/ }).first();
+/** Its name may go on to say what it will do. */
+const answer = (duplicates, name) => duplicates.getByRole('button', { name });
+
+/** The answer that is put forward is the one with white text. */
+async function putForward(duplicates) {
+  const labels = ['Merge into existing', 'Save anyway'];
+  const inkOf = (label) =>
+    answer(duplicates, label)
+      .getByText(label)
+      .evaluate((node) => getComputedStyle(node).color);
+  const inks = await Promise.all(labels.map(inkOf));
+  return labels[inks.indexOf('rgb(255, 255, 255)')];
+}
+
+const leftEdgeOf = async (duplicates, label) => (await answer(duplicates, label).boundingBox()).x;
 
 describe('duplicates', { skip: chromiumSkip }, () => {
   async function setUp(t) {
@@ -70,19 +93,68 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     await office.waitForLeads(0);
   });
 
-  test('Save anyway links a lead to the contact, and is not flagged', async (t) => {
+  test('a customer who is back gets a new lead, and their contact the new title', async (t) => {
     const { organiser, office } = await setUp(t);
-    const contact = await office.addContact('Noor Halvorsen', { email: EMAIL });
+    const fair = await office.addEvent('Spring Fair');
+    const values = { email: EMAIL, job_title: 'Buyer', event_id: fair.id };
+    const last = await office.addLead('Noor Halvorsen', values);
+    await office.people.logFollowUp(last.id, { type: 'call', outcome: 'Ordered two pumps' });
+    const { contact_id } = await office.people.convert(last.id, { deal_value_cents: 50000 });
     await office.settle();
     const page = await openWith(t, organiser, 'Noor Halvorsen', 'Contacts');
     await startCapture(page, 'Manual entry');
-    await fillForm(page, NOOR);
+    await fillForm(page, { ...NOOR, 'Job title': 'Director' });
     const duplicates = await saveDuplicate(page);
-    await duplicates.getByText('with the lead linked to the contact').waitFor();
-    await button(duplicates, 'Save anyway').click();
+    assert.match(
+      await duplicates.innerText(),
+      /You know Noor.*Spring Fair · Won, €500.*Ordered two pumps.*New lead linked to Noor/s,
+    );
+    assert.equal(await putForward(duplicates), 'Save anyway');
+    await duplicates.getByRole('checkbox', { name: /^Update the contact/ }).click();
+    await assertAccessible(page);
+    await answer(duplicates, 'Save anyway').click();
 
-    const [lead] = await office.waitForLeads(1);
-    assert.deepEqual([lead.contact_id, lead.possible_duplicate], [contact.id, false]);
+    const [lead] = await office.waitForLeads(1, ({ status }) => status === 'new');
+    assert.deepEqual([lead.contact_id, lead.possible_duplicate], [contact_id, false]);
+    await office.assertStored(contact_id, { job_title: 'Director' });
+  });
+
+  test('a merge takes the values that are picked, and its toast undoes it', async (t) => {
+    const { organiser, office } = await setUp(t);
+    const saved = { email: EMAIL, job_title: 'Buyer', interest: 'cold', phone: '020 7946 0111' };
+    const older = await office.addLead('Noor Halvorsen', saved);
+    await office.settle();
+    const page = await openWith(t, organiser, 'Noor Halvorsen');
+    await startCapture(page, 'Manual entry');
+    await fillForm(page, { ...NOOR, 'Job title': 'Director', Phone: '07400 123456' });
+    await page.getByRole('radio', { name: 'Hot' }).click();
+    const duplicates = await saveDuplicate(page);
+    await assertAccessible(page);
+    const hot = duplicates.getByRole('radio', { name: 'Interest: Hot' });
+    const [cell, below] = [
+      await hot.boundingBox(),
+      await answer(duplicates, 'Save anyway').boundingBox(),
+    ];
+    assert.ok(cell.y + cell.height <= below.y, 'the last difference shows without scrolling');
+    await hot.click();
+    await button(duplicates, 'Merge into existing').click();
+
+    await button(toast(page, 'Merged into Noor Halvorsen'), 'Undo').click();
+    await toast(page, 'Merge undone').waitFor();
+    await office.waitForLeads(2);
+    await office.assertStored(older.id, { ...saved, other_phones: [] });
+
+    await button(page, 'Merge with…').click();
+    await sheet(page, 'Merge with')
+      .getByRole('button', { name: /Noor Halvorsen/ })
+      .click();
+    const preview = sheet(page, 'Merge these records?');
+    await preview.getByRole('radio', { name: 'Interest: Hot' }).click();
+    await button(preview, 'Merge records').click();
+    await office.assertStored(older.id, { interest: 'hot', job_title: 'Buyer' });
+    await text(page, '07400 123456').waitFor();
+    await button(page, 'Undo merge').click();
+    await office.waitForLeads(2);
   });
 
   test('Merge is not put forward for a switchboard, nor allowed to reopen for staff', async (t) => {
@@ -101,15 +173,17 @@ describe('duplicates', { skip: chromiumSkip }, () => {
 
     await pick('Same phone');
     await duplicates.getByText('may be a switchboard').waitFor();
-    assert.equal(await firstChoice(duplicates).innerText(), 'Save anyway');
+    assert.equal(await putForward(duplicates), 'Save anyway');
+    const place = await leftEdgeOf(duplicates, 'Save anyway');
 
     await pick('Same e-mail');
     await duplicates.getByText('needs a manager').waitFor();
     assert.equal(await button(duplicates, 'Merge into existing').isDisabled(), true);
 
     await pick('Similar name and company');
-    assert.equal(await firstChoice(duplicates).innerText(), 'Merge into existing');
-    await firstChoice(duplicates).click();
+    assert.equal(await putForward(duplicates), 'Merge into existing');
+    assert.equal(await leftEdgeOf(duplicates, 'Save anyway'), place);
+    await button(duplicates, 'Merge into existing').click();
     await office.assertStored(similar.id, { phone_norm: '+442079460000' });
   });
 
@@ -150,7 +224,7 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     const staffPage = await app.open(t, tess);
     await openPerson(staffPage, 'Noor H');
     await staffPage.getByText('A colleague already has this person').waitFor();
-    assert.equal(await staffPage.getByRole('button', { name: /Merge|duplicate/ }).count(), 0);
+    assert.equal(await staffPage.getByRole('button', { name: /^Merge$|duplicate/ }).count(), 0);
     assert.equal(await staffPage.getByText('Halvorsen').count(), 0);
 
     const page = await app.open(t, organiser);
@@ -174,6 +248,12 @@ describe('duplicates', { skip: chromiumSkip }, () => {
     await button(preview, 'Merge records').click();
     await page.getByRole('heading', { name: 'Noor Halvorsen' }).waitFor();
     await office.assertStored(older.id, { job_title: 'Buyer' });
+
+    await text(staffPage, 'This record was merged').waitFor();
+    await button(staffPage, 'Go back').click();
+    await staffPage.getByText(/^Noor H was merged into a colleague’s record/).waitFor();
+    await button(staffPage, 'Got it').click();
+    await gone(button(staffPage, 'Got it'));
   });
 
   test('a customer whom a colleague meets again is kept as both contact and lead', async (t) => {

@@ -153,8 +153,8 @@ describe('Lead Detail', { skip: chromiumSkip }, () => {
 
     await phone.settle();
     await phone.people.merge(older.id, newer.id);
-    await text(page, 'This record is no longer here').waitFor();
-    await button(page, 'Go back').click();
+    await page.getByRole('heading', { name: 'Suvi Tarn' }).waitFor();
+    await button(page, 'Back').click();
     await phone.people.update(older, { notes: 'Call after Easter' });
     await phone.people.update(older, { notes: 'Prefers e-mail', company: 'Tarn Oy' });
     await row(page, 'Suvi Tarn').getByText('Tarn Oy').waitFor();
@@ -168,7 +168,8 @@ describe('Lead Detail', { skip: chromiumSkip }, () => {
     await text(page, 'Merged with the lead Suvi T.').waitFor();
     const shown = await screen(page).innerText();
     assert.match(shown, /Earlier notes\nCall after Easter/);
-    assert.match(shown, /Notes: Budget signed for May\nInterest: Cold/);
+    assert.match(shown, /Earlier notes\nWants a demo\s+Budget signed for May/);
+    assert.match(shown, /Interest: Cold/);
     assert.match(shown, /Meeting\nMet at the stand/);
     await assertAccessible(page);
 

@@ -33,3 +33,5 @@ export const formatUnfinished = ({ drafts, unsent }) =>
   [drafts && formatCount(drafts, 'draft'), unsent && formatCount(unsent, 'unsent change')]
     .filter(Boolean)
     .join(' and ');
+
+export const joined = (parts) => parts.filter(Boolean).join(' · ');

@@ -10,7 +10,7 @@ const UPRIGHT_PHONE = { width: 1440, height: 1920 };
 
 export const field = (page, name) => screen(page).getByRole('textbox', { name, exact: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-export const duplicateSheet = (page) => sheet(page, /^Possible duplicate/);
+export const duplicateSheet = (page) => sheet(page, /^(Possible duplicate|You know)/);
 
 /** Runs in a page. The fake camera shows one file until it is closed, so a canvas takes over. */
 async function showToOpenCamera(base64) {

@@ -15,12 +15,13 @@ const buttonLooks = ({ colors, tones }) => ({
   dangerQuiet: { fill: tones.danger.tint, ink: 'danger' },
 });
 
-export function Button({ label, variant = 'primary', icon, busy, compact, style, ...props }) {
+/** `hint` is a second line that says what the button will do. */
+export function Button({ label, hint, variant = 'primary', icon, busy, compact, style, ...props }) {
   const { fill, ink } = buttonLooks(useTheme())[variant];
   const spinnerColor = useInk(ink);
   return (
     <Touchable
-      label={label}
+      label={hint ? `${label}. ${hint}` : label}
       busy={busy}
       style={[styles.button, !compact && styles.roomy, { backgroundColor: fill }, style]}
       {...props}
@@ -35,6 +36,11 @@ export function Button({ label, variant = 'primary', icon, busy, compact, style,
         style={styles.label}
       >
         {label}
+        {hint ? (
+          <Text variant="caption" color={ink} maxFontSizeMultiplier={MOST_BAR_SCALE}>
+            {`\n${hint}`}
+          </Text>
+        ) : null}
       </Text>
     </Touchable>
   );

@@ -9,10 +9,10 @@ export function Icon({ name, size = 20, color = 'muted', style }) {
   );
 }
 
-export const RadioMark = ({ checked }) => (
+export const RadioMark = ({ checked, size = 22 }) => (
   <Icon
     name={checked ? 'radiobox-marked' : 'radiobox-blank'}
-    size={22}
+    size={size}
     color={checked ? 'brand' : 'outline'}
   />
 );

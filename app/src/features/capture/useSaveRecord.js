@@ -5,6 +5,7 @@ import { showToast } from '../../design-system';
 import { useDevice } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { successFeedback } from '../../native/haptics';
+import { announceMerge } from '../duplicates';
 import { saveCapture } from './saveCapture';
 
 function needsCheck({ before, outboxItem }, values) {
@@ -13,7 +14,7 @@ function needsCheck({ before, outboxItem }, values) {
   return !before || changesIdentity(before, { ...before, ...values });
 }
 
-async function write(device, draft, values, { distinctFrom, mergeInto }) {
+async function write(device, draft, values, answer) {
   const { id, before, outboxItem } = draft;
   if (outboxItem) {
     const corrected = { ...outboxItem.form.values, ...values };
@@ -21,10 +22,10 @@ async function write(device, draft, values, { distinctFrom, mergeInto }) {
     return corrected;
   }
   if (before) {
-    const options = { distinctFrom, mergeWith: mergeInto?.id, draftId: id };
+    const options = { ...answer, mergeWith: answer.mergeInto?.id, draftId: id };
     return device.people.update(before, values, options);
   }
-  return saveCapture(device, draft, values, { distinctFrom, mergeInto });
+  return saveCapture(device, draft, values, answer);
 }
 
 /**
@@ -35,11 +36,13 @@ export function useSaveRecord(draft, form, keptDraft) {
   const device = useDevice();
   const [held, setHeld] = useState(null);
 
-  async function commit({ values, onSaved }, choice) {
-    const record = await keptDraft.finish(() => write(device, draft, values, choice));
+  async function commit({ values, onSaved }, answer) {
+    const record = await keptDraft.finish(() => write(device, draft, values, answer));
     Keyboard.dismiss();
     successFeedback();
-    showToast(choice.isMerge ? `Merged into ${fullName(record)}` : `${fullName(record)} saved`);
+    const ownId = draft.before?.id ?? draft.id;
+    if (answer.mergeInto) await announceMerge(device, record, [ownId, answer.mergeInto.id]);
+    else showToast(`${fullName(record)} saved`);
     onSaved(record);
   }
 
@@ -57,22 +60,20 @@ export function useSaveRecord(draft, form, keptDraft) {
     { form },
   );
   const choose = useAction(
-    async (choice) => {
+    async (answer) => {
       if (keptDraft.isFinished()) return;
       setHeld(null);
-      await commit(held, choice);
+      await commit(held, answer);
     },
     { form },
   );
 
-  const candidates = held?.candidates ?? [];
   return {
     save: save.run,
     busy: save.busy || choose.busy,
     sheet: {
-      candidates,
-      onMerge: ({ record, linksOnly }) => choose.run({ mergeInto: record, isMerge: !linksOnly }),
-      onSaveAnyway: () => choose.run({ distinctFrom: candidates.map(({ record }) => record.id) }),
+      candidates: held?.candidates ?? [],
+      onAnswer: choose.run,
       onCancel: () => setHeld(null),
     },
   };

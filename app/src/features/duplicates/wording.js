@@ -1,7 +1,8 @@
 // The words for core's duplicate reasons and merge advice.
 import { fullName, namesDiffer, sameValue } from '@lead-capture/core';
 import { fieldText } from '../../utils/fieldText';
-import { FIELD_LABELS } from '../../utils/labels';
+import { formatDay, formatMoney } from '../../utils/format';
+import { capitalised, FIELD_LABELS } from '../../utils/labels';
 
 export const REASONS = {
   email: 'Same e-mail',
@@ -20,7 +21,7 @@ const CAUTIONS = {
   two_wins: () => 'Both leads are won. After a merge, only one value counts in reports.',
   leaves_pipeline: () => 'The contact is kept, so the lead will leave the pipeline.',
   stays_lead: () => 'The lead is kept, so this person will not be in Contacts.',
-  leaves_event: (id, names) => `The newer lead will no longer count for ${names.event(id)}.`,
+  leaves_event: (id, names) => `${names.event(id)} will count one lead fewer.`,
   leaves_colleague: (id, names) => `The newer record will leave ${names.member(id)}’s list.`,
 };
 
@@ -34,31 +35,75 @@ export const mergeLabel = ({ linksOnly }, label) => (linksOnly ? 'Link to contac
 export const isLeadAndContact = ({ kept, other }) =>
   kept.kind !== other.kind && !namesDiffer(kept, other);
 
-/** Save anyway links a lead and a contact that are one person, unless the lead has its contact. */
-export function linkNoteOf(candidates) {
-  const pair = candidates.find(isLeadAndContact);
-  if (!pair || pair.kept.contact_id || pair.other.contact_id) return null;
-  return 'Save anyway keeps both, with the lead linked to the contact.';
+export const standingOf = ({ kind, status }) => capitalised(status ? `${status} ${kind}` : kind);
+
+const NAME_FIELDS = ['first_name', 'last_name'];
+
+function textOf(name, record, names) {
+  const value = record[name];
+  if (name === 'notes') return value.replace(/\s*\n\s*/g, ' · ');
+  return fieldText(name, value, { ...names, currency: record.deal_currency });
 }
 
 const rowsOf = (values, isShown, names) =>
   Object.keys(FIELD_LABELS)
     .filter((name) => values[name] != null && isShown(name))
-    .map((name) => ({
-      label: FIELD_LABELS[name],
-      value: fieldText(name, values[name], { ...names, currency: values.deal_currency }),
-    }));
+    .map((name) => ({ label: FIELD_LABELS[name], value: textOf(name, values, names) }));
 
-/** A merge as a `summary`, the values that the kept record `gains`, and those `displaced`. */
-export function describeMerge({ kept, plan, linksOnly }, names) {
-  if (linksOnly) {
-    const summary =
-      'A won lead stays in reports, so it is linked to the contact and both are kept.';
-    return { summary, gains: [], displaced: [] };
-  }
+/** The `choices` between two values, what the kept record `gains`, and what is `displaced`. */
+export function describeMerge({ kept, other, plan }, names) {
+  const { record, displaced, conflicts } = plan;
+  const choices = conflicts
+    .filter((name) => !NAME_FIELDS.includes(name))
+    .map((name) => ({
+      fields: [name],
+      label: FIELD_LABELS[name],
+      values: [kept, other].map((one) => textOf(name, one, names)),
+    }));
+  const offersName = NAME_FIELDS.some((name) => conflicts.includes(name));
+  if (offersName)
+    choices.unshift({ fields: NAME_FIELDS, label: 'Name', values: [kept, other].map(fullName) });
+  const isSettled = (name) => !conflicts.includes(name);
   return {
-    summary: `The older ${kept.kind}, ${fullName(kept)}, is kept. Follow-ups and cards move to it.`,
-    gains: rowsOf(plan.record, (name) => !sameValue(kept[name], plan.record[name]), names),
-    displaced: rowsOf(plan.displaced, () => true, names),
+    choices,
+    gains: rowsOf(record, (name) => isSettled(name) && !sameValue(kept[name], record[name]), names),
+    displaced: rowsOf(displaced, isSettled, names),
   };
+}
+
+/** A lead's fair and how it stands, such as "Spring Fair · Won, £500.00". */
+export function outcomeOf(lead, names) {
+  const where = lead.event_id ? names.event(lead.event_id) : formatDay(lead.created_at);
+  const value = lead.status === 'won' && formatMoney(lead.deal_value_cents, lead.deal_currency);
+  return `${where} · ${capitalised(lead.status)}${value ? `, ${value}` : ''}`;
+}
+
+/** The tick that a returning customer's sheet offers, or null when there is nothing to do. */
+export function contactTickOf({ past, record }) {
+  if (!past) return null;
+  if (!past.contact) {
+    // Its contact is a colleague's.
+    if (record.contact_id) return null;
+    return { title: 'Keep as a contact', subtitle: 'Both leads are linked to it' };
+  }
+  const labels = Object.keys(past.updates)
+    .filter((name) => !name.startsWith('other_') || !(name.slice(6, -1) in past.updates))
+    .map((name) => FIELD_LABELS[name]);
+  if (labels.length === 0) return null;
+  return { title: 'Update the contact from this card', subtitle: labels.join(', ') };
+}
+
+/** What Save anyway does besides saving, for its button. */
+export function saveHintOf(candidate, isTicked) {
+  const { past, record, kept, other } = candidate;
+  if (past) {
+    return past.contact || isTicked ? `New lead linked to ${record.first_name}` : 'As a new lead';
+  }
+  const willLink = isLeadAndContact(candidate) && !kept.contact_id && !other.contact_id;
+  return willLink ? 'Links lead and contact' : undefined;
+}
+
+export function mergedAwayText([{ name }, ...more]) {
+  const subject = more.length > 0 ? `${name} and ${more.length} more were` : `${name} was`;
+  return `${subject} merged into a colleague’s record of the same person. Your notes and follow-ups went there too.`;
 }

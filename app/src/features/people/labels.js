@@ -10,7 +10,7 @@ export const FOLLOW_UP_LOOKS = {
   note: { label: 'Note', icon: 'note-text-outline', tone: 'warning' },
 };
 
-export const joined = (parts) => parts.filter(Boolean).join(' · ');
+export { joined } from '../../utils/format';
 
 /** `{text, color}` for an open lead's next follow-up, or null when it has none. */
 export function nextStep(lead, today) {

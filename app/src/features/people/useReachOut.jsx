@@ -3,11 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Linking } from 'react-native';
 import { ConfirmSheet, showToast } from '../../design-system';
+import { useTeam } from '../../hooks/device';
 
 const WAYS = {
-  call: { link: phoneLink, noun: 'call', failure: 'The call was not started.' },
+  call: {
+    link: (person, further, country) => phoneLink(further ? { phone: further } : person, country),
+    noun: 'call',
+    failure: 'The call was not started.',
+  },
   email: {
-    link: (person) => emailLink(person.email),
+    link: (person, further) => emailLink(further ?? person.email),
     noun: 'e-mail',
     failure: 'No mail app could be opened.',
   },
@@ -25,17 +30,23 @@ export async function openLink(url, failure) {
 }
 
 /**
- * `reachOut(person, 'call' | 'email')` opens the dialler or the mail app. `offer` is the sheet that
+ * `reachOut(person, 'call' | 'email', further?)` opens the dialler or the mail app, for the person's
+ * main number or address or a `further` one. `offer` is the sheet that
  * waits for the user's return, to log what came of it.
  */
 export function useReachOut() {
   const navigation = useNavigation();
+  const { country } = useTeam().organisation;
   const [started, setStarted] = useState(null);
 
-  const reachOut = useCallback(async (person, type) => {
-    const { link, noun, failure } = WAYS[type];
-    if (await openLink(link(person), failure)) setStarted({ person, type, noun });
-  }, []);
+  const reachOut = useCallback(
+    async (person, type, further) => {
+      const { link, noun, failure } = WAYS[type];
+      if (await openLink(link(person, further, country), failure))
+        setStarted({ person, type, noun });
+    },
+    [country],
+  );
 
   function log() {
     setStarted(null);

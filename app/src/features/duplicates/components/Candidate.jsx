@@ -1,33 +1,39 @@
-import { fullName } from '@lead-capture/core';
+import { captorOf, fullName } from '@lead-capture/core';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Pill, RadioMark, Row, space, Stack, Text } from '../../../design-system';
-import { formatDay } from '../../../utils/format';
+import { formatDay, joined } from '../../../utils/format';
 import { capitalised } from '../../../utils/labels';
 import { useNames } from '../hooks';
-import { REASONS } from '../wording';
+import { REASONS, standingOf } from '../wording';
 
-/** A record that may be the same person. With `onChoose` it is one choice among several. */
-export function Candidate({ candidate: { record, tier, reason }, isChosen, onChoose }) {
+function useCaptured(record) {
   const names = useNames();
-  const details = [record.company, record.email, record.phone].filter(Boolean).join('\n');
-  const choice = { role: 'radio', 'aria-checked': isChosen, selected: isChosen, onPress: onChoose };
+  return `Captured by ${names.member(captorOf(record))}, ${formatDay(record.created_at)}`;
+}
+
+/** A record that may be the same person. */
+export function Candidate({ candidate: { record, tier, reason } }) {
   return (
-    <Card style={styles.card} {...(onChoose && choice)}>
+    <Card style={styles.card}>
       <Row gap="md">
         <Avatar name={fullName(record)} />
         <Stack gap="xxs" style={styles.texts}>
           <Text variant="strong">{fullName(record)}</Text>
           <Text variant="caption" color="muted">
-            {details}
+            {joined([
+              record.company,
+              reason?.endsWith('phone') ? record.phone : (record.email ?? record.phone),
+            ])}
           </Text>
           <Text variant="caption" color="muted">
-            {`Captured by ${names.member(record.owner_id)}, ${formatDay(record.created_at)}`}
+            {useCaptured(record)}
           </Text>
         </Stack>
-        {onChoose ? <RadioMark checked={isChosen} /> : null}
       </Row>
       <Row wrap gap="xs">
-        <Pill label={REASONS[reason]} tone={tier === 'match' ? 'warning' : 'info'} />
+        {reason ? (
+          <Pill label={REASONS[reason]} tone={tier === 'match' ? 'warning' : 'info'} />
+        ) : null}
         <Pill label={capitalised(record.kind)} />
         {record.status ? <Pill label={capitalised(record.status)} tone={record.status} /> : null}
       </Row>
@@ -35,7 +41,34 @@ export function Candidate({ candidate: { record, tier, reason }, isChosen, onCho
   );
 }
 
+/** One of several, kept low so that the differences stay in view. */
+export function CandidateChoice({ candidate: { record, reason }, isChosen, onChoose }) {
+  return (
+    <Card
+      role="radio"
+      aria-checked={isChosen}
+      selected={isChosen}
+      onPress={onChoose}
+      style={styles.choice}
+    >
+      <Row gap="md">
+        <Stack gap="xxs" style={styles.texts}>
+          <Text variant="strong">
+            {fullName(record)}
+            <Text color="muted">{record.company ? ` · ${record.company}` : ''}</Text>
+          </Text>
+          <Text variant="caption" color="muted">
+            {joined([REASONS[reason], standingOf(record), useCaptured(record)])}
+          </Text>
+        </Stack>
+        <RadioMark checked={isChosen} />
+      </Row>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { padding: space.md },
+  card: { padding: space.md, gap: space.sm },
+  choice: { paddingHorizontal: space.md, paddingVertical: space.sm },
   texts: { flex: 1 },
 });

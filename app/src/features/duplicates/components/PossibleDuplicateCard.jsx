@@ -1,48 +1,20 @@
-import { CROWD, isOrganiser } from '@lead-capture/core';
+import { isOrganiser } from '@lead-capture/core';
 import { useState } from 'react';
-import { Button, Notice, Row, Sheet, showToast, Stack } from '../../../design-system';
+import { Button, Notice, Row, showToast, Stack } from '../../../design-system';
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
-import { successFeedback } from '../../../native/haptics';
-import { isLeadAndContact, mergeLabel } from '../wording';
+import { isLeadAndContact } from '../wording';
 import { Candidate } from './Candidate';
-import { MergePreview } from './MergePreview';
-
-function MergeSheet({ candidate, busy, onMerge, onClose }) {
-  if (!candidate) return <Sheet visible={false} onClose={onClose} />;
-  const footer = (
-    <>
-      <Button
-        label={mergeLabel(candidate, 'Merge records')}
-        variant={candidate.recommended ? 'primary' : 'secondary'}
-        busy={busy}
-        disabled={Boolean(candidate.refusal)}
-        onPress={() => onMerge(candidate)}
-      />
-      <Button variant="quiet" label="Cancel" onPress={onClose} />
-    </>
-  );
-  return (
-    <Sheet visible title="Merge these records?" footer={footer} onClose={onClose}>
-      <Candidate candidate={candidate} />
-      <MergePreview candidate={candidate} />
-    </Sheet>
-  );
-}
+import { MergeSheet } from './MergeSheet';
 
 function Matches({ person, matches }) {
   const device = useDevice();
   const [previewedId, setPreviewedId] = useState(null);
 
-  const merge = useAction(async ({ record, linksOnly }) => {
-    await device.people.merge(person.id, record.id);
-    setPreviewedId(null);
-    successFeedback();
-    showToast(linksOnly ? 'Lead linked to the contact' : 'Records merged');
-  });
-  const dismiss = useAction(async ({ record }) => {
-    await device.people.dismissDuplicate(person.id, [record.id]);
-    showToast('Both records are kept');
+  const dismiss = useAction(async (...chosen) => {
+    const ids = chosen.flatMap(({ recordIds }) => recordIds);
+    await device.people.dismissDuplicate(person.id, ids);
+    showToast(ids.length > 1 ? 'All these records are kept' : 'Both records are kept');
   });
 
   return (
@@ -68,10 +40,17 @@ function Matches({ person, matches }) {
           </Row>
         </Stack>
       ))}
+      {matches.length > 1 ? (
+        <Button
+          compact
+          variant="quiet"
+          label="None is a duplicate"
+          disabled={dismiss.busy}
+          onPress={() => dismiss.run(...matches)}
+        />
+      ) : null}
       <MergeSheet
         candidate={matches.find(({ record }) => record.id === previewedId)}
-        busy={merge.busy}
-        onMerge={merge.run}
         onClose={() => setPreviewedId(null)}
       />
     </Notice>
@@ -82,7 +61,7 @@ function Matches({ person, matches }) {
 async function readMatches(device, id) {
   const person = await device.people.get(id);
   if (!person?.possible_duplicate) return null;
-  const matches = (await device.people.duplicates({}, person)).slice(0, CROWD);
+  const matches = await device.people.duplicates({}, person);
   // A flag can outlive its match until the next sync, and then no colleague is to blame.
   const mayBeStale = person.unsent === 'pending' || isOrganiser((await device.team()).me);
   return matches.length === 0 && mayBeStale ? null : matches;

@@ -5,6 +5,7 @@ import { IconButton, QueryView, Screen, SearchBar, space, Stack } from '../../..
 import { useEvents, useTeam } from '../../../hooks/device';
 import { formatCount } from '../../../utils/format';
 import { DraftsNotice } from '../../capture';
+import { MergeNews } from '../../duplicates';
 import { SyncBanner } from '../../sync';
 import { ActiveFilters } from '../components/list/ActiveFilters';
 import { BulkActions } from '../components/list/BulkActions';
@@ -96,6 +97,7 @@ function PeopleListScreen({ kind, navigation, route }) {
         <>
           <SyncBanner />
           <DraftsNotice />
+          <MergeNews />
         </>
       }
       {...(selecting || browsing)}

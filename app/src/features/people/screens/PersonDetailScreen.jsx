@@ -3,7 +3,7 @@ import { Button, IconButton, Notice, QueryView, Screen } from '../../../design-s
 import { usePerson } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { capitalised } from '../../../utils/labels';
-import { PossibleDuplicateCard } from '../../duplicates';
+import { MergeWithButton, PossibleDuplicateCard, useMergedAway } from '../../duplicates';
 import { ContactTop } from '../components/detail/ContactTop';
 import { LeadTop } from '../components/detail/LeadTop';
 import { LinkedLeads } from '../components/detail/LinkedLeads';
@@ -33,6 +33,7 @@ function Details({ person, navigation }) {
       {isLead ? <PipelineFields lead={person} /> : null}
       <PersonFields person={person} onReachOut={reachOut} />
       {isLead ? null : <LinkedLeads contact={person} />}
+      <MergeWithButton person={person} />
       <Timeline person={person} />
       {offer}
     </>
@@ -49,6 +50,7 @@ export function PersonDetailScreen({ navigation, route }) {
     if (shownId && shownId !== route.params.id) navigation.setParams({ id: shownId });
   }, [navigation, shownId, route.params.id]);
 
+  const mergedAway = useMergedAway(route.params.id);
   const deletion = useDeletion(person);
 
   const go = (screen) => () => navigation.navigate(screen, { personId: person.id });
@@ -67,6 +69,7 @@ export function PersonDetailScreen({ navigation, route }) {
     title: 'This record is no longer here',
     message: 'It was deleted, merged into another record or handed to a colleague.',
     action: { label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() },
+    ...mergedAway,
   };
 
   return (

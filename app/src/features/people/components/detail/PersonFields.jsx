@@ -9,22 +9,33 @@ import { StoredCards } from './StoredCards';
 export function PersonFields({ person, onReachOut }) {
   const { nameOf } = useTeam();
   const website = websiteLink(person.website);
+  const ways = (name, further, type, icon) => [
+    { name, icon, onPress: () => onReachOut(person, type) },
+    ...further.map((value) => ({
+      name,
+      value,
+      icon,
+      onPress: () => onReachOut(person, type, value),
+    })),
+  ];
   const rows = [
-    { name: 'phone', icon: 'phone-outline', onPress: () => onReachOut(person, 'call') },
-    { name: 'email', icon: 'email-outline', onPress: () => onReachOut(person, 'email') },
+    ...ways('phone', person.other_phones, 'call', 'phone-outline'),
+    ...ways('email', person.other_emails, 'email', 'email-outline'),
     {
       name: 'website',
       icon: 'web',
       onPress: website ? () => openLink(website, 'The website could not be opened.') : undefined,
     },
     { name: 'notes', icon: 'text' },
-  ].filter(({ name }) => person[name]);
+  ]
+    .map((row) => ({ value: person[row.name], ...row }))
+    .filter(({ value }) => value);
 
   return (
     <Section title="Details">
       <Card divided>
-        {rows.map(({ name, ...row }) => (
-          <DetailRow key={name} label={FIELD_LABELS[name]} value={person[name]} {...row} />
+        {rows.map(({ name, ...row }, index) => (
+          <DetailRow key={name + index} label={FIELD_LABELS[name]} {...row} />
         ))}
         {person.tags.length > 0 ? (
           <DetailRow icon="tag-outline" label={FIELD_LABELS.tags}>

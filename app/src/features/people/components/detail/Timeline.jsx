@@ -11,6 +11,7 @@ import {
 } from '../../../../design-system';
 import { useEventOf, useTeam } from '../../../../hooks/device';
 import { formatDay } from '../../../../utils/format';
+import { UndoMergeButton } from '../../../duplicates';
 import { useTimeline } from '../../hooks';
 import { timelineItems } from '../../timelineWords';
 
@@ -37,7 +38,7 @@ function Items({ person, entries }) {
   return (
     <>
       <View>
-        {shown.map(({ id, next, followUp, ...item }, index) => (
+        {shown.map(({ id, next, followUp, merge, ...item }, index) => (
           <TimelineItem
             key={id}
             last={index === shown.length - 1}
@@ -49,6 +50,7 @@ function Items({ person, entries }) {
                 {next}
               </Text>
             ) : null}
+            {merge ? <UndoMergeButton person={person} entry={merge} /> : null}
           </TimelineItem>
         ))}
       </View>
