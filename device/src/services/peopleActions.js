@@ -3,7 +3,7 @@ import { holdDeleted } from '../store/deleted.js';
 import { takeActionTime } from '../store/actionTime.js';
 import { removeDraft } from '../store/drafts.js';
 import { addImage } from '../store/images.js';
-import { markNewsRead, releasePictures } from '../store/merges.js';
+import { markNewsRead, mergedRecord, releasePictures } from '../store/merges.js';
 import { getTeam } from '../store/meta.js';
 import { getPerson } from '../store/people.js';
 import { liveRecord } from '../store/syncedRows.js';
@@ -39,6 +39,8 @@ export function peopleActions(parts) {
     const { organisation } = await getTeam(tx);
     const payload = updatePayload('people', before, values, organisation);
     if (!payload) return before;
+    // A merge may have taken the record off the phone while its form was open.
+    payload.id = (await mergedRecord(tx, before.id))?.kept_id ?? before.id;
     const edited = { ...before, ...payload.changes };
     if (payload.changes.deal_value_cents != null) {
       payload.changes.deal_currency = await shownCurrency(tx, edited);

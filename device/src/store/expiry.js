@@ -1,5 +1,6 @@
 // What the server also has stays on the phone within bounds. Unsent work never expires.
 import { clockOffset } from './actionTime.js';
+import { rebuildKeys } from './lookalikes.js';
 
 // How old a backup may be for this phone to make up for all that it lacks.
 const KEPT_MS = 60 * 24 * 60 * 60 * 1000;
@@ -31,7 +32,9 @@ const expireSettled = (tx, now) =>
 /** A file of version 1 never shrinks until it has been written afresh. */
 async function makeShrinkable(sql) {
   const [{ auto_vacuum }] = await sql.all('PRAGMA auto_vacuum');
-  if (!auto_vacuum) await sql.exec('PRAGMA auto_vacuum = FULL; VACUUM');
+  if (auto_vacuum) return;
+  await sql.exec('PRAGMA auto_vacuum = FULL; VACUUM');
+  await rebuildKeys(sql);
 }
 
 /** For each start. A phone too full for it must still open, to show and send what it holds. */

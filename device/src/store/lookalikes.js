@@ -30,3 +30,9 @@ export async function findLookalikes(tx, person) {
   );
   return docsOf(rows);
 }
+
+/** For after a VACUUM, which may renumber the rows that the keys point at. */
+export const rebuildKeys = (sql) =>
+  sql.exec(`BEGIN; DELETE FROM person_keys;
+    INSERT INTO person_keys SELECT value, people.rowid FROM people, json_each(match_keys) ORDER BY value;
+    COMMIT`);

@@ -18,7 +18,7 @@ async function write(device, draft, values, answer) {
   const { id, before, outboxItem } = draft;
   if (outboxItem) {
     const corrected = { ...outboxItem.form.values, ...values };
-    await device.outbox.revise(outboxItem.id, corrected);
+    await device.outbox.revise(outboxItem.id, corrected, outboxItem.form);
     return corrected;
   }
   if (before) {
