@@ -56,11 +56,17 @@ export function correctFollowUp(rows, payload, context) {
   const { followUp } = target;
   // Sent again after a restore, it takes the place in time of its first arrival.
   const edited_at = context.firstAppliedAt ?? context.now;
-  if (context.firstAppliedAt && (followUp.deleted_at || followUp.edited_at > edited_at)) return {};
-  if (followUp.deleted_at) throw brokenRule('deleted', 'This follow-up was deleted meanwhile.');
-
+  if (followUp.deleted_at && !context.firstAppliedAt) {
+    throw brokenRule('deleted', 'This follow-up was deleted meanwhile.');
+  }
   const names = editedNames('follow_ups', payload, followUp);
   const values = readFollowUp(payload.changes, names);
+  if (context.firstAppliedAt && (followUp.deleted_at || followUp.edited_at > edited_at)) {
+    const notes = values.outcome ?? followUp.outcome;
+    const entry = timelineEntry(target.person, 'notes', { notes }, context);
+    return { timeline_entries: notes === followUp.outcome ? [] : [entry] };
+  }
+
   if (names.includes('done_on') || names.includes('done_at')) {
     const done_at =
       values.done_at ?? (values.done_on ? `${values.done_on}T12:00:00.000Z` : followUp.done_at);
