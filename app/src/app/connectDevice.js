@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { showToast } from '../design-system';
 import { announceKnownVisitors, readInBackground } from '../features/capture';
 import { reportUnfinished } from '../features/sync';
+import * as cacheKey from '../hooks/cacheKeys';
 import { watchConnection } from '../native/network';
 import { useDeviceStore } from '../stores/deviceStore';
 import { expireSession } from '../stores/sessionStore';
@@ -10,10 +11,10 @@ import { refresh } from './queryClient';
 import { hasWaitingWork } from './sendWaitingWork';
 
 const REACTIONS = {
-  records: () => ['records', 'drafts', 'status'].forEach(refresh),
-  synced: () => refresh('server'),
-  drafts: () => refresh('drafts'),
-  status: () => refresh('status'),
+  records: () => [cacheKey.STORE, cacheKey.DRAFTS, cacheKey.STATUS].forEach(refresh),
+  synced: () => refresh(cacheKey.SERVER),
+  drafts: () => refresh(cacheKey.DRAFTS),
+  status: () => refresh(cacheKey.STATUS),
   conflict: ({ label }) =>
     showToast(`${label} was changed by someone else too. Your changes were added.`, {
       type: 'info',
@@ -37,7 +38,7 @@ export function connectDevice(device, serverUrl) {
   const unsubscribe = device.subscribe((event) => REACTIONS[event.type](event));
   const stopWatching = watchConnection(serverUrl, (online) => {
     device.sync.setOnline(online);
-    refresh('server');
+    refresh(cacheKey.SERVER);
   });
   const focus = AppState.addEventListener('change', async (state) => {
     device.sync.setForeground(state !== 'background');

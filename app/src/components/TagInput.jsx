@@ -1,6 +1,7 @@
 import { cleanLine, foldForSearch, uniqueIgnoringCase } from '@lead-capture/core';
 import { useState } from 'react';
 import { CellField, Chip, ChipGroup, IconButton, Stack, TextField } from '../design-system';
+import * as cacheKey from '../hooks/cacheKeys';
 import { useDeviceQuery } from '../hooks/device';
 
 const MOST_SUGGESTIONS = 8;
@@ -21,7 +22,7 @@ function suggestionsFor(typed, teamTags, chosen) {
  * `ready` tags stand above the field, to be switched on and off.
  */
 export function TagInput({ label, value, onChange, error, ready = [], compact }) {
-  const teamTags = useDeviceQuery(['records', 'tags'], (device) => device.people.tags()).data ?? [];
+  const teamTags = useDeviceQuery(cacheKey.allTags(), (device) => device.people.tags()).data ?? [];
   const [text, setText] = useState('');
   const typed = cleanLine(text);
   const confirmed = typed && value.at(-1) === typed ? value.slice(0, -1) : value;

@@ -1,16 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDeviceStore } from '../stores/deviceStore';
 import { withLabels } from '../utils/labels';
+import * as cacheKey from './cacheKeys';
 
 export const useDevice = () => useDeviceStore((state) => state.device);
 
-/**
- * Reads from the device, and again whenever `key[0]` changes: 'records' (the store), 'drafts',
- * 'status' (the queues and the connection) or 'server' (what only the server can answer).
- */
+/** Reads from the device, and again whenever the source of `key` changes. */
 export function useDeviceQuery(key, read, options) {
   const device = useDevice();
-  const freshness = key[0] === 'server' ? { staleTime: 0 } : {};
+  const freshness = key[0] === cacheKey.SERVER ? { staleTime: 0 } : {};
   return useQuery({ queryKey: key, queryFn: () => read(device), ...freshness, ...options });
 }
 
@@ -19,7 +17,7 @@ export async function readTeam(device) {
   return { ...team, members: withLabels(team.members) };
 }
 
-export const useTeamQuery = () => useDeviceQuery(['records', 'team'], readTeam);
+export const useTeamQuery = () => useDeviceQuery(cacheKey.team(), readTeam);
 
 /** `{me, organisation, members, nameOf(id)}`. It is loaded before any screen shows. */
 export function useTeam() {
@@ -28,8 +26,7 @@ export function useTeam() {
   return { ...team, nameOf };
 }
 
-export const useEvents = () =>
-  useDeviceQuery(['records', 'events'], (device) => device.events.list());
+export const useEvents = () => useDeviceQuery(cacheKey.events(), (device) => device.events.list());
 
 /** Gives the function that finds an event by its id. */
 export function useEventOf() {
@@ -38,9 +35,9 @@ export function useEventOf() {
 }
 
 export const usePerson = (id) =>
-  useDeviceQuery(['records', 'person', id], (device) => device.people.get(id), {
+  useDeviceQuery(cacheKey.person(id), (device) => device.people.get(id), {
     enabled: Boolean(id),
   });
 
 export const useSyncStatus = () =>
-  useDeviceQuery(['status'], (device) => device.sync.status()).data;
+  useDeviceQuery(cacheKey.syncStatus(), (device) => device.sync.status()).data;

@@ -8,10 +8,11 @@ import { syncScreens } from '../features/sync';
 import { teamScreens } from '../features/team';
 import { useSession } from '../stores/sessionStore';
 import { HomeTabs } from './HomeTabs';
+import * as ROUTE from './routeNames';
 import { StackOf } from './StackOf';
 
 const SCREENS = {
-  Home: HomeTabs,
+  [ROUTE.HOME]: HomeTabs,
   ...captureScreens,
   ...peopleScreens,
   ...eventScreens,
@@ -21,7 +22,7 @@ const SCREENS = {
   ...moreScreens,
 };
 
-const CAPTURE_ONLY = { Home: CaptureOnlyScreen, ...captureScreens };
+const CAPTURE_ONLY = { [ROUTE.HOME]: CaptureOnlyScreen, ...captureScreens };
 
 export function AppNavigator() {
   const isSignedIn = useSession(({ token }) => Boolean(token));

@@ -4,6 +4,7 @@ import { MoreScreen } from '../features/more';
 import { ContactsScreen, LeadsScreen, useReopenFollowUp } from '../features/people';
 import { ReportsScreen } from '../features/reports';
 import { useTeam } from '../hooks/device';
+import * as ROUTE from './routeNames';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -13,7 +14,7 @@ const NeverShown = () => null;
 const opensCapture = ({ navigation }) => ({
   tabPress(event) {
     event.preventDefault();
-    navigation.navigate('Capture');
+    navigation.navigate(ROUTE.CAPTURE);
   },
 });
 
@@ -26,30 +27,30 @@ export function HomeTabs() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen
-        name="Leads"
+        name={ROUTE.LEADS}
         component={LeadsScreen}
         options={{ title: 'Leads', tabBarIcon: 'account-star-outline' }}
       />
       <Tabs.Screen
-        name="Contacts"
+        name={ROUTE.CONTACTS}
         component={ContactsScreen}
         options={{ title: 'Contacts', tabBarIcon: 'card-account-details-outline' }}
       />
       <Tabs.Screen
-        name="CaptureTab"
+        name={ROUTE.CAPTURE_TAB}
         component={NeverShown}
         listeners={opensCapture}
         options={{ title: 'Capture', tabBarIcon: 'camera-plus-outline' }}
       />
       {canManage(me) && (
         <Tabs.Screen
-          name="Reports"
+          name={ROUTE.REPORTS}
           component={ReportsScreen}
           options={{ title: 'Reports', tabBarIcon: 'chart-box-outline' }}
         />
       )}
       <Tabs.Screen
-        name="More"
+        name={ROUTE.MORE}
         component={MoreScreen}
         options={{ title: 'More', tabBarIcon: 'dots-horizontal-circle-outline' }}
       />

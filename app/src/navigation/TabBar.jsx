@@ -3,8 +3,9 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, Icon, radius, shadow, space, Text, Touchable, useTheme } from '../design-system';
 import { tapFeedback } from '../native/haptics';
+import * as ROUTE from './routeNames';
 
-const RAISED_ROUTE = 'CaptureTab';
+const RAISED_ROUTE = ROUTE.CAPTURE_TAB;
 const PILL_HEIGHT = 30;
 const DISC_SIZE = 52;
 

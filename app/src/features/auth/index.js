@@ -1,3 +1,4 @@
+import * as ROUTE from '../../navigation/routeNames';
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { ScanInvitationScreen } from './screens/ScanInvitationScreen';
 import { SignInScreen } from './screens/SignInScreen';
@@ -16,8 +17,8 @@ export { invitationLink } from './invitation';
 export { OrganisationScreen } from './screens/OrganisationScreen';
 
 export const signInScreens = {
-  SignIn: SignInScreen,
-  SignUp: SignUpScreen,
-  ScanInvitation: ScanInvitationScreen,
-  ResetPassword: ResetPasswordScreen,
+  [ROUTE.SIGN_IN]: SignInScreen,
+  [ROUTE.SIGN_UP]: SignUpScreen,
+  [ROUTE.SCAN_INVITATION]: ScanInvitationScreen,
+  [ROUTE.RESET_PASSWORD]: ResetPasswordScreen,
 };

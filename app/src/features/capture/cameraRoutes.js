@@ -1,10 +1,11 @@
 // Card Scan stays in the navigator's stack for the whole flow, so that there is only ever one camera.
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import * as ROUTE from '../../navigation/routeNames';
 
 /** Goes back to the camera beneath, or puts one in this screen's place. */
 export function showCamera(navigation, { kind, ...params }) {
-  const camera = navigation.getState().routes.find(({ name }) => name === 'CardScan');
-  navigation.popTo('CardScan', { kind, ...camera?.params, ...params });
+  const camera = navigation.getState().routes.find(({ name }) => name === ROUTE.CARD_SCAN);
+  navigation.popTo(ROUTE.CARD_SCAN, { kind, ...camera?.params, ...params });
 }
 
 /** Borrows the camera for another picture of a draft, and then comes back to these very screens. */

@@ -1,13 +1,14 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDeviceQuery, useEventOf } from '../../hooks/device';
 import { capitalised } from '../../utils/labels';
 
-export const useDrafts = () => useDeviceQuery(['drafts'], (device) => device.drafts.list());
+export const useDrafts = () => useDeviceQuery(cacheKey.drafts(), (device) => device.drafts.list());
 
 /** A query for a draft's picture as base64. The photo stands in until its cropped card has loaded. */
 export const usePicture = (picture) =>
   useDeviceQuery(
-    ['picture', picture.id, Boolean(picture.reading?.fields)],
+    cacheKey.draftImage(picture.id, Boolean(picture.reading?.fields)),
     (device) => device.drafts.imageOf(picture.draft_id, picture.id),
     { placeholderData: keepPreviousData, gcTime: 5000 },
   );

@@ -1,3 +1,4 @@
+import * as ROUTE from '../../navigation/routeNames';
 import { CaptureScreen } from './screens/CaptureScreen';
 import { CardScanScreen } from './screens/CardScanScreen';
 import { DraftsScreen } from './screens/DraftsScreen';
@@ -9,9 +10,9 @@ export { readInBackground } from './readInBackground';
 export { DraftsNotice } from './components/DraftsNotice';
 
 export const captureScreens = {
-  Capture: CaptureScreen,
-  CardScan: CardScanScreen,
-  RecordForm: RecordFormScreen,
-  Drafts: DraftsScreen,
-  Stack: StackScreen,
+  [ROUTE.CAPTURE]: CaptureScreen,
+  [ROUTE.CARD_SCAN]: CardScanScreen,
+  [ROUTE.RECORD_FORM]: RecordFormScreen,
+  [ROUTE.DRAFTS]: DraftsScreen,
+  [ROUTE.STACK]: StackScreen,
 };

@@ -1,5 +1,6 @@
 import { withReadings } from '@lead-capture/device';
 import { useLayoutEffect, useRef } from 'react';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../hooks/device';
 import { useReaderStatus } from '../../native/scan';
 import { changedNames } from './formValues';
@@ -27,7 +28,7 @@ export function useScan(draft, form) {
   const typingIn = useRef(null);
   const isReaderReady = useReaderStatus(({ isReady }) => isReady);
   const { data } = useDeviceQuery(
-    ['drafts', 'pictures', draft.id],
+    cacheKey.draftPictures(draft.id),
     async (device) => (await device.drafts.get(draft.id))?.pictures ?? null,
     { enabled: Boolean(draft.isScan), gcTime: 0 },
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import * as ROUTE from '../../navigation/routeNames';
 import { sendForPicture, showCamera } from './cameraRoutes';
 import { showRecord } from './routes';
 
@@ -9,7 +10,7 @@ export function useWaysOut(draft, form, queue) {
 
   function moveOn() {
     const [next, ...rest] = queue ?? [];
-    if (next) navigation.replace('RecordForm', { ...next, queue: rest });
+    if (next) navigation.replace(ROUTE.RECORD_FORM, { ...next, queue: rest });
     else navigation.goBack();
   }
 

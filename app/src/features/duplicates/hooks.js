@@ -1,4 +1,5 @@
 import { adviseMerge } from '@lead-capture/core';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDeviceQuery, useEventOf, useTeam } from '../../hooks/device';
 import { mergedAwayText } from './wording';
 
@@ -32,7 +33,7 @@ export function useMerge(candidate, take, setTake) {
 
 /** The words for an empty screen, if a merge took the record `id` out of the user's sight. */
 export function useMergedAway(id) {
-  const { data } = useDeviceQuery(['records', 'merged', id], (device) =>
+  const { data } = useDeviceQuery(cacheKey.mergedAway(id), (device) =>
     device.people.mergedRecord(id),
   );
   if (!data || data.kept_id) return null;

@@ -1,4 +1,5 @@
 import { STATUSES } from '@lead-capture/core';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../hooks/device';
 
 const countLeads = (device, eventId, statuses) =>
@@ -7,15 +8,15 @@ const countLeads = (device, eventId, statuses) =>
 /** The event, or null once it is deleted. */
 export const useEvent = (id) =>
   useDeviceQuery(
-    ['records', 'event', id],
+    cacheKey.event(id),
     async (device) => (await device.events.list()).find((event) => event.id === id) ?? null,
   );
 
 export const useLeadCount = (eventId) =>
-  useDeviceQuery(['records', 'event leads', eventId], (device) => countLeads(device, eventId)).data;
+  useDeviceQuery(cacheKey.eventLeads(eventId), (device) => countLeads(device, eventId)).data;
 
 export const useLeadCountsByStatus = (eventId) =>
-  useDeviceQuery(['records', 'event statuses', eventId], (device) =>
+  useDeviceQuery(cacheKey.eventStatuses(eventId), (device) =>
     Promise.all(
       STATUSES.map(async (status) => ({
         status,
@@ -25,6 +26,6 @@ export const useLeadCountsByStatus = (eventId) =>
   ).data ?? [];
 
 export const useWonLeads = (eventId) =>
-  useDeviceQuery(['records', 'event wins', eventId], (device) =>
+  useDeviceQuery(cacheKey.eventWins(eventId), (device) =>
     device.people.list({ kind: 'lead', eventId, statuses: ['won'] }, { limit: -1 }),
   ).data ?? [];

@@ -1,5 +1,6 @@
 import { isOrganiser } from '@lead-capture/core';
 import { forRole } from '../../components/forRole';
+import * as ROUTE from '../../navigation/routeNames';
 import { EventDetailScreen } from './screens/EventDetailScreen';
 import { EventFormScreen } from './screens/EventFormScreen';
 import { EventsScreen } from './screens/EventsScreen';
@@ -8,7 +9,7 @@ export { EventView } from './components/EventView';
 export { useEvent } from './hooks';
 
 export const eventScreens = {
-  Events: EventsScreen,
-  EventDetail: EventDetailScreen,
-  EventForm: forRole(isOrganiser, EventFormScreen),
+  [ROUTE.EVENTS]: EventsScreen,
+  [ROUTE.EVENT_DETAIL]: EventDetailScreen,
+  [ROUTE.EVENT_FORM]: forRole(isOrganiser, EventFormScreen),
 };

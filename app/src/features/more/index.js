@@ -1,5 +1,6 @@
 import { isOrganiser } from '@lead-capture/core';
 import { forRole } from '../../components/forRole';
+import * as ROUTE from '../../navigation/routeNames';
 import {
   OrganisationSettingsScreen,
   PasswordScreen,
@@ -9,7 +10,7 @@ import {
 export { MoreScreen } from './screens/MoreScreen';
 
 export const moreScreens = {
-  Profile: ProfileScreen,
-  Password: PasswordScreen,
-  OrganisationSettings: forRole(isOrganiser, OrganisationSettingsScreen),
+  [ROUTE.PROFILE]: ProfileScreen,
+  [ROUTE.PASSWORD]: PasswordScreen,
+  [ROUTE.ORGANISATION_SETTINGS]: forRole(isOrganiser, OrganisationSettingsScreen),
 };

@@ -3,6 +3,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { showToast } from '../../design-system';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDevice, useDeviceQuery, useSyncStatus } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 
@@ -43,11 +44,15 @@ export function useDeletion(person) {
 /** What can be restored. With a `problem`, the server's part of the list is missing or old. */
 export function useRecentlyDeleted() {
   const isOnline = useSyncStatus()?.online;
-  const server = useDeviceQuery(['server', 'deleted'], (device) => device.api.deletedPeople(), {
-    enabled: Boolean(isOnline),
-  });
+  const server = useDeviceQuery(
+    cacheKey.deletedOnServer(),
+    (device) => device.api.deletedPeople(),
+    {
+      enabled: Boolean(isOnline),
+    },
+  );
   const query = useDeviceQuery(
-    ['records', 'deleted', server.dataUpdatedAt],
+    cacheKey.deleted(server.dataUpdatedAt),
     (device) => device.people.deleted(server.data?.people),
     { placeholderData: keepPreviousData },
   );

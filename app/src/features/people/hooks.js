@@ -1,6 +1,7 @@
 import { IDENTITY_FIELDS } from '@lead-capture/core';
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDevice, useDeviceQuery } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useToday';
@@ -14,7 +15,7 @@ const joinPages = ({ pages }) => ({ ...pages[0], rows: pages.flatMap((page) => p
 export function usePeoplePages(filters) {
   const device = useDevice();
   const query = useInfiniteQuery({
-    queryKey: ['records', 'people', filters, useToday()],
+    queryKey: cacheKey.people(filters, useToday()),
     queryFn: ({ pageParam }) => device.people.page(filters, pageParam),
     initialPageParam: 0,
     getNextPageParam: ({ nextOffset }) => nextOffset,
@@ -39,7 +40,7 @@ export function useRememberedSort(kind) {
   const device = useDevice();
   const queryClient = useQueryClient();
   const name = `sort of ${kind}s`;
-  const key = ['records', name];
+  const key = cacheKey.preference(name);
   const { data } = useDeviceQuery(key, async () => (await device.preference(name)) ?? 'newest');
   const { run } = useAction(async (sort) => {
     queryClient.setQueryData(key, sort);
@@ -51,20 +52,20 @@ export function useRememberedSort(kind) {
 export function useNextUp(filters) {
   const others = { ...filters, due: null, newlyAssigned: null };
   return useDeviceQuery(
-    ['records', 'next up', others, useToday()],
+    cacheKey.nextUp(others, useToday()),
     (device) => device.people.nextUp(others),
     { placeholderData: keepPreviousData },
   ).data;
 }
 
 export const useTagsOf = (kind) =>
-  useDeviceQuery(['records', 'tags of', kind], (device) => device.people.tags([kind])).data ?? [];
+  useDeviceQuery(cacheKey.tagsOf(kind), (device) => device.people.tags([kind])).data ?? [];
 
 export const useTimeline = (person) =>
-  useDeviceQuery(['records', 'timeline', person.id], (device) => device.people.history(person));
+  useDeviceQuery(cacheKey.timeline(person.id), (device) => device.people.history(person));
 
 export const useLinkedLeads = (contact) =>
-  useDeviceQuery(['records', 'linked leads', contact.id, contact.converted_from], (device) =>
+  useDeviceQuery(cacheKey.linkedLeads(contact.id, contact.converted_from), (device) =>
     device.people.linkedLeads(contact),
   );
 
@@ -78,5 +79,5 @@ export function useSameContacts(lead, { enabled }) {
       .map(({ record }) => record)
       .filter(({ kind }) => kind === 'contact');
   }
-  return useDeviceQuery(['records', 'same contacts', identity], read, { enabled });
+  return useDeviceQuery(cacheKey.sameContacts(identity), read, { enabled });
 }

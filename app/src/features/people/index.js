@@ -1,3 +1,4 @@
+import * as ROUTE from '../../navigation/routeNames';
 import { EditFollowUpScreen } from './screens/EditFollowUpScreen';
 import { LogFollowUpScreen } from './screens/LogFollowUpScreen';
 import { PersonDetailScreen } from './screens/PersonDetailScreen';
@@ -7,8 +8,8 @@ export { ContactsScreen, LeadsScreen } from './screens/PeopleListScreen';
 export { useReopenFollowUp } from './unsavedFollowUp';
 
 export const peopleScreens = {
-  PersonDetail: PersonDetailScreen,
-  LogFollowUp: LogFollowUpScreen,
-  EditFollowUp: EditFollowUpScreen,
-  RecentlyDeleted: RecentlyDeletedScreen,
+  [ROUTE.PERSON_DETAIL]: PersonDetailScreen,
+  [ROUTE.LOG_FOLLOW_UP]: LogFollowUpScreen,
+  [ROUTE.EDIT_FOLLOW_UP]: EditFollowUpScreen,
+  [ROUTE.RECENTLY_DELETED]: RecentlyDeletedScreen,
 };

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { showToast } from '../../design-system';
 import { useDevice } from '../../hooks/device';
 import { newId } from '../../native/ids';
+import * as ROUTE from '../../navigation/routeNames';
 
 const announceFailure = ({ message }) => showToast(message, { type: 'error' });
 
@@ -36,7 +37,7 @@ export function useReopenFollowUp() {
   const navigation = useNavigation();
   useEffect(() => {
     device.unsavedFollowUp.get().then((unsaved) => {
-      if (unsaved) navigation.navigate('LogFollowUp', { ...unsaved.params, unsaved });
+      if (unsaved) navigation.navigate(ROUTE.LOG_FOLLOW_UP, { ...unsaved.params, unsaved });
     }, announceFailure);
   }, [device, navigation]);
 }

@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { Linking } from 'react-native';
 import { ConfirmSheet, showToast } from '../../design-system';
 import { useTeam } from '../../hooks/device';
+import * as ROUTE from '../../navigation/routeNames';
 
 const WAYS = {
   call: {
@@ -50,7 +51,7 @@ export function useReachOut() {
 
   function log() {
     setStarted(null);
-    navigation.navigate('LogFollowUp', { personId: started.person.id, type: started.type });
+    navigation.navigate(ROUTE.LOG_FOLLOW_UP, { personId: started.person.id, type: started.type });
   }
 
   const offer = (

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../hooks/device';
 import { deviceLocale } from '../../native/locale';
 
@@ -8,15 +9,15 @@ const RETRY_MS = 15_000;
 const untilCurrent = ({ state }) => (state.data?.isCurrent && !state.error ? false : RETRY_MS);
 
 const useFigures = (key, read) =>
-  useDeviceQuery(['server', ...key], read, {
+  useDeviceQuery(key, read, {
     subscribed: useIsFocused(),
     refetchInterval: untilCurrent,
   });
 
 export const usePipelineReport = ({ name, from, to }, today) =>
-  useFigures(['pipeline', name, today], (device) =>
+  useFigures(cacheKey.pipelineFigures(name, today), (device) =>
     device.reports.pipeline(name, { from, to, today, tz: deviceLocale().timeZone }),
   );
 
 export const useEventReport = (id) =>
-  useFigures(['event', id], (device) => device.reports.event(id));
+  useFigures(cacheKey.eventFigures(id), (device) => device.reports.event(id));

@@ -1,7 +1,8 @@
 import { canManage } from '@lead-capture/core';
 import { forRole } from '../../components/forRole';
+import * as ROUTE from '../../navigation/routeNames';
 import { EventReportScreen } from './screens/EventReportScreen';
 
 export { ReportsScreen } from './screens/ReportsScreen';
 
-export const reportScreens = { EventReport: forRole(canManage, EventReportScreen) };
+export const reportScreens = { [ROUTE.EVENT_REPORT]: forRole(canManage, EventReportScreen) };

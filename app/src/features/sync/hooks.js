@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDevice, useDeviceQuery, useSyncStatus } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { describeItem } from './describeItem';
@@ -18,7 +19,7 @@ async function readOutbox(device) {
 
 /** Read only while its screen is in view, since every step of a sync changes it. */
 export const useOutbox = () =>
-  useDeviceQuery(['status', 'outbox'], readOutbox, { subscribed: useIsFocused() });
+  useDeviceQuery(cacheKey.outbox(), readOutbox, { subscribed: useIsFocused() });
 
 export function useIsConnected() {
   const status = useSyncStatus();

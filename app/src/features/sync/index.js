@@ -1,3 +1,4 @@
+import * as ROUTE from '../../navigation/routeNames';
 import { LeftBehindScreen } from './screens/LeftBehindScreen';
 import { SyncScreen } from './screens/SyncScreen';
 
@@ -11,4 +12,4 @@ export { reportUnfinished } from './reportUnfinished';
 export { isUnanswered, sendChange, unlessItHappened } from './sendChange';
 export { LeftBehindScreen };
 
-export const syncScreens = { Sync: SyncScreen, LeftBehind: LeftBehindScreen };
+export const syncScreens = { [ROUTE.SYNC]: SyncScreen, [ROUTE.LEFT_BEHIND]: LeftBehindScreen };

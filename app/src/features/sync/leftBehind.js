@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { eraseDevice, withFormerDevice } from '../../stores/deviceStore';
 import { storesOf, useSession } from '../../stores/sessionStore';
 import { describeDraft, describeItem } from './describeItem';
@@ -43,7 +44,7 @@ async function sweepFormerStores({ member, organisation, token }) {
 export function useLeftBehind() {
   const { member, organisation, token } = useSession();
   return useQuery({
-    queryKey: ['leftBehind', member?.id, organisation?.id, Boolean(token)],
+    queryKey: cacheKey.leftBehind(member?.id, organisation?.id, Boolean(token)),
     queryFn: () => sweepFormerStores({ member, organisation, token }),
     enabled: Boolean(member),
     gcTime: 0,

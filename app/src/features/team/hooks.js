@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../hooks/device';
 import { formatAgo, formatUnfinished } from '../../utils/format';
 
@@ -7,7 +8,7 @@ const ASK_AGAIN_MS = 20_000;
 
 /** What only the server knows of the team: `{members, invite_code}`, with each member's last sync. */
 export const useServerTeam = () =>
-  useDeviceQuery(['server', 'team'], ({ api }) => api.team(), {
+  useDeviceQuery(cacheKey.teamOnServer(), ({ api }) => api.team(), {
     subscribed: useIsFocused(),
     refetchInterval: ASK_AGAIN_MS,
   });

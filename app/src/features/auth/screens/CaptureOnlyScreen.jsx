@@ -1,5 +1,6 @@
 import { Button, EmptyState, Screen } from '../../../design-system';
 import { useSyncStatus } from '../../../hooks/device';
+import * as ROUTE from '../../../navigation/routeNames';
 import { setCapturingOffline } from '../../../stores/sessionStore';
 import { formatCount } from '../../../utils/format';
 
@@ -13,7 +14,7 @@ export function CaptureOnlyScreen({ navigation }) {
       <Button
         icon="camera-plus-outline"
         label="Capture"
-        onPress={() => navigation.navigate('Capture')}
+        onPress={() => navigation.navigate(ROUTE.CAPTURE)}
       />
     </>
   );

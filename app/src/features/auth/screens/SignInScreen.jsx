@@ -1,5 +1,6 @@
 import { signInSchema } from '@lead-capture/core';
 import { Button, GradientHero, Notice, Screen, Stack } from '../../../design-system';
+import * as ROUTE from '../../../navigation/routeNames';
 import { setCapturingOffline, useSession } from '../../../stores/sessionStore';
 import { LeftBehindNotice } from '../../sync';
 import { EmailField, PasswordField } from '../components/fields';
@@ -59,7 +60,7 @@ export function SignInScreen({ navigation }) {
           icon="email-open-outline"
           title={`You are invited to ${serverName(invitation.serverUrl)}`}
           message="Go on only if this is your team’s server, since it will get your password."
-          actions={[{ label: 'Join with a new account', onPress: () => form.open('SignUp') }]}
+          actions={[{ label: 'Join with a new account', onPress: () => form.open(ROUTE.SIGN_UP) }]}
         />
       ) : null}
       <FormCard form={form} submitLabel="Sign in">
@@ -72,13 +73,17 @@ export function SignInScreen({ navigation }) {
           variant="secondary"
           icon="qrcode-scan"
           label="Scan an invitation"
-          onPress={() => navigation.navigate('ScanInvitation')}
+          onPress={() => navigation.navigate(ROUTE.SCAN_INVITATION)}
         />
-        <Button variant="secondary" label="Create an account" onPress={() => form.open('SignUp')} />
+        <Button
+          variant="secondary"
+          label="Create an account"
+          onPress={() => form.open(ROUTE.SIGN_UP)}
+        />
         <Button
           variant="quiet"
           label="Forgotten your password?"
-          onPress={() => form.open('ResetPassword')}
+          onPress={() => form.open(ROUTE.RESET_PASSWORD)}
         />
       </Stack>
     </Screen>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../../design-system';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { useDrafts } from '../hooks';
 
@@ -12,7 +13,7 @@ export function DraftsNotice() {
       tone="brand"
       icon="file-edit-outline"
       message={`${formatCount(count, 'draft')} to finish`}
-      onPress={() => navigation.navigate('Drafts')}
+      onPress={() => navigation.navigate(ROUTE.DRAFTS)}
     />
   );
 }

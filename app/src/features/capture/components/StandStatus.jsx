@@ -1,4 +1,5 @@
 import { Pill, Row } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery, useSyncStatus } from '../../../hooks/device';
 import { useToday } from '../../../hooks/useToday';
 import { useReaderStatus } from '../../../native/scan';
@@ -14,7 +15,7 @@ function connectionWords({ signedOut, online, pending }) {
 export function StandStatus() {
   const status = useSyncStatus();
   const isReaderReady = useReaderStatus((reader) => reader.isReady);
-  const { data: saved = 0 } = useDeviceQuery(['records', 'saved', useToday()], (device) =>
+  const { data: saved = 0 } = useDeviceQuery(cacheKey.savedOn(useToday()), (device) =>
     device.captures.savedToday(),
   );
   const connection = status && connectionWords(status);

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, MenuRow, RadioMark, Row, Screen, Stack } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery, useEvents } from '../../../hooks/device';
 import { useToday } from '../../../hooks/useToday';
+import * as ROUTE from '../../../navigation/routeNames';
 import { DraftsNotice } from '../components/DraftsNotice';
 import { EventField } from '../components/EventField';
 import { activeEventId } from '../drafts';
@@ -25,7 +27,7 @@ function KindChoice({ kind, isChosen, onPress }) {
 
 export function CaptureScreen({ navigation, route }) {
   const events = useEvents().data ?? [];
-  const activeId = useDeviceQuery(['records', 'active event', useToday()], activeEventId).data;
+  const activeId = useDeviceQuery(cacheKey.activeEvent(useToday()), activeEventId).data;
   const [kind, setKind] = useState(route.params?.kind ?? 'lead');
   const [pickedId, setPickedId] = useState();
   // Left undefined, the event is looked for again at the first card, when a sync may have brought it.
@@ -40,17 +42,17 @@ export function CaptureScreen({ navigation, route }) {
           icon="keyboard-outline"
           label="Manual entry"
           style={styles.grow}
-          onPress={() => start('RecordForm')}
+          onPress={() => start(ROUTE.RECORD_FORM)}
         />
         <Button
           variant="secondary"
           icon="cards-outline"
           label="Scan a stack"
           style={styles.grow}
-          onPress={() => start('CardScan', { isStack: true })}
+          onPress={() => start(ROUTE.CARD_SCAN, { isStack: true })}
         />
       </Row>
-      <Button icon="line-scan" label="Scan card" onPress={() => start('CardScan')} />
+      <Button icon="line-scan" label="Scan card" onPress={() => start(ROUTE.CARD_SCAN)} />
     </>
   );
 

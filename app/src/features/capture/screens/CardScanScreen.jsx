@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Screen } from '../../../design-system';
 import { CardCamera, useCameraAccess } from '../../../native/camera';
+import * as ROUTE from '../../../navigation/routeNames';
 import { useErrandEnd } from '../cameraRoutes';
 import { NoCamera } from '../components/NoCamera';
 import { ShutterBar } from '../components/ShutterBar';
@@ -33,7 +34,7 @@ export function CardScanScreen({ navigation, route: { params } }) {
 
   const endErrand = useErrandEnd(errand);
   const openForm = (formParams) =>
-    errand ? endErrand() : navigation.push('RecordForm', formParams);
+    errand ? endErrand() : navigation.push(ROUTE.RECORD_FORM, formParams);
   const enterByHand = () => openForm({ kind, eventId });
   const shutter = useShutter(camera, { ...params, isStack }, (draftId) => openForm({ draftId }));
 
@@ -62,7 +63,7 @@ export function CardScanScreen({ navigation, route: { params } }) {
       label="Drafts"
       count={draftCount}
       disabled={shutter.busy}
-      onPress={() => navigation.navigate('Drafts')}
+      onPress={() => navigation.navigate(ROUTE.DRAFTS)}
     />
   );
   const flow = {
@@ -70,7 +71,7 @@ export function CardScanScreen({ navigation, route: { params } }) {
     stackCount: stack.length,
     onMode: (mode) => navigation.setParams({ isStack: mode }),
     onManual: enterByHand,
-    onReview: () => navigation.navigate('Stack'),
+    onReview: () => navigation.navigate(ROUTE.STACK),
   };
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, MenuRow, QueryView, Row, Screen } from '../../../design-system';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatAgo, formatCount } from '../../../utils/format';
 import { draftTitle } from '../drafts';
 import { captionOf, useDrafts } from '../hooks';
@@ -50,7 +51,7 @@ export function DraftsScreen({ navigation }) {
                 icon="cards-outline"
                 title="Stack"
                 subtitle={`${formatCount(drafts.filter(isStacked).length, 'card')} to review`}
-                onPress={() => navigation.navigate('Stack')}
+                onPress={() => navigation.navigate(ROUTE.STACK)}
               />
             ) : null}
             {drafts
@@ -60,7 +61,7 @@ export function DraftsScreen({ navigation }) {
                   key={draft.id}
                   draft={draft}
                   onOpen={() =>
-                    navigation.push('RecordForm', {
+                    navigation.push(ROUTE.RECORD_FORM, {
                       draftId: draft.id,
                       isLastDraft: drafts.length === 1,
                     })

@@ -1,4 +1,5 @@
 import { Card, DetailRow, Notice, QueryView, Screen } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../../hooks/device';
 import { FIELD_LABELS } from '../../../utils/labels';
 import { RecordForm } from '../components/RecordForm';
@@ -38,7 +39,9 @@ function OrphanedEdit({ draft: { editOf, values } }) {
 
 export function RecordFormScreen({ route: { key, params } }) {
   // Nothing refreshes this key, so a sync cannot change the form under the user.
-  const query = useDeviceQuery(['form', key], (device) => openDraft(device, params), { gcTime: 0 });
+  const query = useDeviceQuery(cacheKey.openedForm(key), (device) => openDraft(device, params), {
+    gcTime: 0,
+  });
   const draft = query.data;
   if (draft && !draft.isOrphan)
     return <RecordForm draft={draft} queue={params.queue} isDuplicate={params.isDuplicate} />;

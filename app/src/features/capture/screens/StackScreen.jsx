@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Button, QueryView, Screen, showToast } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { successFeedback } from '../../../native/haptics';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { StackCard } from '../components/StackCard';
 import { needsCheck, readStack, saveClean } from '../stack';
@@ -25,7 +27,7 @@ export function StackScreen({ navigation }) {
   const [isSaving, setSaving] = useState(false);
   // Each save and each typed letter would check the whole stack for duplicates again.
   const enabled = useIsFocused() && !isSaving;
-  const query = useDeviceQuery(['drafts', 'stack'], readStack, { enabled, gcTime: 0 });
+  const query = useDeviceQuery(cacheKey.stack(), readStack, { enabled, gcTime: 0 });
   const discard = useDiscard();
   const cards = query.data ?? [];
   const [clean, unread] = [inState(cards, 'clean'), inState(cards, 'unread')];
@@ -36,7 +38,7 @@ export function StackScreen({ navigation }) {
       draftId: idOf(card),
       isDuplicate: card.state === 'duplicate',
     }));
-    navigation.push('RecordForm', { ...first, queue });
+    navigation.push(ROUTE.RECORD_FORM, { ...first, queue });
   }
 
   const save = useAction(async () => {

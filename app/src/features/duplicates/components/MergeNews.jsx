@@ -1,4 +1,5 @@
 import { Notice } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { mergedAwayText } from '../wording';
@@ -6,9 +7,7 @@ import { mergedAwayText } from '../wording';
 /** Tells the user that records of theirs were merged into ones that they cannot see. */
 export function MergeNews() {
   const device = useDevice();
-  const { data: news = [] } = useDeviceQuery(['records', 'mergeNews'], () =>
-    device.people.mergeNews(),
-  );
+  const { data: news = [] } = useDeviceQuery(cacheKey.mergeNews(), () => device.people.mergeNews());
   const dismiss = useAction(() => device.people.markMergeNewsRead(news.map(({ id }) => id)));
   if (news.length === 0) return null;
   return (

@@ -3,6 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Avatar, Button, MenuRow, SearchBar, Sheet, Text } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../../hooks/device';
 import { joined } from '../../../utils/format';
 import { standingOf } from '../wording';
@@ -19,7 +20,7 @@ async function findOthers(device, id, search) {
 
 function Results({ person, search, onPick }) {
   const { data: found } = useDeviceQuery(
-    ['records', 'mergeWith', person.id, search],
+    cacheKey.mergeChoices(person.id, search),
     (device) => findOthers(device, person.id, search),
     { placeholderData: keepPreviousData },
   );
@@ -48,7 +49,7 @@ export function MergeWithButton({ person }) {
   const [search, setSearch] = useState(null);
   const [otherId, setOtherId] = useState(null);
   const preview = useDeviceQuery(
-    ['records', 'mergePreview', person.id, otherId],
+    cacheKey.mergePreview(person.id, otherId),
     (device) => device.people.previewMerge(person.id, otherId),
     { enabled: otherId !== null },
   );

@@ -1,6 +1,7 @@
 import { isOrganiser } from '@lead-capture/core';
 import { useState } from 'react';
 import { Button, Notice, Row, showToast, Stack } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDevice, useDeviceQuery } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { isLeadAndContact } from '../wording';
@@ -68,7 +69,7 @@ async function readMatches(device, id) {
 }
 
 function Flag({ person }) {
-  const { data: matches } = useDeviceQuery(['records', 'matches', person.id], (device) =>
+  const { data: matches } = useDeviceQuery(cacheKey.matches(person.id), (device) =>
     readMatches(device, person.id),
   );
   if (!matches) return null;

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, MenuRow, Pill, Row, Section, space } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useOpenLeads } from '../../../hooks/useOpenLeads';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { capitalised } from '../../../utils/labels';
 import { useLeadCount, useLeadCountsByStatus } from '../hooks';
@@ -41,7 +42,7 @@ export function EventLeads({ event: { id } }) {
             icon="chart-box-outline"
             title="Event report"
             subtitle="Interest, wins and return"
-            onPress={() => navigation.navigate('EventReport', { id })}
+            onPress={() => navigation.navigate(ROUTE.EVENT_REPORT, { id })}
           />
         )}
       </Card>

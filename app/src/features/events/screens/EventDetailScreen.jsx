@@ -12,6 +12,7 @@ import {
 } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useToday } from '../../../hooks/useToday';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatMoney } from '../../../utils/format';
 import { DeleteEvent } from '../components/DeleteEvent';
 import { EventLeads } from '../components/EventLeads';
@@ -48,7 +49,7 @@ export function EventDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const query = useEvent(id);
   const canChange = isOrganiser(useTeam().me) && Boolean(query.data);
-  const edit = () => navigation.navigate('EventForm', { id });
+  const edit = () => navigation.navigate(ROUTE.EVENT_FORM, { id });
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import { IconButton, QueryView, Screen, Stack } from '../../../design-system';
 import { useEvents, useTeam } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useToday } from '../../../hooks/useToday';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { SyncBanner } from '../../sync';
 import { EventCard } from '../components/EventCard';
@@ -11,7 +12,7 @@ export function EventsScreen({ navigation }) {
   const query = useEvents();
   const today = useToday();
   const canCreate = isOrganiser(useTeam().me);
-  const create = () => navigation.navigate('EventForm');
+  const create = () => navigation.navigate(ROUTE.EVENT_FORM);
 
   const empty = {
     icon: 'calendar-star',
@@ -38,7 +39,7 @@ export function EventsScreen({ navigation }) {
                 key={event.id}
                 event={event}
                 today={today}
-                onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+                onPress={() => navigation.navigate(ROUTE.EVENT_DETAIL, { id: event.id })}
               />
             ))}
           </Stack>

@@ -2,13 +2,15 @@ import { planLeaving } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, ConfirmSheet, MenuRow, Notice, Stack } from '../../../design-system';
+import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery, useTeam } from '../../../hooks/device';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatUnfinished } from '../../../utils/format';
 import { DeleteAccountSheet, signOut } from '../../auth';
 import { ConnectionNotice } from '../../sync';
 
 function UnsentNotice({ message }) {
-  const { data } = useDeviceQuery(['status', 'unfinished'], (device) => device.unfinished.count(), {
+  const { data } = useDeviceQuery(cacheKey.unfinished(), (device) => device.unfinished.count(), {
     staleTime: 0,
   });
   const title = data && formatUnfinished(data);
@@ -22,7 +24,7 @@ function DeletionSheet({ visible, onClose }) {
 
   function openTeam() {
     onClose();
-    navigation.navigate('Team');
+    navigation.navigate(ROUTE.TEAM);
   }
 
   if (mustHandOver) {

@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { capitalised } from '../../../utils/labels';
 import { countryName } from '../../../utils/places';
@@ -28,7 +29,7 @@ export function MoreScreen({ navigation }) {
 
   return (
     <Screen title="More">
-      <Card onPress={opens('Profile')} accessibilityHint="Opens your profile">
+      <Card onPress={opens(ROUTE.PROFILE)} accessibilityHint="Opens your profile">
         <Row gap="md">
           <Avatar name={me.display_name} size={52} />
           <Stack gap="xxs" style={styles.identity}>
@@ -46,7 +47,7 @@ export function MoreScreen({ navigation }) {
       <LeftBehindNotice />
 
       <Section title="Sync">
-        <SyncStatusCard onPress={opens('Sync')} />
+        <SyncStatusCard onPress={opens(ROUTE.SYNC)} />
       </Section>
       <ProblemList first={PROBLEMS_SHOWN} />
 
@@ -60,26 +61,26 @@ export function MoreScreen({ navigation }) {
             icon="calendar-star"
             title="Events"
             subtitle="Fairs and their leads"
-            onPress={opens('Events')}
+            onPress={opens(ROUTE.EVENTS)}
           />
           <MenuRow
             icon="account-group-outline"
             title="Team"
             subtitle={formatCount(members.filter(({ active }) => active).length, 'member')}
-            onPress={opens('Team')}
+            onPress={opens(ROUTE.TEAM)}
           />
           <MenuRow
             icon="delete-restore"
             title="Recently deleted"
             subtitle="Restore a lead or a contact"
-            onPress={opens('RecentlyDeleted')}
+            onPress={opens(ROUTE.RECENTLY_DELETED)}
           />
           {isOrganiser(me) && (
             <MenuRow
               icon="domain"
               title="Organisation"
               subtitle={`${countryName(organisation.country)} · ${organisation.currency}`}
-              onPress={opens('OrganisationSettings')}
+              onPress={opens(ROUTE.ORGANISATION_SETTINGS)}
             />
           )}
         </Card>
@@ -87,7 +88,7 @@ export function MoreScreen({ navigation }) {
 
       <Section title="Account">
         <Card divided>
-          <MenuRow icon="lock-outline" title="Change password" onPress={opens('Password')} />
+          <MenuRow icon="lock-outline" title="Change password" onPress={opens(ROUTE.PASSWORD)} />
         </Card>
         <LeavingRows />
       </Section>

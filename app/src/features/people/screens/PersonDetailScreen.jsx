@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Button, IconButton, Notice, QueryView, Screen } from '../../../design-system';
 import { usePerson } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import * as ROUTE from '../../../navigation/routeNames';
 import { capitalised } from '../../../utils/labels';
 import { MergeWithButton, PossibleDuplicateCard, useMergedAway } from '../../duplicates';
 import { ContactTop } from '../components/detail/ContactTop';
@@ -26,7 +27,7 @@ function Details({ person, navigation }) {
         <Notice
           tone="danger"
           message="A change to this record could not be sent. Review it."
-          onPress={() => navigation.navigate('Sync')}
+          onPress={() => navigation.navigate(ROUTE.SYNC)}
         />
       ) : null}
       <PossibleDuplicateCard person={person} />
@@ -57,11 +58,11 @@ export function PersonDetailScreen({ navigation, route }) {
   const controls = person && {
     actions: (
       <>
-        <IconButton icon="pencil-outline" label="Edit" onPress={go('RecordForm')} />
+        <IconButton icon="pencil-outline" label="Edit" onPress={go(ROUTE.RECORD_FORM)} />
         <IconButton icon="trash-can-outline" label="Delete" color="danger" onPress={deletion.run} />
       </>
     ),
-    footer: <Button icon="plus" label="Log follow-up" onPress={go('LogFollowUp')} />,
+    footer: <Button icon="plus" label="Log follow-up" onPress={go(ROUTE.LOG_FOLLOW_UP)} />,
   };
   const gone = {
     icon: 'account-off-outline',

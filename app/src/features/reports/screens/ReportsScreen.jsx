@@ -4,6 +4,7 @@ import { IconButton, Screen, Text } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useToday } from '../../../hooks/useToday';
+import * as ROUTE from '../../../navigation/routeNames';
 import { Pipeline } from '../components/Pipeline';
 import { RangePicker } from '../components/RangePicker';
 import { ReportView } from '../components/ReportView';
@@ -25,7 +26,7 @@ export function ReportsScreen({ navigation }) {
         <IconButton
           icon="calendar-star"
           label="Events"
-          onPress={() => navigation.navigate('Events')}
+          onPress={() => navigation.navigate(ROUTE.EVENTS)}
         />
       }
       refreshControl={useSyncRefresh()}

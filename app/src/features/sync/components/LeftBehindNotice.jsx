@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../../design-system';
+import * as ROUTE from '../../../navigation/routeNames';
 import { useSession } from '../../../stores/sessionStore';
 import { formatCount } from '../../../utils/format';
 import { useLeftBehind } from '../leftBehind';
@@ -17,7 +18,7 @@ export function LeftBehindNotice() {
       tone="warning"
       title={`${formatCount(count, 'unsent change')} on this phone`}
       message={`You are no longer a member of ${names}. ${token ? 'You can still' : 'Sign in to'} read what you typed.`}
-      onPress={token ? () => navigation.navigate('LeftBehind') : undefined}
+      onPress={token ? () => navigation.navigate(ROUTE.LEFT_BEHIND) : undefined}
     />
   );
 }

@@ -4,11 +4,16 @@ import { StyleSheet } from 'react-native';
 import { Button, ConfirmSheet, Row, Section, showToast } from '../../../design-system';
 import { useDevice } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { useOutbox } from '../hooks';
 import { ItemCard } from './ItemCard';
 
-const FORMS = { people: 'RecordForm', follow_ups: 'LogFollowUp', events: 'EventForm' };
+const FORMS = {
+  people: ROUTE.RECORD_FORM,
+  follow_ups: ROUTE.LOG_FOLLOW_UP,
+  events: ROUTE.EVENT_FORM,
+};
 const MORE_AT_A_TIME = 20;
 
 const reasonOf = ({ state, last_error }) =>

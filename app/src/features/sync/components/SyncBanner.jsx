@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Notice } from '../../../design-system';
 import { useSyncStatus } from '../../../hooks/device';
+import * as ROUTE from '../../../navigation/routeNames';
 import { setCapturingOffline } from '../../../stores/sessionStore';
 import { describeStatus } from '../describeStatus';
 
@@ -32,6 +33,7 @@ export function SyncBanner() {
   const isShown = useIsWorthShowing(Boolean(notice), Boolean(notice) && willLast(status));
   if (!isShown) return null;
 
-  const open = () => (status.signedOut ? setCapturingOffline(false) : navigation.navigate('Sync'));
+  const open = () =>
+    status.signedOut ? setCapturingOffline(false) : navigation.navigate(ROUTE.SYNC);
   return <Notice {...notice} onPress={open} />;
 }

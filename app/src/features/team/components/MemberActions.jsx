@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, ConfirmSheet, Notice, Sheet, showToast, Stack } from '../../../design-system';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatTime } from '../../../utils/format';
 import { useIsConnected, useServerChange } from '../../sync';
 import { useServerTeam } from '../hooks';
@@ -41,7 +42,7 @@ function Removal({ member, news: { lastSynced, unfinished }, disabled }) {
   const remove = useServerChange((api) => api.removeMember(member.id), {
     onDone() {
       showToast(`${member.label} removed`);
-      navigation.popTo('Team');
+      navigation.popTo(ROUTE.TEAM);
     },
   });
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card, ConfirmSheet, SelectField, showToast } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
+import * as ROUTE from '../../../navigation/routeNames';
 import { capitalised, memberOptions } from '../../../utils/labels';
 import { useIsConnected, useServerChange } from '../../sync';
 import { roleQuestion } from '../roleQuestion';
@@ -27,7 +28,8 @@ export function MemberPlace({ member }) {
   const change = useServerChange((api, values) => api.changeMember(member.id, values), {
     onDone(answer) {
       showToast(`${member.label} updated`);
-      if (answer.member.id === me.id && answer.member.role !== me.role) navigation.popTo('Team');
+      if (answer.member.id === me.id && answer.member.role !== me.role)
+        navigation.popTo(ROUTE.TEAM);
     },
   });
   const disabled = !useIsConnected() || change.busy;

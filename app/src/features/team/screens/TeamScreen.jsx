@@ -1,6 +1,7 @@
 import { isOrganiser, ROLES } from '@lead-capture/core';
 import { Screen, Section } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
+import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { ConnectionNotice } from '../../sync';
 import { InviteCard } from '../components/InviteCard';
@@ -29,7 +30,9 @@ export function TeamScreen({ navigation }) {
             key={member.id}
             member={member}
             news={newsOf(member.id)}
-            onPress={canChange ? () => navigation.navigate('Member', { id: member.id }) : undefined}
+            onPress={
+              canChange ? () => navigation.navigate(ROUTE.MEMBER, { id: member.id }) : undefined
+            }
           />
         ))}
       </Section>

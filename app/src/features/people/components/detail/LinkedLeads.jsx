@@ -2,6 +2,7 @@ import { isClosed } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow, QueryView, Section, Text } from '../../../../design-system';
 import { useEvents } from '../../../../hooks/device';
+import * as ROUTE from '../../../../navigation/routeNames';
 import { formatDay, formatMoney } from '../../../../utils/format';
 import { capitalised, eventLabel } from '../../../../utils/labels';
 import { useLinkedLeads } from '../../hooks';
@@ -26,7 +27,7 @@ export function LinkedLeads({ contact }) {
           `Captured ${formatDay(lead.created_at)}`,
           lead.id === contact.converted_from && 'Converted to this contact',
         ])}
-        onPress={() => navigation.push('PersonDetail', { id: lead.id })}
+        onPress={() => navigation.push(ROUTE.PERSON_DETAIL, { id: lead.id })}
       />
     );
   }

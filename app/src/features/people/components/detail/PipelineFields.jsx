@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Card, DetailRow, Icon, Section } from '../../../../design-system';
 import { useEventOf, usePerson, useTeam } from '../../../../hooks/device';
 import { useToday } from '../../../../hooks/useToday';
+import * as ROUTE from '../../../../navigation/routeNames';
 import { formatMoney } from '../../../../utils/format';
 import { FIELD_LABELS } from '../../../../utils/labels';
 import { nextStep } from '../../labels';
@@ -48,7 +49,7 @@ export function PipelineFields({ lead }) {
             icon="calendar-star"
             label={FIELD_LABELS.event_id}
             value={event.name}
-            onPress={() => navigation.navigate('EventDetail', { id: event.id })}
+            onPress={() => navigation.navigate(ROUTE.EVENT_DETAIL, { id: event.id })}
           />
         ) : null}
         {contact?.kind === 'contact' ? (
@@ -56,7 +57,7 @@ export function PipelineFields({ lead }) {
             icon="card-account-details-outline"
             label="Linked contact"
             value={fullName(contact)}
-            onPress={() => navigation.push('PersonDetail', { id: contact.id })}
+            onPress={() => navigation.push(ROUTE.PERSON_DETAIL, { id: contact.id })}
           />
         ) : null}
       </Card>

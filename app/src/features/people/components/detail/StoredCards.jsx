@@ -2,13 +2,14 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { CardThumbnail } from '../../../../components/CardThumbnail';
 import { Notice, Row, Stack, Text } from '../../../../design-system';
+import * as cacheKey from '../../../../hooks/cacheKeys';
 import { useDeviceQuery, useSyncStatus } from '../../../../hooks/device';
 
 function StoredCard({ person, picture, label }) {
   const isOnline = useSyncStatus()?.online;
   // The connection is part of the key, so that a failed download is tried again when it returns.
   const card = useDeviceQuery(
-    ['picture', picture.key, isOnline],
+    cacheKey.cardImage(picture.key, isOnline),
     (device) => device.cards.of(person, picture),
     { placeholderData: keepPreviousData },
   );
@@ -42,7 +43,7 @@ function wordsFor({ side }, index) {
 /** All of a record's pictures: both sides of its card, and those that merges brought. */
 export function StoredCards({ person }) {
   const { data: pictures = [] } = useDeviceQuery(
-    ['records', 'pictures', person.id, person.card_image_path],
+    cacheKey.cardSides(person.id, person.card_image_path),
     (device) => device.cards.list(person),
     { placeholderData: keepPreviousData },
   );

@@ -10,6 +10,7 @@ import {
   TimelineItem,
 } from '../../../../design-system';
 import { useEventOf, useTeam } from '../../../../hooks/device';
+import * as ROUTE from '../../../../navigation/routeNames';
 import { formatDay } from '../../../../utils/format';
 import { UndoMergeButton } from '../../../duplicates';
 import { useTimeline } from '../../hooks';
@@ -24,7 +25,7 @@ function EditButton({ followUp }) {
       variant="plain"
       icon="pencil-outline"
       label={`Correct the follow-up of ${formatDay(followUp.done_on)}`}
-      onPress={() => navigation.navigate('EditFollowUp', { followUp })}
+      onPress={() => navigation.navigate(ROUTE.EDIT_FOLLOW_UP, { followUp })}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../../../design-system';
 import { useSyncStatus } from '../../../../hooks/device';
+import * as ROUTE from '../../../../navigation/routeNames';
 
 const NONE_YET = {
   lead: {
@@ -53,7 +54,7 @@ export function EmptyList({ kind, hasOthers, onShowAll }) {
       action={{
         label: 'Capture',
         icon: 'camera-plus-outline',
-        onPress: () => navigation.navigate('Capture', { kind }),
+        onPress: () => navigation.navigate(ROUTE.CAPTURE, { kind }),
       }}
     />
   );

@@ -7,6 +7,7 @@ import { space } from '../../../../design-system';
 import { useEvents, useTeam } from '../../../../hooks/device';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { useToday } from '../../../../hooks/useToday';
+import * as ROUTE from '../../../../navigation/routeNames';
 import { eventOptions } from '../../../../utils/labels';
 import { useReachOut } from '../../useReachOut';
 import { PersonRow } from './PersonRow';
@@ -26,7 +27,7 @@ export function PeopleRows({ people, filters, selection, onEndReached }) {
   );
   const today = useToday();
   const { reachOut, offer } = useReachOut();
-  const open = useCallback((id) => navigation.navigate('PersonDetail', { id }), [navigation]);
+  const open = useCallback((id) => navigation.navigate(ROUTE.PERSON_DETAIL, { id }), [navigation]);
 
   const list = useRef(null);
   useEffect(() => {
