@@ -84,7 +84,7 @@ test(
     await row(page, 'Sam').waitFor();
     await press(page, 'Back');
 
-    await organiser.api.removeMember(sam.member.id);
+    await organiser.api.dismissMember(sam.member.id);
     await text(page, '1 member').waitFor();
     await openFromMore(page, 'Delete account');
     const question = sheet(page, 'Delete your account?');

@@ -123,7 +123,7 @@ test('a removed member reads what they never sent only after signing in', { skip
   await startCapture(page, 'Manual entry');
   await fillForm(page, { Company: 'Half Typed Ltd' });
   await eventually(async () => assert.ok(await isStoredInBrowser(page, 'Half Typed Ltd')));
-  await organiser.api.removeMember(sam.member.id);
+  await organiser.api.dismissMember(sam.member.id);
   await page.context().setOffline(false);
   await text(page, 'You were removed from Sample Ltd').waitFor();
   assert.equal(await button(page, 'Keep capturing offline').count(), 0);
@@ -161,7 +161,7 @@ test(
     await row(page, 'Ada Quillfeather').waitFor();
     assert.ok(await isStoredInBrowser(page, 'Quillfeather'));
 
-    await organiser.api.removeMember(sam.member.id);
+    await organiser.api.dismissMember(sam.member.id);
     await eventually(async () =>
       assert.equal(await isStoredInBrowser(page, 'Quillfeather'), false),
     );

@@ -25,7 +25,7 @@ async function backUp() {
 const signIn = ({ email }, password = PASSWORD) =>
   call(anonymous(server), 'POST /auth/signin', { email, password });
 const signedIn = async (account) => ({ ...account, ...(await signIn(account)).body });
-const changePassword = (account) =>
+const replacePassword = (account) =>
   ok(account, 'POST /account/password', { current_password: PASSWORD, password: NEW_PASSWORD });
 
 test('a restore ends every session, and keeps later removals and passwords', async () => {
@@ -35,7 +35,7 @@ test('a restore ends every session, and keeps later removals and passwords', asy
   await save(uma, newLead({ first_name: 'Ben' }));
   const restore = await backUp();
   await ok(organiser, `DELETE /members/${sam.member.id}`);
-  await changePassword(tess);
+  await replacePassword(tess);
   await ok(uma, 'DELETE /account');
 
   assert.deepEqual((await restore()).kept, { removals: 2, passwords: 1 });
@@ -85,7 +85,7 @@ test('when the backup’s only organiser has been removed, today’s takes over'
 test('a backup that is newer than the data brings its own passwords', async () => {
   const sam = await signUp(server, 'Sam');
   const [old] = await sql(server, 'SELECT * FROM accounts WHERE id = $1', [sam.member.id]);
-  await changePassword(sam);
+  await replacePassword(sam);
   const restore = await backUp();
   await sql(
     server,

@@ -50,7 +50,7 @@ before(async () => {
   }
   for (const organiser of [team.organiser, rival]) await save(organiser, newEvent());
   const former = await createTeam(server, { sam: {} });
-  await former.organiser.api.removeMember(former.sam.member.id);
+  await former.organiser.api.dismissMember(former.sam.member.id);
 
   const found = await sql(server, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
   tables = found.map(({ tablename }) => tablename).filter((name) => name !== 'schemaversion');

@@ -38,7 +38,7 @@ test('core and the row rules agree on who sees which record', async () => {
     lars: { manager: 'mona' },
   });
   const { lars, ...remaining } = team;
-  await team.organiser.api.removeMember(lars.member.id);
+  await team.organiser.api.dismissMember(lars.member.id);
   const { members } = await readTables(server, team.organiser.organisation.id, ['members']);
   const people = await saveEveryHolding(team, idsOf(members));
 

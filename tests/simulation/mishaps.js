@@ -18,11 +18,11 @@ async function changeTeam({ team, random, leaks }) {
 }
 
 /** A removed member's phone cannot send anything again, so a run has either this or a restore. */
-async function removeMember(world) {
+async function dismissMember(world) {
   if (world.removedId || world.restore) return;
   world.removedId = world.team.members.tess.id;
   world.leaks.forgetRows();
-  await world.team.organiserApi.removeMember(world.removedId);
+  await world.team.organiserApi.dismissMember(world.removedId);
 }
 
 async function backUpOrRestore(world) {
@@ -63,7 +63,7 @@ export const MISHAPS = {
   moveClock: [1, ({ random }, phone) => phone.moveClock(random.pick([-5, 5]))],
   expireSession: [1, ({ server }, { token }) => token && expireSession(server, token)],
   changeTeam: [3, changeTeam],
-  removeMember: [0.15, removeMember],
+  dismissMember: [0.15, dismissMember],
   backUpOrRestore: [0.7, backUpOrRestore],
   restartServer: [0.15, ({ server }) => server.restart()],
 };

@@ -1,8 +1,8 @@
-import { EmptyState, Text } from '../design-system';
+import { EmptyView, Text } from '../design-system';
 
 export function Crash({ error, resetErrorBoundary }) {
   return (
-    <EmptyState
+    <EmptyView
       icon="alert-circle-outline"
       tone="danger"
       title="Something went wrong"
@@ -12,6 +12,6 @@ export function Crash({ error, resetErrorBoundary }) {
       <Text selectable center variant="caption" color="muted">
         {String(error)}
       </Text>
-    </EmptyState>
+    </EmptyView>
   );
 }

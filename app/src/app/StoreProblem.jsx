@@ -1,5 +1,5 @@
 import { isDamaged } from '@lead-capture/device';
-import { Button, EmptyState, showToast } from '../design-system';
+import { Button, EmptyView, showToast } from '../design-system';
 import { useAction } from '../hooks/useAction';
 import { openDevice, rebuildDevice } from '../stores/deviceStore';
 import { endSession, useSession } from '../stores/sessionStore';
@@ -20,7 +20,7 @@ export function StoreProblem({ error }) {
   const retry = { label: 'Try again', onPress: () => openDevice(useSession.getState()) };
   const mend = { label: 'Rebuild', busy: rebuilding.busy, onPress: rebuilding.run };
   return (
-    <EmptyState
+    <EmptyView
       icon="database-alert-outline"
       tone="danger"
       title="Your records could not be opened"
@@ -29,6 +29,6 @@ export function StoreProblem({ error }) {
     >
       {isDamaged(error) ? <Button variant="secondary" {...retry} /> : null}
       <Button variant="quiet" label="Sign out" onPress={endSession} />
-    </EmptyState>
+    </EmptyView>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { Icon, radius, space, Touchable, useTheme } from '../design-system';
+import { Icon, radius, space, Touchable, useDesign } from '../design-system';
 import { CardViewer } from './CardViewer';
 
 export const useCardSource = (image) =>
@@ -8,7 +8,7 @@ export const useCardSource = (image) =>
 
 /** The middle of a card's photo (a base64 JPEG), which opens full size. */
 export function CardThumbnail({ image, label = 'View card', small }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const [isOpen, setOpen] = useState(false);
   const source = useCardSource(image);
   return (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Image, StatusBar, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Dialog, IconButton, Overlay, Row, space, useTheme } from '../design-system';
+import { Dialog, GlyphButton, Overlay, Row, space, useDesign } from '../design-system';
 
 const WHOLE = { scale: 1, x: 0, y: 0 };
 const MOST_ZOOM = 5;
@@ -21,7 +21,7 @@ function moved(view, { zoom = 1, right = 0, down = 0 }, { width, height }) {
 }
 
 function ZoomableCard({ source, onClose }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const { bottom } = useSafeAreaInsets();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [view, setView] = useState(WHOLE);
@@ -58,21 +58,21 @@ function ZoomableCard({ source, onClose }) {
         </View>
       </GestureDetector>
       <Row gap="xxl" style={[styles.controls, { bottom: bottom + space.xxl }]}>
-        <IconButton
+        <GlyphButton
           variant="overlay"
           icon="magnify-minus-outline"
           label="Zoom out"
           disabled={view.scale === 1}
           onPress={() => move({ zoom: 1 / ZOOM_STEP })}
         />
-        <IconButton
+        <GlyphButton
           variant="overlay"
           icon="magnify-plus-outline"
           label="Zoom in"
           disabled={view.scale === MOST_ZOOM}
           onPress={() => move({ zoom: ZOOM_STEP })}
         />
-        <IconButton variant="overlay" icon="close" label="Close" onPress={onClose} />
+        <GlyphButton variant="overlay" icon="close" label="Close" onPress={onClose} />
       </Row>
     </Dialog>
   );

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { FormSelectField } from '../design-system';
+import { FormOptionField } from '../design-system';
 import { currencyOptions } from '../utils/places';
 
 export function FormCurrencyField(props) {
   const options = useMemo(() => currencyOptions(), []);
   return (
-    <FormSelectField
+    <FormOptionField
       name="currency"
       label="Currency"
       icon="cash-multiple"

@@ -1,9 +1,9 @@
 import { localDay } from '@lead-capture/core';
 import { add } from 'date-fns/add';
 import { parseISO } from 'date-fns/parseISO';
-import { Chip, ChipGroup, DateField, Stack } from '../design-system';
+import { Chip, ChipGroup, DayField, Stack } from '../design-system';
 import { useToday } from '../hooks/useToday';
-import { FIELD_LABELS } from '../utils/labels';
+import { PERSON_LABELS } from '../utils/labels';
 
 const SHORTCUTS = {
   Tomorrow: { days: 1 },
@@ -36,9 +36,9 @@ export function NextDateChips({ value, onChange }) {
 export function NextDateField({ value, onChange, ...field }) {
   return (
     <Stack gap="xs">
-      <DateField
+      <DayField
         clearable
-        label={FIELD_LABELS.next_follow_up}
+        label={PERSON_LABELS.next_follow_up}
         placeholder="None"
         {...{ value, onChange, ...field }}
       />

@@ -1,6 +1,6 @@
 import { cleanLine, foldForSearch, uniqueIgnoringCase } from '@lead-capture/core';
 import { useState } from 'react';
-import { CellField, Chip, ChipGroup, IconButton, Stack, TextField } from '../design-system';
+import { CellField, Chip, ChipGroup, GlyphButton, InputField, Stack } from '../design-system';
 import * as cacheKey from '../hooks/cacheKeys';
 import { useDeviceQuery } from '../hooks/device';
 
@@ -8,7 +8,7 @@ const MOST_SUGGESTIONS = 8;
 
 const isSameTag = (a, b) => a.toLowerCase() === b.toLowerCase();
 
-const IconField = (props) => <TextField icon="tag-outline" {...props} />;
+const IconField = (props) => <InputField icon="tag-outline" {...props} />;
 
 function suggestionsFor(typed, teamTags, chosen) {
   return teamTags
@@ -78,7 +78,7 @@ export function TagInput({ label, value, onChange, error, ready = [], compact })
         onSubmitEditing={() => add(typed)}
         trailing={
           typed ? (
-            <IconButton variant="plain" icon="plus" label="Add tag" onPress={() => add(typed)} />
+            <GlyphButton variant="plain" icon="plus" label="Add tag" onPress={() => add(typed)} />
           ) : null
         }
       />

@@ -1,4 +1,4 @@
-import { EmptyState, Screen } from '../design-system';
+import { EmptyView, Screen } from '../design-system';
 import { useTeam } from '../hooks/device';
 
 /** Guards a pushed screen, since the user's role can change while it is open. */
@@ -7,7 +7,7 @@ export const forRole = (isAllowed, Content) =>
     if (isAllowed(useTeam().me)) return <Content {...props} />;
     return (
       <Screen title="Not available">
-        <EmptyState
+        <EmptyView
           icon="lock-outline"
           title="Your role has changed"
           message="This page is no longer open to you. An organiser can change your role."

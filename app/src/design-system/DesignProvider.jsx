@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BeneathOverlays } from './components/Overlay';
 import { ToastHost } from './components/Toast';
-import { darkTheme, lightTheme, ThemeContext } from './theme';
+import { darkTheme, DesignContext, lightTheme } from './theme';
 import { fontFiles } from './tokens/typography';
 
 /** Sheets render here, so any context that their content needs must wrap this provider. */
@@ -16,13 +16,13 @@ export function DesignProvider({ children }) {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.page }]}>
       <SafeAreaProvider>
-        <ThemeContext.Provider value={theme}>
+        <DesignContext.Provider value={theme}>
           <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
           <PaperProvider theme={theme.paper}>
             <BeneathOverlays>{fontsLoaded || fontError ? children : null}</BeneathOverlays>
           </PaperProvider>
           <ToastHost />
-        </ThemeContext.Provider>
+        </DesignContext.Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,10 @@
 export { useBrowserBack } from './browserControls';
 export { DesignProvider } from './DesignProvider';
-export { useTheme } from './theme';
+export { useDesign } from './theme';
 export { column, radius, shadow, size, space } from './tokens/metrics';
 
 export { Avatar } from './components/Avatar';
-export { ActionSquare, Button, IconButton } from './components/Button';
+export { ActionSquare, Button, GlyphButton } from './components/Button';
 export { Card, Section } from './components/Card';
 export { CellField } from './components/CellField';
 export { Chip, ChipGroup } from './components/Chip';
@@ -13,9 +13,9 @@ export { StatTile } from './components/Figures';
 export {
   FormCellField,
   FormChoiceField,
-  FormDateField,
-  FormSelectField,
-  FormTextField,
+  FormDayField,
+  FormInputField,
+  FormOptionField,
 } from './components/FormFields';
 export { GradientHero } from './components/GradientHero';
 export { Icon, IconTile, RadioMark } from './components/Icon';
@@ -23,17 +23,17 @@ export { Row, Stack } from './components/Layout';
 export { Notice } from './components/Notice';
 export { OptionSheet } from './components/OptionSheet';
 export { Dialog, Overlay } from './components/Overlay';
-export { DateField, SelectField } from './components/PickerFields';
+export { DayField, OptionField } from './components/PickerFields';
 export { Pill } from './components/Pill';
-export { EmptyState, QueryView } from './components/QueryView';
+export { EmptyView, QueryView } from './components/QueryView';
 export { DetailRow, MenuRow } from './components/Rows';
 export { Screen } from './components/Screen';
-export { SearchBar } from './components/SearchBar';
+export { SearchBox } from './components/SearchBox';
 export { Segmented } from './components/Segmented';
-export { ConfirmSheet, Sheet } from './components/Sheet';
+export { QuestionSheet, Sheet } from './components/Sheet';
 export { SwipeShortcuts } from './components/SwipeShortcuts';
 export { Text } from './components/Text';
-export { TextField } from './components/TextField';
+export { InputField } from './components/InputField';
 export { TimelineItem } from './components/TimelineItem';
 export { hideToast, showToast } from './components/Toast';
 export { Touchable } from './components/Touchable';

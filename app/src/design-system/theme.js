@@ -54,12 +54,12 @@ function themeFrom(palette, paperBase, navigationBase) {
 export const lightTheme = themeFrom(palettes.light, MD3LightTheme, DefaultTheme);
 export const darkTheme = themeFrom(palettes.dark, MD3DarkTheme, DarkTheme);
 
-export const ThemeContext = createContext(lightTheme);
+export const DesignContext = createContext(lightTheme);
 
-export const useTheme = () => useContext(ThemeContext);
+export const useDesign = () => useContext(DesignContext);
 
 /** Resolves the name of a tone ('danger') or of a colour ('muted') to a text colour. */
 export function useInk(name) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   return tones[name]?.text ?? colors[name];
 }

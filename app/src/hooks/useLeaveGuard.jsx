@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { ConfirmSheet } from '../design-system';
+import { QuestionSheet } from '../design-system';
 
 /**
  * Asks before any kind of Back drops a form that `hasChanges`. Render `question`, and call `leave()`
@@ -28,7 +28,7 @@ export function useLeaveGuard(hasChanges, { title, onLeave }) {
   }
 
   const question = (
-    <ConfirmSheet
+    <QuestionSheet
       danger
       visible={heldAction !== null}
       title={title}

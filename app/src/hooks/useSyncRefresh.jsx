@@ -1,12 +1,12 @@
 import { RefreshControl } from 'react-native';
-import { useTheme } from '../design-system';
+import { useDesign } from '../design-system';
 import { useDevice } from './device';
 import { useAction } from './useAction';
 
 /** The `refreshControl` of a screen that syncs when it is pulled down. */
 export function useSyncRefresh() {
   const device = useDevice();
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const sync = useAction(() => device.sync.now());
   return (
     <RefreshControl

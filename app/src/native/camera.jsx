@@ -12,7 +12,7 @@ import {
 import { useTextRecognition } from 'react-native-vision-camera-ocr-plus';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 import { useInForeground } from './useInForeground';
-import { useReport } from './useReport';
+import { useTellChanges } from './useTellChanges';
 
 // Just above the stored size: more pixels would only slow the shutter and the compression.
 const PHOTO = { containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3 };
@@ -126,9 +126,9 @@ export function CardCamera({
 
   const running = session.state === 'ready';
   const hasTorch = Boolean(device?.hasTorch);
-  useReport(session.state, onState);
-  useReport(hasTorch, onTorchAvailable);
-  useReport(running && text.inView, onTextInView);
+  useTellChanges(session.state, onState);
+  useTellChanges(hasTorch, onTorchAvailable);
+  useTellChanges(running && text.inView, onTextInView);
 
   useImperativeHandle(
     ref,

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useImperativeHandle, useRef, useState } from 'r
 import { View } from 'react-native';
 import { drawWithin, pixelsOf } from './browser/canvas';
 import { hasPrint } from './browser/print';
-import { useReport } from './useReport';
+import { useTellChanges } from './useTellChanges';
 
 const BACK_CAMERA = { facingMode: 'environment', width: 1920, height: 1440 };
 const LOOK_EVERY_MS = 500;
@@ -163,10 +163,10 @@ export function CardCamera({
 
   const running = active && !isInterrupted ? stream : undefined;
   const state = useIsLive(video, running) ? 'ready' : 'starting';
-  useReport(isInterrupted ? 'interrupted' : state, onState);
-  useReport(error, (failure) => failure && onError?.(failure));
-  useReport(useTorch(stream, torch && active), onTorchAvailable);
-  useReport(useTextInView(video, running), onTextInView);
+  useTellChanges(isInterrupted ? 'interrupted' : state, onState);
+  useTellChanges(error, (failure) => failure && onError?.(failure));
+  useTellChanges(useTorch(stream, torch && active), onTorchAvailable);
+  useTellChanges(useTextInView(video, running), onTextInView);
   useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
 
   return (

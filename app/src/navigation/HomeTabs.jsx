@@ -2,7 +2,7 @@ import { canManage } from '@lead-capture/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { MoreScreen } from '../features/more';
 import { ContactsScreen, LeadsScreen, useReopenFollowUp } from '../features/people';
-import { ReportsScreen } from '../features/reports';
+import { PipelineScreen } from '../features/reports';
 import { useTeam } from '../hooks/device';
 import * as ROUTE from './routeNames';
 import { TabBar } from './TabBar';
@@ -45,7 +45,7 @@ export function HomeTabs() {
       {canManage(me) && (
         <Tabs.Screen
           name={ROUTE.REPORTS}
-          component={ReportsScreen}
+          component={PipelineScreen}
           options={{ title: 'Reports', tabBarIcon: 'chart-box-outline' }}
         />
       )}

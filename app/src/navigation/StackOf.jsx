@@ -1,7 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { useBrowserBack, useTheme } from '../design-system';
+import { useBrowserBack, useDesign } from '../design-system';
 
 const Stack = createNativeStackNavigator();
 
@@ -15,7 +15,7 @@ export function StackOf({ screens }) {
     <NavigationContainer
       ref={navigation}
       onStateChange={() => setCanGoBack(navigation.canGoBack())}
-      theme={useTheme().navigation}
+      theme={useDesign().navigation}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

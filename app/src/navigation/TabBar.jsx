@@ -1,7 +1,7 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { column, Icon, radius, shadow, space, Text, Touchable, useTheme } from '../design-system';
+import { column, Icon, radius, shadow, space, Text, Touchable, useDesign } from '../design-system';
 import { tapFeedback } from '../native/haptics';
 import * as ROUTE from './routeNames';
 
@@ -10,7 +10,7 @@ const PILL_HEIGHT = 30;
 const DISC_SIZE = 52;
 
 function Tab({ icon, label, focused, raised, onPress }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const ink = focused ? 'brand' : 'muted';
   const holder = raised
     ? [styles.disc, { backgroundColor: colors.primary }]
@@ -40,7 +40,7 @@ function Tab({ icon, label, focused, raised, onPress }) {
 }
 
 export function TabBar({ state, descriptors, navigation, insets }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function open(route, focused) {

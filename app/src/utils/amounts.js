@@ -1,6 +1,6 @@
 import { editableAmount, invalidFields, parseAmount } from '@lead-capture/core';
 import { deviceLocale } from '../native/locale';
-import { formatMoney } from './format';
+import { formatMinorUnits } from './format';
 
 const options = (currency) => ({ currency, locale: deviceLocale().locale });
 
@@ -21,5 +21,5 @@ export function readAmount(text, currency, name) {
 /** What the field understood so far. */
 export function amountHint(text, currency) {
   const amount = parseAmount(text, options(currency));
-  return amount === null ? `In ${currency}` : `Read as ${formatMoney(amount, currency)}`;
+  return amount === null ? `In ${currency}` : `Read as ${formatMinorUnits(amount, currency)}`;
 }

@@ -1,9 +1,9 @@
-import { formatDay, formatMoney } from './format';
+import { formatDay, formatMinorUnits } from './format';
 import { capitalised } from './labels';
 
 const listed = (values) => values.join(', ');
 const member = (id, known) => known.member(id);
-const amount = (minorUnits, known) => formatMoney(minorUnits, known.currency);
+const amount = (minorUnits, known) => formatMinorUnits(minorUnits, known.currency);
 
 const WRITERS = {
   type: capitalised,

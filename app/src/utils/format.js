@@ -10,7 +10,7 @@ const datePattern = (date) => (isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
 /** A calendar day, or the local day of an instant. */
 export const formatDay = (text) => format(parseISO(text), datePattern(parseISO(text)));
 
-export const formatTime = (instant) =>
+export const formatInstant = (instant) =>
   format(parseISO(instant), `${datePattern(parseISO(instant))}, HH:mm`);
 
 export const formatAgo = (instant) =>
@@ -18,15 +18,15 @@ export const formatAgo = (instant) =>
     ? 'just now'
     : `${formatDistanceToNowStrict(parseISO(instant))} ago`;
 
-export const formatMoney = (minorUnits, currency) =>
+export const formatMinorUnits = (minorUnits, currency) =>
   formatAmount(minorUnits, { currency, locale: deviceLocale().locale });
 
-export const formatNumber = (number) => number.toLocaleString(deviceLocale().locale);
+export const formatFigure = (number) => number.toLocaleString(deviceLocale().locale);
 
-export const formatPercent = (percent) => `${formatNumber(percent)}%`;
+export const formatPercent = (percent) => `${formatFigure(percent)}%`;
 
 export const formatCount = (count, noun, nouns = `${noun}s`) =>
-  `${formatNumber(count)} ${count === 1 ? noun : nouns}`;
+  `${formatFigure(count)} ${count === 1 ? noun : nouns}`;
 
 /** "2 drafts and 1 unsent change", or '' when there is none of either. */
 export const formatUnfinished = ({ drafts, unsent }) =>

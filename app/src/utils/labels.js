@@ -36,4 +36,4 @@ export function eventLabel({ id, name, start_date }, events) {
 export const eventOptions = (events) =>
   events.map((event) => ({ value: event.id, label: eventLabel(event, events) }));
 
-export const FIELD_LABELS = labelsOf('people');
+export const PERSON_LABELS = labelsOf('people');

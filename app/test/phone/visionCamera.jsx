@@ -1,7 +1,7 @@
 // react-native-vision-camera 5, as far as the app uses it.
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { AppState, Platform, View } from 'react-native';
-import { useReport } from '../../src/native/useReport';
+import { useTellChanges } from '../../src/native/useTellChanges';
 import { phone } from '.';
 
 export const CommonResolutions = { FHD_4_3: { width: 1440, height: 1920 } };
@@ -122,8 +122,8 @@ export function Camera(props) {
     };
   }, [session]);
 
-  useReport(isActive, session.setRunning);
-  useReport(torchMode, () => {
+  useTellChanges(isActive, session.setRunning);
+  useTellChanges(torchMode, () => {
     if (torchMode === undefined) return;
     if (device.hasTorch && outputs[0].running) phone.torchOn = torchMode === 'on';
     else onError(new Error('The torch cannot be set now'));

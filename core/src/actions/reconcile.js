@@ -27,12 +27,12 @@ export function reconcile(table, record, { typed, seen }, context) {
   const changed = singles.filter((name) => !sameValue(typed[name], seen[name]));
 
   // A normalised e-mail or phone goes with the one that was typed.
-  const standing = Object.entries(typed).filter(
+  const notSuperseded = Object.entries(typed).filter(
     ([name]) => !superseded.includes(name.replace(/_norm$/, '')),
   );
   const merged = lists.map((name) => [name, mergeListEdit(record[name], seen[name], typed[name])]);
   const values = {
-    ...Object.fromEntries(standing),
+    ...Object.fromEntries(notSuperseded),
     // Two lists that are within the limit may be over it together.
     ...field.readFields(readersOf(table), Object.fromEntries(merged), { names: lists }),
     ...timed(record, changed, context),

@@ -1,6 +1,6 @@
 import { findCompany } from './companies.js';
 import { rankNames } from './names.js';
-import { splitName } from './nameParts.js';
+import { givenAndFamily } from './nameParts.js';
 import { found } from './text.js';
 import { findTitle } from './titles.js';
 
@@ -28,7 +28,7 @@ export function chooseIdentity(phrases, clues) {
     return { name, title, company, unused: except(untitled, company), score };
   });
   const [{ name, title, company, unused }] = readings.sort((a, b) => b.score - a.score);
-  const { first_name = '', last_name = '' } = name ? splitName(name) : {};
+  const { first_name = '', last_name = '' } = name ? givenAndFamily(name) : {};
   const identity = found({
     first_name: valueOf(name, first_name),
     last_name: valueOf(name, last_name),

@@ -39,7 +39,7 @@ function startOfSurname(tokens) {
 }
 
 /** The first and last name, in proper case. In East Asian scripts the surname comes first. */
-export function splitName({ tokens: printedTokens, surnames }) {
+export function givenAndFamily({ tokens: printedTokens, surnames }) {
   const tokens = printedTokens.map(properCase);
   if (tokens.length > 1 && EAST_ASIAN.test(tokens.join(''))) {
     return { first_name: tokens.slice(1).join(''), last_name: tokens[0] };

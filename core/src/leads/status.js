@@ -8,7 +8,7 @@ export const INTERESTS = ['hot', 'warm', 'cold'];
 export const isOpen = (person) => OPEN_STATUSES.includes(person.status);
 export const isClosed = (person) => person.status === 'won' || person.status === 'lost';
 
-export const isOverdue = (lead, today) =>
+export const isPastDue = (lead, today) =>
   isOpen(lead) && lead.next_follow_up != null && lead.next_follow_up < today;
 
 /** The statuses that `actor` may choose for `lead`. New becomes contacted only by a follow-up. */

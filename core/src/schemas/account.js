@@ -54,8 +54,8 @@ const currency = tidied('The currency', 10, upperCase).matches(
 
 export const signUpSchema = object({ display_name: displayName, email, password: newPassword });
 export const signInSchema = object({ email, password });
-export const resetPasswordSchema = object({ email, code: code('Code'), password: newPassword });
-export const changePasswordSchema = object({ current_password: password, password: newPassword });
+export const resetCodeSchema = object({ email, code: code('Code'), password: newPassword });
+export const newPasswordSchema = object({ current_password: password, password: newPassword });
 export const profileSchema = object({ display_name: displayName });
 export const joinSchema = object({ invite_code: code('Invite code') });
 export const organisationChangeSchema = object({ name: organisationName, country, currency });

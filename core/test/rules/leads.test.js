@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { activeEvent, isOverdue } from '../../src/index.js';
+import { activeEvent, isPastDue } from '../../src/index.js';
 import { manager, openOffice } from './office.js';
 
 const WON = { status: 'won', deal_value_cents: 5000 };
@@ -60,7 +60,7 @@ test('an old follow-up that syncs late leaves a date that was moved since', () =
 });
 
 test('only an open lead whose date has passed is overdue', () => {
-  const overdue = (status, next_follow_up) => isOverdue({ status, next_follow_up }, april(10));
+  const overdue = (status, next_follow_up) => isPastDue({ status, next_follow_up }, april(10));
   assert.equal(overdue('contacted', april(9)), true);
   assert.deepEqual(
     [

@@ -98,11 +98,11 @@ export function createServerApi(connection) {
     health: () => call('get', '/health'),
     signUp: (values) => call('post', '/auth/signup', values),
     signIn: (values) => call('post', '/auth/signin', values),
-    resetPassword: (values) => call('post', '/auth/reset', values),
+    resetWithCode: (values) => call('post', '/auth/reset', values),
     signOut: () => call('post', '/auth/signout'),
     account: () => call('get', '/account'),
     changeProfile: (values) => call('patch', '/account', values),
-    changePassword: (values) => call('post', '/account/password', values),
+    replacePassword: (values) => call('post', '/account/password', values),
     reportUnfinished: (phoneId, counts) => call('put', `/account/phones/${phoneId}`, counts),
     deleteAccount: () => call('delete', '/account'),
 
@@ -112,7 +112,7 @@ export function createServerApi(connection) {
     renewInviteCode: () => call('post', '/orgs/current/invite-code'),
     team: () => call('get', '/members'),
     changeMember: (id, values) => call('patch', `/members/${id}`, values),
-    removeMember: (id) => call('delete', `/members/${id}`),
+    dismissMember: (id) => call('delete', `/members/${id}`),
     giveResetCode: (id) => call('post', `/members/${id}/reset-code`),
 
     pipelineReport: (range) => call('get', '/reports/pipeline', undefined, range),

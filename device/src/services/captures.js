@@ -1,7 +1,7 @@
 import { countCaptures, flaggedAmong } from '../store/people.js';
 import { unconfirmedCaptureIds } from '../store/unsent.js';
 
-function startOfDay(now) {
+function midnightBefore(now) {
   const midnight = new Date(now);
   midnight.setHours(0, 0, 0, 0);
   return midnight.toISOString();
@@ -10,7 +10,7 @@ function startOfDay(now) {
 /** What the person at the stand is told about their own captures. */
 export function captures({ store, clock, memberId }) {
   return {
-    savedToday: () => store.read((tx) => countCaptures(tx, memberId, startOfDay(clock.now()))),
+    savedToday: () => store.read((tx) => countCaptures(tx, memberId, midnightBefore(clock.now()))),
 
     /** The ids of captures that no pull has brought back yet. */
     unconfirmed: () => store.read(unconfirmedCaptureIds),

@@ -6,7 +6,7 @@ import { getPerson } from '../store/people.js';
 import {
   countNextUp,
   countPeople,
-  listIds,
+  listMatchingIds,
   listPeople,
   listTags,
   readPage,
@@ -35,7 +35,7 @@ export function peopleQueries({ store, clock, memberId }) {
     count: listing(countPeople),
     /** `{overdue, today, newlyAssigned}` */
     nextUp: listing(countNextUp),
-    ids: listing(listIds),
+    ids: listing(listMatchingIds),
     get: (id) => store.read((tx) => getPerson(tx, id)),
     /** What can be restored, given the people of `api.deletedPeople()` if the server was reached. */
     deleted: (onServer = []) => store.read((tx) => listDeleted(tx, onServer)),

@@ -55,7 +55,7 @@ export async function listPeople(tx, filters, context, { offset = 0, limit = PAG
   return selectPage(tx, condition, [`${rank}, ${order}`, ...rankParams], page);
 }
 
-export async function listIds(tx, filters, context) {
+export async function listMatchingIds(tx, filters, context) {
   const [condition, ...params] = conditionOf(filters, context);
   return idsOf(await tx.all(`SELECT id FROM people WHERE ${condition}`, params));
 }

@@ -18,7 +18,7 @@ async function start(settings, { options }) {
   await server.close();
 }
 
-async function resetPassword(settings, { argument }) {
+async function printResetCode(settings, { argument }) {
   const email = normaliseEmail(argument);
   const { code, expires_at } = await runTask(settings, 'resetPassword', email);
   console.log(`One-time code for ${email}: ${code}`);
@@ -44,7 +44,7 @@ export const COMMANDS = new Map([
   ['start', { run: start, flags: ['no-app'] }],
   ['backup', { run: backup, needs: 'a file', flags: ['force'] }],
   ['restore', { run: restore, needs: 'a file', flags: ['force', 'move'] }],
-  ['reset-password', { run: resetPassword, needs: 'an e-mail address', flags: [] }],
+  ['reset-password', { run: printResetCode, needs: 'an e-mail address', flags: [] }],
   ['organisations', { run: listOrganisations, flags: [] }],
   ['remove-organisation', { run: removeOrganisation, needs: 'an id', flags: ['force'] }],
 ]);

@@ -11,8 +11,8 @@ export function accountsController(db, throttle) {
   return {
     signUp: async (req, res) => res.json(await auth.signUp(db, throttle(req.ip), req.body)),
     signIn: async (req, res) => res.json(await auth.signIn(db, throttle(req.ip), req.body)),
-    resetPassword: async (req, res) =>
-      res.json(await auth.resetPassword(db, throttle(req.ip), req.body)),
+    resetWithCode: async (req, res) =>
+      res.json(await auth.resetWithCode(db, throttle(req.ip), req.body)),
     show,
 
     async signOut(req, res) {
@@ -25,8 +25,8 @@ export function accountsController(db, throttle) {
       await show(req, res);
     },
 
-    async changePassword(req, res) {
-      await auth.changePassword(db, throttle(req.ip), req.token, req.body);
+    async replacePassword(req, res) {
+      await auth.replacePassword(db, throttle(req.ip), req.token, req.body);
       res.status(204).end();
     },
 

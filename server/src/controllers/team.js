@@ -5,7 +5,7 @@ import * as members from '../services/members.js';
 import * as organisations from '../services/organisations.js';
 import { noteUnfinished, withUnfinishedTotals } from '../services/unfinished.js';
 
-export function teamController(db, throttle, { isOpen }) {
+export function organisationController(db, throttle, { isOpen }) {
   const enter = (req, service) =>
     db.asAccount(req.token, (session) => service(session, req.body), { writing: true });
 
@@ -52,9 +52,9 @@ export function teamController(db, throttle, { isOpen }) {
       res.json({ member });
     },
 
-    async removeMember({ token, params }, res) {
+    async dismissMember({ token, params }, res) {
       const remover = await db.write(token, async (session) => {
-        await members.removeMember(session, params.id);
+        await members.dismissMember(session, params.id);
         return session.actor;
       });
       await clearUpAfterLeavers(db, remover.org_id, remover.id);

@@ -3,7 +3,7 @@ import { Refusal } from '@lead-capture/core';
 import { hashToken } from '../lib/hashes.js';
 import { createTurns } from '../lib/turns.js';
 import { openEngine } from './engines/index.js';
-import { holdSchema, migrate, migrateForward, resetSchema } from './migrate.js';
+import { holdSchema, migrate, migrateForward, rebuildSchema } from './migrate.js';
 import { whyEnded } from './queries/accounts.js';
 import { prepared } from './queries/prepared.js';
 import { Session } from './session.js';
@@ -87,7 +87,7 @@ export async function openDatabase({ databaseUrl, dataDir, log }) {
       await holdSchema(tx);
       await tx.exec(`${GATE} ACCESS EXCLUSIVE MODE`);
       return work(session, {
-        resetTo: (version) => resetSchema(tx, version),
+        resetTo: (version) => rebuildSchema(tx, version),
         migrateForward: () => migrateForward(tx),
       });
     }

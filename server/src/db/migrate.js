@@ -57,7 +57,7 @@ export function holdSchema(tx) {
 }
 
 /** Replaces everything by the empty tables of an earlier `version`, or of this one. */
-export async function resetSchema(tx, version) {
+export async function rebuildSchema(tx, version) {
   const [{ statements }] = await tx.query(DROP_SCHEMA_OBJECTS);
   await tx.exec(statements);
   await migrator(tx).migrate(String(version));

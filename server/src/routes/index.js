@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { accountsController } from '../controllers/accounts.js';
 import { healthController } from '../controllers/health.js';
 import { recordsController } from '../controllers/records.js';
-import { teamController } from '../controllers/team.js';
+import { organisationController } from '../controllers/team.js';
 import { bearerToken as signedIn } from '../middleware/bearerToken.js';
 import { formBody, imageBody, pushBody } from '../middleware/bodies.js';
 import { withLargeAnswer } from '../middleware/largeAnswers.js';
@@ -14,7 +14,7 @@ import { createThrottle } from '../services/throttle.js';
 export function apiRoutes(db, settings) {
   const throttle = createThrottle(db, settings);
   const accounts = accountsController(db, throttle);
-  const team = teamController(db, throttle, settings);
+  const team = organisationController(db, throttle, settings);
   const records = recordsController(db, createRoom(db, settings));
   const withLargeBody = largeBodies(db);
 
@@ -25,11 +25,11 @@ export function apiRoutes(db, settings) {
 
     .post('/auth/signup', formBody, accounts.signUp)
     .post('/auth/signin', formBody, accounts.signIn)
-    .post('/auth/reset', formBody, accounts.resetPassword)
+    .post('/auth/reset', formBody, accounts.resetWithCode)
     .post('/auth/signout', signedIn, accounts.signOut)
     .get('/account', signedIn, accounts.show)
     .patch('/account', signedIn, formBody, accounts.changeProfile)
-    .post('/account/password', signedIn, formBody, accounts.changePassword)
+    .post('/account/password', signedIn, formBody, accounts.replacePassword)
     .put('/account/phones/:id', signedIn, formBody, team.noteUnfinished)
     .delete('/account', signedIn, accounts.remove)
 
@@ -39,7 +39,7 @@ export function apiRoutes(db, settings) {
     .post('/orgs/current/invite-code', signedIn, team.renewInviteCode)
     .get('/members', signedIn, team.listMembers)
     .patch('/members/:id', signedIn, formBody, team.changeMember)
-    .delete('/members/:id', signedIn, team.removeMember)
+    .delete('/members/:id', signedIn, team.dismissMember)
     .post('/members/:id/reset-code', signedIn, team.giveResetCode)
 
     .get('/sync', signedIn, withLargeAnswer(db, records.pull))

@@ -1,11 +1,11 @@
 // Passwords are hashed outside any transaction, so slow work never holds a lock or a connection.
 import { randomUUID } from 'node:crypto';
 import {
-  changePasswordSchema,
   invalidFields,
+  newPasswordSchema,
   readForm,
   Refusal,
-  resetPasswordSchema,
+  resetCodeSchema,
   signInSchema,
   signUpSchema,
 } from '@lead-capture/core';
@@ -58,11 +58,11 @@ export function signIn(db, throttle, body) {
   return throttle.guess('password', { email: form.email }, check);
 }
 
-export async function changePassword(db, throttle, token, body) {
+export async function replacePassword(db, throttle, token, body) {
   const account = await db.asAccount(token, (session) =>
     accounts.findAccount(session, session.account.email),
   );
-  const { current_password, password } = readForm(changePasswordSchema, body);
+  const { current_password, password } = readForm(newPasswordSchema, body);
   await refuseCommonPassword(password);
   await throttle.guess('current password', { id: account.id }, async () => {
     if (await throttle.passwords.matches(current_password, account.password_hash)) return;
@@ -104,8 +104,8 @@ async function signInWithCode(db, passwords, { email, code, password }) {
   });
 }
 
-export async function resetPassword(db, throttle, body) {
-  const form = readForm(resetPasswordSchema, body);
+export async function resetWithCode(db, throttle, body) {
+  const form = readForm(resetCodeSchema, body);
   await refuseCommonPassword(form.password);
   const check = () => signInWithCode(db, throttle.passwords, form);
   return throttle.guess('reset code', { email: form.email }, check);

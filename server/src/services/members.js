@@ -75,7 +75,7 @@ export function retire(session, member, members) {
   ]);
 }
 
-export async function removeMember(session, memberId) {
+export async function dismissMember(session, memberId) {
   const { member, members } = await findForOrganiser(session, memberId);
   await retire(session, member, members);
   await team.saveInviteCode(session, newCode());

@@ -111,7 +111,7 @@ test('an expired session keeps the queue, and capturing goes on until the next s
 test('a removed member keeps only unsent work, which goes if they join again', async (t) => {
   const { organiser, sam, id } = await assignToSam(t);
   await sam.people.create(lead('Ilka'), { image: newCard() });
-  await organiser.api.removeMember(sam.id);
+  await organiser.api.dismissMember(sam.id);
   const ending = new Promise((resolve) =>
     sam.subscribe((event) => event.type === 'signedOut' && resolve(event)),
   );

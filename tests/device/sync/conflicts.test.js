@@ -131,7 +131,7 @@ test('a capture is accepted without an event or an assignee that has gone', asyn
   await sync(organiser, mona);
   await mona.people.create(lead('Noor', { event_id: event.id, assignee_id: sam.id }));
   await organiser.events.remove(event.id);
-  await organiser.api.removeMember(sam.id);
+  await organiser.api.dismissMember(sam.id);
   await sync(organiser, mona);
 
   const [{ event_id, assignee_id }] = await stored('people');

@@ -125,7 +125,7 @@ test('a removed member’s phone learns of it at once, and keeps its outbox', as
   const signedOut = new Promise((resolve) =>
     sam.subscribe(({ type }) => type === 'signedOut' && resolve()),
   );
-  await organiser.api.removeMember(sam.id);
+  await organiser.api.dismissMember(sam.id);
   await signedOut;
   await sam.people.create(lead('Noor'));
   assert.deepEqual(

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius } from '../tokens/metrics';
 import { Text } from './Text';
 
 const TONES = ['brand', 'info', 'success', 'warning'];
 
-function initialsOf(name) {
+function monogramOf(name) {
   const letters = name
     .trim()
     .split(/\s+/)
@@ -21,7 +21,7 @@ function toneOf(name) {
 
 export function Avatar({ name, size = 44 }) {
   const tone = toneOf(name);
-  const { tint, edge } = useTheme().tones[tone];
+  const { tint, edge } = useDesign().tones[tone];
   return (
     <View
       aria-hidden
@@ -36,7 +36,7 @@ export function Avatar({ name, size = 44 }) {
         allowFontScaling={false}
         style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
       >
-        {initialsOf(name)}
+        {monogramOf(name)}
       </Text>
     </View>
   );

@@ -1,11 +1,11 @@
 import { StyleSheet, TextInput } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { size, space } from '../tokens/metrics';
 import { textVariants } from '../tokens/typography';
 
 /** A themed text input with no frame: the FieldBox around it draws the outline and the focus. */
 export function BareInput({ value, style, ...props }) {
-  const { colors, dark } = useTheme();
+  const { colors, dark } = useDesign();
   return (
     <TextInput
       value={value ?? ''}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useInk, useTheme } from '../theme';
+import { useDesign, useInk } from '../theme';
 import { radius, size, space } from '../tokens/metrics';
 import { MOST_BAR_SCALE } from '../tokens/typography';
 import { Icon, IconTile } from './Icon';
@@ -17,7 +17,7 @@ const buttonLooks = ({ colors, tones }) => ({
 
 /** `hint` is a second line that says what the button will do. */
 export function Button({ label, hint, variant = 'primary', icon, busy, compact, style, ...props }) {
-  const { fill, ink } = buttonLooks(useTheme())[variant];
+  const { fill, ink } = buttonLooks(useDesign())[variant];
   const spinnerColor = useInk(ink);
   return (
     <Touchable
@@ -55,7 +55,7 @@ const iconButtonLooks = ({ colors }) => ({
   overlay: { frame: { backgroundColor: colors.scrim }, ink: 'onFill' },
 });
 
-export function IconButton({
+export function GlyphButton({
   icon,
   label,
   count = 0,
@@ -64,7 +64,7 @@ export function IconButton({
   style,
   ...props
 }) {
-  const theme = useTheme();
+  const theme = useDesign();
   const { frame, ink } = iconButtonLooks(theme)[variant];
   return (
     <Touchable

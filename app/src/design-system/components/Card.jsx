@@ -1,7 +1,7 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius, shadow, space } from '../tokens/metrics';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ const withDividers = (children) =>
   ));
 
 export function Card({ divided, selected, style, children, ...props }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const Frame = props.onPress ? Touchable : View;
   const surface = selected
     ? { backgroundColor: tones.brand.tint, borderColor: tones.brand.text }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius, space } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,7 +13,7 @@ function roleProps({ label, selected, onPress, onRemove }) {
 
 /** A toggle when `selected` is given, removable with `onRemove`, and otherwise a plain button. */
 export function Chip({ label, icon, selected, onPress, onRemove, ...props }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const active = selected || Boolean(onRemove);
   const ink = active ? 'brand' : 'text';
   const leadingIcon = selected ? 'check' : icon;

@@ -1,6 +1,6 @@
 import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius, size, space } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
@@ -41,7 +41,7 @@ export function Field({ id, label, error, hint, focused, style, children }) {
 
 /** The outlined box around an input. A `tone` tints it, and when `loud` outlines it too. */
 export function FieldBox({ error, focused, tone, loud, style, children }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const restingColor = focused || loud ? tones[tone ?? 'brand'].text : colors.outline;
   const borderColor = error ? tones.danger.text : restingColor;
   const surface = {

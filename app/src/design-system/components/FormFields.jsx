@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { CellField } from './CellField';
-import { ChoiceField, DateField, SelectField } from './PickerFields';
-import { TextField } from './TextField';
+import { ChoiceField, DayField, OptionField } from './PickerFields';
+import { InputField } from './InputField';
 
 /** Binds a field to react-hook-form, and still tells the caller's own listener of each change. */
 function useBinding(control, name, listener) {
@@ -13,8 +13,8 @@ function useBinding(control, name, listener) {
   return { field, change, error: fieldState.error?.message };
 }
 
-export function FormTextField({
-  as: Input = TextField,
+export function FormInputField({
+  as: Input = InputField,
   control,
   name,
   onChangeText,
@@ -43,7 +43,7 @@ function FormPicker({ as: Picker, control, name, onChange, ...props }) {
   return <Picker error={error} {...props} value={field.value} onChange={change} />;
 }
 
-export const FormCellField = (props) => <FormTextField as={CellField} {...props} />;
-export const FormSelectField = (props) => <FormPicker as={SelectField} {...props} />;
-export const FormDateField = (props) => <FormPicker as={DateField} {...props} />;
+export const FormCellField = (props) => <FormInputField as={CellField} {...props} />;
+export const FormOptionField = (props) => <FormPicker as={OptionField} {...props} />;
+export const FormDayField = (props) => <FormPicker as={DayField} {...props} />;
 export const FormChoiceField = (props) => <FormPicker as={ChoiceField} {...props} />;

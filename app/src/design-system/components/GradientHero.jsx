@@ -3,13 +3,13 @@ import { useId } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { column, radius, space } from '../tokens/metrics';
 import { IconTile } from './Icon';
 import { Text } from './Text';
 
 export function GradientHero({ icon = 'card-account-details-outline', title, subtitle }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const { top } = useSafeAreaInsets();
   const focused = useIsFocused();
   const gradientId = useId();

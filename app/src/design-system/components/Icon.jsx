@@ -1,6 +1,6 @@
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
 import { StyleSheet, View } from 'react-native';
-import { useInk, useTheme } from '../theme';
+import { useDesign, useInk } from '../theme';
 
 /** Decorative: the control or text beside an icon carries its meaning. */
 export function Icon({ name, size = 20, color = 'muted', style }) {
@@ -18,7 +18,7 @@ export const RadioMark = ({ checked, size = 22 }) => (
 );
 
 export function IconTile({ icon, tone = 'brand', size = 40, round }) {
-  const { tint, edge } = useTheme().tones[tone];
+  const { tint, edge } = useDesign().tones[tone];
   const shape = { width: size, height: size, borderRadius: size * (round ? 0.5 : 0.3) };
   return (
     <View style={[styles.tile, shape, { backgroundColor: tint, borderColor: edge }]}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius, space } from '../tokens/metrics';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -15,7 +15,7 @@ const ICONS = {
 
 /** A tinted banner. Give it `onPress` or `actions`, not both. */
 export function Notice({ tone = 'info', icon, title, message, actions = [], onPress, children }) {
-  const { tint, edge } = useTheme().tones[tone];
+  const { tint, edge } = useDesign().tones[tone];
   const Frame = onPress ? Touchable : View;
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">

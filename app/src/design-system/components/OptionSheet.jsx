@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { RadioMark } from './Icon';
 import { MenuRow } from './Rows';
-import { SearchBar } from './SearchBar';
+import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -39,7 +39,7 @@ export function OptionSheet({
     onSelect(option.value);
   }
 
-  const searchBar = <SearchBar label="Search options" value={search} onChangeText={setSearch} />;
+  const searchBar = <SearchBox label="Search options" value={search} onChangeText={setSearch} />;
 
   return (
     <Sheet onClose={close} header={searchable ? searchBar : null} {...sheet}>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DatePicker } from '../../native/DatePicker';
 import { size, space } from '../tokens/metrics';
-import { IconButton } from './Button';
+import { GlyphButton } from './Button';
 import { Field, FieldBox, FieldIcon } from './Field';
 import { Icon } from './Icon';
 import { OptionSheet } from './OptionSheet';
@@ -30,7 +30,7 @@ function PickerFrame({ onClear, children, ...field }) {
       <FieldBox error={field.error}>
         <View style={styles.opener}>{children}</View>
         {onClear ? (
-          <IconButton
+          <GlyphButton
             variant="plain"
             icon="close"
             label={`Clear ${field.label}`}
@@ -42,7 +42,7 @@ function PickerFrame({ onClear, children, ...field }) {
   );
 }
 
-export function SelectField({
+export function OptionField({
   options,
   value = null,
   onChange,
@@ -76,7 +76,7 @@ export function SelectField({
   );
 }
 
-export function DateField({
+export function DayField({
   value,
   onChange,
   minimum,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius, space } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 /** A small tinted label. With `onPress` it shows an arrow, as it opens a picker. */
 export function Pill({ label, tone = 'neutral', icon, onPress, ...props }) {
-  const { tint, edge } = useTheme().tones[tone];
+  const { tint, edge } = useDesign().tones[tone];
   const pill = (
     <View
       style={[styles.pill, onPress && styles.roomy, { backgroundColor: tint, borderColor: edge }]}

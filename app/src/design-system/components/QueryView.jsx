@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius, size, space } from '../tokens/metrics';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -8,7 +8,7 @@ import { Row, Stack } from './Layout';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
-export function EmptyState({ icon = 'tray', tone, title, message, action, children }) {
+export function EmptyView({ icon = 'tray', tone, title, message, action, children }) {
   return (
     <ScrollArea contentContainerStyle={styles.empty}>
       <IconTile round icon={icon} tone={tone} size={72} />
@@ -29,7 +29,7 @@ export function EmptyState({ icon = 'tray', tone, title, message, action, childr
 }
 
 function Skeletons({ count, inset }) {
-  const fill = { backgroundColor: useTheme().colors.sunken };
+  const fill = { backgroundColor: useDesign().colors.sunken };
   return (
     <Stack accessible role="progressbar" aria-label="Loading" style={inset && styles.inset}>
       {Array.from({ length: count }, (_, index) => (
@@ -52,11 +52,11 @@ const holdsNothing = (data) => data === null || data.length === 0;
 /** Loading, error, empty or content. Data that is already there outlives a failed refresh. */
 export function QueryView({ query, empty, skeletons = 4, inset, children }) {
   if (query.data !== undefined) {
-    return empty && holdsNothing(query.data) ? <EmptyState {...empty} /> : children(query.data);
+    return empty && holdsNothing(query.data) ? <EmptyView {...empty} /> : children(query.data);
   }
   if (!query.isError) return <Skeletons count={skeletons} inset={inset} />;
   return (
-    <EmptyState
+    <EmptyView
       icon="alert-circle-outline"
       tone="danger"
       title="This didn’t load"

@@ -3,11 +3,11 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { column, size, space } from '../tokens/metrics';
 import { MOST_BAR_SCALE } from '../tokens/typography';
 import { useBottomInset } from '../useBottomInset';
-import { IconButton } from './Button';
+import { GlyphButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
@@ -52,7 +52,7 @@ function Header({ actions, onBack, ...titles }) {
   return (
     <Row gap="md" style={[column, styles.header]}>
       {showBack ? (
-        <IconButton
+        <GlyphButton
           icon="arrow-left"
           label="Back"
           onPress={onBack ?? (() => navigation.goBack())}
@@ -74,7 +74,7 @@ export function Screen({
   children,
   ...header
 }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const { top, left, right } = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const bottomInset = useBottomInset();

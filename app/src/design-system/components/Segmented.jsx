@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { tapFeedback } from '../../native/haptics';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { radius, shadow, space } from '../tokens/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 function Segment({ option, checked, onPress }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const tone = option.tone ?? 'brand';
   const ink = checked ? tone : 'muted';
   const raised = {
@@ -33,7 +33,7 @@ function Segment({ option, checked, onPress }) {
 
 /** One tap picks one of a few options. When `clearable`, a second tap takes the choice back. */
 export function Segmented({ label, options, value, onChange, clearable }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
 
   function choose(option) {
     tapFeedback();

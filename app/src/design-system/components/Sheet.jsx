@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { column, radius, space } from '../tokens/metrics';
 import { MOST_BAR_SCALE } from '../tokens/typography';
 import { useBottomInset } from '../useBottomInset';
-import { Button, IconButton } from './Button';
+import { Button, GlyphButton } from './Button';
 import { Row } from './Layout';
 import { Dialog, Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
@@ -12,7 +12,7 @@ import { Text } from './Text';
 import { useToastClearance } from './Toast';
 
 function Panel({ visible, title, subtitle, header, footer, onClose, children }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   useToastClearance(visible ? bottomInset + footerHeight : 0);
@@ -32,7 +32,7 @@ function Panel({ visible, title, subtitle, header, footer, onClose, children }) 
         >
           {title}
         </Text>
-        <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
+        <GlyphButton variant="plain" icon="close" label="Close" onPress={onClose} />
       </Row>
       {header ? <View style={styles.header}>{header}</View> : null}
       <ScrollArea style={styles.scroll} contentContainerStyle={styles.body}>
@@ -68,7 +68,7 @@ export function Sheet(props) {
   );
 }
 
-export function ConfirmSheet({
+export function QuestionSheet({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',

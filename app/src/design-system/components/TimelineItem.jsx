@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { space } from '../tokens/metrics';
 import { Card } from './Card';
 import { IconTile } from './Icon';
@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 /** `action` is an icon button for the card's corner. */
 export function TimelineItem({ icon, tone, title, text, meta, last, action, children }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   return (
     <View style={styles.item}>
       <View style={styles.rail}>

@@ -2,7 +2,7 @@ import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { column, radius, shadow, size, space } from '../tokens/metrics';
 import { useBottomInset } from '../useBottomInset';
 import { Icon } from './Icon';
@@ -47,7 +47,7 @@ export function showToast(message, { type = 'success', action } = {}) {
 export const hideToast = () => Toast.hide();
 
 function ToastMessage({ type, text1: message, isVisible, hide, props: { action } }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const bottomInset = useBottomInset();
   const clearance = useClearances((heights) => Math.max(bottomInset, ...Object.values(heights)));
   if (!isVisible) return null;

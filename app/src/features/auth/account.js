@@ -23,10 +23,10 @@ export function signOut() {
 }
 
 /** Changing the new password to itself works only if it is in force, and harms nothing. */
-export function changePassword(api, values) {
+export function replacePassword(api, values) {
   const again = { ...values, current_password: values.password };
-  const isInForce = () => api.changePassword(again).then(() => true);
-  return api.changePassword(values).catch(unlessItHappened(isInForce));
+  const isInForce = () => api.replacePassword(again).then(() => true);
+  return api.replacePassword(values).catch(unlessItHappened(isInForce));
 }
 
 export async function deleteAccount() {

@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { startSession, useSession } from '../../stores/sessionStore';
 import { resolverFor } from '../../utils/resolver';
 import { useInvitation } from './invitation';
-import { reachServer } from './reachServer';
+import { connectToServer } from './connectToServer';
 import { serverOrigin } from './serverAddress';
 
 const NO_ADDRESS =
@@ -55,7 +55,7 @@ export function useSessionForm(schema, call) {
     defaultValues: { ...blanks, email: member?.email ?? '', serverUrl: lastServer, ...params },
     read: (typed) => readWithServer(schema, typed),
     async send({ serverUrl, ...values }) {
-      const api = await reachServer(serverUrl);
+      const api = await connectToServer(serverUrl);
       startSession({ serverUrl, ...(await api[call](values)) });
     },
   });

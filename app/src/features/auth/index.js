@@ -4,7 +4,7 @@ import { ScanInvitationScreen } from './screens/ScanInvitationScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 
-export { changePassword, signOut } from './account';
+export { replacePassword, signOut } from './account';
 export { DeleteAccountSheet } from './components/DeleteAccountSheet';
 export {
   NameField,

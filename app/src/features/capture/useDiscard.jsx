@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmSheet } from '../../design-system';
+import { QuestionSheet } from '../../design-system';
 import { useDevice } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 
@@ -14,7 +14,7 @@ export function useDiscard(run = (remove) => remove()) {
   const isEdit = Boolean(unwanted?.editOf ?? unwanted?.before);
 
   const question = (
-    <ConfirmSheet
+    <QuestionSheet
       danger
       visible={Boolean(unwanted)}
       title={isEdit ? 'Discard your changes?' : 'Discard this draft?'}

@@ -1,8 +1,8 @@
 // The words for core's duplicate reasons and merge advice.
 import { fullName, namesDiffer, sameValue } from '@lead-capture/core';
 import { fieldText } from '../../utils/fieldText';
-import { formatDay, formatMoney } from '../../utils/format';
-import { capitalised, FIELD_LABELS } from '../../utils/labels';
+import { formatDay, formatMinorUnits } from '../../utils/format';
+import { capitalised, PERSON_LABELS } from '../../utils/labels';
 
 export const REASONS = {
   email: 'Same e-mail',
@@ -46,9 +46,9 @@ function textOf(name, record, names) {
 }
 
 const rowsOf = (values, isShown, names) =>
-  Object.keys(FIELD_LABELS)
+  Object.keys(PERSON_LABELS)
     .filter((name) => values[name] != null && isShown(name))
-    .map((name) => ({ label: FIELD_LABELS[name], value: textOf(name, values, names) }));
+    .map((name) => ({ label: PERSON_LABELS[name], value: textOf(name, values, names) }));
 
 /** The `choices` between two values, what the kept record `gains`, and what is `displaced`. */
 export function describeMerge({ kept, other, plan }, names) {
@@ -57,7 +57,7 @@ export function describeMerge({ kept, other, plan }, names) {
     .filter((name) => !NAME_FIELDS.includes(name))
     .map((name) => ({
       fields: [name],
-      label: FIELD_LABELS[name],
+      label: PERSON_LABELS[name],
       values: [kept, other].map((one) => textOf(name, one, names)),
     }));
   const offersName = NAME_FIELDS.some((name) => conflicts.includes(name));
@@ -74,7 +74,8 @@ export function describeMerge({ kept, other, plan }, names) {
 /** A lead's fair and how it stands, such as "Spring Fair · Won, £500.00". */
 export function outcomeOf(lead, names) {
   const where = lead.event_id ? names.event(lead.event_id) : formatDay(lead.created_at);
-  const value = lead.status === 'won' && formatMoney(lead.deal_value_cents, lead.deal_currency);
+  const value =
+    lead.status === 'won' && formatMinorUnits(lead.deal_value_cents, lead.deal_currency);
   return `${where} · ${capitalised(lead.status)}${value ? `, ${value}` : ''}`;
 }
 
@@ -88,7 +89,7 @@ export function contactTickOf({ past, record }) {
   }
   const labels = Object.keys(past.updates)
     .filter((name) => !name.startsWith('other_') || !(name.slice(6, -1) in past.updates))
-    .map((name) => FIELD_LABELS[name]);
+    .map((name) => PERSON_LABELS[name]);
   if (labels.length === 0) return null;
   return { title: 'Update the contact from this card', subtitle: labels.join(', ') };
 }

@@ -3,14 +3,14 @@ import { forRole } from '../../components/forRole';
 import * as ROUTE from '../../navigation/routeNames';
 import {
   OrganisationSettingsScreen,
+  OwnProfileScreen,
   PasswordScreen,
-  ProfileScreen,
 } from './screens/SettingsScreens';
 
 export { MoreScreen } from './screens/MoreScreen';
 
 export const moreScreens = {
-  [ROUTE.PROFILE]: ProfileScreen,
+  [ROUTE.PROFILE]: OwnProfileScreen,
   [ROUTE.PASSWORD]: PasswordScreen,
   [ROUTE.ORGANISATION_SETTINGS]: forRole(isOrganiser, OrganisationSettingsScreen),
 };

@@ -1,4 +1,4 @@
-import { assignableMembers, fullName, isOpen, isOverdue } from '@lead-capture/core';
+import { assignableMembers, fullName, isOpen, isPastDue } from '@lead-capture/core';
 import { formatDay } from '../../utils/format';
 import { memberOptions } from '../../utils/labels';
 
@@ -16,7 +16,7 @@ export { joined } from '../../utils/format';
 export function nextStep(lead, today) {
   if (!isOpen(lead) || !lead.next_follow_up) return null;
   const day = formatDay(lead.next_follow_up);
-  if (isOverdue(lead, today)) return { text: `Overdue · ${day}`, color: 'danger' };
+  if (isPastDue(lead, today)) return { text: `Overdue · ${day}`, color: 'danger' };
   if (lead.next_follow_up === today) return { text: 'Due today', color: 'warning' };
   return { text: day };
 }

@@ -1,8 +1,8 @@
 // How the timeline tells each follow-up and each entry that the app wrote.
 import { captorOf } from '@lead-capture/core';
 import { fieldText } from '../../utils/fieldText';
-import { formatDay, formatMoney, formatTime } from '../../utils/format';
-import { capitalised, FIELD_LABELS } from '../../utils/labels';
+import { formatDay, formatInstant, formatMinorUnits } from '../../utils/format';
+import { capitalised, PERSON_LABELS } from '../../utils/labels';
 import { FOLLOW_UP_LOOKS, joined } from './labels';
 
 const PIPELINE_ENTRIES = ['status', 'assignment', 'conversion', 'deal_value'];
@@ -21,13 +21,13 @@ function displacedText(values, { nameOf, eventOf }) {
     event: (id) => eventOf(id)?.name ?? 'a deleted event',
     currency: values.deal_currency,
   };
-  return Object.keys(FIELD_LABELS)
+  return Object.keys(PERSON_LABELS)
     .filter((name) => name in values)
-    .map((name) => `${FIELD_LABELS[name]}: ${fieldText(name, values[name], known)}`)
+    .map((name) => `${PERSON_LABELS[name]}: ${fieldText(name, values[name], known)}`)
     .join('\n');
 }
 
-const dealText = (deal) => formatMoney(deal.deal_value_cents, deal.deal_currency);
+const dealText = (deal) => formatMinorUnits(deal.deal_value_cents, deal.deal_currency);
 
 const unknownEntry = () => ({ icon: 'update', title: 'Update the app to read this entry' });
 
@@ -36,7 +36,7 @@ const APP_ENTRIES = {
     icon: STATUS_ICONS[to],
     tone: to,
     title: from === 'won' || (from === 'lost' && to !== 'won') ? 'Reopened' : `Marked ${to}`,
-    text: to === 'won' ? `Deal value: ${formatMoney(deal_value_cents, deal_currency)}` : null,
+    text: to === 'won' ? `Deal value: ${formatMinorUnits(deal_value_cents, deal_currency)}` : null,
   }),
   assignment: ({ from, to }, { nameOf }) => ({
     icon: 'account-arrow-right-outline',
@@ -127,7 +127,7 @@ export function timelineItems(person, entries, { nameOf, eventOf }) {
       ? followUpWords(entry, person)
       : (APP_ENTRIES[entry.type] ?? unknownEntry)(entry.detail, known)),
     meta: meta(
-      entry.isFollowUp ? formatDay(entry.done_on) : formatTime(entry.at),
+      entry.isFollowUp ? formatDay(entry.done_on) : formatInstant(entry.at),
       entry.author_id,
       entry,
     ),
@@ -137,8 +137,8 @@ export function timelineItems(person, entries, { nameOf, eventOf }) {
     tone: 'neutral',
     ...creationWords(person),
     meta: person.converted_from
-      ? formatTime(person.created_at)
-      : meta(formatTime(person.created_at), captorOf(person)),
+      ? formatInstant(person.created_at)
+      : meta(formatInstant(person.created_at), captorOf(person)),
   };
   return [...items, start];
 }

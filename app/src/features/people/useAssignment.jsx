@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmSheet, showToast } from '../../design-system';
+import { QuestionSheet, showToast } from '../../design-system';
 import { useDevice, useTeam } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { successFeedback } from '../../native/haptics';
@@ -32,7 +32,7 @@ export function useAssignment(ids, { nameFor, onDone }) {
   });
 
   const question = (
-    <ConfirmSheet
+    <QuestionSheet
       danger
       visible={asked !== null}
       title="Unassign and lose access?"

@@ -2,7 +2,7 @@ import { emailLink, fullName, phoneLink } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Linking } from 'react-native';
-import { ConfirmSheet, showToast } from '../../design-system';
+import { QuestionSheet, showToast } from '../../design-system';
 import { useTeam } from '../../hooks/device';
 import * as ROUTE from '../../navigation/routeNames';
 
@@ -55,7 +55,7 @@ export function useReachOut() {
   }
 
   const offer = (
-    <ConfirmSheet
+    <QuestionSheet
       visible={started !== null}
       title={started && `Log this ${started.noun}?`}
       message={started && `Note how it went with ${fullName(started.person)} while it is fresh.`}

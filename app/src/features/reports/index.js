@@ -3,6 +3,6 @@ import { forRole } from '../../components/forRole';
 import * as ROUTE from '../../navigation/routeNames';
 import { EventReportScreen } from './screens/EventReportScreen';
 
-export { ReportsScreen } from './screens/ReportsScreen';
+export { PipelineScreen } from './screens/PipelineScreen';
 
 export const reportScreens = { [ROUTE.EVENT_REPORT]: forRole(canManage, EventReportScreen) };

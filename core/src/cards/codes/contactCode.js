@@ -1,6 +1,6 @@
 import { fullName } from '../../schemas/text.js';
 import { weigh } from '../evidence.js';
-import { splitName } from '../nameParts.js';
+import { givenAndFamily } from '../nameParts.js';
 import { readName } from '../personName.js';
 import { found, squash } from '../text.js';
 import { propertiesOf, splitAt } from './properties.js';
@@ -33,7 +33,7 @@ function nameFrom(structured, formatted = '') {
   if (first && last)
     return { first_name: [first, middle].filter(Boolean).join(' '), last_name: last };
   const spoken = unescape(formatted) || first || last;
-  return spoken ? splitName(readName(spoken, []) ?? { tokens: spoken.split(' ') }) : {};
+  return spoken ? givenAndFamily(readName(spoken, []) ?? { tokens: spoken.split(' ') }) : {};
 }
 
 /** Whether the name is only the firm's, which generators that insist on a name put there. */

@@ -1,4 +1,4 @@
-import { ConfirmSheet, showToast } from '../../../design-system';
+import { QuestionSheet, showToast } from '../../../design-system';
 import { useAction } from '../../../hooks/useAction';
 import { deleteAccount } from '../account';
 
@@ -9,7 +9,7 @@ export function DeleteAccountSheet({ consequence, ...sheet }) {
   });
   const message = [consequence, 'Your data on this phone is erased. This cannot be undone.'];
   return (
-    <ConfirmSheet
+    <QuestionSheet
       danger
       title="Delete your account?"
       message={message.filter(Boolean).join(' ')}

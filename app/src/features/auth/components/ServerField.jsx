@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button, FormTextField, Icon, Row, Text } from '../../../design-system';
+import { Button, FormInputField, Icon, Row, Text } from '../../../design-system';
 import { serverName } from '../serverAddress';
 
 /** An address that is already known is only named, until the user asks to change it. */
@@ -11,7 +11,7 @@ export function ServerField({ control, ...props }) {
 
   if (isOpen || !field.value || fieldState.isDirty || fieldState.error) {
     return (
-      <FormTextField
+      <FormInputField
         control={control}
         name="serverUrl"
         label="Server address"

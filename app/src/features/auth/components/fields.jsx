@@ -1,13 +1,13 @@
 import { LIMITS } from '@lead-capture/core';
 import { useMemo } from 'react';
 import { FormCurrencyField } from '../../../components/FormCurrencyField';
-import { FormSelectField, FormTextField } from '../../../design-system';
+import { FormInputField, FormOptionField } from '../../../design-system';
 import { countryOptions } from '../../../utils/places';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 export const NameField = (props) => (
-  <FormTextField
+  <FormInputField
     name="display_name"
     label="Your name"
     icon="account-outline"
@@ -18,7 +18,7 @@ export const NameField = (props) => (
 );
 
 export const EmailField = (props) => (
-  <FormTextField
+  <FormInputField
     name="email"
     label="E-mail"
     icon="email-outline"
@@ -30,7 +30,7 @@ export const EmailField = (props) => (
 );
 
 export const PasswordField = (props) => (
-  <FormTextField
+  <FormInputField
     password
     name="password"
     label="Password"
@@ -49,7 +49,7 @@ export const NewPasswordField = (props) => (
 );
 
 export const CodeField = (props) => (
-  <FormTextField
+  <FormInputField
     icon="key-outline"
     autoCapitalize="characters"
     autoComplete="off"
@@ -62,14 +62,14 @@ export function OrganisationFields({ control, onCountryChange }) {
   const countries = useMemo(() => countryOptions(), []);
   return (
     <>
-      <FormTextField
+      <FormInputField
         control={control}
         name="name"
         label="Organisation name"
         icon="domain"
         autoCapitalize="words"
       />
-      <FormSelectField
+      <FormOptionField
         control={control}
         name="country"
         label="Country"

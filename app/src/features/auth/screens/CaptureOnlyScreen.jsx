@@ -1,4 +1,4 @@
-import { Button, EmptyState, Screen } from '../../../design-system';
+import { Button, EmptyView, Screen } from '../../../design-system';
 import { useSyncStatus } from '../../../hooks/device';
 import * as ROUTE from '../../../navigation/routeNames';
 import { setCapturingOffline } from '../../../stores/sessionStore';
@@ -20,7 +20,7 @@ export function CaptureOnlyScreen({ navigation }) {
   );
   return (
     <Screen large title="Signed out" scroll={false} footer={footer}>
-      <EmptyState
+      <EmptyView
         icon="account-lock-outline"
         tone="warning"
         title={

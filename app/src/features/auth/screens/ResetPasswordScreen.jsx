@@ -1,4 +1,4 @@
-import { resetPasswordSchema } from '@lead-capture/core';
+import { resetCodeSchema } from '@lead-capture/core';
 import { Screen } from '../../../design-system';
 import { CodeField, EmailField, NewPasswordField } from '../components/fields';
 import { FormCard } from '../components/FormCard';
@@ -6,7 +6,7 @@ import { ServerField } from '../components/ServerField';
 import { useSessionForm } from '../hooks';
 
 export function ResetPasswordScreen() {
-  const form = useSessionForm(resetPasswordSchema, 'resetPassword');
+  const form = useSessionForm(resetCodeSchema, 'resetWithCode');
   const { control, submit } = form;
   return (
     <Screen title="Set a new password">

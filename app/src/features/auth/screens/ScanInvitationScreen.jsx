@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState, Notice, radius, Screen, useTheme } from '../../../design-system';
+import { EmptyView, Notice, radius, Screen, useDesign } from '../../../design-system';
 import { useCameraAccess } from '../../../native/camera';
 import { CodeCamera } from '../../../native/CodeCamera';
 import { successFeedback } from '../../../native/haptics';
@@ -9,7 +9,7 @@ import { readInvitation, setInvitation } from '../invitation';
 const INSTEAD = 'You can also type the server address and the invite code.';
 
 function Scanner({ navigation }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const { status, openSettings } = useCameraAccess();
   const [hasFailed, setFailed] = useState(false);
   const [sawOtherCode, setSawOtherCode] = useState(false);
@@ -26,7 +26,7 @@ function Scanner({ navigation }) {
   if (status === 'asking') return null;
   if (status === 'denied') {
     return (
-      <EmptyState
+      <EmptyView
         icon="camera-off-outline"
         title="The camera is not allowed"
         message={`Allow it in Settings. ${INSTEAD}`}
@@ -35,7 +35,7 @@ function Scanner({ navigation }) {
     );
   }
   if (status === 'unavailable' || hasFailed) {
-    return <EmptyState icon="camera-off-outline" title="No camera is ready" message={INSTEAD} />;
+    return <EmptyView icon="camera-off-outline" title="No camera is ready" message={INSTEAD} />;
   }
   return (
     <>

@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { CardThumbnail, useCardSource } from '../../../components/CardThumbnail';
-import { radius, useTheme } from '../../../design-system';
+import { radius, useDesign } from '../../../design-system';
 import { usePicture } from '../hooks';
 
 const CROP_HEIGHT = 30;
@@ -17,7 +17,7 @@ export function DraftPicture({ picture, label, style }) {
 
 /** The part of a read picture that `box` covers, with a margin of a fifth of its height. */
 export function PictureCrop({ picture, box, label }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const query = usePicture(picture);
   const source = useCardSource(query.isPlaceholderData ? null : query.data);
   const margin = box.h / 5;

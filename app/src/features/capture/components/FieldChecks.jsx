@@ -1,7 +1,7 @@
 import { acceptOffer, declineOffer, dropDoubt, isDoubtful, isOffered } from '@lead-capture/device';
 import { StyleSheet } from 'react-native';
-import { Button, IconButton, Row, space, Stack, Text } from '../../../design-system';
-import { FIELD_LABELS } from '../../../utils/labels';
+import { Button, GlyphButton, Row, space, Stack, Text } from '../../../design-system';
+import { PERSON_LABELS } from '../../../utils/labels';
 import { changeForm } from '../useScan';
 import { PictureCrop } from './DraftPicture';
 
@@ -10,7 +10,7 @@ import { PictureCrop } from './DraftPicture';
  * photo says. The print stays while the value is corrected.
  */
 export function FieldChecks({ form, draft, pictures, name }) {
-  const label = FIELD_LABELS[name];
+  const label = PERSON_LABELS[name];
   const doubt = draft.review.doubts[name];
   const picture = doubt?.box && pictures.find(({ id }) => id === doubt.pictureId);
   const offer = isOffered(draft, name) && draft.review.offers[name].value;
@@ -28,7 +28,7 @@ export function FieldChecks({ form, draft, pictures, name }) {
               {isDoubtful(draft, name) ? doubt.reason : 'You changed this.'}
             </Text>
           </Stack>
-          <IconButton icon="check" label={`${label} is right`} onPress={apply(dropDoubt)} />
+          <GlyphButton icon="check" label={`${label} is right`} onPress={apply(dropDoubt)} />
         </Row>
       ) : null}
       {offer ? (
@@ -40,7 +40,7 @@ export function FieldChecks({ form, draft, pictures, name }) {
             <Text variant="strong">{offer}</Text>
           </Stack>
           <Button compact label="Use" aria-label={`Use ${offer}`} onPress={apply(acceptOffer)} />
-          <IconButton
+          <GlyphButton
             variant="plain"
             icon="close"
             label={`Leave out ${offer}`}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { CellField } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
-import { FIELD_LABELS } from '../../../utils/labels';
+import { PERSON_LABELS } from '../../../utils/labels';
 import { useInputProps } from '../inputs';
 
 function isRefused(listName, text, country) {
@@ -32,7 +32,7 @@ export function FurtherFields({ control, name, ...props }) {
     <CellField
       key={index}
       ref={index === faulty ? field.ref : undefined}
-      label={`${FIELD_LABELS[name]} ${index + 2}`}
+      label={`${PERSON_LABELS[name]} ${index + 2}`}
       value={text}
       error={index === faulty ? fieldState.error.message : undefined}
       autoFocus={!text && index >= openedWith}

@@ -2,9 +2,9 @@ import { assignableMembers, canManage } from '@lead-capture/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormAmountField } from '../../../components/FormAmountField';
-import { Card, FormSelectField, Section } from '../../../design-system';
+import { Card, FormOptionField, Section } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
-import { FIELD_LABELS, memberOptions, tonedOptions } from '../../../utils/labels';
+import { memberOptions, PERSON_LABELS, tonedOptions } from '../../../utils/labels';
 import { currencyFor, statusChoices } from '../formValues';
 import { EventField } from './EventField';
 
@@ -25,20 +25,20 @@ export function LeadFields({ control, context }) {
       <Card>
         <EventField control={control} name="event_id" />
         {canManage(me) ? (
-          <FormSelectField
+          <FormOptionField
             clearable
             control={control}
             name="assignee_id"
-            label={FIELD_LABELS.assignee_id}
+            label={PERSON_LABELS.assignee_id}
             icon="account-arrow-right-outline"
             placeholder="Unassigned"
             options={memberOptions(assignees)}
           />
         ) : null}
-        <FormSelectField
+        <FormOptionField
           control={control}
           name="status"
-          label={FIELD_LABELS.status}
+          label={PERSON_LABELS.status}
           icon="flag-outline"
           options={tonedOptions(statuses)}
           disabled={statuses.length === 1}
@@ -48,7 +48,7 @@ export function LeadFields({ control, context }) {
           <FormAmountField
             control={control}
             name="deal_value_cents"
-            label={FIELD_LABELS.deal_value_cents}
+            label={PERSON_LABELS.deal_value_cents}
             autoFocus={!wasWon}
             currency={currencyFor(eventId, context)}
           />

@@ -1,4 +1,4 @@
-import { Button, EmptyState } from '../../../design-system';
+import { Button, EmptyView } from '../../../design-system';
 
 const PROBLEMS = {
   denied: {
@@ -21,7 +21,7 @@ const PROBLEMS = {
 export function NoCamera({ problem, onRemedy, onManual }) {
   const { remedy, ...words } = PROBLEMS[problem];
   return (
-    <EmptyState
+    <EmptyView
       icon="camera-off-outline"
       action={remedy && { label: remedy, onPress: onRemedy }}
       {...words}
@@ -32,6 +32,6 @@ export function NoCamera({ problem, onRemedy, onManual }) {
         label="Manual entry"
         onPress={onManual}
       />
-    </EmptyState>
+    </EmptyView>
   );
 }

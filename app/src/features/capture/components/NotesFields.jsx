@@ -2,7 +2,7 @@ import { FURTHER, withLine } from '@lead-capture/device';
 import { useController, useWatch } from 'react-hook-form';
 import { TagInput } from '../../../components/TagInput';
 import { Chip, ChipGroup, FormCellField, Text } from '../../../design-system';
-import { FIELD_LABELS } from '../../../utils/labels';
+import { PERSON_LABELS } from '../../../utils/labels';
 import { codeLine } from '../formValues';
 
 const ADDITIONS = { phone: 'Another phone', email: 'Another e-mail' };
@@ -39,12 +39,12 @@ export function NotesFields({ form, eventTags }) {
         multiline
         control={control}
         name="notes"
-        label={FIELD_LABELS.notes}
+        label={PERSON_LABELS.notes}
         placeholder="What did you talk about?"
       />
       <TagInput
         compact
-        label={FIELD_LABELS.tags}
+        label={PERSON_LABELS.tags}
         ready={eventTags}
         value={tags.field.value}
         error={tags.fieldState.error?.message}

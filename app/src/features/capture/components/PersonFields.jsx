@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormCellField, space } from '../../../design-system';
-import { FIELD_LABELS } from '../../../utils/labels';
+import { PERSON_LABELS } from '../../../utils/labels';
 import { INPUT_NAMES, useInputProps } from '../inputs';
 import { asDraft, changeForm } from '../useScan';
 import { FieldChecks } from './FieldChecks';
@@ -20,7 +20,7 @@ export function PersonFields({ form, scan, autoFocus }) {
   const visit = (name) => changeForm(form, (held) => markVisited(held, name));
   const markOf = (name) => (review.unreviewed.includes(name) ? 'scanned' : undefined);
 
-  function handleChange(name) {
+  function noteTyping(name) {
     visit(name);
     // "An e-mail address or a phone number" is shown at the e-mail, and a phone answers it too.
     if (name === 'phone' && errors.email) form.trigger('email');
@@ -33,13 +33,13 @@ export function PersonFields({ form, scan, autoFocus }) {
       <FormCellField
         control={control}
         name={name}
-        label={FIELD_LABELS[name]}
+        label={PERSON_LABELS[name]}
         mark={isDoubtful(draft, name) ? 'doubtful' : markOf(name)}
         autoFocus={autoFocus && name === INPUT_NAMES[0]}
         enterKeyHint={next ? 'next' : 'done'}
         submitBehavior={next ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={() => next && form.setFocus(next)}
-        onChangeText={() => handleChange(name)}
+        onChangeText={() => noteTyping(name)}
         onFocus={() => (scan.typingIn.current = name)}
         onBlur={() => {
           if (scan.typingIn.current === name) scan.typingIn.current = null;

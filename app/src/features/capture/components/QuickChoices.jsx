@@ -3,11 +3,11 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon, radius, Row, Segmented, size, space, Text, useTheme } from '../../../design-system';
+import { Icon, radius, Row, Segmented, size, space, Text, useDesign } from '../../../design-system';
 import { useToday } from '../../../hooks/useToday';
 import { DatePicker } from '../../../native/DatePicker';
 import { formatDay } from '../../../utils/format';
-import { FIELD_LABELS, tonedOptions } from '../../../utils/labels';
+import { PERSON_LABELS, tonedOptions } from '../../../utils/labels';
 
 const LABEL_WIDTH = 66;
 const CHOICES_WIDTH = 270;
@@ -28,7 +28,7 @@ function Choice({ label, children }) {
 }
 
 function NextStep({ control }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const today = useToday();
   const { value, onChange } = useController({ control, name: 'next_follow_up' }).field;
   const inDays = (days) => localDay(addDays(parseISO(today), days));
@@ -47,7 +47,7 @@ function NextStep({ control }) {
       <View style={styles.grow}>
         <Segmented label="Next step" options={options} value={value} onChange={onChange} />
       </View>
-      <DatePicker label={FIELD_LABELS.next_follow_up} value={value} onChange={onChange}>
+      <DatePicker label={PERSON_LABELS.next_follow_up} value={value} onChange={onChange}>
         <View style={[styles.date, surface]}>
           {isOtherDay ? (
             <Text variant="label" color="brand">
@@ -69,9 +69,9 @@ export function QuickChoices({ control }) {
   const options = tonedOptions(INTERESTS);
   return (
     <>
-      <Choice label={FIELD_LABELS.interest}>
+      <Choice label={PERSON_LABELS.interest}>
         <View style={styles.grow}>
-          <Segmented clearable label={FIELD_LABELS.interest} {...{ options, value, onChange }} />
+          <Segmented clearable label={PERSON_LABELS.interest} {...{ options, value, onChange }} />
         </View>
       </Choice>
       {isClosed({ status }) ? null : <NextStep control={control} />}

@@ -1,7 +1,7 @@
 import { attempt } from '@lead-capture/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { IconButton, Notice, OptionSheet, Screen, Stack } from '../../../design-system';
+import { GlyphButton, Notice, OptionSheet, Screen, Stack } from '../../../design-system';
 import { useEvents, useTeam } from '../../../hooks/device';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { formatCount } from '../../../utils/format';
@@ -96,7 +96,7 @@ export function RecordForm({ draft, queue, isDuplicate }) {
       menu={isFresh ? kindMenu : undefined}
       actions={
         isTouched && !outboxItem ? (
-          <IconButton
+          <GlyphButton
             icon="trash-can-outline"
             label={isNew ? 'Discard draft' : 'Discard changes'}
             onPress={() => discard.ask(draft)}

@@ -6,7 +6,7 @@ import {
   Segmented,
   space,
   Touchable,
-  useTheme,
+  useDesign,
 } from '../../../design-system';
 
 const SHUTTER_SIZE = 76;
@@ -32,7 +32,7 @@ function SideAction({ flow, disabled }) {
 
 /** `flow` is null for a single further picture. `torch` is `{isOn, toggle}` when there is one. */
 export function ShutterBar({ isReady, shutter, flow, torch }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   return (
     <>
       {flow ? (

@@ -3,13 +3,13 @@ import { placeLine } from '@lead-capture/device';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip, ChipGroup, OptionSheet, Section, Text } from '../../../design-system';
-import { FIELD_LABELS } from '../../../utils/labels';
+import { PERSON_LABELS } from '../../../utils/labels';
 import { pick, TEXT_FIELDS } from '../formValues';
 import { changeForm } from '../useScan';
 
 const TITLE = 'Also on the card';
 const PLACES = {
-  ...pick(FIELD_LABELS, TEXT_FIELDS),
+  ...pick(PERSON_LABELS, TEXT_FIELDS),
   other_phones: 'Another phone',
   other_emails: 'Another e-mail',
 };

@@ -1,13 +1,22 @@
 import { fullName } from '@lead-capture/core';
 import { fieldsToCheck, keptPicture } from '@lead-capture/device';
 import { StyleSheet } from 'react-native';
-import { Card, IconButton, Pill, Row, space, Stack, Text, Touchable } from '../../../design-system';
-import { FIELD_LABELS } from '../../../utils/labels';
+import {
+  Card,
+  GlyphButton,
+  Pill,
+  Row,
+  space,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../design-system';
+import { PERSON_LABELS } from '../../../utils/labels';
 import { draftTitle, gapIn } from '../drafts';
 import { DraftPicture } from './DraftPicture';
 
 const checkWords = (names) =>
-  names.length === 1 ? `Check: ${FIELD_LABELS[names[0]]}` : `Check ${names.length} fields`;
+  names.length === 1 ? `Check: ${PERSON_LABELS[names[0]]}` : `Check ${names.length} fields`;
 
 function verdictOf({ state, draft, missing, isInStack }) {
   const warning = (label) => ({ tone: 'warning', icon: 'alert', label });
@@ -52,13 +61,13 @@ export function StackCard({ card, onOpen, onDiscard }) {
         <Row style={styles.grow}>
           <Pill {...verdictOf(card)} />
         </Row>
-        <IconButton
+        <GlyphButton
           variant="plain"
           icon="pencil-outline"
           label={`Open ${title}`}
           onPress={onOpen}
         />
-        <IconButton
+        <GlyphButton
           variant="plain"
           icon="trash-can-outline"
           label={`Discard ${title}`}

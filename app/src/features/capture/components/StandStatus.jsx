@@ -3,12 +3,12 @@ import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery, useSyncStatus } from '../../../hooks/device';
 import { useToday } from '../../../hooks/useToday';
 import { useReaderStatus } from '../../../native/scan';
-import { formatNumber } from '../../../utils/format';
+import { formatFigure } from '../../../utils/format';
 
 function connectionWords({ signedOut, online, pending }) {
   if (online && !signedOut) return null;
   const state = signedOut ? 'Signed out' : 'Offline';
-  return pending > 0 ? `${state} · ${formatNumber(pending)} safe on this phone` : state;
+  return pending > 0 ? `${state} · ${formatFigure(pending)} safe on this phone` : state;
 }
 
 /** What someone at the camera wants to know without leaving it. */
@@ -24,7 +24,7 @@ export function StandStatus() {
       <Pill
         icon="check"
         tone={saved > 0 ? 'success' : 'neutral'}
-        label={`${formatNumber(saved)} saved today`}
+        label={`${formatFigure(saved)} saved today`}
       />
       {connection ? <Pill tone="warning" icon="cloud-off-outline" label={connection} /> : null}
       {isReaderReady ? null : (

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, radius, Row, space, Text, useTheme } from '../../../design-system';
+import { Icon, radius, Row, space, Text, useDesign } from '../../../design-system';
 import { formatCount } from '../../../utils/format';
 
 const CAMERA_WORDS = {
@@ -8,7 +8,7 @@ const CAMERA_WORDS = {
 };
 
 function Caption({ style, children }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   return (
     <Row role="status" style={[styles.caption, { backgroundColor: colors.viewfinder }, style]}>
       {children}
@@ -38,7 +38,7 @@ function StackCount({ stack }) {
 
 /** The outline and the live guidance over the camera, which is `children`. */
 export function Viewfinder({ cameraState, seesText, isTaking, stack, children }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const aim = seesText ? 'Text in view. Take the photo.' : 'Fit the card or badge in the frame';
   // The dark edge and the dimmed surround show on a pale card and table, where white would not.
   const edge = { borderColor: colors.viewfinder, boxShadow: `0 0 0 1000px ${colors.surround}` };

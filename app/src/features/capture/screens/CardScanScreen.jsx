@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, Screen } from '../../../design-system';
+import { GlyphButton, Screen } from '../../../design-system';
 import { CardCamera, useCameraAccess } from '../../../native/camera';
 import * as ROUTE from '../../../navigation/routeNames';
 import { useErrandEnd } from '../cameraRoutes';
@@ -58,7 +58,7 @@ export function CardScanScreen({ navigation, route: { params } }) {
   const stack = drafts.filter(({ isStacked }) => isStacked);
   const draftCount = drafts.length - (isStack ? stack.length : 0);
   const draftsButton = (
-    <IconButton
+    <GlyphButton
       icon="file-edit-outline"
       label="Drafts"
       count={draftCount}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, MenuRow, QueryView, Row, Screen } from '../../../design-system';
+import { Card, GlyphButton, MenuRow, QueryView, Row, Screen } from '../../../design-system';
 import * as ROUTE from '../../../navigation/routeNames';
 import { formatAgo, formatCount } from '../../../utils/format';
 import { draftTitle } from '../drafts';
@@ -28,7 +28,7 @@ function DraftRow({ draft, onOpen, onDiscard }) {
           onPress={onOpen}
         />
       </View>
-      <IconButton
+      <GlyphButton
         variant="plain"
         icon="trash-can-outline"
         label={`Discard ${title}`}

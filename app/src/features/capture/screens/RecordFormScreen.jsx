@@ -1,7 +1,7 @@
 import { Card, DetailRow, Notice, QueryView, Screen } from '../../../design-system';
 import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../../hooks/device';
-import { FIELD_LABELS } from '../../../utils/labels';
+import { PERSON_LABELS } from '../../../utils/labels';
 import { RecordForm } from '../components/RecordForm';
 import { openDraft } from '../drafts';
 import { LIST_FIELDS, TEXT_FIELDS } from '../formValues';
@@ -27,7 +27,7 @@ function OrphanedEdit({ draft: { editOf, values } }) {
           {typed.map((name) => (
             <DetailRow
               key={name}
-              label={FIELD_LABELS[name]}
+              label={PERSON_LABELS[name]}
               value={[values[name]].flat().join(', ')}
             />
           ))}

@@ -2,7 +2,7 @@ import { fullName, KINDS } from '@lead-capture/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Avatar, Button, MenuRow, SearchBar, Sheet, Text } from '../../../design-system';
+import { Avatar, Button, MenuRow, SearchBox, Sheet, Text } from '../../../design-system';
 import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../../hooks/device';
 import { joined } from '../../../utils/format';
@@ -72,7 +72,7 @@ export function MergeWithButton({ person }) {
         visible={search !== null}
         title="Merge with"
         header={
-          <SearchBar
+          <SearchBox
             label="Search leads and contacts"
             value={search ?? ''}
             onChangeText={setSearch}

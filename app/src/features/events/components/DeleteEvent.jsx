@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, ConfirmSheet, showToast } from '../../../design-system';
+import { Button, QuestionSheet, showToast } from '../../../design-system';
 import { useDevice } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { formatCount } from '../../../utils/format';
@@ -28,7 +28,7 @@ export function DeleteEvent({ event }) {
         label="Delete event"
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
+      <QuestionSheet
         danger
         visible={isAsking}
         title={`Delete ${event.name}?`}

@@ -6,8 +6,8 @@ import { TagInput } from '../../../components/TagInput';
 import {
   Button,
   Card,
-  FormDateField,
-  FormTextField,
+  FormDayField,
+  FormInputField,
   Screen,
   Section,
   showToast,
@@ -72,27 +72,27 @@ export function EventForm({ title, initial, saved, onSave }) {
     <Screen title={title} footer={footer}>
       <Section title="Event">
         <Card>
-          <FormTextField
+          <FormInputField
             control={control}
             name="name"
             label="Name"
             icon="calendar-star"
             autoCapitalize="words"
           />
-          <FormTextField
+          <FormInputField
             control={control}
             name="venue"
             label="Venue"
             icon="map-marker-outline"
             autoCapitalize="words"
           />
-          <FormDateField
+          <FormDayField
             control={control}
             name="start_date"
             label="Start date"
             onChange={keepEndAfter}
           />
-          <FormDateField control={control} name="end_date" label="End date" minimum={start} />
+          <FormDayField control={control} name="end_date" label="End date" minimum={start} />
         </Card>
       </Section>
       <Section title="Budget">

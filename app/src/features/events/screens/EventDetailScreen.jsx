@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   DetailRow,
-  IconButton,
+  GlyphButton,
   IconTile,
   Pill,
   Screen,
@@ -13,7 +13,7 @@ import {
 import { useTeam } from '../../../hooks/device';
 import { useToday } from '../../../hooks/useToday';
 import * as ROUTE from '../../../navigation/routeNames';
-import { formatMoney } from '../../../utils/format';
+import { formatMinorUnits } from '../../../utils/format';
 import { DeleteEvent } from '../components/DeleteEvent';
 import { EventLeads } from '../components/EventLeads';
 import { EventView } from '../components/EventView';
@@ -37,7 +37,11 @@ function EventFacts({ event }) {
       <Card divided>
         <DetailRow icon="calendar-blank-outline" label="Dates" value={eventDates(event)} />
         <DetailRow icon="map-marker-outline" label="Venue" value={event.venue} />
-        <DetailRow icon="cash" label="Cost" value={formatMoney(event.cost_cents, event.currency)} />
+        <DetailRow
+          icon="cash"
+          label="Cost"
+          value={formatMinorUnits(event.cost_cents, event.currency)}
+        />
         <DetailRow icon="tag-outline" label="Tags" value={event.tags.join(', ') || null} />
         <DetailRow icon="account-group-outline" label="Members" value={names.join(', ') || null} />
       </Card>
@@ -54,7 +58,7 @@ export function EventDetailScreen({ navigation, route }) {
   return (
     <Screen
       title="Event"
-      actions={canChange && <IconButton icon="pencil-outline" label="Edit" onPress={edit} />}
+      actions={canChange && <GlyphButton icon="pencil-outline" label="Edit" onPress={edit} />}
     >
       <EventView query={query}>
         {(event) => (

@@ -1,5 +1,5 @@
 import { isOrganiser } from '@lead-capture/core';
-import { IconButton, QueryView, Screen, Stack } from '../../../design-system';
+import { GlyphButton, QueryView, Screen, Stack } from '../../../design-system';
 import { useEvents, useTeam } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useToday } from '../../../hooks/useToday';
@@ -27,7 +27,7 @@ export function EventsScreen({ navigation }) {
     <Screen
       title="Events"
       subtitle={query.data?.length ? formatCount(query.data.length, 'event') : undefined}
-      actions={canCreate && <IconButton icon="plus" label="New event" onPress={create} />}
+      actions={canCreate && <GlyphButton icon="plus" label="New event" onPress={create} />}
       banner={<SyncBanner />}
       refreshControl={useSyncRefresh()}
     >

@@ -1,7 +1,7 @@
 import { planLeaving } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Card, ConfirmSheet, MenuRow, Notice, Stack } from '../../../design-system';
+import { Card, MenuRow, Notice, QuestionSheet, Stack } from '../../../design-system';
 import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery, useTeam } from '../../../hooks/device';
 import * as ROUTE from '../../../navigation/routeNames';
@@ -29,7 +29,7 @@ function DeletionSheet({ visible, onClose }) {
 
   if (mustHandOver) {
     return (
-      <ConfirmSheet
+      <QuestionSheet
         visible={visible}
         title="Hand over first"
         message={`You are the only organiser of ${organisation.name}. Make someone else an organiser, then delete your account.`}
@@ -74,7 +74,7 @@ export function LeavingRows() {
           onPress={() => setQuestion('delete')}
         />
       </Card>
-      <ConfirmSheet
+      <QuestionSheet
         danger
         visible={question === 'signOut'}
         title="Sign out?"
@@ -84,7 +84,7 @@ export function LeavingRows() {
         onClose={close}
       >
         <UnsentNotice message="This stays on this phone until you sign in here again. Nobody else who signs in sees it." />
-      </ConfirmSheet>
+      </QuestionSheet>
       <DeletionSheet visible={question === 'delete'} onClose={close} />
     </Stack>
   );

@@ -1,18 +1,18 @@
-import { changePasswordSchema, organisationSchema, profileSchema } from '@lead-capture/core';
+import { newPasswordSchema, organisationSchema, profileSchema } from '@lead-capture/core';
 import { useState } from 'react';
 import { DetailRow, Text } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useSession } from '../../../stores/sessionStore';
 import {
-  changePassword,
   NameField,
   NewPasswordField,
   OrganisationFields,
   PasswordField,
+  replacePassword,
 } from '../../auth';
 import { SettingsForm } from '../components/SettingsForm';
 
-export function ProfileScreen() {
+export function OwnProfileScreen() {
   const { me } = useTeam();
   const serverUrl = useSession((session) => session.serverUrl);
   return (
@@ -38,9 +38,9 @@ export function PasswordScreen() {
   return (
     <SettingsForm
       title="Change password"
-      schema={changePasswordSchema}
+      schema={newPasswordSchema}
       defaultValues={{ current_password: '', password: '' }}
-      send={changePassword}
+      send={replacePassword}
       doneMessage="Password changed"
     >
       {(control) => (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ConfirmSheet, IconButton, showToast } from '../../../design-system';
+import { GlyphButton, QuestionSheet, showToast } from '../../../design-system';
 import { useDevice } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 
@@ -15,13 +15,13 @@ export function DeleteFollowUp({ followUp, onDeleted }) {
 
   return (
     <>
-      <IconButton
+      <GlyphButton
         icon="trash-can-outline"
         label="Delete follow-up"
         color="danger"
         onPress={() => setAsking(true)}
       />
-      <ConfirmSheet
+      <QuestionSheet
         danger
         visible={isAsking}
         title="Delete this follow-up?"

@@ -4,8 +4,8 @@ import { NextDateField } from '../../../components/NextDateField';
 import {
   Card,
   FormChoiceField,
-  FormDateField,
-  FormTextField,
+  FormDayField,
+  FormInputField,
   Section,
 } from '../../../design-system';
 import { useToday } from '../../../hooks/useToday';
@@ -39,7 +39,7 @@ export function FollowUpFields({ control, asksNextDate, planned }) {
       <Section title="What happened">
         <Card>
           <FormChoiceField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
-          <FormTextField
+          <FormInputField
             multiline
             control={control}
             name="outcome"
@@ -47,7 +47,7 @@ export function FollowUpFields({ control, asksNextDate, planned }) {
             placeholder="What was said or agreed"
             autoCapitalize="sentences"
           />
-          <FormDateField
+          <FormDayField
             control={control}
             name="done_on"
             label="Date done"

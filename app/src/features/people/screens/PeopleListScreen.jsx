@@ -1,7 +1,7 @@
 import { canManage } from '@lead-capture/core';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, QueryView, Screen, SearchBar, space, Stack } from '../../../design-system';
+import { GlyphButton, QueryView, Screen, SearchBox, space, Stack } from '../../../design-system';
 import { useEvents, useTeam } from '../../../hooks/device';
 import { formatCount } from '../../../utils/format';
 import { DraftsNotice } from '../../capture';
@@ -62,7 +62,7 @@ function PeopleListScreen({ kind, navigation, route }) {
     actions: (
       <>
         {canSelect && query.data?.total > 0 ? (
-          <IconButton
+          <GlyphButton
             icon="checkbox-multiple-marked-outline"
             label="Select leads"
             onPress={() => selection.add([])}
@@ -79,7 +79,7 @@ function PeopleListScreen({ kind, navigation, route }) {
       actions: (
         <>
           {filterButton}
-          <IconButton icon="close" label="Stop selecting" onPress={selection.end} />
+          <GlyphButton icon="close" label="Stop selecting" onPress={selection.end} />
         </>
       ),
       footer: (
@@ -103,7 +103,7 @@ function PeopleListScreen({ kind, navigation, route }) {
       {...(selecting || browsing)}
     >
       <Stack gap="xs" style={styles.tools}>
-        <SearchBar
+        <SearchBox
           label={`Search ${kind}s`}
           placeholder="Name, company, e-mail…"
           value={search}

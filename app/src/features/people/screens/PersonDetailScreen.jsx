@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Button, IconButton, Notice, QueryView, Screen } from '../../../design-system';
+import { Button, GlyphButton, Notice, QueryView, Screen } from '../../../design-system';
 import { usePerson } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import * as ROUTE from '../../../navigation/routeNames';
@@ -58,8 +58,13 @@ export function PersonDetailScreen({ navigation, route }) {
   const controls = person && {
     actions: (
       <>
-        <IconButton icon="pencil-outline" label="Edit" onPress={go(ROUTE.RECORD_FORM)} />
-        <IconButton icon="trash-can-outline" label="Delete" color="danger" onPress={deletion.run} />
+        <GlyphButton icon="pencil-outline" label="Edit" onPress={go(ROUTE.RECORD_FORM)} />
+        <GlyphButton
+          icon="trash-can-outline"
+          label="Delete"
+          color="danger"
+          onPress={deletion.run}
+        />
       </>
     ),
     footer: <Button icon="plus" label="Log follow-up" onPress={go(ROUTE.LOG_FOLLOW_UP)} />,

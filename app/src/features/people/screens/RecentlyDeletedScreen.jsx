@@ -11,7 +11,7 @@ import {
   QueryView,
   Row,
   Screen,
-  SearchBar,
+  SearchBox,
   space,
   Stack,
   Text,
@@ -89,7 +89,7 @@ export function RecentlyDeletedScreen() {
           />
         ) : null}
         {search || query.data?.length >= SEARCHABLE_FROM ? (
-          <SearchBar label="Search deleted records" value={search} onChangeText={setSearch} />
+          <SearchBox label="Search deleted records" value={search} onChangeText={setSearch} />
         ) : null}
       </Stack>
       <QueryView inset query={query} empty={problem ? undefined : NOTHING}>

@@ -1,7 +1,7 @@
 import { Notice, Row, Text } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useOpenLeads } from '../../../hooks/useOpenLeads';
-import { formatMoney, formatNumber, formatPercent } from '../../../utils/format';
+import { formatFigure, formatMinorUnits, formatPercent } from '../../../utils/format';
 import { captorRows, interestRows } from '../rows';
 import { BarChart, SplitChart } from './charts';
 import { DuplicatesNotice, Tile } from './ReportView';
@@ -20,7 +20,7 @@ export function EventFigures({ eventId, figures }) {
   const { leads, won_count, won_cents, won_elsewhere, cost_cents, currency, roi_percent } = figures;
   // A report that the phone has kept for offline use may lack these.
   const { by_captor = [], cost_per_lead_cents: costPerLead } = figures;
-  const elsewhere = won_elsewhere.map((total) => formatMoney(total.cents, total.currency));
+  const elsewhere = won_elsewhere.map((total) => formatMinorUnits(total.cents, total.currency));
   return (
     <>
       <Row wrap gap="md">
@@ -28,14 +28,14 @@ export function EventFigures({ eventId, figures }) {
         <Tile
           icon="account-star-outline"
           label="Leads captured"
-          value={formatNumber(leads)}
+          value={formatFigure(leads)}
           onPress={() => open({})}
         />
         <Tile
           icon="trophy-outline"
           tone="success"
           label="Won"
-          value={formatNumber(won_count)}
+          value={formatFigure(won_count)}
           onPress={() => open({ statuses: ['won'] })}
         />
         <Tile
@@ -43,19 +43,19 @@ export function EventFigures({ eventId, figures }) {
           icon="cash-plus"
           tone="success"
           label="Won value"
-          value={formatMoney(won_cents, currency)}
+          value={formatMinorUnits(won_cents, currency)}
         />
         <Tile
           icon="cash-minus"
           tone="neutral"
           label="Cost"
-          value={formatMoney(cost_cents, currency)}
+          value={formatMinorUnits(cost_cents, currency)}
         />
         <Tile
           icon="account-cash-outline"
           tone="neutral"
           label="Cost per lead"
-          value={costPerLead == null ? '—' : formatMoney(costPerLead, currency)}
+          value={costPerLead == null ? '—' : formatMinorUnits(costPerLead, currency)}
         />
       </Row>
       <Text variant="caption" color="muted">

@@ -1,7 +1,7 @@
-import { EmptyState, Row } from '../../../design-system';
+import { EmptyView, Row } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useOpenLeads } from '../../../hooks/useOpenLeads';
-import { formatMoney, formatNumber } from '../../../utils/format';
+import { formatFigure, formatMinorUnits } from '../../../utils/format';
 import { assigneeRows, statusRows, totalOf } from '../rows';
 import { BarChart } from './charts';
 import { DuplicatesNotice, Tile } from './ReportView';
@@ -16,7 +16,7 @@ export function Pipeline({ figures, range }) {
 
   if (leads === 0) {
     return (
-      <EmptyState
+      <EmptyView
         icon="chart-box-outline"
         title="No leads to report on"
         message="Capture a lead, or choose other dates."
@@ -29,14 +29,14 @@ export function Pipeline({ figures, range }) {
         <Tile
           icon="account-star-outline"
           label="Leads"
-          value={formatNumber(leads)}
+          value={formatFigure(leads)}
           onPress={() => open({})}
         />
         <Tile
           icon="clock-alert-outline"
           label="Overdue follow-ups"
           tone={overdue > 0 ? 'danger' : 'neutral'}
-          value={formatNumber(overdue)}
+          value={formatFigure(overdue)}
           onPress={() => open({ due: ['overdue'] })}
         />
         {wonTotals.map(({ currency, cents }) => (
@@ -46,7 +46,7 @@ export function Pipeline({ figures, range }) {
             icon="trophy-outline"
             tone="success"
             label={wonTotals.length > 1 ? `Won value in ${currency}` : 'Won value'}
-            value={formatMoney(cents, currency)}
+            value={formatMinorUnits(cents, currency)}
           />
         ))}
       </Row>

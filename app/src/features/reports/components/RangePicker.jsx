@@ -1,4 +1,4 @@
-import { DateField, Segmented, Stack } from '../../../design-system';
+import { DayField, Segmented, Stack } from '../../../design-system';
 import { PRESETS } from '../ranges';
 
 /** `range` is what the present choice comes to. Custom starts from it. */
@@ -19,14 +19,14 @@ export function RangePicker({ preset, range, onChange }) {
       />
       {preset === 'custom' ? (
         <>
-          <DateField
+          <DayField
             clearable
             label="From"
             placeholder="The beginning"
             value={from}
             onChange={setFrom}
           />
-          <DateField clearable label="To" placeholder="Today" value={to} onChange={setTo} />
+          <DayField clearable label="To" placeholder="Today" value={to} onChange={setTo} />
         </>
       ) : null}
     </Stack>

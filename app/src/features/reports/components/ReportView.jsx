@@ -1,7 +1,7 @@
 import { NetworkError } from '@lead-capture/device';
-import { EmptyState, Notice, QueryView, StatTile } from '../../../design-system';
+import { EmptyView, Notice, QueryView, StatTile } from '../../../design-system';
 import { useSyncStatus } from '../../../hooks/device';
-import { formatCount, formatTime } from '../../../utils/format';
+import { formatCount, formatInstant } from '../../../utils/format';
 
 /** A tile that a screen reader reads as one phrase. */
 export function Tile({ label, value, ...props }) {
@@ -36,7 +36,7 @@ function OldFiguresNotice({ at }) {
     <Notice
       tone="warning"
       icon="cloud-off-outline"
-      title={`Figures from ${formatTime(at)}`}
+      title={`Figures from ${formatInstant(at)}`}
       message={`They update when you are back in sync.${unsent}`}
     />
   );
@@ -46,7 +46,7 @@ function OldFiguresNotice({ at }) {
 export function ReportView({ query, children }) {
   if (!query.data && query.error instanceof NetworkError) {
     return (
-      <EmptyState
+      <EmptyView
         icon="cloud-off-outline"
         tone="warning"
         title="No figures on this phone yet"

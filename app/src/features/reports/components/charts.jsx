@@ -10,9 +10,9 @@ import {
   space,
   Text,
   Touchable,
-  useTheme,
+  useDesign,
 } from '../../../design-system';
-import { formatNumber, formatPercent } from '../../../utils/format';
+import { formatFigure, formatPercent } from '../../../utils/format';
 import { totalOf } from '../rows';
 
 const THIN = 10;
@@ -22,7 +22,7 @@ const LEAST_PERCENT = 1.5;
 
 /** `parts` are `{tone, from, width}`, in percent of the whole width. */
 function Bar({ parts, height, corner = 0 }) {
-  const { tones } = useTheme();
+  const { tones } = useDesign();
   return (
     <View aria-hidden style={styles.bar}>
       <Svg width="100%" height={height}>
@@ -43,11 +43,11 @@ function Bar({ parts, height, corner = 0 }) {
 
 /** A count that opens its leads. */
 function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, children }) {
-  const { tones } = useTheme();
+  const { tones } = useDesign();
   const share = formatPercent(total === 0 ? 0 : Math.round((100 * count) / total));
   return (
     <Touchable
-      label={`${label}: ${formatNumber(count)}, ${share}`}
+      label={`${label}: ${formatFigure(count)}, ${share}`}
       onPress={() => onOpen(filters)}
       style={styles.figure}
     >
@@ -56,7 +56,7 @@ function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, 
         <Text numberOfLines={2} style={styles.label}>
           {label}
         </Text>
-        <Text variant="strong">{formatNumber(count)}</Text>
+        <Text variant="strong">{formatFigure(count)}</Text>
         <Text variant="caption" color="muted" style={styles.share}>
           {share}
         </Text>

@@ -1,5 +1,5 @@
 import { isOrganiser } from '@lead-capture/core';
-import { EmptyState, Notice, Screen } from '../../../design-system';
+import { EmptyView, Notice, Screen } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { EventView, useEvent } from '../../events';
@@ -13,7 +13,7 @@ function Report({ id }) {
 
   if (query.error?.code === 'not_found') {
     return (
-      <EmptyState
+      <EmptyView
         icon="cloud-upload-outline"
         title="This event has not synced yet"
         message="Its report appears once the event has reached the server."

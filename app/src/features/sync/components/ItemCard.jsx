@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, radius, space, Text, useTheme } from '../../../design-system';
-import { formatTime } from '../../../utils/format';
+import { Card, radius, space, Text, useDesign } from '../../../design-system';
+import { formatInstant } from '../../../utils/format';
 
 /** An unsent item with all that was typed for it, as one text that can be selected and copied. */
 export function ItemCard({ item, reason, children }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   return (
     <Card role="group" aria-label={`${item.label}: ${item.summary}`}>
       <View>
         <Text variant="strong">{item.label}</Text>
         <Text variant="caption" color="muted">
-          {item.summary} · {formatTime(item.created_at)}
+          {item.summary} · {formatInstant(item.created_at)}
         </Text>
       </View>
       {reason ? (

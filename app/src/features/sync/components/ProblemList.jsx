@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, ConfirmSheet, Row, Section, showToast } from '../../../design-system';
+import { Button, QuestionSheet, Row, Section, showToast } from '../../../design-system';
 import { useDevice } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import * as ROUTE from '../../../navigation/routeNames';
@@ -80,7 +80,7 @@ export function ProblemList({ first = MORE_AT_A_TIME }) {
           onPress={() => setShown(shown + MORE_AT_A_TIME)}
         />
       ) : null}
-      <ConfirmSheet
+      <QuestionSheet
         danger
         visible={Boolean(doomed)}
         title="Discard this change?"

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, MenuRow, showToast, space } from '../../../design-system';
 import { useDevice, useSyncStatus } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
-import { formatTime } from '../../../utils/format';
+import { formatInstant } from '../../../utils/format';
 import { describeStatus } from '../describeStatus';
 
 const ALL_WELL = { tone: 'success', icon: 'cloud-check-outline', title: 'Up to date' };
@@ -24,7 +24,7 @@ export function SyncStatusCard({ onPress }) {
 
   const { message, ...notice } = describeStatus(status) ?? ALL_WELL;
   const lastSync = status.lastSyncedAt
-    ? `Last synced ${formatTime(status.lastSyncedAt)}`
+    ? `Last synced ${formatInstant(status.lastSyncedAt)}`
     : 'Not synced yet';
 
   return (

@@ -1,6 +1,6 @@
 import { Card, MenuRow, Section, Text } from '../../../design-system';
 import { useSyncStatus } from '../../../hooks/device';
-import { formatCount, formatTime } from '../../../utils/format';
+import { formatCount, formatInstant } from '../../../utils/format';
 import { useOutbox } from '../hooks';
 
 const ICONS = {
@@ -29,7 +29,7 @@ export function WaitingList() {
             icon={ICONS[item.table]}
             tone="neutral"
             title={item.label}
-            subtitle={`${item.summary} · ${formatTime(item.created_at)}${delayOf(item)}`}
+            subtitle={`${item.summary} · ${formatInstant(item.created_at)}${delayOf(item)}`}
           />
         ))}
       </Card>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ConfirmSheet, QueryView, Screen, Section, Text } from '../../../design-system';
+import { Button, QueryView, QuestionSheet, Screen, Section, Text } from '../../../design-system';
 import { useAction } from '../../../hooks/useAction';
 import { eraseDevice } from '../../../stores/deviceStore';
 import { formatCount } from '../../../utils/format';
@@ -25,7 +25,7 @@ function FormerOrganisation({ store, organisation, items, onErased }) {
         <ItemCard key={item.id} item={item} />
       ))}
       <Button variant="dangerQuiet" label="Discard all" onPress={() => setAsking(true)} />
-      <ConfirmSheet
+      <QuestionSheet
         danger
         visible={isAsking}
         title={`Discard ${formatCount(items.length, 'change')}?`}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import {
   Button,
   Card,
-  ConfirmSheet,
+  QuestionSheet,
   Section,
   showToast,
   Stack,
@@ -67,7 +67,7 @@ export function InviteCard() {
           />
         </Stack>
       </Card>
-      <ConfirmSheet
+      <QuestionSheet
         visible={isAsking}
         title="Renew the invite code?"
         message="The old code stops working. Everyone who has joined stays."

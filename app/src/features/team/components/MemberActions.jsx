@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, ConfirmSheet, Notice, Sheet, showToast, Stack } from '../../../design-system';
+import { Button, Notice, QuestionSheet, Sheet, showToast, Stack } from '../../../design-system';
 import * as ROUTE from '../../../navigation/routeNames';
-import { formatTime } from '../../../utils/format';
+import { formatInstant } from '../../../utils/format';
 import { useIsConnected, useServerChange } from '../../sync';
 import { useServerTeam } from '../hooks';
 import { Code } from './Code';
@@ -25,7 +25,7 @@ function PasswordCode({ member, disabled }) {
         title="Password code"
         subtitle={
           reset &&
-          `${member.display_name} enters this under “Forgotten your password?”, with ${member.email}. It works once, until ${formatTime(reset.expires_at)}.`
+          `${member.display_name} enters this under “Forgotten your password?”, with ${member.email}. It works once, until ${formatInstant(reset.expires_at)}.`
         }
         onClose={() => setReset(null)}
       >
@@ -39,7 +39,7 @@ function Removal({ member, news: { lastSynced, unfinished }, disabled }) {
   const navigation = useNavigation();
   const [isAsking, setAsking] = useState(false);
   const { refetch } = useServerTeam();
-  const remove = useServerChange((api) => api.removeMember(member.id), {
+  const remove = useServerChange((api) => api.dismissMember(member.id), {
     onDone() {
       showToast(`${member.label} removed`);
       navigation.popTo(ROUTE.TEAM);
@@ -60,7 +60,7 @@ function Removal({ member, news: { lastSynced, unfinished }, disabled }) {
         disabled={disabled}
         onPress={ask}
       />
-      <ConfirmSheet
+      <QuestionSheet
         danger
         visible={isAsking}
         title={`Remove ${member.label}?`}
@@ -79,7 +79,7 @@ function Removal({ member, news: { lastSynced, unfinished }, disabled }) {
               : 'Leads that their phone has not sent yet will not reach the team. Ask them to sync first.'
           }
         />
-      </ConfirmSheet>
+      </QuestionSheet>
     </>
   );
 }

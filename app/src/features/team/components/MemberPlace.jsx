@@ -1,7 +1,7 @@
 import { possibleManagers, ROLES } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Card, ConfirmSheet, SelectField, showToast } from '../../../design-system';
+import { Card, OptionField, QuestionSheet, showToast } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import * as ROUTE from '../../../navigation/routeNames';
 import { capitalised, memberOptions } from '../../../utils/labels';
@@ -49,7 +49,7 @@ export function MemberPlace({ member }) {
   return (
     <>
       <Card>
-        <SelectField
+        <OptionField
           label="Role"
           icon="shield-account-outline"
           hint={ROLE_SCOPES[member.role]}
@@ -58,7 +58,7 @@ export function MemberPlace({ member }) {
           disabled={disabled}
           onChange={chooseRole}
         />
-        <SelectField
+        <OptionField
           clearable
           label="Reports to"
           icon="account-supervisor-outline"
@@ -70,7 +70,7 @@ export function MemberPlace({ member }) {
           onChange={(manager_id) => change.run({ manager_id })}
         />
       </Card>
-      <ConfirmSheet
+      <QuestionSheet
         danger={asked?.role !== 'organiser'}
         visible={Boolean(asked)}
         {...asked?.question}

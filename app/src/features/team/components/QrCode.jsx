@@ -2,7 +2,7 @@ import createCode from 'qrcode-generator';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { radius, useTheme } from '../../../design-system';
+import { radius, useDesign } from '../../../design-system';
 
 const SIDE = 208;
 // The blank border that the standard asks for, in squares.
@@ -23,7 +23,7 @@ function drawingOf(text) {
 
 /** Black on white in both themes, since not every camera reads it the other way round. */
 export function QrCode({ text, label }) {
-  const { colors } = useTheme();
+  const { colors } = useDesign();
   const { path, side } = useMemo(() => drawingOf(text), [text]);
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>

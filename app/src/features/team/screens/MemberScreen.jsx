@@ -1,4 +1,4 @@
-import { EmptyState, Screen } from '../../../design-system';
+import { EmptyView, Screen } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { ConnectionNotice } from '../../sync';
 import { MemberActions } from '../components/MemberActions';
@@ -14,7 +14,7 @@ export function MemberScreen({ route }) {
   if (!member.active) {
     return (
       <Screen title="Member">
-        <EmptyState icon="account-off-outline" title="No longer in the team" />
+        <EmptyView icon="account-off-outline" title="No longer in the team" />
       </Screen>
     );
   }

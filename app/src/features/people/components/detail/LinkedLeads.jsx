@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow, QueryView, Section, Text } from '../../../../design-system';
 import { useEvents } from '../../../../hooks/device';
 import * as ROUTE from '../../../../navigation/routeNames';
-import { formatDay, formatMoney } from '../../../../utils/format';
+import { formatDay, formatMinorUnits } from '../../../../utils/format';
 import { capitalised, eventLabel } from '../../../../utils/labels';
 import { useLinkedLeads } from '../../hooks';
 import { joined } from '../../labels';
@@ -23,7 +23,8 @@ export function LinkedLeads({ contact }) {
         tone={lead.status}
         title={joined([event ? eventLabel(event, events) : 'No event', outcome])}
         subtitle={joined([
-          lead.deal_value_cents !== null && formatMoney(lead.deal_value_cents, lead.deal_currency),
+          lead.deal_value_cents !== null &&
+            formatMinorUnits(lead.deal_value_cents, lead.deal_currency),
           `Captured ${formatDay(lead.created_at)}`,
           lead.id === contact.converted_from && 'Converted to this contact',
         ])}

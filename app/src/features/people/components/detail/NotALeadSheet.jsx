@@ -1,5 +1,5 @@
 import { fullName } from '@lead-capture/core';
-import { ConfirmSheet, showToast } from '../../../../design-system';
+import { QuestionSheet, showToast } from '../../../../design-system';
 import { useDevice, useTeam } from '../../../../hooks/device';
 import { useAction } from '../../../../hooks/useAction';
 import { successFeedback } from '../../../../native/haptics';
@@ -16,7 +16,7 @@ export function NotALeadSheet({ lead, ...sheet }) {
   });
 
   return (
-    <ConfirmSheet
+    <QuestionSheet
       {...sheet}
       title="Keep only as a contact?"
       message={`${fullName(lead)} moves to Contacts with their notes, cards and follow-ups. The lead leaves the pipeline and every report, and is not a win. This cannot be undone.`}

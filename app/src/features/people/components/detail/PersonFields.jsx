@@ -1,7 +1,7 @@
 import { websiteLink } from '@lead-capture/core';
 import { Card, DetailRow, Pill, Row, Section } from '../../../../design-system';
 import { useTeam } from '../../../../hooks/device';
-import { FIELD_LABELS } from '../../../../utils/labels';
+import { PERSON_LABELS } from '../../../../utils/labels';
 import { openLink } from '../../useReachOut';
 import { StoredCards } from './StoredCards';
 
@@ -35,10 +35,10 @@ export function PersonFields({ person, onReachOut }) {
     <Section title="Details">
       <Card divided>
         {rows.map(({ name, ...row }, index) => (
-          <DetailRow key={name + index} label={FIELD_LABELS[name]} {...row} />
+          <DetailRow key={name + index} label={PERSON_LABELS[name]} {...row} />
         ))}
         {person.tags.length > 0 ? (
-          <DetailRow icon="tag-outline" label={FIELD_LABELS.tags}>
+          <DetailRow icon="tag-outline" label={PERSON_LABELS.tags}>
             <Row wrap gap="xs">
               {person.tags.map((tag) => (
                 <Pill key={tag} label={tag} />

@@ -5,8 +5,8 @@ import { Card, DetailRow, Icon, Section } from '../../../../design-system';
 import { useEventOf, usePerson, useTeam } from '../../../../hooks/device';
 import { useToday } from '../../../../hooks/useToday';
 import * as ROUTE from '../../../../navigation/routeNames';
-import { formatMoney } from '../../../../utils/format';
-import { FIELD_LABELS } from '../../../../utils/labels';
+import { formatMinorUnits } from '../../../../utils/format';
+import { PERSON_LABELS } from '../../../../utils/labels';
 import { nextStep } from '../../labels';
 import { NextDateSheet } from './NextDateSheet';
 
@@ -25,7 +25,7 @@ export function PipelineFields({ lead }) {
         {isOpen(lead) ? (
           <DetailRow
             icon="calendar-clock-outline"
-            label={FIELD_LABELS.next_follow_up}
+            label={PERSON_LABELS.next_follow_up}
             value={next?.text ?? 'None planned'}
             color={next?.color}
             trailing={<Icon name="chevron-right" />}
@@ -35,19 +35,19 @@ export function PipelineFields({ lead }) {
         {lead.deal_value_cents === null ? null : (
           <DetailRow
             icon="cash"
-            label={FIELD_LABELS.deal_value_cents}
-            value={formatMoney(lead.deal_value_cents, lead.deal_currency)}
+            label={PERSON_LABELS.deal_value_cents}
+            value={formatMinorUnits(lead.deal_value_cents, lead.deal_currency)}
           />
         )}
         <DetailRow
           icon="account-outline"
-          label={FIELD_LABELS.assignee_id}
+          label={PERSON_LABELS.assignee_id}
           value={nameOf(lead.assignee_id) ?? 'Unassigned'}
         />
         {event ? (
           <DetailRow
             icon="calendar-star"
-            label={FIELD_LABELS.event_id}
+            label={PERSON_LABELS.event_id}
             value={event.name}
             onPress={() => navigation.navigate(ROUTE.EVENT_DETAIL, { id: event.id })}
           />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import {
   Button,
-  IconButton,
+  GlyphButton,
   QueryView,
   Section,
   Text,
@@ -21,7 +21,7 @@ const PAGE_SIZE = 20;
 function EditButton({ followUp }) {
   const navigation = useNavigation();
   return (
-    <IconButton
+    <GlyphButton
       variant="plain"
       icon="pencil-outline"
       label={`Correct the follow-up of ${formatDay(followUp.done_on)}`}

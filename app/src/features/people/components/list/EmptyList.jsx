@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState } from '../../../../design-system';
+import { EmptyView } from '../../../../design-system';
 import { useSyncStatus } from '../../../../hooks/device';
 import * as ROUTE from '../../../../navigation/routeNames';
 
@@ -38,7 +38,7 @@ export function EmptyList({ kind, hasOthers, onShowAll }) {
 
   if (hasOthers) {
     return (
-      <EmptyState
+      <EmptyView
         icon="magnify"
         tone="neutral"
         title={`No matching ${kind}s`}
@@ -49,7 +49,7 @@ export function EmptyList({ kind, hasOthers, onShowAll }) {
   }
   if (!status) return null;
   return (
-    <EmptyState
+    <EmptyView
       {...(status.lastSyncedAt ? NONE_YET[kind] : notDownloaded(kind, status))}
       action={{
         label: 'Capture',

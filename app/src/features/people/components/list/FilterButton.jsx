@@ -3,11 +3,11 @@ import {
   Button,
   Chip,
   ChipGroup,
-  DateField,
-  IconButton,
+  DayField,
+  GlyphButton,
+  OptionField,
   Row,
   Section,
-  SelectField,
   Sheet,
 } from '../../../../design-system';
 import { formatCount } from '../../../../utils/format';
@@ -24,7 +24,7 @@ function FilterGroup({ title, choices, filters, onChange }) {
     const choose = (key) =>
       key !== chosen?.key && toggle(choices.find((choice) => choice.key === key) ?? chosen);
     return (
-      <SelectField
+      <OptionField
         clearable
         label={title}
         placeholder="Any"
@@ -60,8 +60,8 @@ function CaptureDays({ filters, onChange }) {
   });
   return (
     <>
-      <DateField label="Captured from" maximum={capturedTo} {...field('capturedFrom')} />
-      <DateField label="Captured up to" minimum={capturedFrom} {...field('capturedTo')} />
+      <DayField label="Captured from" maximum={capturedTo} {...field('capturedFrom')} />
+      <DayField label="Captured up to" minimum={capturedFrom} {...field('capturedTo')} />
     </>
   );
 }
@@ -98,7 +98,7 @@ export function FilterButton({ matching = 0, ...props }) {
   );
   return (
     <>
-      <IconButton icon="tune-variant" label="Filter" count={count} onPress={() => setOpen(true)} />
+      <GlyphButton icon="tune-variant" label="Filter" count={count} onPress={() => setOpen(true)} />
       <Sheet visible={isOpen} title={`Filter ${kind}s`} footer={footer} onClose={close}>
         <FilterGroups {...props} />
         {kind === 'lead' ? <CaptureDays filters={filters} onChange={onChange} /> : null}

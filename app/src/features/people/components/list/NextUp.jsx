@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space, Text, Touchable, useTheme } from '../../../../design-system';
-import { formatNumber } from '../../../../utils/format';
+import { radius, space, Text, Touchable, useDesign } from '../../../../design-system';
+import { formatFigure } from '../../../../utils/format';
 import { isChosen, toggled } from '../../filters';
 import { useNextUp } from '../../hooks';
 
@@ -15,7 +15,7 @@ const COUNTS = {
 };
 
 function Count({ count, label, tone, selected, onPress }) {
-  const { colors, tones } = useTheme();
+  const { colors, tones } = useDesign();
   const isLit = count > 0 || selected;
   const { tint, edge, text } = tones[isLit ? tone : 'neutral'];
   const ink = isLit ? tone : 'muted';
@@ -32,7 +32,7 @@ function Count({ count, label, tone, selected, onPress }) {
       onPress={onPress}
     >
       <Text variant="subheading" color={ink} maxFontSizeMultiplier={1.5}>
-        {count === undefined ? ' ' : formatNumber(count)}
+        {count === undefined ? ' ' : formatFigure(count)}
       </Text>
       <Text variant="caption" color={ink} maxFontSizeMultiplier={1.5}>
         {label}

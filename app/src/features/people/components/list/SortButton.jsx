@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { IconButton, OptionSheet } from '../../../../design-system';
+import { GlyphButton, OptionSheet } from '../../../../design-system';
 
 const ORDERS = [
   { value: 'newest', label: 'Newest first', icon: 'sort-clock-descending-outline' },
@@ -17,7 +17,7 @@ export function SortButton({ kind, value, onChange }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <IconButton icon="sort" label="Sort" onPress={() => setOpen(true)} />
+      <GlyphButton icon="sort" label="Sort" onPress={() => setOpen(true)} />
       <OptionSheet
         visible={isOpen}
         title="Sort by"

@@ -1,6 +1,6 @@
 import { isOrganiser, localDay } from '@lead-capture/core';
 import { useState } from 'react';
-import { IconButton, Screen, Text } from '../../../design-system';
+import { GlyphButton, Screen, Text } from '../../../design-system';
 import { useTeam } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { useToday } from '../../../hooks/useToday';
@@ -11,7 +11,7 @@ import { ReportView } from '../components/ReportView';
 import { usePipelineReport } from '../hooks';
 import { describeRange, rangeOf } from '../ranges';
 
-export function ReportsScreen({ navigation }) {
+export function PipelineScreen({ navigation }) {
   const { me, organisation } = useTeam();
   const today = useToday();
   const [choice, setChoice] = useState({ preset: 'all' });
@@ -23,7 +23,7 @@ export function ReportsScreen({ navigation }) {
       title="Reports"
       subtitle={isOrganiser(me) ? organisation.name : 'You and your team'}
       actions={
-        <IconButton
+        <GlyphButton
           icon="calendar-star"
           label="Events"
           onPress={() => navigation.navigate(ROUTE.EVENTS)}

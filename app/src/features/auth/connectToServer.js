@@ -17,7 +17,7 @@ function whyUnanswered(serverUrl, { systemReason = '' }) {
 }
 
 /** Asks who is there first, so that a mistyped address never gets the password. */
-export async function reachServer(serverUrl) {
+export async function connectToServer(serverUrl) {
   if (serverUrl.startsWith('http:') && refusesPlainHttp()) {
     throw problem(
       `${serverUrl} is plain HTTP, which this app refuses. Ask your organiser for the server’s https:// address.`,

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTheme } from '../theme';
+import { useDesign } from '../theme';
 import { BareInput } from './BareInput';
-import { IconButton } from './Button';
+import { GlyphButton } from './Button';
 import { FieldBox, FieldIcon } from './Field';
 
-export function SearchBar({ label = 'Search', placeholder = label, value, onChangeText, style }) {
-  const { tones } = useTheme();
+export function SearchBox({ label = 'Search', placeholder = label, value, onChangeText, style }) {
+  const { tones } = useDesign();
   const [focused, setFocused] = useState(false);
   return (
     <FieldBox focused={focused} style={[!focused && { borderColor: tones.neutral.edge }, style]}>
@@ -23,7 +23,7 @@ export function SearchBar({ label = 'Search', placeholder = label, value, onChan
         enterKeyHint="search"
       />
       {value ? (
-        <IconButton
+        <GlyphButton
           variant="plain"
           icon="close-circle"
           label="Clear search"

@@ -1,10 +1,10 @@
 import { useId, useState } from 'react';
 import { useFocus } from '../useFocus';
 import { BareInput } from './BareInput';
-import { IconButton } from './Button';
+import { GlyphButton } from './Button';
 import { Field, FieldBox, FieldIcon } from './Field';
 
-export function TextField({ label, icon, error, hint, password, trailing, style, ...input }) {
+export function InputField({ label, icon, error, hint, password, trailing, style, ...input }) {
   const id = useId();
   const [focused, focusListeners] = useFocus(input);
   const [revealed, setRevealed] = useState(false);
@@ -24,7 +24,7 @@ export function TextField({ label, icon, error, hint, password, trailing, style,
           {...focusListeners}
         />
         {password ? (
-          <IconButton
+          <GlyphButton
             variant="plain"
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
             label={revealed ? 'Hide characters' : 'Show characters'}

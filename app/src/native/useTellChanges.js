@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 /** Tells the latest `listener` about `value`, at first and whenever the value changes. */
-export function useReport(value, listener) {
+export function useTellChanges(value, listener) {
   const latest = useRef(listener);
   useEffect(() => {
     latest.current = listener;
