@@ -26,7 +26,10 @@ function printSignIns(dataDir) {
   for (const { email, role, name } of TEAM) {
     console.log(`  ${email.padEnd(28)} ${role.padEnd(10)} ${name}`);
   }
-  console.log(`\nFor a fresh sample, stop the demo and delete ${dataDir}\n`);
+  console.log(
+    `\nThe newest leads include a returning customer, a merge to undo and possible duplicates.`,
+  );
+  console.log(`For a fresh sample, stop the demo and delete ${dataDir}\n`);
 }
 
 async function runDemo() {

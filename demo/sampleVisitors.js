@@ -23,9 +23,6 @@ const COMPANIES =
 export const JOB_TITLES = list(`Head of Procurement, Plant Manager, Process Engineer, Buyer,
   Maintenance Lead, Operations Director, Managing Director, Project Manager, Technical Director`);
 
-export const LEAD_TAGS = list(
-  'Dosing, Wastewater, Service plan, Distributor, Wants demo, Retrofit',
-);
 export const CONTACT_TAGS = list('Customer, Partner, Supplier, Press');
 
 export const NOTES = [
@@ -58,12 +55,15 @@ export function visitor(number) {
     (choices) => choices[number % choices.length],
   );
   const domain = `${slug(company.split(' ')[0])}.example`;
+  const digits = String(number).padStart(3, '0');
   return {
     first_name,
     last_name,
     company,
     email: `${slug(first_name)}.${slug(last_name)}@${domain}`,
-    phone: `+44 20 7946 0${String(number).padStart(3, '0')}`,
+    phone: `+44 20 7946 0${digits}`,
+    other_phones: number % 3 === 0 ? [`+44 161 496 0${digits}`] : [],
+    other_emails: number % 6 === 0 ? [`${slug(first_name)}${number}@home.example`] : [],
     website: `www.${domain}`,
   };
 }

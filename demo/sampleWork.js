@@ -1,14 +1,12 @@
 // What the sample team did, as the outbox items that their phones would have sent.
 import { randomUUID } from 'node:crypto';
 import { isOpen, localDay } from '@lead-capture/core';
+import { insert, item } from './items.js';
+import { sampleStories } from './sampleStories.js';
 import { FAIRS } from './sampleTeam.js';
 import * as sample from './sampleVisitors.js';
 
 const CONTACTS = 45;
-const DUPLICATES = 4;
-
-export const item = (table, op, payload) => ({ id: randomUUID(), table, op, payload });
-const insert = (table, values) => item(table, 'insert', { id: randomUUID(), ...values });
 
 /** The same dice every time, so that every demo shows the same figures. */
 function createDice() {
@@ -19,12 +17,12 @@ function createDice() {
   return { below, pick, byOdds };
 }
 
-/** Gives `pushes`, each `{by, items}`, in order, and each assigned lead's assignee by the lead's id. */
+/** Gives the pushes, each `{by, items}`, in order. */
 export function sampleWork(team, now) {
   const { below, pick, byOdds } = createDice();
   const [organiser, ...sellers] = team;
-  const captures = new Map(team.map((member) => [member, []]));
-  const assignees = new Map();
+  const [captures, laterWork] = [0, 1].map(() => new Map(team.map((member) => [member, []])));
+  const assignments = [];
   let visitors = 0;
 
   const dayAt = (offset, hour = 12, minute = 0) =>
@@ -53,7 +51,7 @@ export function sampleWork(team, now) {
         person_id: lead.id,
         done_at: timeOn(doneOn, 16 + index),
         done_on: day(doneOn),
-        next_date: plansMore ? day(Math.max(doneOn + 1, below(18) - 4)) : null,
+        next_date: plansMore ? day(Math.max(doneOn, below(10) - 3)) : null,
       });
     });
   }
@@ -63,36 +61,41 @@ export function sampleWork(team, now) {
     const capturedOn = fair.firstDay + below(Math.min(fair.lastDay, 0) - fair.firstDay + 1);
     const status = byOdds(fair.statuses);
     const capture = insert('people', {
-      ...newVisitor('lead', capturedOn, sample.LEAD_TAGS),
+      ...newVisitor('lead', capturedOn, fair.tags),
       event_id,
       status,
       interest: byOdds(status === 'won' ? { hot: 3, warm: 1 } : { hot: 2, warm: 5, cold: 3 }),
       deal_value_cents: status === 'won' ? (8 + below(36)) * 25_000 : null,
     });
     const lead = capture.payload;
-    captures.get(owner).push(capture, ...followUps(lead, capturedOn));
-    if (status === 'won' && below(2)) {
-      captures
-        .get(owner)
-        .push(item('people', 'convert', { id: lead.id, contact_id: randomUUID() }));
+    captures.get(owner).push(capture);
+
+    const isAssigned = status !== 'new' || below(2);
+    const worker = isAssigned && below(4) === 0 ? pick(sellers) : owner;
+    if (isAssigned) {
+      const changes = { assignee_id: worker.id };
+      assignments.push(item('people', 'update', { id: lead.id, version: 1, changes }));
     }
-    if (status !== 'new' || below(2)) {
-      assignees.set(lead.id, below(4) ? owner : pick(sellers));
+    const contactId = status === 'won' && below(2) ? randomUUID() : null;
+    laterWork.get(worker).push(...followUps(lead, capturedOn));
+    if (contactId) {
+      laterWork.get(worker).push(item('people', 'convert', { id: lead.id, contact_id: contactId }));
     }
-    return lead;
+    return { lead, worker, contactId };
   }
 
-  const events = FAIRS.map(({ name, venue, cost_cents, firstDay, lastDay }) => {
+  const events = FAIRS.map(({ name, venue, cost_cents, tags, firstDay, lastDay }) => {
     const days = { start_date: day(firstDay), end_date: day(lastDay) };
     return insert('events', {
       name,
       venue,
       cost_cents,
+      tags,
       ...days,
       member_ids: team.map(({ id }) => id),
     });
   });
-  const leads = FAIRS.flatMap((fair, index) =>
+  const [pastLeads, currentLeads] = FAIRS.map((fair, index) =>
     Array.from({ length: fair.leads }, () => captureLead(fair, events[index].payload.id)),
   );
   for (let count = 0; count < CONTACTS; count++) {
@@ -100,20 +103,12 @@ export function sampleWork(team, now) {
     captures.get(pick(team)).push(insert('people', contact));
   }
 
-  // These visitors came back to the stand and were captured again, so the server flags them.
-  const secondVisits = leads
-    .filter(({ status, created_at }) => status === 'new' && created_at < dayAt(0, 0))
-    .slice(-DUPLICATES)
-    .map(({ kind, first_name, last_name, company, email, event_id }) => {
-      const person = { kind, first_name, last_name, company, email, event_id };
-      const visit = {
-        interest: 'hot',
-        notes: 'Came back for a quote.',
-        created_at: timeOn(-1, 17),
-      };
-      return { by: pick(sellers), items: [insert('people', { ...person, ...visit })] };
-    });
-
-  const pushes = [...captures].map(([by, items]) => ({ by, items }));
-  return { pushes: [{ by: organiser, items: events }, ...pushes, ...secondVisits], assignees };
+  const byMember = (work) => [...work].map(([by, items]) => ({ by, items }));
+  return [
+    { by: organiser, items: events },
+    ...byMember(captures),
+    { by: organiser, items: assignments },
+    ...byMember(laterWork),
+    ...sampleStories(team, { pastLeads, currentLeads }, now),
+  ].filter(({ items }) => items.length > 0);
 }

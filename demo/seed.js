@@ -1,6 +1,6 @@
 import { createServerApi } from '@lead-capture/device';
 import { ORGANISATION, PASSWORD, TEAM } from './sampleTeam.js';
-import { item, sampleWork } from './sampleWork.js';
+import { sampleWork } from './sampleWork.js';
 
 async function signUp(serverUrl, person) {
   const account = { email: person.email, password: PASSWORD, display_name: person.name };
@@ -29,15 +29,5 @@ async function push({ by, items }) {
 /** Fills an empty server with the sample, through its API and as the people who did the work. */
 export async function seed(serverUrl, now) {
   const team = await createTeam(serverUrl);
-  const { pushes, assignees } = sampleWork(team, now);
-  for (const batch of pushes) await push(batch);
-
-  const [organiser] = team;
-  const { people } = (await organiser.api.pull({})).changes;
-  const assignments = people
-    .filter(({ id }) => assignees.has(id))
-    .map(({ id, version }) =>
-      item('people', 'update', { id, version, changes: { assignee_id: assignees.get(id).id } }),
-    );
-  await push({ by: organiser, items: assignments });
+  for (const batch of sampleWork(team, now)) await push(batch);
 }

@@ -52,12 +52,20 @@ test('the demo makes its sample once, apart from real data, and its sign-ins wor
     ['organiser', 'manager', 'staff'],
   );
   const [organiser] = first.accounts;
-  const { people, events, follow_ups } = (await organiser.api.pull({})).changes;
+  const { people, events, follow_ups, timeline_entries } = (await organiser.api.pull({})).changes;
   assert.ok(people.length > 250 && follow_ups.length > 100);
   assert.ok(people.some(({ converted_from }) => converted_from));
   assert.ok(people.every(({ email }) => email.endsWith('.example')));
-  assert.equal(people.filter(({ possible_duplicate }) => possible_duplicate).length, 4);
-  assert.equal(events.length, 2);
+  assert.equal(people.filter(({ possible_duplicate }) => possible_duplicate).length, 2);
+  assert.equal(events.filter(({ tags }) => tags.length > 0).length, 2);
+  assert.ok(people.some(({ other_phones, other_emails }) => other_phones[0] && other_emails[0]));
+  assert.ok(people.some(({ status, contact_id }) => status === 'new' && contact_id));
+  assert.equal((await organiser.api.deletedPeople()).people.length, 2);
+  assert.equal(timeline_entries.filter(({ type }) => type === 'merge').length, 1);
+  const open = people.filter(({ status }) => ['new', 'contacted', 'qualified'].includes(status));
+  const newlyAssigned = open.filter(({ newly_assigned }) => newly_assigned);
+  assert.deepEqual([...new Set(newlyAssigned.map(({ status }) => status))], ['new']);
+  assert.ok(open.some(({ next_follow_up }) => next_follow_up === today));
 
   for (const { id, api } of first.accounts) {
     assert.ok(activeEvent(events, { memberId: id, today }));
