@@ -45,6 +45,7 @@ export async function createDevice({
     token,
     adapter,
     clock,
+    pause: store.pause,
     onSignedOut: (reason) => sync.noteSignedOut(reason),
   });
   const base = { store, api, clock, newId, emit, memberId: member.id };

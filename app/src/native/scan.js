@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { cutOut, fitPhoto } from './cardImage';
 import { readCodes } from './codes';
 import { discardPhoto } from './photoFiles';
@@ -59,15 +60,11 @@ async function read(base64) {
   }
 }
 
-let queue = Promise.resolve();
+const inTurn = pLimit(1);
 
 /**
  * Reads a kept photo into `{image, width, height, lines, codes}`, after those asked for earlier.
  * `image` is the upright card as a base64 JPEG, and the lines' boxes are in its pixels. It rejects
  * if the engine fails, and with the code `reader_not_ready` until `useReaderStatus` is ready.
  */
-export function scanImage(base64) {
-  const reading = queue.then(() => read(base64));
-  queue = reading.catch(() => {});
-  return reading;
-}
+export const scanImage = (base64) => inTurn(read, base64);

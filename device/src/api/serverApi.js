@@ -7,8 +7,8 @@ import {
   reshapePage,
 } from '@lead-capture/core';
 import { fromByteArray, toByteArray } from 'base64-js';
-import { gzipSync, strToU8 } from 'fflate';
 import { NetworkError } from './errors.js';
+import { gzip } from './gzip.js';
 import { createHttp, headerOf } from './http.js';
 
 // 500 KB needs more than the usual 15 s on a weak link.
@@ -47,7 +47,7 @@ export function createServerApi(connection) {
     const isLarge = json.length > COMPRESS_FROM_CHARACTERS;
     // React Native on Android strips Content-Encoding from a binary body, so the type says it.
     if (isLarge) headers['Content-Type'] = PUSH_TYPES.gzip;
-    const body = isLarge ? exactBuffer(gzipSync(strToU8(json))) : json;
+    const body = isLarge ? await gzip(json, connection.pause) : json;
     return withRevision(await request({ method: 'post', url: '/sync/push', data: body, headers }));
   }
 

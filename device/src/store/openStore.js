@@ -39,5 +39,8 @@ export async function openStore(sql, { onDamage } = {}) {
   await read(() => sql.exec(SETTINGS));
   await write(upgrade);
 
-  return { read, write, close: () => read(() => sql.close()) };
+  // SQLite answers from another thread. A timer would not do: Android stops them in the background.
+  const pause = () => read(() => sql.all('SELECT 1'));
+
+  return { read, write, pause, close: () => read(() => sql.close()) };
 }

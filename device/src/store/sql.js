@@ -1,5 +1,5 @@
-// SQLite takes at most 32,766 parameters in one statement.
-const ROWS_PER_STATEMENT = 250;
+// The screen stands still while a statement's rows are made.
+const ROWS_PER_STATEMENT = 100;
 
 /** For `column IN ${LIST}`, with `list(values)` as its parameter. */
 export const LIST = '(SELECT value FROM json_each(?))';

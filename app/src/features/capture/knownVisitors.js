@@ -1,4 +1,5 @@
 import { fullName } from '@lead-capture/core';
+import pLimit from 'p-limit';
 import { showToast } from '../../design-system';
 
 /** Flagged, and like none of the user's own records. */
@@ -22,7 +23,7 @@ function announce(people) {
  */
 export function announceKnownVisitors(device) {
   let awaited = [];
-  let turn = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function look() {
     const unconfirmed = new Set(await device.captures.unconfirmed());
@@ -32,7 +33,7 @@ export function announceKnownVisitors(device) {
     if (known.length > 0) announce(known);
   }
   // The flag is on the record too, so a look that fails loses nothing.
-  const lookSoon = () => (turn = turn.then(look).catch(() => {}));
+  const lookSoon = () => inTurn(look).catch(() => {});
 
   lookSoon();
   return device.subscribe(({ type }) => type === 'records' && lookSoon());

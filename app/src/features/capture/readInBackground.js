@@ -1,4 +1,5 @@
 import { readScan } from '@lead-capture/core';
+import pLimit from 'p-limit';
 import { scanImage, useReaderStatus } from '../../native/scan';
 
 // A try is counted before it starts: if one photo is what ends the app, the others are still read.
@@ -35,7 +36,7 @@ async function read(device, { id, draft_id: draftId, tries }) {
  */
 export function readInBackground(device) {
   let isStopped = false;
-  let turn = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function readAll() {
     while (!isStopped && useReaderStatus.getState().isReady) {
@@ -45,7 +46,7 @@ export function readInBackground(device) {
     }
   }
   // When the store or the reader is not there, the photos wait for the next start.
-  const start = () => (turn = turn.then(readAll).catch(() => {}));
+  const start = () => inTurn(readAll).catch(() => {});
 
   const subscriptions = [
     device.subscribe(({ hasUnread }) => hasUnread && start()),
