@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import { UNSYNCED_COLUMNS } from '../../server/src/db/queries/columns.js';
 import { readTables } from '../support/serverRows.js';
 import { numbersIn, typedIn } from './ledger.js';
@@ -99,8 +100,14 @@ function checkValuesRemain({ ledger }, { people, follow_ups, timeline_entries },
 async function checkPhone({ name, member, device, disk }, rows) {
   const docsIn = async (table) =>
     (await disk.all(`SELECT doc FROM ${table}`)).map(({ doc }) => JSON.parse(doc));
-  const same = (what, actual, expected) =>
-    assert.deepEqual(byId(actual), byId(expected), `${name}'s ${what} differ from the server's`);
+  function same(what, ...sides) {
+    const [actual, expected] = sides.map(byId);
+    const differing = Object.keys({ ...actual, ...expected }).filter(
+      (id) => !isDeepStrictEqual(actual[id], expected[id]),
+    );
+    const [onPhone, onServer] = [actual, expected].map((side) => differing.map((id) => side[id]));
+    assert.deepEqual(onPhone, onServer, `${name}'s ${what} differ from the server's`);
+  }
 
   const people = visibleTo(member.id, rows).filter(isLive);
   const isVisible = (id) => people.some((person) => person.id === id);

@@ -5,7 +5,7 @@ import { brokenRule, noAccess } from '../refusal.js';
 import { isUndoable, mergeRecordOf, mergesInto, withDetail } from './mergeRecords.js';
 import { readId, withSeenRecords } from './payload.js';
 import { changesIdentity, revise } from './revise.js';
-import { pipelineEntries, timelineEntry } from './timeline.js';
+import { pipelineEntries, replacedEntries, timelineEntry } from './timeline.js';
 
 const picturesOn = ({ detail }) => detail?.card_image_path ?? detail?.values?.card_image_path ?? [];
 
@@ -71,6 +71,14 @@ function withLiveReferences(rows, kept, record, merge) {
   };
 }
 
+/** The kept record's own values that gave way to the other's, and that an edit since keeps out. */
+const stillDisplaced = (shown, { detail: { take, other } }, record) =>
+  Object.fromEntries(
+    Object.entries(shown.detail.values).filter(
+      ([name, value]) => take.includes(name) && value !== record[name] && value !== other[name],
+    ),
+  );
+
 function undo(rows, kept, other, merge, context) {
   const { entry_id, lead_ids, was_flagged } = merge.detail;
   const { record, entries: remade } = withoutMerge(rows, kept, merge, context);
@@ -90,10 +98,11 @@ function undo(rows, kept, other, merge, context) {
     timeline_entries: [
       ...entries,
       ...remade,
-      ...(shown ? [withDetail(shown, { values: {} })] : []),
+      ...(shown ? [withDetail(shown, { values: stillDisplaced(shown, merge, separate) })] : []),
       // Phones are never told to drop this entry, so it becomes the one that tells of the undo.
       { ...timelineEntry(kept, 'unmerge', { name, kind }, context), id: merge.id },
       ...pipelineEntries(kept, separate, context),
+      ...replacedEntries(kept, separate, { ...other, notes: kept.notes }, context),
     ],
     handBack: {
       from: kept.id,
