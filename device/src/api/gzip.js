@@ -6,7 +6,7 @@ const BYTES_AT_A_TIME = 24_000;
 export async function gzip(text, pause) {
   const bytes = strToU8(text);
   const pieces = [];
-  const stream = new Gzip((piece) => pieces.push(piece));
+  const stream = new Gzip({ mem: 8 }, (piece) => pieces.push(piece));
   for (let start = 0; start < bytes.length; start += BYTES_AT_A_TIME) {
     if (start > 0) await pause?.();
     const end = start + BYTES_AT_A_TIME;
