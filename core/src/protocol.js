@@ -4,6 +4,9 @@ import { Refusal } from './refusal.js';
 export const PROTOCOL = 2;
 const FIRST_PROTOCOL = 1;
 
+/** A new record's own `version`. A brief answer to a push leaves it out. */
+export const FIRST_VERSION = 1;
+
 export const HEADERS = {
   /** On every answer of this server. A Wi-Fi sign-in page or a proxy does not send it. */
   server: 'X-Lead-Capture',

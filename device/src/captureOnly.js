@@ -1,5 +1,5 @@
 // Once a session has ended, whoever holds the phone may add captures and do nothing else.
-import { Refusal } from '@lead-capture/core';
+import { mapValues, pick, Refusal } from '@lead-capture/core';
 import { draftIds } from './store/drafts.js';
 import { getMeta, setMeta } from './store/meta.js';
 
@@ -9,9 +9,6 @@ const EVENT_FIELDS = ['id', 'name', 'start_date', 'end_date', 'currency', 'membe
 async function refuse() {
   throw new Refusal(401, 'signed_out', 'Sign in to see or change records.');
 }
-
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
 
 /** Every call refuses, so one that is added later is closed until it is opened below. */
 const locked = (part) => (typeof part === 'function' ? refuse : mapValues(part, locked));
@@ -66,10 +63,7 @@ export async function captureOnly(device, store) {
     },
     events: {
       ...closed.events,
-      list: async () =>
-        (await device.events.list()).map((event) =>
-          Object.fromEntries(EVENT_FIELDS.map((name) => [name, event[name]])),
-        ),
+      list: async () => (await device.events.list()).map((event) => pick(event, EVENT_FIELDS)),
     },
     async team() {
       const team = await device.team();

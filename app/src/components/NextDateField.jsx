@@ -13,7 +13,7 @@ const SHORTCUTS = {
 };
 
 /** One tap picks a usual next date, and another takes it back. */
-export function NextDateChips({ value, onChange }) {
+function NextDateChips({ value, onChange }) {
   const today = useToday();
   return (
     <ChipGroup label="Shortcuts">

@@ -12,7 +12,7 @@ export function useDeviceQuery(key, read, options) {
   return useQuery({ queryKey: key, queryFn: () => read(device), ...freshness, ...options });
 }
 
-export async function readTeam(device) {
+async function readTeam(device) {
   const team = await device.team();
   return { ...team, members: withLabels(team.members) };
 }

@@ -1,5 +1,6 @@
 // What a contact takes from a lead. The server adds copies of its cards and displaced values.
 import { workerOf } from '../leads/conversion.js';
+import { pick } from '../objects.js';
 import { originOf } from '../schemas/followUp.js';
 import { fieldsWith, TABLES } from '../tables/index.js';
 import { newPerson, revise } from './revise.js';
@@ -11,7 +12,7 @@ const COPIED_FIELDS = [
 ];
 
 export function contactFrom(lead, id, context) {
-  const copied = Object.fromEntries(COPIED_FIELDS.map((name) => [name, lead[name]]));
+  const copied = pick(lead, COPIED_FIELDS);
   return newPerson({ ...copied, id, kind: 'contact', ...workerOf(lead) }, context);
 }
 

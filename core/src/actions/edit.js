@@ -1,4 +1,5 @@
 import { checkMove, isClosed } from '../leads/status.js';
+import { pick } from '../objects.js';
 import { brokenRule } from '../refusal.js';
 import { readPerson, withoutLeadFields } from '../schemas/person.js';
 import { checkAssignment, dealCurrency, standingEventId, withDealCurrency } from './leadRules.js';
@@ -51,7 +52,7 @@ function readChanges(payload, named, person, { organisation }) {
 
 /** The entry for those of the `typed` values that are not on `person`. */
 function unappliedEntries(rows, { named, person, typed }, names, context) {
-  const values = Object.fromEntries(names.map((name) => [name, typed[name]]));
+  const values = pick(typed, names);
   const event = rows.liveEvent(named.event_id);
   values.deal_currency = dealCurrency({ ...named, ...typed }, event, context.organisation);
   return declinedEntries(person, values, context);

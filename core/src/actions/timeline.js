@@ -1,4 +1,5 @@
 // The entries that actions write on a timeline.
+import { isBlank, pick } from '../objects.js';
 import { fieldsWith, isList } from '../tables/index.js';
 import { sameValue } from './revise.js';
 
@@ -10,7 +11,6 @@ const OVERWRITABLE_FIELDS = TYPED_FIELDS.filter(
     !['notes', 'status', 'deal_value_cents', 'assignee_id'].includes(name),
 );
 
-const isBlank = (value) => value == null || value.length === 0;
 const dealOf = ({ deal_value_cents, deal_currency }) => ({ deal_value_cents, deal_currency });
 
 export const timelineEntry = (person, type, detail, { actor, organisation, now, newId }) => ({
@@ -43,7 +43,7 @@ export function pipelineEntries(before, after, context) {
 }
 
 function valuesEntries(person, type, source, names, context) {
-  const values = Object.fromEntries(names.map((name) => [name, source[name]]));
+  const values = pick(source, names);
   if ('deal_value_cents' in values) values.deal_currency = source.deal_currency;
   return names.length > 0 ? [timelineEntry(person, type, { values }, context)] : [];
 }

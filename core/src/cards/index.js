@@ -1,7 +1,7 @@
 import { readContactCode } from './codes/contactCode.js';
 import { isWebsiteCode } from './codes/links.js';
 import { combine } from './codes/withPrint.js';
-import { furtherValues, unusedValues } from './leftovers.js';
+import { furtherValues, unusedValues } from './spareValues.js';
 import { readPrint } from './print.js';
 
 /** The fields that the recognised `lines` (`[{text, box: {x, y, w, h}}]`) of a card hold. */

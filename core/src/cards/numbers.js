@@ -1,4 +1,4 @@
-import { digitsOf } from './text.js';
+import { digitsOf } from '../schemas/text.js';
 
 const RUN = /(?:\( ?)?(?:\+ ?)?\(?\d(?:[ ().·/_-]{0,4}\d)*/g;
 // As in "555 01 08 (3 lines)".

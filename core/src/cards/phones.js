@@ -1,12 +1,12 @@
 import { isValidPhoneNumber as isMobileNumber } from 'libphonenumber-js/mobile';
 import { dialledDigits } from '../schemas/phone.js';
+import { digitsOf } from '../schemas/text.js';
 import { confidenceIn } from './confidence.js';
 import { parsePrinted } from './countries.js';
 import { ranked, weigh } from './evidence.js';
 import { distance } from './layout.js';
 import { kindsOf } from './numberLabels.js';
 import { isInternational, mendDigits, numbersIn } from './numbers.js';
-import { digitsOf } from './text.js';
 import { count, wordsOf } from './words.js';
 
 const WEIGHT_OF_KIND = { mobile: 8, direct: 6, phone: 4, other: 2.5, fax: -20, reference: -20 };

@@ -1,3 +1,4 @@
+import { mapValues } from '../objects.js';
 import { countriesOf } from './countries.js';
 import { doubtsAbout } from './doubts/index.js';
 import { rankEmails } from './emailChoice.js';
@@ -11,7 +12,7 @@ import { brandsIn, mailboxBrands } from './resemblance.js';
 import { phrasesOf } from './seams.js';
 import { accentsFor } from './spelling/accents.js';
 import { crossCheck } from './spelling/crossCheck.js';
-import { found, mapValues, squash } from './text.js';
+import { found, squash } from './text.js';
 import { isSocialSite, rankWebsites, takeWebsites } from './websites.js';
 
 const textsOf = (values) => values.map(({ text }) => text);

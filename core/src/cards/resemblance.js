@@ -1,10 +1,9 @@
 import { isMailHost, ownerLabels } from './domains.js';
-import { blur, fold, holds, squash } from './text.js';
+import { blur, fold, holds, mailboxOf, squash } from './text.js';
 import { SHARED_MAILBOXES } from './vocabulary/internet.js';
 import { is } from './words.js';
 
 const keyOf = (text) => blur(squash(text));
-const mailboxOf = (email) => email.split('@')[0];
 const withoutUmlauts = (key) => key.replace(/([aou])e/g, '$1').replace(/ss/g, 'b');
 
 function matchOneMailbox(parts, mailbox) {

@@ -25,7 +25,7 @@ export const blur = (key) => key.replace(/[l1]/g, 'i').replace(/0/g, 'o').replac
 export const listOf = (words) => words.trim().split(/\s+/);
 export const setOf = (words) => new Set(listOf(words));
 export const lastOf = (items) => items[items.length - 1];
-export const digitsOf = (text) => text.replace(/\D/g, '');
+export const mailboxOf = (email) => email.split('@')[0];
 export const isCapitals = (text) => text === text.toUpperCase() && text !== text.toLowerCase();
 export const isLowerCase = (text) => text === text.toLowerCase() && text !== text.toUpperCase();
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
@@ -57,6 +57,3 @@ export function holds(text, part) {
 /** The entries of an object that have a value. */
 export const found = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value));
-
-export const mapValues = (object, map) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, map(value, key)]));

@@ -1,5 +1,6 @@
 import { isClosed, isOpen, OPEN_STATUSES } from '../leads/status.js';
 import { LIMITS } from '../limits.js';
+import { pick } from '../objects.js';
 import { brokenRule } from '../refusal.js';
 import { uniqueIgnoringCase } from '../schemas/fields.js';
 import { IDENTITY_FIELDS, withNorms } from '../schemas/person.js';
@@ -122,5 +123,5 @@ export function cardUpdates(contact, card, country) {
   const { record } = planMerge(contact, card, { country, take });
   const names = [...IDENTITY_FIELDS, 'other_emails', 'other_phones'];
   const changed = names.filter((name) => String(record[name]) !== String(contact[name]));
-  return Object.fromEntries(changed.map((name) => [name, record[name]]));
+  return pick(record, changed);
 }

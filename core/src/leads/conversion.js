@@ -11,5 +11,8 @@ export const workerOf = ({ assignee_id, owner_id, former_owner_id }) =>
 export const canConvert = (lead, contact) =>
   !lead.contact_id || (!lead.converted_at && (isOpen(lead) || !contact));
 
-/** Whether a contact may take the lead's place. A win counts in reports, so it stays. */
-export const canRefile = (lead) => lead.status !== 'won' && !lead.converted_at;
+/**
+ * Whether a contact may take the lead's place. A win counts in reports, so it stays, and a lead
+ * whose `contact` the user sees needs no second one.
+ */
+export const canRefile = (lead, contact) => !contact && lead.status !== 'won' && !lead.converted_at;

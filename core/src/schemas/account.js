@@ -1,6 +1,7 @@
 // Account and team forms. The screens give these to react-hook-form; the server reads bodies with them.
 import { number, object, string, ValidationError } from 'yup';
 import { LIMITS } from '../limits.js';
+import { pick } from '../objects.js';
 import { brokenRule, invalidFields } from '../refusal.js';
 import { ROLES } from '../team/roles.js';
 import { isEmail, normaliseEmail } from './email.js';
@@ -92,7 +93,7 @@ export function readForm(schema, input) {
   const nested = known.find((name) => typeof input[name] === 'object' && input[name] !== null);
   if (nested) throw invalidFields({ [nested]: `${nested} must be text.` });
   try {
-    const values = Object.fromEntries(known.map((name) => [name, input[name]]));
+    const values = pick(input, known);
     return schema.validateSync(values, { abortEarly: false });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;

@@ -24,7 +24,7 @@ export function placeAfterExitCode(typed, dialled, defaultCountry) {
 }
 
 /** A number such as "49 171 3920045", which lacks only its plus. */
-export function placeByBareCode(typed) {
+function placeByBareCode(typed) {
   const digits = digitsOf(typed);
   if (digits.length < DIGITS_WITH_A_CODE || NORTH_AMERICAN.test(typed)) return undefined;
   const number = parse(`+${digits}`);

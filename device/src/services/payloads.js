@@ -1,8 +1,14 @@
-import { eventFields, personFields, readEvent, readPerson, sameValue } from '@lead-capture/core';
+import {
+  eventFields,
+  isBlank,
+  personFields,
+  pick,
+  readEvent,
+  readPerson,
+  sameValue,
+} from '@lead-capture/core';
 
-const isBlank = (value) => value == null || value.length === 0;
 const differ = (a, b) => !(isBlank(a) && isBlank(b)) && !sameValue(a, b);
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
 
 const TABLES = {
   people: { fields: personFields, read: readPerson },

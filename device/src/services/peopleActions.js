@@ -1,4 +1,4 @@
-import { dealCurrency, fullName, IDENTITY_FIELDS, namesDiffer } from '@lead-capture/core';
+import { dealCurrency, fullName, IDENTITY_FIELDS, namesDiffer, pick } from '@lead-capture/core';
 import { holdDeleted } from '../store/deleted.js';
 import { takeActionTime } from '../store/actionTime.js';
 import { removeDraft } from '../store/drafts.js';
@@ -83,7 +83,7 @@ export function peopleActions(parts) {
   /** For a customer who is back: gives `contact` its `updates`, or makes `lastLead` a contact. */
   async function keepContact(tx, values, { past: { contact, updates, lastLead }, distinctFrom }) {
     if (contact) return (await getPerson(tx, contact.id)) && updateIn(tx, contact, updates);
-    const card = Object.fromEntries(CARD_FIELDS.map((name) => [name, values[name]]));
+    const card = pick(values, CARD_FIELDS);
     const seen = { id: newId(), distinctFrom: [lastLead.id, ...distinctFrom] };
     return createIn(tx, { ...card, kind: 'contact' }, seen);
   }

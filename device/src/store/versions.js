@@ -1,8 +1,6 @@
 // The version that an update must name is the server's, never the overlay's.
-import { VERSIONED_TABLES } from '@lead-capture/core';
+import { FIRST_VERSION, VERSIONED_TABLES } from '@lead-capture/core';
 import { insertRows, list, LIST } from './sql.js';
-
-const FIRST_VERSION = 1;
 
 /** Keeps what a push's answer said of `records`, until a pull has brought them. */
 export const noteVersions = (tx, records) =>

@@ -1,6 +1,6 @@
 import { groupOf } from '@lead-capture/core';
 
-const pick = (values, isWanted) =>
+const pickWhere = (values, isWanted) =>
   Object.fromEntries(Object.entries(values).filter(([name]) => isWanted(name)));
 
 /**
@@ -13,7 +13,10 @@ export function splitRefused({ op, payload }, { field, fields = {} }) {
   const groups = (field ? [field] : Object.keys(fields)).map(groupOf);
   const isRefused = (name) => groups.includes(groupOf(name));
   const typed = isEdit ? payload.changes : payload;
-  const [refused, rest] = [pick(typed, isRefused), pick(typed, (name) => !isRefused(name))];
+  const [refused, rest] = [
+    pickWhere(typed, isRefused),
+    pickWhere(typed, (name) => !isRefused(name)),
+  ];
   if ([refused, rest].some((part) => Object.keys(part).length === 0)) return null;
   return {
     rest: isEdit ? { ...payload, changes: rest } : rest,

@@ -1,4 +1,4 @@
-const FIRST_VERSION = 1;
+import { FIRST_VERSION } from '@lead-capture/core';
 
 const versionOnly = (record) => record && { id: record.id, version: record.version };
 

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { localDay } from '@lead-capture/core';
 import { removeAbandonedFiles, saveBackupFile } from '../backup/backupFile.js';
 import { writeBackup } from '../backup/writeBackup.js';
 import { backupsIn, listDailyBackups } from '../db/engines/data-folder.js';
@@ -11,8 +12,6 @@ import { spareBytes } from '../services/room.js';
 const CARD_GROWTH = 1.02;
 
 const sizeOf = (files) => files.reduce((sum, file) => sum + fs.statSync(file).size, 0);
-const localDay = (now) =>
-  new Date(now - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
 
 const noRoom = () => new Error('The disk is too full for a backup beside its reserve.');
 

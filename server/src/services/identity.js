@@ -1,4 +1,4 @@
-import { fieldNames } from '@lead-capture/core';
+import { fieldNames, pick } from '@lead-capture/core';
 import { readInviteCode } from '../db/queries/team.js';
 
 const isoInstant = (text) => new Date(text).toISOString();
@@ -12,7 +12,7 @@ export const showOrganisation = ({ id, name, country, currency, created_at }) =>
 });
 
 export const showMember = (member) => ({
-  ...Object.fromEntries(fieldNames('members').map((name) => [name, member[name]])),
+  ...pick(member, fieldNames('members')),
   created_at: isoInstant(member.created_at),
 });
 

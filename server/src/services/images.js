@@ -8,7 +8,7 @@ import {
   timelineEntry,
   withLateWork,
 } from '@lead-capture/core';
-import { findImage, insertImage, listImages } from '../db/queries/images.js';
+import { findImage, imagePath, insertImage, listImages } from '../db/queries/images.js';
 import { sha256 } from '../lib/hashes.js';
 import { actionContext } from './actionContext.js';
 import { loadRows } from './loadRows.js';
@@ -17,8 +17,6 @@ import { storeRows } from './storeRows.js';
 const IMAGES_PER_RECORD = 20;
 const SIDES = ['front', 'back'];
 const SIGNATURES = { 'image/jpeg': 'ffd8ff', 'image/png': '89504e470d0a1a0a' };
-
-const pathOf = (id) => `/images/${id}`;
 
 // The type comes from the bytes and never from the sender, so nothing else is served back.
 function contentTypeOf(bytes) {
@@ -63,7 +61,7 @@ export async function storeImage(session, { personId, side = 'front' }, bytes) {
 
   const stored = await listImages(session, person.id);
   const same = stored.find((other) => other.sha256 === image.sha256);
-  if (same) return pathOf(same.id);
+  if (same) return imagePath(same.id);
   if (stored.length >= IMAGES_PER_RECORD) {
     throw brokenRule('too_many_images', `A record can have at most ${IMAGES_PER_RECORD} images.`);
   }
@@ -71,12 +69,12 @@ export async function storeImage(session, { personId, side = 'front' }, bytes) {
   await insertImage(session, image);
   const context = actionContext(session);
   const attachTo = (record) =>
-    attach(record, pathOf(image.id), { isMerged: person.id !== id, side }, context);
+    attach(record, imagePath(image.id), { isMerged: person.id !== id, side }, context);
   rows.apply(
     withLateWork(rows, id, attachTo(person), (named) => attachTo(named).people?.[0], context),
   );
   await storeRows(session, rows, { newImage: image });
-  return pathOf(image.id);
+  return imagePath(image.id);
 }
 
 export async function readImage(session, id) {

@@ -3,12 +3,12 @@
 import { randomUUID } from 'node:crypto';
 import { timelineEntry } from '@lead-capture/core';
 import { copyImages, correctCopies, findEntriesOf, findImagesOf } from '../db/queries/copies.js';
+import { imagePath } from '../db/queries/images.js';
 import { saveRecords } from '../db/queries/records.js';
 import { actionContext } from './actionContext.js';
 
 const TYPES_WITH_VALUES = ['notes', 'merge', 'replaced', 'declined'];
 
-const pathOf = (id) => `/images/${id}`;
 const heldBy = (person, records) => records.filter(({ person_id }) => person_id === person.id);
 
 /** The copy names no picture and no other record, so nothing can be fetched or undone from it. */
@@ -26,12 +26,12 @@ function withCards(lead, contact, { images, entries }, context) {
     const copy = { id: randomUUID(), person_id: contact.id, copied_from: image.id };
     changes.images.push(copy);
     images.push({ ...copy, sha256: image.sha256 });
-    const card_image_path = pathOf(copy.id);
-    if (lead.card_image_path === pathOf(image.id) && !contact.card_image_path) {
+    const card_image_path = imagePath(copy.id);
+    if (lead.card_image_path === imagePath(image.id) && !contact.card_image_path) {
       changes.contact = { ...contact, card_image_path };
       continue;
     }
-    const shown = entries.find(({ detail }) => detail.card_image_path === pathOf(image.id));
+    const shown = entries.find(({ detail }) => detail.card_image_path === imagePath(image.id));
     const detail = { card_image_path, side: shown?.detail.side };
     changes.entries.push(timelineEntry(contact, 'image', detail, context));
   }

@@ -1,10 +1,10 @@
 // A Record Form always works on a draft: `{id, kind, values, review}`, with `isScan` and `pictures`
 // for a card, `isStacked` for a card of the stack, `contactId` for a contact's new lead, and `before`
 // for an edit. A card is stored as soon as it is photographed, and any other draft once touched.
-import { activeEvent, fullName, IDENTITY_FIELDS, localDay } from '@lead-capture/core';
+import { activeEvent, fullName, IDENTITY_FIELDS, localDay, pick } from '@lead-capture/core';
 import { NO_REVIEW } from '@lead-capture/device';
 import { newId } from '../../native/ids';
-import { changedNames, formValuesOf, pick, withAllowedChoices } from './formValues';
+import { changedNames, formValuesOf, withAllowedChoices } from './formValues';
 
 const LAST_EVENT = 'last event';
 

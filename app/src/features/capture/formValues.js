@@ -6,6 +6,7 @@ import {
   fieldsWith,
   IDENTITY_FIELDS,
   isClosed,
+  pick,
   readPerson,
   sameValue,
 } from '@lead-capture/core';
@@ -15,9 +16,6 @@ import { amountText, readAmount } from '../../utils/amounts';
 export const TEXT_FIELDS = [...IDENTITY_FIELDS, 'notes'];
 export const LIST_FIELDS = ['other_phones', 'other_emails', 'tags'];
 const LEAD_FIELDS = fieldsWith('people', 'leadOnly');
-
-export const pick = (source, names) =>
-  Object.fromEntries(names.map((name) => [name, source[name]]));
 
 export const changedNames = (values, from) =>
   Object.keys(from).filter((name) => !sameValue(values[name], from[name]));

@@ -35,7 +35,7 @@ export const mergeLabel = ({ linksOnly }, label) => (linksOnly ? 'Link to contac
 export const isLeadAndContact = ({ kept, other }) =>
   kept.kind !== other.kind && !namesDiffer(kept, other);
 
-export const standingOf = ({ kind, status }) => capitalised(status ? `${status} ${kind}` : kind);
+export const statusAndKind = ({ kind, status }) => capitalised(status ? `${status} ${kind}` : kind);
 
 const NAME_FIELDS = ['first_name', 'last_name'];
 

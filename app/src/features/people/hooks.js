@@ -1,4 +1,4 @@
-import { IDENTITY_FIELDS } from '@lead-capture/core';
+import { IDENTITY_FIELDS, pick } from '@lead-capture/core';
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import * as cacheKey from '../../hooks/cacheKeys';
@@ -71,7 +71,7 @@ export const useLinkedLeads = (contact) =>
 
 /** The contacts that may already be this lead's person. A shared switchboard does not count. */
 export function useSameContacts(lead, { enabled }) {
-  const identity = Object.fromEntries(IDENTITY_FIELDS.map((name) => [name, lead[name]]));
+  const identity = pick(lead, IDENTITY_FIELDS);
   async function read(device) {
     const candidates = await device.people.duplicates({ ...identity, kind: 'contact' });
     return candidates

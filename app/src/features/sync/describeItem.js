@@ -1,5 +1,5 @@
 // Puts an outbox item into the words that its author would use.
-import { fullName, IDENTITY_FIELDS, labelsOf, TABLES } from '@lead-capture/core';
+import { fullName, IDENTITY_FIELDS, isBlank, labelsOf, pick, TABLES } from '@lead-capture/core';
 import { fieldText } from '../../utils/fieldText';
 
 const SUMMARIES = {
@@ -24,7 +24,7 @@ const summaryOf = ({ table, op, payload }) => SUMMARIES[`${table}.${op}`] ?? `Ne
 
 function textOf(name, values, { members, events, organisation }) {
   const value = values[name];
-  if (value == null || value.length === 0) return '(none)';
+  if (isBlank(value)) return '(none)';
   const eventOf = (id) => events.find((event) => event.id === id);
   const event = eventOf(values.event_id ?? values.id);
   return fieldText(name, value, {
@@ -48,7 +48,7 @@ export function describeItem(item, names) {
 /** An unfinished form, in the shape of a described item. */
 export function describeDraft({ id, editOf, values, updated_at }, names) {
   const typed = [...IDENTITY_FIELDS, 'notes', 'tags'].filter((name) => values[name]?.length > 0);
-  const payload = Object.fromEntries(typed.map((name) => [name, values[name]]));
+  const payload = pick(values, typed);
   const label = editOf || fullName(values) || 'Unnamed';
   return {
     ...describeItem({ id, table: 'people', label, payload, created_at: updated_at }, names),

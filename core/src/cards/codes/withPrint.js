@@ -1,4 +1,5 @@
-import { found, holds, mapValues, squash } from '../text.js';
+import { mapValues } from '../../objects.js';
+import { found, holds, squash } from '../text.js';
 
 const UNDECODED = '\ufffd';
 

@@ -1,9 +1,10 @@
+import { mapValues } from '../../objects.js';
 import { confidenceIn } from '../confidence.js';
 import { doubtAboutEmail, doubtAboutWebsite, hasLostEmail } from './addresses.js';
 import { doubtAboutCompany, doubtAboutName } from './identity.js';
 import { doubtAboutPhone, hasLostPhone } from './numbers.js';
 import { unconfirmedParts } from './confirmation.js';
-import { found, mapValues } from '../text.js';
+import { found } from '../text.js';
 
 // A wrong address or number loses the lead, so these are held to more.
 const SURE = { email: 0.8, phone: 0.75 };

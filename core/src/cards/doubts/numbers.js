@@ -1,7 +1,7 @@
+import { digitsOf } from '../../schemas/text.js';
 import { parsePrinted } from '../countries.js';
 import { isInternational } from '../numbers.js';
 import { fitsPlan, isMobileIn } from '../phones.js';
-import { digitsOf } from '../text.js';
 
 const FEWEST_WITH_AREA_CODE = 9;
 const LABELLED_DIGITS = /\b(?:tel|phone|ph|mob|mobile|cell?)\b\W{0,4}\d|\+\d\d|\d{7}/i;

@@ -1,5 +1,5 @@
 import { isMailHost, ownerLabels } from '../domains.js';
-import { LETTER, blur, fold, lastOf } from '../text.js';
+import { blur, fold, lastOf, LETTER, mailboxOf } from '../text.js';
 import { isKnownAs } from '../words.js';
 import { inCaseOf } from './lookalikes.js';
 import { findSlip, marginOf } from './slips.js';
@@ -15,7 +15,6 @@ const NAMES = {
   website: 'website',
 };
 
-const mailboxOf = (email) => email.split('@')[0];
 const ownerOf = (address) => lastOf(ownerLabels(address));
 const companyPartOf = (address) =>
   isMailHost(address) && address.includes('@') ? mailboxOf(address) : ownerOf(address);

@@ -1,3 +1,6 @@
+/** What a record stores to name its picture. */
+export const imagePath = (id) => `/images/${id}`;
+
 export function listImages(session, personId) {
   return session.wide('SELECT id, sha256 FROM images WHERE org_id = $1 AND person_id = $2', [
     session.organisation.id,

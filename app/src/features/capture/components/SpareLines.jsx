@@ -1,10 +1,10 @@
-import { IDENTITY_FIELDS } from '@lead-capture/core';
+import { IDENTITY_FIELDS, pick } from '@lead-capture/core';
 import { placeLine } from '@lead-capture/device';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Chip, ChipGroup, OptionSheet, Section, Text } from '../../../design-system';
 import { PERSON_LABELS } from '../../../utils/labels';
-import { pick, TEXT_FIELDS } from '../formValues';
+import { TEXT_FIELDS } from '../formValues';
 import { changeForm } from '../useScan';
 
 const TITLE = 'Also on the card';

@@ -4,7 +4,7 @@ import { Avatar, Card, Pill, RadioMark, Row, space, Stack, Text } from '../../..
 import { formatDay, joined } from '../../../utils/format';
 import { capitalised } from '../../../utils/labels';
 import { useNames } from '../hooks';
-import { REASONS, standingOf } from '../wording';
+import { REASONS, statusAndKind } from '../wording';
 
 function useCaptured(record) {
   const names = useNames();
@@ -58,7 +58,7 @@ export function CandidateChoice({ candidate: { record, reason }, isChosen, onCho
             <Text color="muted">{record.company ? ` · ${record.company}` : ''}</Text>
           </Text>
           <Text variant="caption" color="muted">
-            {joined([REASONS[reason], standingOf(record), useCaptured(record)])}
+            {joined([REASONS[reason], statusAndKind(record), useCaptured(record)])}
           </Text>
         </Stack>
         <RadioMark checked={isChosen} />

@@ -6,7 +6,7 @@ import { Avatar, Button, MenuRow, SearchBox, Sheet, Text } from '../../../design
 import * as cacheKey from '../../../hooks/cacheKeys';
 import { useDeviceQuery } from '../../../hooks/device';
 import { joined } from '../../../utils/format';
-import { standingOf } from '../wording';
+import { statusAndKind } from '../wording';
 import { MergeSheet } from './MergeSheet';
 
 const MOST_PER_KIND = 10;
@@ -36,7 +36,7 @@ function Results({ person, search, onPick }) {
           key={record.id}
           leading={<Avatar name={fullName(record)} />}
           title={fullName(record)}
-          subtitle={joined([standingOf(record), record.company, record.email ?? record.phone])}
+          subtitle={joined([statusAndKind(record), record.company, record.email ?? record.phone])}
           onPress={() => onPick(record.id)}
         />
       ))}

@@ -60,7 +60,7 @@ export function LeadTop({ person: lead, onReachOut }) {
 
   const moves = allowedMoves(lead, team.me);
   const canMove = moves.length > 0;
-  const mayRefile = canRefile(lead) && !contact;
+  const mayRefile = canRefile(lead, contact);
   const actions = [
     canMove && { icon: 'flag-outline', label: 'Change status', onPress: opens('status') },
     canManage(team.me) && {

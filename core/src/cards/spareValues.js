@@ -1,7 +1,8 @@
 import { LIMITS } from '../limits.js';
 import { isEmail, wouldBounce } from '../schemas/email.js';
 import { normalisePhone } from '../schemas/phone.js';
-import { digitsOf, isOneEditApart, squash } from './text.js';
+import { digitsOf } from '../schemas/text.js';
+import { isOneEditApart, squash } from './text.js';
 
 // Enough to tell two numbers apart, whether or not they carry a country code.
 const tailOf = (phone) => digitsOf(phone.replace(/ ext\..*/, '')).slice(-8);
