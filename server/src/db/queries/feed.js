@@ -23,8 +23,10 @@ const SHAPES = {
   team: {},
 };
 const isOutOfSight = (table) =>
-  `NOT EXISTS (SELECT FROM ${table} WHERE org_id = $1 AND id = history_id OFFSET 0)`;
-// Its records are the follow-ups and entries that an undone merge took out of sight.
+  `NOT EXISTS (
+  SELECT FROM ${table} WHERE org_id = $1 AND id = history_id AND ${ON_LIVE_PERSON} OFFSET 0)`;
+// Its records are the follow-ups and entries that an undone merge took out of sight, or to a record
+// that has been deleted since.
 const DEPARTURES = {
   record: 'history_id AS id',
   live: ['seq > $2', 'history_id IS NOT NULL', ...HISTORY_TABLES.map(isOutOfSight)].join(' AND '),
