@@ -39,12 +39,12 @@ async function addFont(page, file) {
 }
 
 /** Yields `{inputs, answer, read}` for the letters of `count` specimens. */
-export async function* gatherExamples({ page, models, fonts, random, count }) {
+export async function* gatherExamples({ page, recogniser, fonts, random, count }) {
   for (const file of fonts.flat()) await addFont(page, file);
   for (let made = 0; made < count; made++) {
     const specimen = inventSpecimen(random, fonts);
     const { area, ...photo } = await page.evaluate(photograph, specimen);
-    const reading = await models.recognise(
+    const reading = await recogniser.recognise(
       drawLine({ ...photo, data: Buffer.from(photo.data, 'base64') }, area),
     );
     const printed = [...specimen.text.replaceAll(' ', '')];

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import * as ort from 'onnxruntime-web';
 import { READER_FILES } from '../../app/scripts/reader-files.js';
-import { openModels } from '../../app/src/native/reader/models.js';
+import { openRecogniser } from '../../app/src/native/reader/models.js';
 import { createRandom } from '../../tests/simulation/random.js';
 import { launchChromium } from '../../tests/support/chromium.js';
 import { fail } from '../processes.js';
@@ -10,7 +10,7 @@ import { gatherExamples } from './examples.js';
 import { fit } from './fit.js';
 import { findFonts } from './specimens.js';
 
-const SPECIMENS = 12_000;
+const SPECIMENS = 9000;
 
 const [folder] = process.argv.slice(2);
 const fonts = folder ? findFonts(folder) : [];
@@ -18,11 +18,16 @@ if (fonts.length === 0) fail('Name a folder that holds .ttf or .otf fonts.');
 
 const files = Object.entries(READER_FILES).map(([name, file]) => [
   name,
-  new Uint8Array(fs.readFileSync(file)),
+  new Blob([fs.readFileSync(file)]),
 ]);
-const models = await openModels(ort, Object.fromEntries(files));
+const recogniser = await openRecogniser(ort, Object.fromEntries(files));
 const browser = await launchChromium();
-const source = { page: await browser.newPage(), models, fonts, random: createRandom('accents') };
+const source = {
+  page: await browser.newPage(),
+  recogniser,
+  fonts,
+  random: createRandom('accents'),
+};
 const examples = [];
 for await (const example of gatherExamples({ ...source, count: SPECIMENS })) examples.push(example);
 await browser.close();

@@ -20,7 +20,7 @@ const NOOR_FIELDS = {
 const ACCENTED = {
   German: ['Jürgen Rößler', 'Geschäftsführer'],
   French: ['François Lefèvre', 'Directeur Général'],
-  Spanish: ['Begoña Galván', 'Dirección de Logística'],
+  Spanish: ['Begoña Galván', 'Directora de Logística'],
   Portuguese: ['João Gonçalves', 'Sócio e Diretor de Operações'],
   Polish: ['Łukasz Dąbrowski', 'Dyrektor Działu Sprzedaży'],
   Turkish: ['Çağla Yıldırım', 'Satış Müdürü'],
@@ -65,10 +65,8 @@ describe('recognition in the browser', { skip: chromiumSkip }, () => {
 
   for (const [language, lines] of Object.entries(ACCENTED)) {
     test(`${language} keeps its accents`, async () => {
-      assert.deepEqual(
-        textsOf(await scanCard(lines, { frame: { width: 900, height: 600 } })),
-        lines,
-      );
+      const { fields } = readScan(await scanCard(lines, { frame: { width: 900, height: 600 } }));
+      assert.deepEqual([`${fields.first_name} ${fields.last_name}`, fields.job_title], lines);
     });
   }
 
@@ -131,10 +129,11 @@ describe('recognition in the browser', { skip: chromiumSkip }, () => {
     await visitor.goto(site.url);
     await assert.rejects(scanPicture(visitor, jpeg), /still loading/);
 
-    await visitor.route('**/readerWorker-*', (route) => route.abort(), { times: 1 });
+    await visitor.route('**/readerWorker-*', (route) => route.abort());
     await visitor.goto(`${site.url}/?reader`);
     await visitor.waitForFunction(() => globalThis.adapters.useReaderStatus.getState().isReady);
     await assert.rejects(scanPicture(visitor, jpeg), /could not be started/);
+    await visitor.unrouteAll();
     assert.deepEqual(textsOf(await scanPicture(visitor, jpeg)), NOOR);
   });
 

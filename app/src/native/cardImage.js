@@ -6,7 +6,7 @@ import { wholeOf } from './reader/areas';
 const MAX_BASE64_LENGTH = Math.floor(LIMITS.imageBytes / 3) * 4;
 // A photo that is yet to be read keeps more detail than a person needs.
 const FOR_READING = [0.9, 0.8, 0.7, 0.5, 0.3, 0.1];
-const FOR_SHOWING = FOR_READING.slice(2);
+const FOR_SHOWING = FOR_READING.slice(1);
 
 async function using(opening, work) {
   const picture = await opening;

@@ -1,4 +1,4 @@
-import { askReader } from './browser/reader';
+import { startReader } from './browser/reader';
 
-/** The text of each QR code in the image. */
-export const readCodes = ({ uri }) => askReader('readCodes', uri);
+/** The text of each QR code in the image. The first worker is busy finding its lines. */
+export const readCodes = async ({ uri }) => (await startReader()).at(-1)('readCodes', uri);

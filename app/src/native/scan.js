@@ -50,8 +50,7 @@ async function cropToCard(photo, lines) {
 async function read(base64) {
   const photo = await fitPhoto(`data:image/jpeg;base64,${base64}`);
   try {
-    const found = await recognise(photo);
-    const codes = await readCodes(photo).catch(() => []);
+    const [found, codes] = await Promise.all([recognise(photo), readCodes(photo).catch(() => [])]);
     const { image, lines } =
       found.length > 0 ? await cropToCard(photo, found) : { image: photo, lines: [] };
     return { image: image.base64, width: image.width, height: image.height, lines, codes };

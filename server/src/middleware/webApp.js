@@ -10,8 +10,6 @@ const NOT_BUILT =
 function setHeaders(res, file) {
   const isHashed = /[.-][0-9a-f]{32}[.@]/.test(file);
   res.set('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
-  // With helmet's opener policy, this lets the card reader use threads.
-  res.set('Cross-Origin-Embedder-Policy', 'require-corp');
 }
 
 /** The browser build. Its bundles have hashed names; everything else is checked on each visit. */

@@ -1,45 +1,72 @@
-// The page's side of the worker that reads cards.
-import { withinTime } from './deadline';
+// The workers that read cards. Each takes a line at a time on one thread: ONNX Runtime's own threads
+// wait for each other at every step, and are slower than one whenever a core is busy.
 import { openReaderFiles } from './readerFiles';
 
-// A card takes a second or two. After this long the worker is taken to be stuck, and replaced.
+const MAX_WORKERS = 4;
+// A job takes under a second. After this long its worker is taken to be stuck.
 const PATIENCE_MS = 90_000;
 
 let starting = null;
 
-async function call(worker, job, input) {
-  const { port1, port2 } = new MessageChannel();
-  const answer = new Promise((resolve, reject) => {
-    port1.onmessage = ({ data }) =>
-      data.failure ? reject(new Error(data.failure)) : resolve(data.result);
-    worker.onerror = () => reject(new Error('The card reader could not be started.'));
-  });
-  worker.postMessage({ job, input }, [port2]);
-  try {
-    return await withinTime(PATIENCE_MS, answer);
-  } catch (error) {
-    // WebAssembly does not recover from a failure, such as running out of memory.
-    worker.terminate();
-    starting = null;
-    throw error;
-  } finally {
-    port1.close();
+/** Gives a function for each worker, which takes a job's name and arguments. */
+function hireWorkers(count, onFailure) {
+  const waiting = new Set();
+  let failure = null;
+  const workers = Array.from(
+    { length: count },
+    () => new Worker(new URL('./readerWorker', window.location.href)),
+  );
+
+  // WebAssembly does not recover from a failure, such as running out of memory.
+  function dismissAll(error) {
+    if (failure) return;
+    failure = error;
+    workers.forEach((worker) => worker.terminate());
+    waiting.forEach((reject) => reject(error));
+    onFailure();
   }
+
+  return workers.map((worker) => {
+    worker.onerror = () => dismissAll(new Error('The card reader could not be started.'));
+    return (job, ...args) =>
+      new Promise((resolve, reject) => {
+        if (failure) throw failure;
+        const { port1, port2 } = new MessageChannel();
+        const timer = setTimeout(dismissAll, PATIENCE_MS, new Error('The card reader is stuck.'));
+        const ending = (settle) => (value) => {
+          clearTimeout(timer);
+          waiting.delete(fail);
+          port1.close();
+          settle(value);
+        };
+        const fail = ending(reject);
+        waiting.add(fail);
+        port1.onmessage = ({ data }) =>
+          data.failure ? dismissAll(new Error(data.failure)) : ending(resolve)(data.result);
+        worker.postMessage({ job, args }, [port2]);
+      });
+  });
 }
 
-async function start() {
+async function start(forget) {
   const files = await openReaderFiles();
-  const worker = new Worker(new URL('./readerWorker', window.location.href));
-  await call(worker, 'start', files);
-  return worker;
+  // One for each gigabyte, where the browser tells.
+  const count = Math.min(
+    MAX_WORKERS,
+    navigator.hardwareConcurrency,
+    Math.ceil(navigator.deviceMemory ?? MAX_WORKERS),
+  );
+  const workers = hireWorkers(count, forget);
+  await Promise.all(workers.map((ask) => ask('start', files)));
+  await workers[0]('openDetector');
+  return workers;
 }
 
 export function startReader() {
-  starting ??= start().catch((error) => {
-    starting = null;
+  const forget = () => (starting = null);
+  starting ??= start(forget).catch((error) => {
+    forget();
     throw error;
   });
   return starting;
 }
-
-export const askReader = async (job, input) => call(await startReader(), job, input);

@@ -46,7 +46,7 @@ export async function downloadReaderFiles(signal) {
   }
 }
 
-/** Each file's gzipped pieces, by the file's name. */
+/** Each file as a blob, by its name. */
 export async function openReaderFiles() {
   if ((await checkReaderFiles()).length > 0) {
     throw Object.assign(new Error('The card reader is still loading.'), {
@@ -54,10 +54,12 @@ export async function openReaderFiles() {
     });
   }
   const cache = await caches.open(CACHE);
-  const open = async ({ url }) => (await cache.match(url)).blob();
-  const files = Object.entries(listFiles()).map(async ([name, pieces]) => [
-    name,
-    await Promise.all(pieces.map(open)),
-  ]);
-  return Object.fromEntries(await Promise.all(files));
+  async function unzip({ url }) {
+    const { body } = await cache.match(url);
+    return new Response(body.pipeThrough(new DecompressionStream('gzip'))).blob();
+  }
+  const files = {};
+  for (const [name, pieces] of Object.entries(listFiles()))
+    files[name] = new Blob(await Promise.all(pieces.map(unzip)));
+  return files;
 }

@@ -1,43 +1,41 @@
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { THUMBNAIL_SIDE } from '../reader/cardArea';
-import { openModels } from '../reader/models';
-import { readCard } from '../reader/readCard';
+import { findLines } from '../reader/findLines';
+import { openDetector, openRecogniser } from '../reader/models';
+import { readLine } from '../reader/readLine';
 import { loadPixels } from './canvas';
 
-const MAX_THREADS = 4;
+let files;
+let recogniser;
+let detector;
+let photo = {};
 
-let models = null;
+const scriptUrl = (blob) => URL.createObjectURL(new Blob([blob], { type: 'text/javascript' }));
 
-const unzip = (blob) =>
-  new Response(blob.stream().pipeThrough(new DecompressionStream('gzip'))).blob();
-const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
-const scriptUrl = (bytes) => URL.createObjectURL(new Blob([bytes], { type: 'text/javascript' }));
-
-async function unpack([name, pieces]) {
-  return [name, await bytesOf(new Blob(await Promise.all(pieces.map(unzip))))];
-}
-
-// ONNX Runtime starts its threads from its own script's address, so it cannot be bundled.
-function startRuntime(files) {
-  self.importScripts(scriptUrl(files.runtime));
-  Object.assign(self.ort.env.wasm, {
-    wasmBinary: files.runtimeWasm,
-    wasmPaths: { mjs: scriptUrl(files.runtimeThreads) },
-    numThreads: self.crossOriginIsolated ? Math.min(MAX_THREADS, navigator.hardwareConcurrency) : 1,
-  });
-  return self.ort;
+function pixelsOf(uri) {
+  if (photo.uri !== uri) photo = { uri, pixels: loadPixels(uri) };
+  return photo.pixels;
 }
 
 const JOBS = {
-  async start(packed) {
-    const files = Object.fromEntries(await Promise.all(Object.entries(packed).map(unpack)));
-    prepareZXingModule({ overrides: { wasmBinary: files.codesWasm } });
-    models = await openModels(startRuntime(files), files);
+  async start(blobs) {
+    files = blobs;
+    // Metro cannot bundle ONNX Runtime, which imports its own loader by address.
+    self.importScripts(scriptUrl(files.runtime));
+    Object.assign(self.ort.env.wasm, {
+      wasmBinary: await files.runtimeWasm.arrayBuffer(),
+      wasmPaths: { mjs: scriptUrl(files.runtimeLoader) },
+      numThreads: 1,
+    });
+    prepareZXingModule({ overrides: { wasmBinary: await files.codesWasm.arrayBuffer() } });
+    recogniser = await openRecogniser(self.ort, files);
   },
-  recognise: async (uri) =>
-    readCard(models, await loadPixels(uri), await loadPixels(uri, THUMBNAIL_SIDE)),
+  async openDetector() {
+    detector = await openDetector(self.ort, files);
+  },
+  findLines: async (uri, view, scale) => findLines(detector, await pixelsOf(uri), view, scale),
+  readLine: async (uri, area) => readLine(recogniser, await pixelsOf(uri), area),
   async readCodes(uri) {
-    const codes = await readBarcodes(await loadPixels(uri), {
+    const codes = await readBarcodes(await pixelsOf(uri), {
       formats: ['QRCode'],
       textMode: 'Plain',
     });
@@ -45,8 +43,8 @@ const JOBS = {
   },
 };
 
-self.onmessage = ({ data: { job, input }, ports: [port] }) => {
-  JOBS[job](input).then(
+self.onmessage = ({ data: { job, args }, ports: [port] }) => {
+  JOBS[job](...args).then(
     (result) => port.postMessage({ result }),
     (error) => port.postMessage({ failure: String(error) }),
   );

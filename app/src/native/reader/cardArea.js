@@ -25,6 +25,9 @@ const FAINT = 14;
 const STRONG = 70;
 // Times the table's own grain.
 const ABOVE_GRAIN = 3;
+// A crumb on the table makes no more pixels than this stand out among those nearby.
+const SPECK = 6;
+const NEARBY = [-4, -3, -2, -1, 0, 1, 2, 3, 4];
 
 function levelAngle(areas) {
   const angle = commonAngle(areas);
@@ -73,10 +76,18 @@ function detailsWithin(reach, thumbnail, photo) {
     .sort((a, b) => a - b);
   const grain = border[Math.floor(border.length * 0.8)];
   const least = Math.min(Math.max(ABOVE_GRAIN * grain, FAINT), STRONG);
-  return points.filter((point) => {
-    if (point.contrast <= least) return false;
+  const standsOut = (at) => points[at]?.contrast > least;
+  const rowLength = thumbnail.width - 1;
+  function isSpeck(at) {
+    let count = 0;
+    for (const down of NEARBY)
+      for (const right of NEARBY) count += standsOut(at + down * rowLength + right);
+    return count <= SPECK;
+  }
+  return points.filter((point, at) => {
+    if (!standsOut(at)) return false;
     const { x, y } = intoPicture(point, reach);
-    return x >= 0 && x <= reach.w && y >= 0 && y <= reach.h;
+    return x >= 0 && x <= reach.w && y >= 0 && y <= reach.h && !isSpeck(at);
   });
 }
 

@@ -2,8 +2,6 @@
 // finds the card, and a closer look at that finds its lines.
 import { areaAround, commonAngle, cornersOf, median, turnBetween, wholeOf } from './areas.js';
 import { cardArea } from './cardArea.js';
-import { findLines } from './findLines.js';
-import { readLine } from './readLine.js';
 import { spell } from './spell.js';
 
 // The photo's long side in pixels, and its turn. Small or sideways print needs the later ones.
@@ -35,39 +33,35 @@ const alignedWith = (angle) => (area) => ({
 const amountOf = (areas) =>
   areas.map(({ w, h }) => w / h).reduce((sum, length) => sum + (length > 3 ? length : 0.1), 0);
 
-async function glimpse(models, pixels) {
-  const photo = wholeOf(pixels);
+async function glimpse(photo) {
   let best = [];
   for (const [side, angle] of GLIMPSES) {
-    const view = areaAround(cornersOf(photo), angle);
-    const areas = await findLines(models.detect, pixels, view, side / Math.max(photo.w, photo.h));
+    const view = areaAround(cornersOf(wholeOf(photo)), angle);
+    const areas = await photo.findLines(view, side / Math.max(photo.width, photo.height));
     if (amountOf(areas) > amountOf(best)) best = areas;
     if (amountOf(best) >= ENOUGH_PRINT) break;
   }
   return best;
 }
 
-async function confidenceIn(models, pixels, areas) {
-  let sum = 0;
-  for (const area of areas) {
-    const middle = { ...area, w: Math.min(area.w, 6 * area.h) };
-    sum += (await readLine(models, pixels, middle)).confidence;
-  }
-  return sum / areas.length;
+async function confidenceIn(photo, areas) {
+  const lines = await photo.readLines(
+    areas.map((area) => ({ ...area, w: Math.min(area.w, 6 * area.h) })),
+  );
+  return lines.reduce((sum, line) => sum + line.confidence, 0) / lines.length;
 }
 
 /** Reads the middle of the longest lines, and again turned over unless they are clear. */
-async function rightWayUp(models, pixels, areas) {
+async function rightWayUp(photo, areas) {
   const longest = [...areas].sort((a, b) => b.w - a.w).slice(0, 3);
-  const asFound = await confidenceIn(models, pixels, longest);
+  const asFound = await confidenceIn(photo, longest);
   const isUpright =
-    asFound >= CONFIDENT ||
-    asFound >= (await confidenceIn(models, pixels, longest.map(upsideDown)));
+    asFound >= CONFIDENT || asFound >= (await confidenceIn(photo, longest.map(upsideDown)));
   return isUpright ? areas : areas.map(upsideDown);
 }
 
-function planLook(pixels, thumbnail, areas) {
-  const view = cardArea(pixels, areas, thumbnail);
+function planLook(photo, areas) {
+  const view = cardArea(photo, areas, photo.thumbnail);
   const [least, most] = [FEWEST_PIXELS, MOST_PIXELS].map((count) =>
     Math.sqrt(count / (view.w * view.h)),
   );
@@ -75,32 +69,29 @@ function planLook(pixels, thumbnail, areas) {
   return { view, scale: Math.min(Math.max(wanted, least), most) };
 }
 
-async function look(models, pixels, { view, scale }) {
-  return (await findLines(models.detect, pixels, view, scale)).map(alignedWith(view.angle));
+async function look(photo, { view, scale }) {
+  return (await photo.findLines(view, scale)).map(alignedWith(view.angle));
 }
 
-async function locateLines(models, pixels, thumbnail) {
-  const glimpsed = await glimpse(models, pixels);
+async function locateLines(photo) {
+  const glimpsed = await glimpse(photo);
   if (glimpsed.length === 0) return [];
-  const first = planLook(
-    pixels,
-    thumbnail,
-    glimpsed.map(alignedWith(eitherWayUp(commonAngle(glimpsed, eitherWayUp), 0))),
-  );
-  const seen = await look(models, pixels, first);
+  const nearlyLevel = eitherWayUp(commonAngle(glimpsed, eitherWayUp), 0);
+  const first = planLook(photo, glimpsed.map(alignedWith(nearlyLevel)));
+  const seen = await look(photo, first);
   if (seen.length === 0) return [];
 
-  const areas = await rightWayUp(models, pixels, seen);
-  const second = planLook(pixels, thumbnail, areas);
+  const areas = await rightWayUp(photo, seen);
+  const second = planLook(photo, areas);
   const isAskew = Math.abs(turnBetween(second.view.angle, first.view.angle)) > ASKEW;
-  return isAskew || second.scale > TOO_SMALL * first.scale ? look(models, pixels, second) : areas;
+  return isAskew || second.scale > TOO_SMALL * first.scale ? look(photo, second) : areas;
 }
 
-/** The lines of a photo as `{text, area, confidence, confidences}`, whichever way the card lies. */
-export async function readCard(models, pixels, thumbnail) {
-  const lines = [];
-  for (const area of (await locateLines(models, pixels, thumbnail)).slice(0, MAX_LINES)) {
-    lines.push(await readLine(models, pixels, area));
-  }
+/**
+ * The lines of a photo as `{text, area, confidence, confidences}`, whichever way the card lies.
+ * `photo` has its size, a `thumbnail`, and the models' `findLines(view, scale)` and `readLines(areas)`.
+ */
+export async function readCard(photo) {
+  const lines = await photo.readLines((await locateLines(photo)).slice(0, MAX_LINES));
   return spell(lines.filter((line) => line.confidence >= LEGIBLE)).filter((line) => line.text);
 }

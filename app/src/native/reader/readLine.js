@@ -3,7 +3,7 @@ import { inputsAt, judge } from './accentNet.js';
 import { grown } from './areas.js';
 import { sample } from './sample.js';
 
-const HEIGHT = 48;
+export const LINE_HEIGHT = 48;
 const STEP = 8;
 const MAX_WIDTH = 1600;
 // In heights of the line. The detector often cuts a thin first or last letter short.
@@ -14,8 +14,8 @@ const SPACE_CHANCE = 0.03;
 
 export function drawLine(pixels, area) {
   const strip = grown(area, END_MARGIN * area.h, 0);
-  const steps = Math.ceil(Math.min(MAX_WIDTH, (HEIGHT * strip.w) / strip.h) / STEP);
-  return sample(pixels, strip, steps * STEP, HEIGHT);
+  const steps = Math.ceil(Math.min(MAX_WIDTH, (LINE_HEIGHT * strip.w) / strip.h) / STEP);
+  return sample(pixels, strip, steps * STEP, LINE_HEIGHT);
 }
 
 /** The letters as `{text, chance, step, afterSpace}`. A letter lasts until a blank or another. */
@@ -42,11 +42,11 @@ export function decode({ chances, alphabet, steps }) {
 }
 
 /** The line's `letters`, each with the chances of its `accents`, and their mean `confidence`. */
-export async function readLine(models, pixels, area) {
-  const reading = await models.recognise(drawLine(pixels, area));
+export async function readLine(recogniser, pixels, area) {
+  const reading = await recogniser.recognise(drawLine(pixels, area));
   const letters = decode(reading).map((letter) => ({
     ...letter,
-    accents: judge(models.accents, inputsAt(reading, letter.step)).chances,
+    accents: judge(recogniser.accents, inputsAt(reading, letter.step)).chances,
   }));
   const confidence = letters.reduce((sum, { chance }) => sum + chance, 0) / (letters.length || 1);
   return { letters, confidence, area };

@@ -1,7 +1,0 @@
-/** Settles as `promise` does, or rejects after `ms`. */
-export function withinTime(ms, promise) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`No answer within ${ms} ms`)), ms);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
