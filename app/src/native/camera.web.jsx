@@ -111,17 +111,21 @@ function useIsLive(video, stream) {
 const hasFrame = (video) => video?.readyState >= HTMLMediaElement.HAVE_CURRENT_DATA;
 const showsPrint = (video) => hasFrame(video) && hasPrint(pixelsOf(drawWithin(video, LOOK_SIDE)));
 
-function useTextInView(video, stream) {
+function useTextInView(video, stream, takenAt) {
   const [inView, setInView] = useState(false);
 
   useEffect(() => {
     if (!stream) return undefined;
-    const timer = setInterval(() => setInView(showsPrint(video.current)), LOOK_EVERY_MS);
+    function look() {
+      // A look takes a few frames' time, which must not hold up the form after the shutter.
+      if (performance.now() - takenAt.current > LOOK_EVERY_MS) setInView(showsPrint(video.current));
+    }
+    const timer = setInterval(look, LOOK_EVERY_MS);
     return () => {
       clearInterval(timer);
       setInView(false);
     };
-  }, [video, stream]);
+  }, [video, stream, takenAt]);
 
   return inView;
 }
@@ -139,10 +143,13 @@ function useTorch(stream, torch) {
   return available;
 }
 
+/** A drawn frame has no tags, so one that is small enough is already the `image` to keep. */
 async function takePhoto(video) {
   if (!hasFrame(video)) throw new Error('The camera is not ready yet.');
   const { canvas } = drawWithin(video, LIMITS.imageSide);
-  return { uri: canvas.toDataURL('image/jpeg', 0.95) };
+  const uri = canvas.toDataURL('image/jpeg', 0.9);
+  const base64 = uri.slice(uri.indexOf(',') + 1);
+  return { uri, image: 0.75 * base64.length <= LIMITS.imageBytes ? base64 : undefined };
 }
 
 export function CardCamera({
@@ -156,6 +163,7 @@ export function CardCamera({
   onError,
 }) {
   const video = useRef(null);
+  const takenAt = useRef(0);
   const { stream, isInterrupted, error } = useBackCamera(useLingering(active));
   useEffect(() => {
     video.current.srcObject = stream ?? null;
@@ -166,8 +174,17 @@ export function CardCamera({
   useTellChanges(isInterrupted ? 'interrupted' : state, onState);
   useTellChanges(error, (failure) => failure && onError?.(failure));
   useTellChanges(useTorch(stream, torch && active), onTorchAvailable);
-  useTellChanges(useTextInView(video, running), onTextInView);
-  useImperativeHandle(ref, () => ({ takePhoto: () => takePhoto(video.current) }), []);
+  useTellChanges(useTextInView(video, running, takenAt), onTextInView);
+  useImperativeHandle(
+    ref,
+    () => ({
+      takePhoto() {
+        takenAt.current = performance.now();
+        return takePhoto(video.current);
+      },
+    }),
+    [],
+  );
 
   return (
     <View style={style}>

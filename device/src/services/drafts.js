@@ -23,17 +23,24 @@ const readDrafts = async (tx, id) =>
  */
 export function drafts({ store, clock, emit, newId }) {
   async function change(work, news) {
-    await store.write(work);
+    const result = await store.write(work);
     emit({ type: 'drafts', ...news });
+    return result;
+  }
+
+  async function addNewPicture(tx, id, side, image) {
+    const pictureId = newId();
+    await addPicture(tx, id, pictureId, side, image);
+    return pictureId;
   }
 
   return {
-    /** `image` (base64) becomes its first picture, in the same transaction. */
+    /** `image` (base64) becomes its first picture, in the same transaction. Gives that one's id. */
     save: ({ image, ...draft }) =>
       change(
         async (tx) => {
           await saveDraft(tx, { ...draft, updated_at: clock.now().toISOString() });
-          if (image) await addPicture(tx, draft.id, newId(), 'front', image);
+          return image && addNewPicture(tx, draft.id, 'front', image);
         },
         { hasUnread: Boolean(image) },
       ),
@@ -43,7 +50,7 @@ export function drafts({ store, clock, emit, newId }) {
     remove: (id) => change((tx) => removeDraft(tx, id)),
 
     addPicture: (id, side, image) =>
-      change((tx) => addPicture(tx, id, newId(), side, image), { hasUnread: true }),
+      change((tx) => addNewPicture(tx, id, side, image), { hasUnread: true }),
 
     imageOf: (id, pictureId) => store.read((tx) => imageOf(tx, id, pictureId)),
 

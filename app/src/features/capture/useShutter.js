@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import * as cacheKey from '../../hooks/cacheKeys';
 import { useDevice } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { tapFeedback } from '../../native/haptics';
@@ -13,30 +15,30 @@ import { newDraft } from './drafts';
  */
 export function useShutter(camera, { kind, eventId, errand, isStack }, onKept) {
   const device = useDevice();
+  const queryClient = useQueryClient();
   const navigation = useNavigation();
 
   useEffect(() => {
     prepareScanning();
   }, []);
 
-  async function keepAsDraft(photo) {
-    const [image, draft] = await Promise.all([
-      keepPhoto(photo),
-      newDraft(device, { kind, eventId }),
-    ]);
-    await device.drafts.save({ ...draft, isScan: true, isStacked: isStack, image });
-    return draft.id;
-  }
-
-  async function keepForErrand(photo) {
-    await device.drafts.addPicture(errand.draftId, errand.side, await keepPhoto(photo));
-    return errand.draftId;
+  async function takeImage() {
+    const photo = await camera.current.takePhoto();
+    return photo.image ?? keepPhoto(photo);
   }
 
   return useAction(async () => {
     tapFeedback();
-    const photo = await camera.current.takePhoto();
-    const draftId = await (errand ? keepForErrand(photo) : keepAsDraft(photo));
-    if (!isStack && navigation.isFocused()) onKept(draftId);
+    const [draft, image] = await Promise.all([
+      errand ? { id: errand.draftId } : newDraft(device, { kind, eventId }),
+      takeImage(),
+    ]);
+    const pictureId = await (errand
+      ? device.drafts.addPicture(draft.id, errand.side, image)
+      : device.drafts.save({ ...draft, isScan: true, isStacked: isStack, image }));
+    if (isStack || !navigation.isFocused()) return;
+    // The form shows the picture in its first frame, with no wait for the store.
+    queryClient.setQueryData(cacheKey.draftImage(pictureId, false), image);
+    onKept(draft.id);
   });
 }
