@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { declaredNames } from './scripts/declared-names.js';
 import { importBoundaries } from './scripts/import-boundaries.js';
 
 const readonly = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
@@ -95,7 +96,10 @@ export default [
   {
     files: APP,
     languageOptions: { globals: reactNativeGlobals },
-    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+    rules: {
+      'no-restricted-properties': ['error', ...missingFromHermes],
+      'no-restricted-syntax': ['error', ...declaredNames],
+    },
   },
   { files: APP_TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {

@@ -24,6 +24,15 @@ const CASES = [
   [SCREEN, `require('../../capture/screens/index.js');`, 'feature'],
   [SCREEN, `import { View } from 'react-native';`, 'unusedVar'],
   [SCREEN, 'document.close();', 'undef'],
+  [SCREEN, `import * as ROUTE from './r'; export default ROUTE.TEAM;`],
+  [SCREEN, `import * as ROUTE from './r'; export default ROUTE.TEAMS;`, 'restrictedSyntax'],
+  [SCREEN, `import * as cacheKey from './k'; cacheKey.teams();`, 'restrictedSyntax'],
+  [SCREEN, `export default (navigation) => navigation.push('Team');`, 'restrictedSyntax'],
+  [
+    SCREEN,
+    `import { useDeviceQuery } from './d'; export const useA = () => useDeviceQuery([]);`,
+    'restrictedSyntax',
+  ],
 ];
 
 for (const [filePath, code, problem] of CASES) {

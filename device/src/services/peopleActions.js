@@ -1,102 +1,20 @@
-import { dealCurrency, fullName, IDENTITY_FIELDS, namesDiffer, pick } from '@lead-capture/core';
 import { holdDeleted } from '../store/deleted.js';
-import { takeActionTime } from '../store/actionTime.js';
 import { removeDraft } from '../store/drafts.js';
-import { addImage } from '../store/images.js';
-import { markNewsRead, mergedRecord, releasePictures } from '../store/merges.js';
-import { getTeam } from '../store/meta.js';
+import { markNewsRead, releasePictures } from '../store/merges.js';
 import { getPerson } from '../store/people.js';
-import { liveRecord } from '../store/syncedRows.js';
 import { followUpActions } from './followUpActions.js';
-import { editableValues, updatePayload, withoutBlanks } from './payloads.js';
-import { perform } from './perform.js';
-
-const CARD_FIELDS = [...IDENTITY_FIELDS, 'other_emails', 'other_phones', 'source'];
-
-/** The currency that the user saw beside the amount. The event may be gone by the time it is sent. */
-async function shownCurrency(tx, lead) {
-  if (lead.deal_value_cents == null) return null;
-  const { organisation } = await getTeam(tx);
-  return dealCurrency(lead, await liveRecord(tx, 'events', lead.event_id), organisation);
-}
-
-/** Among the records that the Duplicate sheet showed, this person's own of the other kind. */
-async function counterpartId(tx, person, shownIds = []) {
-  for (const id of shownIds) {
-    const shown = await getPerson(tx, id);
-    if (shown && shown.kind !== person.kind && !namesDiffer(person, shown)) return shown.id;
-  }
-  return null;
-}
+import { withoutBlanks } from './payloads.js';
+import { act, captureIn, counterpartId, shownCurrency, updateIn } from './savePerson.js';
 
 /** Each action is one transaction: the record and its outbox item are stored together or not at all. */
 export function peopleActions(parts) {
-  const { commit, clock, newId } = parts;
-  const act = (tx, op, payload) => perform(tx, parts, { table: 'people', op, payload });
-  const commitOne = (op, payload) => commit((tx) => act(tx, op, payload));
-
-  async function updateIn(tx, before, values, distinctFrom = []) {
-    const { organisation } = await getTeam(tx);
-    const payload = updatePayload('people', before, values, organisation);
-    if (!payload) return before;
-    // A merge may have taken the record off the phone while its form was open.
-    payload.id = (await mergedRecord(tx, before.id))?.kept_id ?? before.id;
-    const edited = { ...before, ...payload.changes };
-    if (payload.changes.deal_value_cents != null) {
-      payload.changes.deal_currency = await shownCurrency(tx, edited);
-    }
-    const link_to = await counterpartId(tx, edited, distinctFrom);
-    return act(tx, 'update', {
-      ...payload,
-      ...withoutBlanks({ distinct_from: distinctFrom, link_to }),
-    });
-  }
-
-  async function createIn(tx, values, { id, image, backImage, distinctFrom, mergeInto, take }) {
-    const now = clock.now().toISOString();
-    const record = await act(
-      tx,
-      'insert',
-      withoutBlanks({
-        ...editableValues('people', values),
-        id,
-        kind: values.kind,
-        source: values.source,
-        contact_id: values.contact_id,
-        deal_currency: await shownCurrency(tx, values),
-        created_at: (await takeActionTime(tx, clock)).toISOString(),
-        distinct_from: distinctFrom,
-        link_to: await counterpartId(tx, values, distinctFrom),
-        merge_into_id: mergeInto?.id,
-        merge_into_status: mergeInto?.status,
-        take,
-      }),
-    );
-    const about = { person_id: id, holder_id: record.id, label: fullName(record), created_at: now };
-    for (const card of [{ data: image }, { data: backImage, side: 'back' }]) {
-      if (card.data) await addImage(tx, { id: newId(), ...about, state: 'queued', ...card });
-    }
-    await removeDraft(tx, id);
-    return record;
-  }
-
-  /** For a customer who is back: gives `contact` its `updates`, or makes `lastLead` a contact. */
-  async function keepContact(tx, values, { past: { contact, updates, lastLead }, distinctFrom }) {
-    if (contact) return (await getPerson(tx, contact.id)) && updateIn(tx, contact, updates);
-    const card = pick(values, CARD_FIELDS);
-    const seen = { id: newId(), distinctFrom: [lastLead.id, ...distinctFrom] };
-    return createIn(tx, { ...card, kind: 'contact' }, seen);
-  }
-
-  async function captureIn(tx, values, options) {
-    const contact = options.past && (await keepContact(tx, values, options));
-    return createIn(tx, contact ? { ...values, contact_id: contact.id } : values, options);
-  }
+  const { commit, newId } = parts;
+  const commitOne = (op, payload) => commit((tx) => act(tx, parts, op, payload));
 
   const restore = (deleted) =>
     commit(async (tx) => {
       await holdDeleted(tx, deleted);
-      return act(tx, 'restore', { id: deleted.id });
+      return act(tx, parts, 'restore', { id: deleted.id });
     });
 
   return {
@@ -107,7 +25,9 @@ export function peopleActions(parts) {
      * fields whose new value it takes. A candidate's `past` brings their contact up to date.
      */
     create: (values, { id = newId(), ...options } = {}) =>
-      commit(async (tx) => (await getPerson(tx, id)) ?? captureIn(tx, values, { id, ...options })),
+      commit(
+        async (tx) => (await getPerson(tx, id)) ?? captureIn(tx, parts, values, { id, ...options }),
+      ),
 
     /**
      * `before` is the record as the user saw it. `mergeWith` is an id to merge with afterwards.
@@ -115,10 +35,10 @@ export function peopleActions(parts) {
      */
     update: (before, values, { distinctFrom, mergeWith, take, draftId } = {}) =>
       commit(async (tx) => {
-        const record = await updateIn(tx, before, values, distinctFrom);
+        const record = await updateIn(tx, parts, before, values, distinctFrom);
         if (draftId) await removeDraft(tx, draftId);
         return mergeWith
-          ? act(tx, 'merge', withoutBlanks({ id: record.id, other_id: mergeWith, take }))
+          ? act(tx, parts, 'merge', withoutBlanks({ id: record.id, other_id: mergeWith, take }))
           : record;
       }),
 
@@ -131,7 +51,7 @@ export function peopleActions(parts) {
         const found = new Set();
         for (const id of ids) {
           const record = await getPerson(tx, id);
-          if (record) found.add((await updateIn(tx, record, valuesFor(record))).id);
+          if (record) found.add((await updateIn(tx, parts, record, valuesFor(record))).id);
         }
         return found.size;
       }),
@@ -145,7 +65,7 @@ export function peopleActions(parts) {
     /** Gives the record that came back. */
     unmerge: (keptId, otherId) =>
       commit(async (tx) => {
-        await act(tx, 'unmerge', { id: keptId, other_id: otherId });
+        await act(tx, parts, 'unmerge', { id: keptId, other_id: otherId });
         await releasePictures(tx, [keptId]);
         return getPerson(tx, otherId);
       }),
@@ -159,6 +79,7 @@ export function peopleActions(parts) {
         const link_to = person && (await counterpartId(tx, person, otherIds));
         return act(
           tx,
+          parts,
           'dismiss_duplicate',
           withoutBlanks({ id, distinct_from: otherIds, link_to }),
         );
@@ -172,7 +93,12 @@ export function peopleActions(parts) {
           deal_value_cents,
           deal_currency: deal_currency ?? (await shownCurrency(tx, lead)),
         };
-        return act(tx, 'convert', withoutBlanks({ id, contact_id: newId(), ...deal, link_to }));
+        return act(
+          tx,
+          parts,
+          'convert',
+          withoutBlanks({ id, contact_id: newId(), ...deal, link_to }),
+        );
       }),
 
     /** Puts a contact in the place of a lead that was never an opportunity. Gives the contact. */

@@ -2,7 +2,9 @@ import compression from 'compression';
 import { Router } from 'express';
 import { accountsController } from '../controllers/accounts.js';
 import { healthController } from '../controllers/health.js';
-import { recordsController } from '../controllers/records.js';
+import { peopleController } from '../controllers/people.js';
+import { reportsController } from '../controllers/reports.js';
+import { syncController } from '../controllers/sync.js';
 import { organisationController } from '../controllers/team.js';
 import { bearerToken as signedIn } from '../middleware/bearerToken.js';
 import { formBody, imageBody, pushBody } from '../middleware/bodies.js';
@@ -15,7 +17,9 @@ export function apiRoutes(db, settings) {
   const throttle = createThrottle(db, settings);
   const accounts = accountsController(db, throttle);
   const team = organisationController(db, throttle, settings);
-  const records = recordsController(db, createRoom(db, settings));
+  const sync = syncController(db, createRoom(db, settings));
+  const people = peopleController(db);
+  const reports = reportsController(db);
   const withLargeBody = largeBodies(db);
 
   // gzip's smaller memory makes shorter blocks, so that each of a page's columns gets its own codes.
@@ -42,13 +46,13 @@ export function apiRoutes(db, settings) {
     .delete('/members/:id', signedIn, team.dismissMember)
     .post('/members/:id/reset-code', signedIn, team.giveResetCode)
 
-    .get('/sync', signedIn, withLargeAnswer(db, records.pull))
-    .get('/sync/receipts', signedIn, records.receipts)
-    .post('/sync/push', signedIn, withLargeBody(pushBody, withLargeAnswer(db, records.push)))
-    .get('/people/deleted', signedIn, withLargeAnswer(db, records.listDeleted))
-    .post('/people/:id/merge', signedIn, formBody, records.merge)
-    .post('/images', signedIn, withLargeBody(imageBody, records.uploadImage))
-    .get('/images/:id', signedIn, withLargeAnswer(db, records.showImage))
-    .get('/reports/pipeline', signedIn, records.pipelineReport)
-    .get('/reports/events/:id', signedIn, records.eventReport);
+    .get('/sync', signedIn, withLargeAnswer(db, sync.pull))
+    .get('/sync/receipts', signedIn, sync.receipts)
+    .post('/sync/push', signedIn, withLargeBody(pushBody, withLargeAnswer(db, sync.push)))
+    .get('/people/deleted', signedIn, withLargeAnswer(db, people.listDeleted))
+    .post('/people/:id/merge', signedIn, formBody, people.merge)
+    .post('/images', signedIn, withLargeBody(imageBody, sync.uploadImage))
+    .get('/images/:id', signedIn, withLargeAnswer(db, people.showImage))
+    .get('/reports/pipeline', signedIn, reports.pipeline)
+    .get('/reports/events/:id', signedIn, reports.event);
 }

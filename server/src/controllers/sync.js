@@ -1,11 +1,9 @@
 import { HEADERS, reshapePage, toColumns } from '@lead-capture/core';
 import { noteSync } from '../db/queries/accounts.js';
 import { findReceipts } from '../db/queries/receipts.js';
-import { listDeleted } from '../services/deleted.js';
-import { readImage, storeImage } from '../services/images.js';
+import { storeImage } from '../services/images.js';
 import { checkHistory, pullChanges } from '../services/pull.js';
-import { isItemId, mergePeople, pushItems } from '../services/push.js';
-import { eventReport, pipelineReport } from '../services/reports.js';
+import { isItemId, pushItems } from '../services/push.js';
 import { briefResult } from './pushAnswer.js';
 
 // Enough for a few saves and their effects. More would hold up the answer that they travel with.
@@ -16,7 +14,7 @@ const NOTE_SYNC_EVERY_MS = 20_000;
 const isWorthNoting = ({ account, actor }) =>
   account.is_idle || Date.now() - new Date(actor.last_synced_at) > NOTE_SYNC_EVERY_MS;
 
-export function recordsController(db, makeRoom) {
+export function syncController(db, makeRoom) {
   /** Runs `work` for a device: checks the revision that it last saw, and answers with the new one. */
   async function forDevice(transaction, req, res, work) {
     const { result, session } = await transaction(req.token, async (session) => {
@@ -58,15 +56,6 @@ export function recordsController(db, makeRoom) {
       res.json({ applied: [...receipts.keys()] });
     },
 
-    async listDeleted({ token, query }, res) {
-      res.json(await db.read(token, (session) => listDeleted(session, query)));
-    },
-
-    async merge({ token, params, body }, res) {
-      const work = (session) => mergePeople(session, params.id, body?.other_id);
-      res.json({ record: await db.write(token, work) });
-    },
-
     async uploadImage(req, res) {
       const field = (name) => req.body?.[name] ?? req.query[name];
       const card = { personId: field('person_id'), side: field('side') };
@@ -76,19 +65,6 @@ export function recordsController(db, makeRoom) {
         return storeImage(session, card, bytes);
       }
       res.json({ card_image_path: await forDevice(db.write, req, res, work) });
-    },
-
-    async showImage({ token, params }, res) {
-      const image = await db.read(token, (session) => readImage(session, params.id));
-      res.type(image.content_type).send(image.bytes);
-    },
-
-    async pipelineReport({ token, query }, res) {
-      res.json(await db.read(token, (session) => pipelineReport(session, query)));
-    },
-
-    async eventReport({ token, params }, res) {
-      res.json(await db.read(token, (session) => eventReport(session, params.id)));
     },
   };
 }
