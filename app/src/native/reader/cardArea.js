@@ -16,7 +16,7 @@ export const THUMBNAIL_SIDE = 160;
 // In lines of ordinary print: the most that a card measures, and the margin that is kept.
 const CARD_LENGTH = 36;
 const CARD_BREADTH = 24;
-const LEAST_REACH = 4;
+const LEAST_ROOM = 4;
 const MARGIN = 0.8;
 // Less tilt is not worth the blur of turning.
 const SLIGHT_TILT = 0.02;
@@ -36,9 +36,9 @@ function levelAngle(areas) {
 }
 
 /** All that the card could cover, since the writing may be in any corner of it. */
-function reachAround(writing, line) {
+function roomAround(writing, line) {
   const across = writing.w > CARD_BREADTH * line ? CARD_BREADTH : CARD_LENGTH;
-  const room = (side, lines) => Math.max(lines * line - side, LEAST_REACH * line);
+  const room = (side, lines) => Math.max(lines * line - side, LEAST_ROOM * line);
   return grown(writing, room(writing.w, CARD_LENGTH), room(writing.h, across));
 }
 
@@ -68,7 +68,7 @@ function contrasts({ data, width, height }, photo) {
   return points;
 }
 
-function detailsWithin(reach, thumbnail, photo) {
+function detailsWithin(bounds, thumbnail, photo) {
   const points = contrasts(thumbnail, photo);
   const border = points
     .filter((point) => point.atBorder)
@@ -86,8 +86,8 @@ function detailsWithin(reach, thumbnail, photo) {
   }
   return points.filter((point, at) => {
     if (!standsOut(at)) return false;
-    const { x, y } = intoPicture(point, reach);
-    return x >= 0 && x <= reach.w && y >= 0 && y <= reach.h && !isSpeck(at);
+    const { x, y } = intoPicture(point, bounds);
+    return x >= 0 && x <= bounds.w && y >= 0 && y <= bounds.h && !isSpeck(at);
   });
 }
 
@@ -97,8 +97,8 @@ export function cardArea(image, areas, thumbnail) {
   const angle = levelAngle(areas);
   const line = median(areas.map((area) => area.h));
   const corners = areas.flatMap(cornersOf);
-  const reach = reachAround(areaAround(corners, angle), line);
-  const details = thumbnail ? detailsWithin(reach, thumbnail, photo) : cornersOf(reach);
+  const bounds = roomAround(areaAround(corners, angle), line);
+  const details = thumbnail ? detailsWithin(bounds, thumbnail, photo) : cornersOf(bounds);
   const card = grown(areaAround([...corners, ...details], angle), MARGIN * line);
   return overlap(card, areaAround(cornersOf(photo), angle));
 }
