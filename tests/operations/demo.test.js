@@ -71,10 +71,10 @@ test('the demo makes its sample once, apart from real data, and its sign-ins wor
     assert.ok(activeEvent(events, { memberId: id, today }));
     assert.ok((await api.pull({})).changes.people.length > 20);
   }
-  const report = await organiser.api.pipelineReport({ today });
+  const report = await organiser.api.reportOnPipeline({ today });
   assert.ok(report.overdue > 0 && Object.values(report.by_status).every((count) => count > 0));
   const past = events.find(({ end_date }) => end_date < today);
-  assert.ok((await organiser.api.eventReport(past.id)).roi_percent > 0);
+  assert.ok((await organiser.api.reportOnEvent(past.id)).roi_percent > 0);
   await first.stop();
 
   const second = await startDemo(t, env);

@@ -64,7 +64,7 @@ test('the invitation goes to the phone’s share sheet', async () => {
 
 test('the charts carry their numbers as text', async () => {
   const device = await startAsOrganiser();
-  jest.spyOn(device.api, 'pipelineReport').mockResolvedValue({
+  jest.spyOn(device.api, 'reportOnPipeline').mockResolvedValue({
     by_status: { new: 3, contacted: 0, qualified: 0, won: 1, lost: 0 },
     by_assignee: [{ assignee_id: null, count: 4 }],
     overdue: 0,

@@ -115,7 +115,7 @@ export function createServerApi(connection) {
     dismissMember: (id) => call('delete', `/members/${id}`),
     giveResetCode: (id) => call('post', `/members/${id}/reset-code`),
 
-    pipelineReport: (range) => call('get', '/reports/pipeline', undefined, range),
-    eventReport: (id) => call('get', `/reports/events/${id}`),
+    reportOnPipeline: (range) => call('get', '/reports/pipeline', undefined, range),
+    reportOnEvent: (id) => call('get', `/reports/events/${id}`),
   };
 }

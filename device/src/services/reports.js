@@ -18,7 +18,7 @@ export function reports({ store, api, clock }) {
 
   return {
     /** `name` tells ranges apart, so that "Last 7 days" is still found tomorrow. */
-    pipeline: (name, range) => fetchOrRecall(`pipeline ${name}`, () => api.pipelineReport(range)),
-    event: (id) => fetchOrRecall(`event ${id}`, () => api.eventReport(id)),
+    pipeline: (name, range) => fetchOrRecall(`pipeline ${name}`, () => api.reportOnPipeline(range)),
+    event: (id) => fetchOrRecall(`event ${id}`, () => api.reportOnEvent(id)),
   };
 }

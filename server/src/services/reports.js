@@ -61,7 +61,7 @@ function readRange(query) {
 }
 
 /** The leads captured in the range, as they stand now. */
-export async function pipelineReport(session, query) {
+export async function reportOnPipeline(session, query) {
   requireManager(session);
   const groups = await countPipeline(session, readRange(query));
   return {
@@ -73,7 +73,7 @@ export async function pipelineReport(session, query) {
   };
 }
 
-export async function eventReport(session, eventId) {
+export async function reportOnEvent(session, eventId) {
   requireManager(session);
   const [event] = await findEvents(session, [eventId].filter(isId));
   if (!event || event.deleted_at) throw notFound('event');

@@ -91,7 +91,7 @@ for (const onceOffline of [false, true]) {
     await fast.meet();
     assert.ok((await fast.sync.status()).clockOffset > 365 * DAY);
     const range = { today: inDays(0), from: inDays(-1), to: inDays(1) };
-    assert.equal((await fast.api.pipelineReport(range)).by_status.new, 2);
+    assert.equal((await fast.api.reportOnPipeline(range)).by_status.new, 2);
     assert.equal((await fast.people.merge(later.id, id)).id, id);
   });
 }

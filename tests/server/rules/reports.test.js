@@ -13,7 +13,7 @@ before(async () => (server = await startTestServer()));
 after(() => server.close());
 
 const pipeline = (program, query) => program.get(`/reports/pipeline?${new URLSearchParams(query)}`);
-const eventReport = (program, { id }) => program.get(`/reports/events/${id}`);
+const reportOnEvent = (program, { id }) => program.get(`/reports/events/${id}`);
 const win = (event, deal_value_cents) => ({ event_id: event.id, status: 'won', deal_value_cents });
 
 test("return is counted in each event's currency, and totals never mix currencies", async () => {
@@ -22,15 +22,15 @@ test("return is counted in each event's currency, and totals never mix currencie
   const kronor = await organiser.createEvent({ cost_cents: 4_000_000, currency: 'SEK' });
   await organiser.create(win(euros, 500_000));
   await organiser.create(win(kronor, 6_000_000));
-  assert.equal((await eventReport(organiser, euros)).roi_percent, 150);
-  assert.equal((await eventReport(organiser, kronor)).roi_percent, 50);
+  assert.equal((await reportOnEvent(organiser, euros)).roi_percent, 150);
+  assert.equal((await reportOnEvent(organiser, kronor)).roi_percent, 50);
   assert.deepEqual((await pipeline(organiser)).won, [
     { currency: 'EUR', cents: 500_000 },
     { currency: 'SEK', cents: 6_000_000 },
   ]);
 
   await organiser.create({ ...win(euros, 700), deal_currency: 'USD' });
-  const { roi_percent, won_count, won_elsewhere } = await eventReport(organiser, euros);
+  const { roi_percent, won_count, won_elsewhere } = await reportOnEvent(organiser, euros);
   assert.deepEqual(
     [roi_percent, won_count, won_elsewhere],
     [150, 2, [{ currency: 'USD', cents: 700 }]],
@@ -44,10 +44,10 @@ test('return is null at no cost, -100 with no wins, and exact beyond 32 bits', a
     await organiser.createEvent({ cost_cents: 2 ** 40 }),
   ];
   await organiser.create(win(free, 100));
-  assert.equal((await eventReport(organiser, free)).roi_percent, null);
-  assert.equal((await eventReport(organiser, dear)).roi_percent, -100);
+  assert.equal((await reportOnEvent(organiser, free)).roi_percent, null);
+  assert.equal((await reportOnEvent(organiser, dear)).roi_percent, -100);
   await organiser.create(win(dear, 3 * 2 ** 40));
-  const { roi_percent, won_cents } = await eventReport(organiser, dear);
+  const { roi_percent, won_cents } = await reportOnEvent(organiser, dear);
   assert.deepEqual([roi_percent, won_cents], [200, 3 * 2 ** 40]);
 });
 
@@ -134,7 +134,7 @@ async function checkPipeline(program, leads, { from, to, today, tz }) {
 
 async function checkEvent(program, leads, event) {
   const atEvent = leads.filter(({ event_id }) => event_id === event.id);
-  const report = await eventReport(program, event);
+  const report = await reportOnEvent(program, event);
   const rated = atEvent.filter(({ interest }) => interest);
   const cents = wonValues(atEvent)[event.currency] ?? 0;
   assert.equal(report.leads, atEvent.length);
