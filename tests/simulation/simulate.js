@@ -1,17 +1,18 @@
 // One seed: six phones of five members work through a bad day, then the network heals.
-import assert from 'node:assert/strict';
-import { Refusal, subjectsOf } from '@lead-capture/core';
+import { Refusal } from '@lead-capture/core';
 import { NetworkError } from '@lead-capture/device';
 import { createFakeClock, settle } from '../support/fakeClock.js';
-import { forward, isPull, isPush, pushedItems } from '../support/wire.js';
+import { forward } from '../support/wire.js';
 import { createArrivals } from './arrivals.js';
+import { deliver } from './deliver.js';
+import { discardAllProblems, heal, isMember } from './healing.js';
 import {
   checkNothingLostOrDoubled,
   checkPhonesEqualServer,
   checkUnsentCapturesShow,
 } from './invariants.js';
 import { watchForLeaks } from './leaks.js';
-import { createLedger, numbersIn, typedIn } from './ledger.js';
+import { createLedger } from './ledger.js';
 import { MISHAPS } from './mishaps.js';
 import { createNetwork } from './network.js';
 import { createRandom } from './random.js';
@@ -25,43 +26,12 @@ const STEP_KINDS = { network: 66, user: 19, mishap: 15 };
 const FAULT_RATES = [0.03, 0.1, 0.25];
 // Small pages make pulls long enough to be cut off and overtaken by writes.
 const PAGE_SIZES = [3, 6, 2000];
-const MOST_HEALING_ROUNDS = 10;
 const OWNERS = { olga: 'olga', mona: 'mona', max: 'max', sam: 'sam', sam2: 'sam', tess: 'tess' };
 
 function choose(random, table) {
   const weights = Object.entries(table).map(([name, [weight]]) => [name, weight]);
   const name = random.weighted(Object.fromEntries(weights));
   return [name, table[name][1]];
-}
-
-function noteResults(world, reply, { phone, isLate }) {
-  const items = pushedItems(reply.config);
-  return JSON.parse(reply.data).results.map(({ status }, index) => {
-    const { table, op, payload } = items[index];
-    if (isLate && status === 200) world.appliedLate.add(payload.id);
-    if (status === 200) world.arrivals.noteApplied(items[index], phone, isLate);
-    world.count(`item answered ${status}`);
-    const ids = subjectsOf(items[index]).map((id) => id.slice(0, 8));
-    const values = [...numbersIn(typedIn(items[index]))].map((number) => `#${number}`);
-    return [`\n  ${status} ${table}.${op}`, ...ids, ...values].join(' ');
-  });
-}
-
-async function deliver(world, config, exchange) {
-  const { phone, isLate } = exchange;
-  const request = isPull(config)
-    ? { ...config, params: { ...config.params, limit: world.pageSize } }
-    : config;
-  const reply = await world.leaks.check(phone, () => world.send(request, world));
-  assert.ok(reply.status < 500, `the server failed on ${config.url}`);
-  // The server tells the run's time, or no seed would play out the same way twice.
-  reply.headers['x-server-time'] &&= world.clock.now().toISOString();
-
-  if (config.method === 'post' || reply.status !== 200) world.isSettled = false;
-  const results = isPush(config) && reply.status === 200 ? noteResults(world, reply, exchange) : [];
-  world.trace([phone.name, isLate ? 'late' : '', config.url, reply.status, ...results].join(' '));
-  world.count('requests');
-  return reply;
 }
 
 async function createWorld(server, seed, { send = forward, trace = () => {}, tally = {} }) {
@@ -87,8 +57,6 @@ async function createWorld(server, seed, { send = forward, trace = () => {}, tal
   for (const phone of world.phones) await phone.signIn();
   return world;
 }
-
-const isMember = (world, phone) => phone.member.id !== world.removedId;
 
 function run(world, phone, act) {
   const { random, ledger } = world;
@@ -123,49 +91,6 @@ async function step(world) {
   for (const each of world.phones) {
     await world.arrivals.noteAcknowledged(each);
     await checkUnsentCapturesShow(each, world);
-  }
-}
-
-/** Syncs every phone over a sound network, until a whole round writes nothing. */
-async function heal(world) {
-  for (let round = 0; round < MOST_HEALING_ROUNDS; round++) {
-    world.isSettled = true;
-    for (const phone of world.phones) {
-      phone.killAfter(Infinity);
-      if (!phone.token && isMember(world, phone)) await phone.signIn();
-      if (!phone.device) await phone.start();
-      phone.setOnline(true);
-    }
-    for (await settle(); !world.network.isQuiet; await settle()) {
-      for (const phone of world.phones) await world.arrivals.noteAcknowledged(phone);
-      await world.network.step(0);
-    }
-    if (world.bugs.length > 0) throw world.bugs[0];
-    if (world.isSettled && (await haveAllSynced(world))) return;
-  }
-  assert.fail('the phones never stop sending');
-}
-
-// A fault that struck before the healing began may still have cost a phone this round.
-async function haveAllSynced(world) {
-  for (const phone of world.phones.filter((each) => isMember(world, each))) {
-    const { signedOut, lastError } = await phone.device.sync.status();
-    if (signedOut || lastError) return false;
-  }
-  return true;
-}
-
-/** Discarding one problem may release an item that turns out to be the next. */
-async function discardAllProblems(world, phones) {
-  for (let found = true; found;) {
-    found = false;
-    for (const { device } of phones) {
-      for (const { id } of (await device.outbox.list()).problems) {
-        await device.outbox.discard(id);
-        found = true;
-      }
-    }
-    if (found) await heal(world);
   }
 }
 
