@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events';
 import { AppState, DeviceEventEmitter } from 'react-native';
 
 export const phone = {
-  events: new EventEmitter(),
+  events: new EventEmitter().setMaxListeners(50),
 
   reset() {
     this.events.removeAllListeners();
