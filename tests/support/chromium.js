@@ -29,6 +29,17 @@ const NO_BACKGROUND_NETWORK = [
   '--no-first-run',
 ];
 
+// Chromium takes only the last such list, so this repeats what matters of Playwright's.
+const DISABLED_FEATURES = [
+  // Each window would build two pages for its address bar, at a second of CPU.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+  // These use the network.
+  'MediaRouter,DialMediaRouteProvider,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled',
+  'PreconnectToSearch,LensOverlay,Translate,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable',
+  // These disturb automation.
+  'PaintHolding,DestroyProfileOnBrowserClose,AvoidUnnecessaryBeforeUnloadCheckSync',
+];
+
 const executablePath = process.env.CHROMIUM_PATH || findProgram(NAMES, USUAL_FOLDERS);
 
 export const chromiumSkip = skipUnless(
@@ -40,6 +51,11 @@ export async function launchChromium(extraArgs = []) {
   const { chromium } = await import('playwright-core');
   return chromium.launch({
     executablePath,
-    args: ['--disable-gpu', ...NO_BACKGROUND_NETWORK, ...extraArgs],
+    args: [
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES}`,
+      ...NO_BACKGROUND_NETWORK,
+      ...extraArgs,
+    ],
   });
 }
