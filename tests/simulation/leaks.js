@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { fromColumns, reshapePage } from '@lead-capture/core';
 import { runSql } from '../support/serverRows.js';
-import { isPull, isPush } from '../support/wire.js';
+import { isPull, isPush, pushedItems } from '../support/wire.js';
 import { numbersIn } from './ledger.js';
 import { visibleTo } from './oracle.js';
 
@@ -55,6 +55,21 @@ const passagesOf = ({ id, merged_into, converted_from, converted_at, contact_id 
     [id, converted_at && contact_id],
   ].filter(([from, to]) => from && to);
 
+/** A merge later in the same push may relink a lead, and so hide where its history was copied to. */
+function passagesOfConversions({ config, data }, earlier, rows) {
+  const { results } = JSON.parse(data);
+  const rowOf = ({ people }, id) => people.find((person) => person.id === id);
+  const passages = [];
+  for (const [index, { op, payload }] of pushedItems(config).entries()) {
+    if (op !== 'convert' || results[index].status !== 200) continue;
+    for (let id = payload.id; id; id = rowOf(rows, id)?.merged_into) {
+      const contactIds = [payload.contact_id, payload.link_to, rowOf(earlier, id)?.contact_id];
+      passages.push(...contactIds.filter(Boolean).map((contactId) => [id, contactId]));
+    }
+  }
+  return passages;
+}
+
 export function watchForLeaks({ server, team, ledger }) {
   const everSeen = new Map(Object.values(team.members).map(({ id }) => [id, new Set()]));
   const knownPassages = new Set();
@@ -69,7 +84,9 @@ export function watchForLeaks({ server, team, ledger }) {
   }
 
   // Only someone who could see a record may pass its values on.
-  function notePassages({ member }) {
+  function notePassages({ member }, reply, earlier) {
+    const converted = isPush(reply.config) ? passagesOfConversions(reply, earlier, rows) : [];
+    allowedPassages.push(...converted.filter(([from]) => everSeen.get(member.id).has(from)));
     for (const passage of rows.people.flatMap(passagesOf)) {
       if (knownPassages.has(passage.join())) continue;
       knownPassages.add(passage.join());
@@ -116,7 +133,7 @@ export function watchForLeaks({ server, team, ledger }) {
       if (reply.status !== 200) return reply;
       if (reply.config.method === 'post') {
         await readRows();
-        notePassages(phone);
+        notePassages(phone, reply, earlier);
         checkHiddenAreUnchanged(phone, earlier);
       }
       checkReply(phone, reply);

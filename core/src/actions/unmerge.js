@@ -92,17 +92,25 @@ function undo(rows, kept, other, merge, context) {
   const { paths, follow_ups, entries } = belongings(rows, kept, other, merge.detail);
   const shown = rows.timeline_entries.get(entry_id);
   const { name, kind } = shown?.detail ?? {};
+  const displaced = shown && stillDisplaced(shown, merge, separate);
   return {
     people: [separate, revise(other, back, context), ...leads],
     follow_ups,
     timeline_entries: [
       ...entries,
       ...remade,
-      ...(shown ? [withDetail(shown, { values: stillDisplaced(shown, merge, separate) })] : []),
+      ...(shown ? [withDetail(shown, { values: displaced })] : []),
       // Phones are never told to drop this entry, so it becomes the one that tells of the undo.
       { ...timelineEntry(kept, 'unmerge', { name, kind }, context), id: merge.id },
       ...pipelineEntries(kept, separate, context),
       ...replacedEntries(kept, separate, { ...other, notes: kept.notes }, context),
+      // A late edit may have overwritten what the merge displaced from the other record.
+      ...replacedEntries(
+        { ...other, ...shown?.detail.values },
+        other,
+        { ...separate, ...displaced },
+        context,
+      ),
     ],
     handBack: {
       from: kept.id,
