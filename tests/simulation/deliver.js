@@ -17,11 +17,20 @@ function noteResults(world, reply, { phone, isLate }) {
   });
 }
 
+// A follow-up that is logged after a capture was merged on the phone is sent for that capture.
+function noteFollowUpHomes({ ledger }, config) {
+  for (const { table, op, payload } of pushedItems(config)) {
+    if (table !== 'follow_ups' || op !== 'insert') continue;
+    for (const number of numbersIn(payload)) ledger.typed.get(number).recordId = payload.person_id;
+  }
+}
+
 export async function deliver(world, config, exchange) {
   const { phone, isLate } = exchange;
   const request = isPull(config)
     ? { ...config, params: { ...config.params, limit: world.pageSize } }
     : config;
+  if (isPush(config)) noteFollowUpHomes(world, config);
   const reply = await world.leaks.check(phone, () => world.send(request, world));
   assert.ok(reply.status < 500, `the server failed on ${config.url}`);
   // The server tells the run's time, or no seed would play out the same way twice.
