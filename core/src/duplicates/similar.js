@@ -32,6 +32,14 @@ const namesAgree = (a, b) => compareNames(a.name, b.name) !== 'different' || isM
 const ownsAddress = (profile) =>
   profile.name.words.some((word) => word.length > 1 && isInAddress(profile, word));
 
+/** james.smith2@ is what a mail host gives the next James Smith, so any other value parts them. */
+function areNumberedNamesakes(a, b) {
+  const [one, other] = [a, b].map(({ address }) => address.text.replace(/\d+@/, '@'));
+  if (one !== other) return false;
+  const bothHave = (name) => a[name].length > 0 && b[name].length > 0;
+  return bothHave('company') ? !isOneCompany(a.company, b.company) : bothHave('dialled');
+}
+
 export function hasMisreadAddress(a, b) {
   const [one, other] = [a.address, b.address];
   if (!one || !other) return false;
@@ -39,6 +47,7 @@ export function hasMisreadAddress(a, b) {
   const sameLocal = one.local === other.local;
   const sharesPart = sameLocal || one.domain === other.domain;
   if (!looksSame && !(sharesPart && isOneSlipApart(one.text, other.text))) return false;
+  if (areNumberedNamesakes(a, b)) return false;
   if (shareHandle(a.name, b.name) && namesAgree(a, b)) return true;
 
   // A scan may have taken another line for the name, which leaves only the address to go by.

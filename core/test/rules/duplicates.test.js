@@ -143,6 +143,7 @@ test('two people at like addresses of two companies are not similar', () => {
   expectAll(undefined, [
     ['Jane Doe,,info@alpha.example', 'Mark Evans,,info@alphb.example'],
     ['Jane Doe,,sales@alpha.example', 'Mark Evans,Alpha,sales@a1pha.example'],
+    ['Jo Ek,Tarn,jo.ek@post.example', 'Jo Ek,Holm,jo.ek2@post.example'],
     ['John Doe,,john@alpha.example', 'John Evans,,john@alphb.example'],
   ]);
   expectAll('similar similar_email', [

@@ -13,16 +13,16 @@ export function newPerson(values) {
 
 /** A member as an outside program would act for them: plain HTTP, with none of the app's code. */
 function programFor({ serverUrl, token, member }) {
-  async function call(method, path, body) {
+  async function call(method, path, body, headers) {
     const response = await fetch(serverUrl + path, {
       method,
-      headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+      headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json', ...headers },
       body: body && JSON.stringify(body),
     });
     const text = await response.text();
     return { status: response.status, body: text && JSON.parse(text) };
   }
-  const get = async (path) => (await call('GET', path)).body;
+  const get = async (path, headers) => (await call('GET', path, undefined, headers)).body;
   const push = async (...items) => (await call('POST', '/sync/push', { items })).body.results;
   const send = async (one) => (await push(one))[0];
   async function store(one) {

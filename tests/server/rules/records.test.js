@@ -223,7 +223,8 @@ test('two merges of one pair end with the older record, which takes late work', 
 
   const kept = await outsider.find(older);
   assert.deepEqual([kept.tags, kept.company, kept.job_title], [['a', 'b'], 'Tarn', null]);
-  const { follow_ups, timeline_entries } = (await outsider.get('/sync')).changes;
+  const { follow_ups, timeline_entries } = (await outsider.get('/sync', { 'X-Protocol': 2 }))
+    .changes;
   assert.deepEqual(timeline_entries.at(-1).detail, { values: { job_title: 'Buyer' } });
   assert.deepEqual(follow_ups.map(({ outcome }) => outcome).sort(), ['After', 'Before']);
   assert.equal(await organiser.find(newer), undefined);

@@ -95,12 +95,12 @@ export function contactTickOf({ past, record }) {
 }
 
 /** What Save anyway does besides saving, for its button. */
-export function saveHintOf(candidate, isTicked) {
-  const { past, record, kept, other } = candidate;
+export function saveHintOf(candidates, { past, record }, isTicked) {
   if (past) {
     return past.contact || isTicked ? `New lead linked to ${record.first_name}` : 'As a new lead';
   }
-  const willLink = isLeadAndContact(candidate) && !kept.contact_id && !other.contact_id;
+  const pair = candidates.find(isLeadAndContact);
+  const willLink = pair && !pair.kept.contact_id && !pair.other.contact_id;
   return willLink ? 'Links lead and contact' : undefined;
 }
 

@@ -88,7 +88,7 @@ export function DuplicateSheet({ candidates, onAnswer, onCancel }) {
         />
         <Button
           label="Save anyway"
-          hint={saveHintOf(chosen, isTicked)}
+          hint={saveHintOf(candidates, chosen, isTicked)}
           variant={merge.recommended ? 'secondary' : 'primary'}
           style={styles.answer}
           onPress={() =>
