@@ -10,11 +10,13 @@ import {
   heading,
   readForm,
   resumeDraft,
+  takePhoto,
   untilRead,
   useCamera,
 } from './pages/capture.js';
 import { button, text, toast } from './pages/people.js';
 import { atTheStand, loseNetwork, READER_MISSING } from './pages/stand.js';
+import { cutOffSync } from './pages/sync.js';
 
 const NOOR = ['Noor Halvorsen', 'Brightkeel Ltd', 'noor@brightkeel.example'];
 const TOMAS = ['Tomas Lindqvist', 'Tarnwell Ltd', 'tomas@tarnwell.example'];
@@ -42,7 +44,7 @@ describe('reading later', { skip: chromiumSkip }, () => {
     const tomas = page.getByRole('group', { name: 'Tomas Lindqvist' });
     await tomas.getByText(TOMAS[2]).waitFor();
     await button(tomas, 'View card').waitFor();
-    await text(page, 'Twice in the stack').waitFor();
+    await text(page, 'Matches an earlier card').waitFor();
     await assertAccessible(page);
     await button(page, 'Save 2 ready cards').click();
 
@@ -98,5 +100,12 @@ describe('reading later', { skip: chromiumSkip }, () => {
     await heading(page, 'Scan card').waitFor();
     await toast(page, 'A colleague already has Noor Halvorsen').waitFor();
     assert.doesNotMatch(await page.locator('body').textContent(), /Hidden/);
+
+    // The Wi-Fi stays joined, but nothing gets through.
+    await cutOffSync(page);
+    await camera.hold(app.browser, TOMAS);
+    await takePhoto(page);
+    await button(page, 'Save and scan next').click();
+    await text(page, 'Not syncing · 1 safe on this phone').waitFor();
   });
 });

@@ -38,6 +38,7 @@ test('the code on Team, scanned or opened as a link, leads into the team', { ski
   await linked.goto('about:blank');
   await linked.goto(`${app.server.url}/#invite=${organiser.organisation.invite_code}`);
   await acceptInvitation(linked, 'tess');
+  assert.equal(new URL(linked.url()).hash, '');
 
   const { members } = await organiser.api.team();
   assert.deepEqual(

@@ -12,6 +12,7 @@ import {
   openPerson,
   openTab,
   otherPhone,
+  row,
   screen,
   sheet,
   text,
@@ -27,6 +28,19 @@ async function sortBy(page, name) {
 }
 
 describe('who is next', { skip: chromiumSkip }, () => {
+  test('the counts scroll away, so that a short screen has room for the leads', async (t) => {
+    const { organiser } = await createTeam(app.server);
+    const phone = await otherPhone(t, organiser);
+    for (const name of ['Ada First', 'Bo Second', 'Cy Third']) await phone.addLead(name);
+    await phone.settle();
+    const page = await app.open(t, organiser, { viewport: { width: 320, height: 360 } });
+    await count(page, 'Overdue: 0').waitFor();
+    await row(page, 'Ada First').scrollIntoViewIfNeeded();
+    const counts = await count(page, 'Overdue: 0').boundingBox();
+    const search = await page.getByRole('searchbox').boundingBox();
+    assert.ok(counts.y < search.y);
+  });
+
   test('each count opens its leads, a date is planned from the lead, and the sort stays', async (t) => {
     const team = await createTeam(app.server, { sam: {} });
     const phone = await otherPhone(t, team.organiser);

@@ -2,6 +2,7 @@ export { useBrowserBack } from './browserControls';
 export { DesignProvider } from './DesignProvider';
 export { useDesign } from './theme';
 export { column, radius, shadow, size, space } from './tokens/metrics';
+export { MOST_BAR_SCALE } from './tokens/typography';
 
 export { Avatar } from './components/Avatar';
 export { ActionSquare, Button, GlyphButton } from './components/Button';

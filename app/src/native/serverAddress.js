@@ -2,6 +2,7 @@
 export const defaultServerAddress = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 
 export const openingLink = '';
+export const forgetOpeningLink = () => {};
 
 /** The native projects allow plain HTTP in debug builds only. */
 export const refusesPlainHttp = () => !__DEV__;

@@ -88,7 +88,7 @@ export function ActionSquare({ icon, label, tone = 'brand', ...props }) {
   return (
     <Touchable label={label} style={styles.square} {...props}>
       <IconTile icon={icon} tone={tone} size={size.control} />
-      <Text variant="tag" color="muted" center>
+      <Text variant="tag" color="muted" center maxFontSizeMultiplier={MOST_BAR_SCALE}>
         {label}
       </Text>
     </Touchable>

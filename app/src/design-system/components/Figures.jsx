@@ -35,7 +35,7 @@ export function StatTile({ icon, label, value, tone = 'brand', wide, ...props })
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch' },
+  tile: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between' },
   texts: { flexShrink: 1 },
   wide: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -11,7 +11,7 @@ import { GlyphButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { ScrollArea } from './ScrollArea';
-import { Text } from './Text';
+import { MostTextScale, Text } from './Text';
 import { useToastClearance } from './Toast';
 import { Touchable } from './Touchable';
 
@@ -24,7 +24,6 @@ function Titles({ title, subtitle, large, menu }) {
           role="heading"
           variant={large ? 'title' : 'subheading'}
           numberOfLines={2}
-          maxFontSizeMultiplier={MOST_BAR_SCALE}
           style={styles.title}
         >
           {title}
@@ -32,12 +31,7 @@ function Titles({ title, subtitle, large, menu }) {
         {menu ? <Icon name="chevron-down" color="brand" /> : null}
       </Row>
       {subtitle ? (
-        <Text
-          variant="caption"
-          color="muted"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MOST_BAR_SCALE}
-        >
+        <Text variant="caption" color="muted" numberOfLines={2}>
           {subtitle}
         </Text>
       ) : null}
@@ -92,8 +86,10 @@ export function Screen({
 
   return (
     <View role="main" style={[styles.fill, frame]}>
-      {header.title ? <Header large={tabBarHeight > 0} {...header} /> : null}
-      {banner ? <View style={[column, styles.banner]}>{banner}</View> : null}
+      <MostTextScale value={MOST_BAR_SCALE}>
+        {header.title ? <Header large={tabBarHeight > 0} {...header} /> : null}
+        {banner ? <View style={[column, styles.banner]}>{banner}</View> : null}
+      </MostTextScale>
       {scroll ? (
         <ScrollArea refreshControl={refreshControl} contentContainerStyle={styles.grow}>
           {hero}

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDesign } from '../theme';
 import { column, radius, space } from '../tokens/metrics';
@@ -9,7 +9,7 @@ import { Row } from './Layout';
 import { Dialog, Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
-import { useToastClearance } from './Toast';
+import { hideBriefToast, useToastClearance } from './Toast';
 
 function Panel({ visible, title, subtitle, header, footer, onClose, children }) {
   const { colors } = useDesign();
@@ -56,6 +56,11 @@ const SteadyPanel = memo(Panel, (previous, next) => !next.visible);
 
 /** Renders outside the navigator: call navigation hooks in the owner, not in the sheet's content. */
 export function Sheet(props) {
+  // The last step's confirmation would lie over the sheet's own content.
+  useEffect(() => {
+    if (props.visible) hideBriefToast();
+  }, [props.visible]);
+
   return (
     <Overlay
       visible={props.visible}

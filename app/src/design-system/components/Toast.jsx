@@ -34,17 +34,25 @@ export function useToastClearance(height) {
   }, [id, height]);
 }
 
+let isBriefShown = false;
+
 export function showToast(message, { type = 'success', action } = {}) {
+  isBriefShown = !action && !['error', 'news'].includes(type);
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type,
     text1: message,
     props: { action },
-    visibilityTime: action || ['error', 'news'].includes(type) ? LONG_MS : BRIEF_MS,
+    visibilityTime: isBriefShown ? BRIEF_MS : LONG_MS,
   });
 }
 
 export const hideToast = () => Toast.hide();
+
+/** Hides a mere confirmation. An error, news or an Undo stays. */
+export function hideBriefToast() {
+  if (isBriefShown) hideToast();
+}
 
 function ToastMessage({ type, text1: message, isVisible, hide, props: { action } }) {
   const { colors } = useDesign();

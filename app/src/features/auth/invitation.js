@@ -1,7 +1,7 @@
 // An invitation is a link to the team's server, so any camera app can also open it in a browser.
 import { attempt, joinSchema, readForm } from '@lead-capture/core';
 import { create } from 'zustand';
-import { openingLink } from '../../native/serverAddress';
+import { forgetOpeningLink, openingLink } from '../../native/serverAddress';
 import { serverOrigin } from './serverAddress';
 
 const LINK = /^(https?:\/\/[^/]+)\/#invite=(.+)$/;
@@ -19,4 +19,7 @@ export function readInvitation(text) {
 /** The invitation that was scanned or opened, until it has been used. */
 export const useInvitation = create(() => readInvitation(openingLink));
 
-export const setInvitation = (invitation) => useInvitation.setState(invitation, true);
+export function setInvitation(invitation) {
+  forgetOpeningLink();
+  useInvitation.setState(invitation, true);
+}

@@ -1,7 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import * as cacheKey from '../../hooks/cacheKeys';
 import { useDeviceQuery, useEventOf } from '../../hooks/device';
+import { useToday } from '../../hooks/useToday';
 import { capitalised } from '../../utils/labels';
+import { activeEventId } from './drafts';
 
 export const useDrafts = () => useDeviceQuery(cacheKey.drafts(), (device) => device.drafts.list());
 
@@ -12,6 +14,9 @@ export const usePicture = (picture) =>
     (device) => device.drafts.imageOf(picture.draft_id, picture.id),
     { placeholderData: keepPreviousData, gcTime: 5000 },
   );
+
+export const useActiveEventId = () =>
+  useDeviceQuery(cacheKey.activeEvent(useToday()), activeEventId).data;
 
 export const useEventName = (eventId) => useEventOf()(eventId)?.name;
 

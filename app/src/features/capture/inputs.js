@@ -19,8 +19,7 @@ const INPUTS = {
 // These share a row wherever each can be this wide.
 const NARROWEST = { first_name: 130, last_name: 130, phone: 160 };
 
-const NO_COUNTRY_CODE =
-  'Add the country code, such as +1. Without it the number is dialled as typed.';
+const NO_COUNTRY_CODE = 'Add a country code, like +1';
 
 export const INPUT_NAMES = Object.keys(INPUTS);
 

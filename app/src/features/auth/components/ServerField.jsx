@@ -26,14 +26,19 @@ export function ServerField({ control, ...props }) {
     );
   }
   return (
-    <Row>
-      <Icon name="server-outline" />
-      <Text color="muted" style={styles.name}>
-        {serverName(field.value)}
-      </Text>
+    <Row wrap gap="xxs" style={styles.known}>
+      <Row style={styles.name}>
+        <Icon name="server-outline" />
+        <Text variant="label" color="muted" style={styles.name}>
+          {serverName(field.value)}
+        </Text>
+      </Row>
       <Button compact variant="quiet" label="Change server" onPress={() => setOpen(true)} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  known: { justifyContent: 'space-between' },
+  name: { flexShrink: 1, minWidth: 0 },
+});

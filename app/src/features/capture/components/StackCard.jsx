@@ -1,6 +1,6 @@
 import { fullName } from '@lead-capture/core';
 import { fieldsToCheck, keptPicture } from '@lead-capture/device';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Card,
   GlyphButton,
@@ -15,6 +15,9 @@ import { PERSON_LABELS } from '../../../utils/labels';
 import { draftTitle, gapIn } from '../drafts';
 import { DraftPicture } from './DraftPicture';
 
+// With less room than this, the fields go under the picture.
+const FIELDS_WIDTH = 150;
+
 const checkWords = (names) =>
   names.length === 1 ? `Check: ${PERSON_LABELS[names[0]]}` : `Check ${names.length} fields`;
 
@@ -24,12 +27,13 @@ function verdictOf({ state, draft, missing, isInStack }) {
   if (state === 'unread') return { icon: 'timer-sand', label: 'Not read yet' };
   if (state === 'doubtful') return warning(checkWords(fieldsToCheck(draft)));
   if (state === 'duplicate')
-    return warning(isInStack ? 'Twice in the stack' : 'Possible duplicate');
+    return warning(isInStack ? 'Matches an earlier card' : 'Possible duplicate');
   return warning(gapIn(draft.values) ?? checkWords(missing));
 }
 
 /** A card's picture beside its fields, so that the eye can compare them without opening it. */
 export function StackCard({ card, onOpen, onDiscard }) {
+  const { fontScale } = useWindowDimensions();
   const { draft } = card;
   const { values } = draft;
   const title = draftTitle(draft);
@@ -41,12 +45,15 @@ export function StackCard({ card, onOpen, onDiscard }) {
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
-      <Row gap="md" style={styles.top}>
+      <Row wrap gap="md" style={styles.top}>
         <DraftPicture
           picture={keptPicture(draft.pictures, draft.review, 'front')}
           style={styles.picture}
         />
-        <Touchable onPress={onOpen} style={styles.fields}>
+        <Touchable
+          onPress={onOpen}
+          style={[styles.fields, { flexBasis: FIELDS_WIDTH * fontScale }]}
+        >
           <Stack gap="xxs">
             <Text variant="strong">{fullName(values) || 'Scanned card'}</Text>
             {lines.map((line, index) => (
@@ -88,7 +95,7 @@ const styles = StyleSheet.create({
   },
   top: { alignItems: 'flex-start' },
   picture: { width: '36%' },
-  fields: { flex: 1, alignSelf: 'stretch' },
+  fields: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch' },
   grow: { flex: 1 },
   verdict: { marginRight: -space.sm },
 });

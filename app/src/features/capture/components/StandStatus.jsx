@@ -5,9 +5,16 @@ import { useToday } from '../../../hooks/useToday';
 import { useReaderStatus } from '../../../native/scan';
 import { formatFigure } from '../../../utils/format';
 
-function connectionWords({ signedOut, online, pending }) {
-  if (online && !signedOut) return null;
-  const state = signedOut ? 'Signed out' : 'Offline';
+function troubleOf({ signedOut, online, failedStep }) {
+  if (signedOut) return 'Signed out';
+  if (!online) return 'Offline';
+  // A hall's Wi-Fi is often joined and dead.
+  return failedStep ? 'Not syncing' : null;
+}
+
+function connectionWords({ pending, ...status }) {
+  const state = troubleOf(status);
+  if (!state) return null;
   return pending > 0 ? `${state} · ${formatFigure(pending)} safe on this phone` : state;
 }
 

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, MenuRow, RadioMark, Row, Screen, Stack } from '../../../design-system';
-import * as cacheKey from '../../../hooks/cacheKeys';
-import { useDeviceQuery, useEvents } from '../../../hooks/device';
-import { useToday } from '../../../hooks/useToday';
+import { useEvents } from '../../../hooks/device';
 import * as ROUTE from '../../../navigation/routeNames';
 import { DraftsNotice } from '../components/DraftsNotice';
 import { EventField } from '../components/EventField';
-import { activeEventId } from '../drafts';
+import { useActiveEventId } from '../hooks';
 import { KIND_CHOICES } from '../kinds';
 
 function KindChoice({ kind, isChosen, onPress }) {
@@ -27,7 +25,7 @@ function KindChoice({ kind, isChosen, onPress }) {
 
 export function CaptureScreen({ navigation, route }) {
   const events = useEvents().data ?? [];
-  const activeId = useDeviceQuery(cacheKey.activeEvent(useToday()), activeEventId).data;
+  const activeId = useActiveEventId();
   const [kind, setKind] = useState(route.params?.kind ?? 'lead');
   const [pickedId, setPickedId] = useState();
   // Left undefined, the event is looked for again at the first card, when a sync may have brought it.

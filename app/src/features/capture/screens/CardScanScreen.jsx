@@ -9,7 +9,7 @@ import { NoCamera } from '../components/NoCamera';
 import { ShutterBar } from '../components/ShutterBar';
 import { StandStatus } from '../components/StandStatus';
 import { Viewfinder } from '../components/Viewfinder';
-import { captionOf, useDrafts, useEventName } from '../hooks';
+import { captionOf, useActiveEventId, useDrafts, useEventName } from '../hooks';
 import { useShutter } from '../useShutter';
 
 function titleOf(errand, isStack) {
@@ -24,7 +24,8 @@ export function CardScanScreen({ navigation, route: { params } }) {
   const access = useCameraAccess();
   const isFocused = useIsFocused();
   const drafts = useDrafts().data ?? [];
-  const eventName = useEventName(eventId);
+  const activeId = useActiveEventId();
+  const eventName = useEventName(eventId === undefined ? activeId : eventId);
   const camera = useRef(null);
   const [cameraState, setCameraState] = useState('starting');
   const [hasFailed, setFailed] = useState(false);

@@ -89,36 +89,42 @@ function PeopleListScreen({ kind, navigation, route }) {
       ),
     };
 
+  // It scrolls away with the rows, or large text would leave them no room.
+  const top = (
+    <Stack gap="xs" style={styles.top}>
+      <Stack gap="sm" style={styles.notices}>
+        <DraftsNotice />
+        <MergeNews />
+      </Stack>
+      {showsNextUp ? <NextUp filters={filters} onChange={setFilters} /> : null}
+      <ActiveFilters filters={filters} known={known} onChange={setFilters} />
+    </Stack>
+  );
+
   return (
     <Screen
       scroll={false}
       subtitle={query.data ? countLine(query.data, kind) : ' '}
-      banner={
-        <>
-          <SyncBanner />
-          <DraftsNotice />
-          <MergeNews />
-        </>
-      }
+      banner={<SyncBanner />}
       {...(selecting || browsing)}
     >
-      <Stack gap="xs" style={styles.tools}>
-        <SearchBox
-          label={`Search ${kind}s`}
-          placeholder="Name, company, e-mail…"
-          value={search}
-          onChangeText={setSearch}
-          style={styles.search}
-        />
-        {showsNextUp ? <NextUp filters={filters} onChange={setFilters} /> : null}
-        <ActiveFilters filters={filters} known={known} onChange={setFilters} />
-      </Stack>
+      <SearchBox
+        label={`Search ${kind}s`}
+        placeholder="Name, company, e-mail…"
+        value={search}
+        onChangeText={setSearch}
+        style={styles.search}
+      />
       <QueryView inset query={query}>
         {({ rows, total }) =>
           rows.length === 0 ? (
-            <EmptyList kind={kind} hasOthers={total > 0} onShowAll={() => showOnly({})} />
+            <>
+              {top}
+              <EmptyList kind={kind} hasOthers={total > 0} onShowAll={() => showOnly({})} />
+            </>
           ) : (
             <PeopleRows
+              header={top}
               people={rows}
               filters={wanted}
               selection={canSelect ? selection : null}
@@ -135,6 +141,7 @@ export const LeadsScreen = (props) => <PeopleListScreen kind="lead" {...props} /
 export const ContactsScreen = (props) => <PeopleListScreen kind="contact" {...props} />;
 
 const styles = StyleSheet.create({
-  tools: { paddingBottom: space.sm },
-  search: { marginHorizontal: space.lg },
+  search: { marginHorizontal: space.lg, marginBottom: space.sm },
+  top: { paddingBottom: space.md },
+  notices: { paddingHorizontal: space.lg },
 });

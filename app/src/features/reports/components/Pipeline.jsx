@@ -3,7 +3,7 @@ import { useTeam } from '../../../hooks/device';
 import { useOpenLeads } from '../../../hooks/useOpenLeads';
 import { formatFigure, formatMinorUnits } from '../../../utils/format';
 import { assigneeRows, statusRows, totalOf } from '../rows';
-import { BarChart } from './charts';
+import { BarChart, FunnelChart } from './charts';
 import { DuplicatesNotice, Tile } from './ReportView';
 
 export function Pipeline({ figures, range }) {
@@ -51,7 +51,7 @@ export function Pipeline({ figures, range }) {
         ))}
       </Row>
       <DuplicatesNotice count={figures.possible_duplicates} onOpen={open} />
-      <BarChart funnel title="Pipeline" rows={statuses} onOpen={open} />
+      <FunnelChart title="Pipeline" rows={statuses} onOpen={open} />
       <BarChart title="Leads by assignee" rows={assigneeRows(by_assignee, nameOf)} onOpen={open} />
     </>
   );

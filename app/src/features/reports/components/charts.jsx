@@ -1,5 +1,5 @@
 // The shapes only illustrate. Every number is also text, which is what a screen reader gets.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import {
   Card,
@@ -17,6 +17,7 @@ import { totalOf } from '../rows';
 
 const THIN = 10;
 const THICK = 24;
+const SHARE_WIDTH = 36;
 // So that one lead among thousands can still be seen.
 const LEAST_PERCENT = 1.5;
 
@@ -44,6 +45,7 @@ function Bar({ parts, height, corner = 0 }) {
 /** A count that opens its leads. */
 function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, children }) {
   const { tones } = useDesign();
+  const { fontScale } = useWindowDimensions();
   const share = formatPercent(total === 0 ? 0 : Math.round((100 * count) / total));
   return (
     <Touchable
@@ -57,7 +59,11 @@ function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, 
           {label}
         </Text>
         <Text variant="strong">{formatFigure(count)}</Text>
-        <Text variant="caption" color="muted" style={styles.share}>
+        <Text
+          variant="caption"
+          color="muted"
+          style={[styles.share, { minWidth: SHARE_WIDTH * fontScale }]}
+        >
           {share}
         </Text>
         <Icon name="chevron-right" />
@@ -67,16 +73,15 @@ function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, 
   );
 }
 
-/** A bar for each of `rows`, which come from `rows.js`. A funnel's bars are centred. */
-export function BarChart({ title, rows, funnel, onOpen }) {
-  const total = totalOf(rows);
+function widthsOf(rows) {
   const most = Math.max(...rows.map(({ count }) => count));
+  return ({ count }) => Math.max(LEAST_PERCENT, (100 * count) / most);
+}
 
-  function barOf({ count, tone }) {
-    const width = Math.max(LEAST_PERCENT, (100 * count) / most);
-    return { tone, width, from: funnel ? (100 - width) / 2 : 0 };
-  }
-
+/** A bar for each of `rows`, which come from `rows.js`. */
+export function BarChart({ title, rows, onOpen }) {
+  const total = totalOf(rows);
+  const widthOf = widthsOf(rows);
   return (
     <Section title={title}>
       <Card style={styles.chart}>
@@ -84,9 +89,9 @@ export function BarChart({ title, rows, funnel, onOpen }) {
           <Figure key={row.key} row={row} total={total} onOpen={onOpen}>
             {row.count > 0 ? (
               <Bar
-                parts={[barOf(row)]}
-                height={funnel ? THICK : THIN}
-                corner={funnel ? radius.sm : THIN / 2}
+                parts={[{ tone: row.tone, from: 0, width: widthOf(row) }]}
+                height={THIN}
+                corner={THIN / 2}
               />
             ) : null}
           </Figure>
@@ -96,8 +101,38 @@ export function BarChart({ title, rows, funnel, onOpen }) {
   );
 }
 
+/** The `children` draw `rows`, which follow as their key. */
+function KeyedChart({ title, rows, onOpen, children }) {
+  const total = totalOf(rows);
+  return (
+    <Section title={title}>
+      <Card style={styles.chart}>
+        {children}
+        {rows.map((row) => (
+          <Figure withKey key={row.key} row={row} total={total} onOpen={onOpen} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+/** Centred bars, one on another. */
+export function FunnelChart({ rows, ...props }) {
+  const widthOf = widthsOf(rows);
+  const partOf = (row) => ({ tone: row.tone, from: (100 - widthOf(row)) / 2, width: widthOf(row) });
+  return (
+    <KeyedChart rows={rows} {...props}>
+      {rows
+        .filter(({ count }) => count > 0)
+        .map((row) => (
+          <Bar key={row.key} parts={[partOf(row)]} height={THICK} corner={radius.sm} />
+        ))}
+    </KeyedChart>
+  );
+}
+
 /** One bar, split among `rows`. */
-export function SplitChart({ title, rows, onOpen }) {
+export function SplitChart({ rows, ...props }) {
   const total = totalOf(rows);
   const percentOf = (count) => (100 * count) / total;
   const parts = rows.map(({ tone, count }, index) => ({
@@ -106,14 +141,9 @@ export function SplitChart({ title, rows, onOpen }) {
     width: percentOf(count),
   }));
   return (
-    <Section title={title}>
-      <Card style={styles.chart}>
-        <Bar parts={parts} height={THICK} />
-        {rows.map((row) => (
-          <Figure withKey key={row.key} row={row} total={total} onOpen={onOpen} />
-        ))}
-      </Card>
-    </Section>
+    <KeyedChart rows={rows} {...props}>
+      <Bar parts={parts} height={THICK} />
+    </KeyedChart>
   );
 }
 
@@ -124,5 +154,5 @@ const styles = StyleSheet.create({
   key: { width: space.md, height: space.md, borderRadius: radius.full },
   // Without a least width, a name with no spaces would push the figures out of the card.
   label: { flex: 1, minWidth: 0 },
-  share: { minWidth: space.xxxl + space.xs, textAlign: 'right' },
+  share: { textAlign: 'right' },
 });

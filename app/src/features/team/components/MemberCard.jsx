@@ -27,7 +27,7 @@ export function MemberCard({ member, news: { lastSynced, unfinished }, onPress }
           </Row>
           {notes.length > 0 ? (
             <Text variant="caption" color="muted">
-              {notes.join(' · ')}
+              {notes.join('\n')}
             </Text>
           ) : null}
         </Stack>

@@ -1,6 +1,14 @@
 import { fullName } from '@lead-capture/core';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ActionSquare, Avatar, Row, space, Stack, Text } from '../../../../design-system';
+import {
+  ActionSquare,
+  Avatar,
+  MOST_BAR_SCALE,
+  Row,
+  space,
+  Stack,
+  Text,
+} from '../../../../design-system';
 import { FOLLOW_UP_LOOKS, joined } from '../../labels';
 import { UnsentPill } from '../UnsentPill';
 
@@ -10,6 +18,7 @@ const ACTION_WIDTH = 55;
 /** Who this is, with `children` as pills, and then Call, E-mail and the other `actions`. */
 export function Hero({ person, actions, onReachOut, children }) {
   const { fontScale } = useWindowDimensions();
+  const minWidth = ACTION_WIDTH * Math.min(fontScale, MOST_BAR_SCALE);
   const name = fullName(person);
   const position = joined([person.job_title, person.company]);
   const way = (type, address) => ({
@@ -38,7 +47,7 @@ export function Hero({ person, actions, onReachOut, children }) {
       </Stack>
       <Row wrap gap="xxs" style={styles.squares}>
         {squares.filter(Boolean).map((square) => (
-          <View key={square.label} style={[styles.square, { minWidth: ACTION_WIDTH * fontScale }]}>
+          <View key={square.label} style={[styles.square, { minWidth }]}>
             <ActionSquare {...square} />
           </View>
         ))}

@@ -17,7 +17,7 @@ const NO_ANCHOR = { disabled: true };
 const idOf = (person) => person.id;
 
 /** `selection` is null for a user who may not change many at once. */
-export function PeopleRows({ people, filters, selection, onEndReached }) {
+export function PeopleRows({ people, filters, selection, header, onEndReached }) {
   const navigation = useNavigation();
   const { me, nameOf } = useTeam();
   const events = useEvents().data;
@@ -55,6 +55,7 @@ export function PeopleRows({ people, filters, selection, onEndReached }) {
         data={people}
         keyExtractor={idOf}
         renderItem={renderRow}
+        ListHeaderComponent={header}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={NO_ANCHOR}
@@ -69,5 +70,5 @@ export function PeopleRows({ people, filters, selection, onEndReached }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: space.xs, paddingBottom: space.xxxl },
+  content: { paddingBottom: space.xxxl },
 });
