@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDeviceStore } from '../stores/deviceStore';
-import { withLabels } from '../utils/labels';
+import { eventLabel, withLabels } from '../utils/labels';
 import * as cacheKey from './cacheKeys';
 
 export const useDevice = () => useDeviceStore((state) => state.device);
@@ -28,10 +28,13 @@ export function useTeam() {
 
 export const useEvents = () => useDeviceQuery(cacheKey.events(), (device) => device.events.list());
 
-/** Gives the function that finds an event by its id. */
+/** Gives the function that finds an event by its id. Its `label` tells namesakes apart. */
 export function useEventOf() {
   const events = useEvents().data;
-  return (id) => events?.find((event) => event.id === id);
+  return (id) => {
+    const event = events?.find((one) => one.id === id);
+    return event && { ...event, label: eventLabel(event, events) };
+  };
 }
 
 export const usePerson = (id) =>

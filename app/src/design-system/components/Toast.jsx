@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import { useDesign } from '../theme';
 import { column, radius, shadow, size, space } from '../tokens/metrics';
+import { MOST_BAR_SCALE } from '../tokens/typography';
 import { useBottomInset } from '../useBottomInset';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -76,13 +77,17 @@ function ToastMessage({ type, text1: message, isVisible, hide, props: { action }
       >
         <View style={styles.content}>
           <Icon name={ICONS[type]} color="onFill" />
-          <Text color="onFill" style={styles.message}>
+          <Text color="onFill" maxFontSizeMultiplier={MOST_BAR_SCALE} style={styles.message}>
             {message}
           </Text>
         </View>
         {action ? (
           <Touchable label={action.label} onPress={runAction} style={styles.action}>
-            <Text variant="strong" color={type === 'error' ? 'onFill' : 'toastAction'}>
+            <Text
+              variant="strong"
+              maxFontSizeMultiplier={MOST_BAR_SCALE}
+              color={type === 'error' ? 'onFill' : 'toastAction'}
+            >
               {action.label}
             </Text>
           </Touchable>

@@ -18,7 +18,7 @@ export const usePicture = (picture) =>
 export const useActiveEventId = () =>
   useDeviceQuery(cacheKey.activeEvent(useToday()), activeEventId).data;
 
-export const useEventName = (eventId) => useEventOf()(eventId)?.name;
+export const useEventName = (eventId) => useEventOf()(eventId)?.label;
 
 /** Such as "Lead · Hannover Messe". */
 export const captionOf = (kind, ...details) =>

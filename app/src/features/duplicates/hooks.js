@@ -8,7 +8,7 @@ export function useNames() {
   const eventOf = useEventOf();
   return {
     member: (id) => nameOf(id) ?? 'a colleague',
-    event: (id) => eventOf(id)?.name ?? 'a deleted event',
+    event: (id) => eventOf(id)?.label ?? 'a deleted event',
   };
 }
 

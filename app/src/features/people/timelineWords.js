@@ -18,7 +18,7 @@ export const STATUS_ICONS = {
 function displacedText(values, { nameOf, eventOf }) {
   const known = {
     member: nameOf,
-    event: (id) => eventOf(id)?.name ?? 'a deleted event',
+    event: (id) => eventOf(id)?.label ?? 'a deleted event',
     currency: values.deal_currency,
   };
   return Object.keys(PERSON_LABELS)

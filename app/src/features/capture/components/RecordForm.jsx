@@ -2,7 +2,7 @@ import { attempt } from '@lead-capture/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { GlyphButton, Notice, OptionSheet, Screen, Stack } from '../../../design-system';
-import { useEvents, useTeam } from '../../../hooks/device';
+import { useEventOf, useEvents, useTeam } from '../../../hooks/device';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { formatCount } from '../../../utils/format';
 import { resolverFor } from '../../../utils/resolver';
@@ -43,7 +43,7 @@ export function RecordForm({ draft, queue, isDuplicate }) {
   const form = useForm({ defaultValues: formOf(draft), resolver: resolverFor(read) });
   const { control } = form;
   const [kind, eventId] = useWatch({ control, name: ['kind', 'event_id'] });
-  const event = context.events.find(({ id }) => id === eventId);
+  const event = useEventOf()(eventId);
   const isTouched = useWatch({ control, compute: (values) => isWorthKeeping(draft, values) });
   const isIncomplete = useWatch({
     control,
@@ -92,7 +92,7 @@ export function RecordForm({ draft, queue, isDuplicate }) {
   return (
     <Screen
       title={`${isNew ? 'New' : 'Edit'} ${kind}`}
-      subtitle={toGo || (kind === 'lead' ? event?.name : undefined)}
+      subtitle={toGo || (kind === 'lead' ? event?.label : undefined)}
       menu={isFresh ? kindMenu : undefined}
       actions={
         isTouched && !outboxItem ? (

@@ -1,6 +1,6 @@
 import { isOrganiser } from '@lead-capture/core';
 import { EmptyView, Notice, Screen } from '../../../design-system';
-import { useTeam } from '../../../hooks/device';
+import { useEventOf, useTeam } from '../../../hooks/device';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { EventView, useEvent } from '../../events';
 import { EventFigures } from '../components/EventFigures';
@@ -34,8 +34,9 @@ function Report({ id }) {
 
 export function EventReportScreen({ route }) {
   const event = useEvent(route.params.id);
+  const label = useEventOf()(route.params.id)?.label;
   return (
-    <Screen title="Event report" subtitle={event.data?.name} refreshControl={useSyncRefresh()}>
+    <Screen title="Event report" subtitle={label} refreshControl={useSyncRefresh()}>
       <EventView query={event}>{({ id }) => <Report id={id} />}</EventView>
     </Screen>
   );

@@ -1,27 +1,26 @@
 import { isClosed } from '@lead-capture/core';
 import { useNavigation } from '@react-navigation/native';
 import { Card, MenuRow, QueryView, Section, Text } from '../../../../design-system';
-import { useEvents } from '../../../../hooks/device';
+import { useEventOf } from '../../../../hooks/device';
 import * as ROUTE from '../../../../navigation/routeNames';
 import { formatDay, formatMinorUnits } from '../../../../utils/format';
-import { capitalised, eventLabel } from '../../../../utils/labels';
+import { capitalised } from '../../../../utils/labels';
 import { useLinkedLeads } from '../../hooks';
 import { joined } from '../../labels';
 import { STATUS_ICONS } from '../../timelineWords';
 
 export function LinkedLeads({ contact }) {
   const navigation = useNavigation();
-  const events = useEvents().data ?? [];
+  const eventOf = useEventOf();
 
   function rowOf(lead) {
-    const event = events.find(({ id }) => id === lead.event_id);
     const outcome = capitalised(lead.status);
     return (
       <MenuRow
         key={lead.id}
         icon={isClosed(lead) ? STATUS_ICONS[lead.status] : 'account-star-outline'}
         tone={lead.status}
-        title={joined([event ? eventLabel(event, events) : 'No event', outcome])}
+        title={joined([eventOf(lead.event_id)?.label ?? 'No event', outcome])}
         subtitle={joined([
           lead.deal_value_cents !== null &&
             formatMinorUnits(lead.deal_value_cents, lead.deal_currency),

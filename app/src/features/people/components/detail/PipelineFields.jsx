@@ -48,7 +48,7 @@ export function PipelineFields({ lead }) {
           <DetailRow
             icon="calendar-star"
             label={PERSON_LABELS.event_id}
-            value={event.name}
+            value={event.label}
             onPress={() => navigation.navigate(ROUTE.EVENT_DETAIL, { id: event.id })}
           />
         ) : null}

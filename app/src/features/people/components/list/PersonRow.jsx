@@ -116,7 +116,7 @@ function Person({
           </View>
           <Stack gap="sm" style={styles.texts}>
             <View>
-              <Text variant="subheading" numberOfLines={1}>
+              <Text variant="subheading" numberOfLines={2}>
                 {name}
               </Text>
               <Text variant="caption" color="muted" numberOfLines={1}>
