@@ -27,7 +27,7 @@ function printSignIns(dataDir) {
     console.log(`  ${email.padEnd(28)} ${role.padEnd(10)} ${name}`);
   }
   console.log(
-    `\nThe newest leads include a returning customer, a merge to undo and possible duplicates.`,
+    `\nThe organiser's first leads are a returning customer, two possible duplicates and a merge to undo.`,
   );
   console.log(`For a fresh sample, stop the demo and delete ${dataDir}\n`);
 }

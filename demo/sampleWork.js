@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isOpen, localDay } from '@lead-capture/core';
 import { insert, item } from './items.js';
-import { sampleStories } from './sampleStories.js';
+import { sampleStories, STORIES_MS } from './sampleStories.js';
 import { FAIRS } from './sampleTeam.js';
 import * as sample from './sampleVisitors.js';
 
@@ -28,7 +28,8 @@ export function sampleWork(team, now) {
   const dayAt = (offset, hour = 12, minute = 0) =>
     new Date(now.getFullYear(), now.getMonth(), now.getDate() + offset, hour, minute);
   const day = (offset) => localDay(dayAt(offset));
-  const timeOn = (offset, hour) => new Date(Math.min(dayAt(offset, hour, below(60)), now));
+  const timeOn = (offset, hour) =>
+    new Date(Math.min(dayAt(offset, hour, below(60)), now - STORIES_MS));
 
   const newVisitor = (kind, offset, tags) => ({
     ...sample.visitor(visitors++),

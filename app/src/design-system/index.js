@@ -33,7 +33,7 @@ export { SearchBox } from './components/SearchBox';
 export { Segmented } from './components/Segmented';
 export { QuestionSheet, Sheet } from './components/Sheet';
 export { SwipeShortcuts } from './components/SwipeShortcuts';
-export { Text } from './components/Text';
+export { MostTextScale, Text } from './components/Text';
 export { InputField } from './components/InputField';
 export { TimelineItem } from './components/TimelineItem';
 export { hideToast, showToast } from './components/Toast';

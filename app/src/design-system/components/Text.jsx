@@ -3,7 +3,7 @@ import { Text as PaperText } from 'react-native-paper';
 import { useInk } from '../theme';
 import { textVariants } from '../tokens/typography';
 
-/** How far the text inside may grow, where it stays on screen. */
+/** How far the text inside may grow, where room is short. */
 export const MostTextScale = createContext(undefined);
 
 export function Text({ variant = 'body', color = 'text', center, style, ...props }) {

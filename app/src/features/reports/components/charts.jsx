@@ -1,12 +1,15 @@
 // The shapes only illustrate. Every number is also text, which is what a screen reader gets.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import {
   Card,
   Icon,
+  MOST_BAR_SCALE,
+  MostTextScale,
   radius,
   Row,
   Section,
+  size,
   space,
   Text,
   Touchable,
@@ -17,7 +20,6 @@ import { totalOf } from '../rows';
 
 const THIN = 10;
 const THICK = 24;
-const SHARE_WIDTH = 36;
 // So that one lead among thousands can still be seen.
 const LEAST_PERCENT = 1.5;
 
@@ -45,7 +47,6 @@ function Bar({ parts, height, corner = 0 }) {
 /** A count that opens its leads. */
 function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, children }) {
   const { tones } = useDesign();
-  const { fontScale } = useWindowDimensions();
   const share = formatPercent(total === 0 ? 0 : Math.round((100 * count) / total));
   return (
     <Touchable
@@ -53,21 +54,20 @@ function Figure({ row: { label, count, tone, filters }, total, withKey, onOpen, 
       onPress={() => onOpen(filters)}
       style={styles.figure}
     >
-      <Row>
-        {withKey ? <View style={[styles.key, { backgroundColor: tones[tone].chart }]} /> : null}
-        <Text numberOfLines={2} style={styles.label}>
-          {label}
-        </Text>
-        <Text variant="strong">{formatFigure(count)}</Text>
-        <Text
-          variant="caption"
-          color="muted"
-          style={[styles.share, { minWidth: SHARE_WIDTH * fontScale }]}
-        >
-          {share}
-        </Text>
-        <Icon name="chevron-right" />
-      </Row>
+      {/* Larger text would break the names to make room for the figures. */}
+      <MostTextScale value={MOST_BAR_SCALE}>
+        <Row>
+          {withKey ? <View style={[styles.key, { backgroundColor: tones[tone].chart }]} /> : null}
+          <Text numberOfLines={2} style={styles.label}>
+            {label}
+          </Text>
+          <Text variant="strong">{formatFigure(count)}</Text>
+          <Text variant="caption" color="muted" style={styles.share}>
+            {share}
+          </Text>
+          <Icon name="chevron-right" />
+        </Row>
+      </MostTextScale>
       {children}
     </Touchable>
   );
@@ -154,5 +154,5 @@ const styles = StyleSheet.create({
   key: { width: space.md, height: space.md, borderRadius: radius.full },
   // Without a least width, a name with no spaces would push the figures out of the card.
   label: { flex: 1, minWidth: 0 },
-  share: { textAlign: 'right' },
+  share: { minWidth: size.control, textAlign: 'right' },
 });
