@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { refresh } from '../../src/app/queryClient';
+import { STORE } from '../../src/hooks/cacheKeys';
 import { phone } from '../phone';
 import { killApp, openedDevice, startApp, tap } from './startApp';
 
@@ -15,7 +16,7 @@ async function startAsOrganiser() {
   const team = await device.team();
   const me = { ...team.me, role: 'organiser' };
   jest.spyOn(device, 'team').mockResolvedValue({ ...team, me, members: [me] });
-  await act(() => refresh('records'));
+  await act(() => refresh(STORE));
   return device;
 }
 
@@ -27,7 +28,7 @@ test('a screen that crashes offers a restart, which keeps the outbox', async () 
     device.people.create({ kind: 'lead', first_name: 'Ada', phone: '020 7946 0001' }),
   );
   jest.spyOn(device.events, 'list').mockResolvedValue([{ id: 'broken', name: 'No dates' }]);
-  await act(() => refresh('records'));
+  await act(() => refresh(STORE));
   await tap('More', 'tab');
   await tap(/Events/);
 
