@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { refresh } from '../../src/app/queryClient';
 import { STORE } from '../../src/hooks/cacheKeys';
+import { startSession, useSession } from '../../src/stores/sessionStore';
 import { phone } from '../phone';
 import { killApp, openedDevice, startApp, tap } from './startApp';
 
@@ -47,6 +48,10 @@ test('a removed member is left with their unsent work and no records', async () 
 
   await screen.findByText('You were removed from Sample Ltd');
   expect(screen.queryByText('Keep capturing offline')).toBeNull();
+  await screen.findByText(/Sign in to read what you typed/);
+  expect(screen.queryByRole('button', { name: /1 unsent change/ })).toBeNull();
+
+  await act(async () => startSession({ ...useSession.getState(), token: 'sample' }));
   await tap(/1 unsent change/);
   await screen.findByText(/Phone: 020 7946 0001/);
   const [{ sqlite }] = phone.databases.values();
