@@ -2,6 +2,7 @@
 // finds the card, and a closer look at that finds its lines.
 import { areaAround, commonAngle, cornersOf, median, turnBetween, wholeOf } from './areas.js';
 import { cardArea } from './cardArea.js';
+import { withSecondReadings } from './secondReading.js';
 import { spell } from './spell.js';
 
 // The photo's long side in pixels, and its turn. Small or sideways print needs the later ones.
@@ -93,5 +94,6 @@ async function locateLines(photo) {
  */
 export async function readCard(photo) {
   const lines = await photo.readLines((await locateLines(photo)).slice(0, MAX_LINES));
-  return spell(lines.filter((line) => line.confidence >= LEGIBLE)).filter((line) => line.text);
+  const legible = lines.filter((line) => line.confidence >= LEGIBLE);
+  return spell(await withSecondReadings(photo, legible)).filter((line) => line.text);
 }

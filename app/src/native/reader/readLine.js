@@ -14,7 +14,8 @@ const SPACE_CHANCE = 0.03;
 
 export function drawLine(pixels, area) {
   const strip = grown(area, END_MARGIN * area.h, 0);
-  const steps = Math.ceil(Math.min(MAX_WIDTH, (LINE_HEIGHT * strip.w) / strip.h) / STEP);
+  const width = ((area.stretch ?? 1) * LINE_HEIGHT * strip.w) / strip.h;
+  const steps = Math.ceil(Math.min(MAX_WIDTH, width) / STEP);
   return sample(pixels, strip, steps * STEP, LINE_HEIGHT);
 }
 

@@ -63,5 +63,5 @@ export const doubtAboutWebsite = ({ text, isCompleted }) =>
 export const hasLostEmail = ({ lines }) =>
   lines.some(
     ({ text, source }) =>
-      /\be-?mail\b\W*\w{3}/i.test(text) || /\w@|@[\w-]+\.[a-z]/i.test(source.text),
+      /\be-?mail\b\W*\w{3}/i.test(text) || /\w@|\w\.\w+ @\w|@[\w-]+\.[a-z]/i.test(source.text),
   );
