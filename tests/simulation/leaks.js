@@ -55,13 +55,15 @@ const passagesOf = ({ id, merged_into, converted_from, converted_at, contact_id 
     [id, converted_at && contact_id],
   ].filter(([from, to]) => from && to);
 
-/** A merge later in the same push may relink a lead, and so hide where its history was copied to. */
-function passagesOfConversions({ config, data }, earlier, rows) {
+/** The rows do not show a merge that the same push undid, or a conversion whose link it moved. */
+function passagesInPush({ config, data }, earlier, rows) {
   const { results } = JSON.parse(data);
   const rowOf = ({ people }, id) => people.find((person) => person.id === id);
   const passages = [];
   for (const [index, { op, payload }] of pushedItems(config).entries()) {
-    if (op !== 'convert' || results[index].status !== 200) continue;
+    if (results[index].status !== 200) continue;
+    if (op === 'unmerge') passages.push([payload.other_id, payload.id]);
+    if (op !== 'convert') continue;
     for (let id = payload.id; id; id = rowOf(rows, id)?.merged_into) {
       const contactIds = [payload.contact_id, payload.link_to, rowOf(earlier, id)?.contact_id];
       passages.push(...contactIds.filter(Boolean).map((contactId) => [id, contactId]));
@@ -85,8 +87,8 @@ export function watchForLeaks({ server, team, ledger }) {
 
   // Only someone who could see a record may pass its values on.
   function notePassages({ member }, reply, earlier) {
-    const converted = isPush(reply.config) ? passagesOfConversions(reply, earlier, rows) : [];
-    allowedPassages.push(...converted.filter(([from]) => everSeen.get(member.id).has(from)));
+    const pushed = isPush(reply.config) ? passagesInPush(reply, earlier, rows) : [];
+    allowedPassages.push(...pushed.filter(([from]) => everSeen.get(member.id).has(from)));
     for (const passage of rows.people.flatMap(passagesOf)) {
       if (knownPassages.has(passage.join())) continue;
       knownPassages.add(passage.join());
