@@ -53,6 +53,8 @@ export function placeWithoutPlus(typed, defaultCountry) {
   if (home?.number === `+${digits}` && home.isPossible()) return home;
   const abroad = placeByBareCode(typed);
   if (abroad || !home?.isValid()) return abroad;
-  // People drop the trunk zero, but (212) 555-0147 is not Germany's 0212 5550147.
+  // People drop the trunk zero, but India's 9098790123 is not Britain's 0909 879 0123,
+  // nor is (212) 555-0147 Germany's 0212 5550147.
+  if (firstGroup(typed) === digits && digitsOf(home.formatNational()) !== digits) return undefined;
   return NORTH_AMERICAN.test(typed) && parse(`+1${digits}`)?.isValid() ? undefined : home;
 }

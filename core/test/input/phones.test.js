@@ -142,6 +142,8 @@ test("another country's national number gets a hint and no code, and is dialled 
     ['352-555-0147', 'FR', 'tel:3525550147', true],
     ['06 12 34 56 78', 'GB', 'tel:0612345678', true],
     ['98765 43210', 'US', 'tel:9876543210', true],
+    ['9098790123', 'GB', 'tel:9098790123', true],
+    ['9098790123', 'IN', 'tel:+919098790123', false],
     ['555 0123', 'GB', 'tel:5550123', true],
     ['020 7946 0123 x4', 'GB', `tel:${LONDON}`, false],
     ['07700 900123', 'GB', 'tel:+447700900123', false],
