@@ -18,3 +18,12 @@ body {
   margin: auto;
   font-family: system-ui, sans-serif;
 }
+
+/*
+ * The navigator takes a covered screen out of the layout. Its list would then measure every row as
+ * empty, and be back at the top when the user returns.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

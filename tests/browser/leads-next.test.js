@@ -28,17 +28,25 @@ async function sortBy(page, name) {
 }
 
 describe('who is next', { skip: chromiumSkip }, () => {
-  test('the counts scroll away, so that a short screen has room for the leads', async (t) => {
+  test('the counts scroll away, and the list is where it was after a visit to a lead', async (t) => {
     const { organiser } = await createTeam(app.server);
     const phone = await otherPhone(t, organiser);
-    for (const name of ['Ada First', 'Bo Second', 'Cy Third']) await phone.addLead(name);
+    for (const letter of 'ABCDEFGHIJKL') await phone.addLead(`Ada ${letter}`);
     await phone.settle();
     const page = await app.open(t, organiser, { viewport: { width: 320, height: 360 } });
     await count(page, 'Overdue: 0').waitFor();
-    await row(page, 'Ada First').scrollIntoViewIfNeeded();
+    await row(page, 'Ada I').scrollIntoViewIfNeeded();
     const counts = await count(page, 'Overdue: 0').boundingBox();
     const search = await page.getByRole('searchbox').boundingBox();
     assert.ok(counts.y < search.y);
+
+    await row(page, 'Ada I').hover();
+    const place = await row(page, 'Ada I').boundingBox();
+    await openPerson(page, 'Ada I');
+    await changeStatus(page, 'Qualified');
+    await button(page, 'Back').click();
+    await row(page, 'Ada I').getByText('Qualified').waitFor();
+    assert.equal((await row(page, 'Ada I').boundingBox()).y, place.y);
   });
 
   test('each count opens its leads, a date is planned from the lead, and the sort stays', async (t) => {

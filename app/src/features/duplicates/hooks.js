@@ -17,7 +17,7 @@ export function useNames() {
  * `take`. Adds `take`, and `pick(names, isNewer)` to change it.
  */
 export function useMerge(candidate, take, setTake) {
-  const { me, organisation } = useTeam();
+  const { me, organisation, members } = useTeam();
   if (!candidate) return null;
   const { kept, other, reason } = candidate;
   const pick = (names, isNewer) =>
@@ -28,7 +28,10 @@ export function useMerge(candidate, take, setTake) {
     country: organisation.country,
     take,
   });
-  return { ...candidate, ...advice, take, pick };
+  // Someone who has left the team has no list for a record to leave.
+  const hasLeft = ({ id }) => members.some((member) => member.id === id && !member.active);
+  const cautions = advice.cautions.filter((caution) => !hasLeft(caution));
+  return { ...candidate, ...advice, cautions, take, pick };
 }
 
 /** The words for an empty screen, if a merge took the record `id` out of the user's sight. */

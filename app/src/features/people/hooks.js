@@ -43,8 +43,9 @@ export function useRememberedSort(kind) {
   const key = cacheKey.preference(name);
   const { data } = useDeviceQuery(key, async () => (await device.preference(name)) ?? 'newest');
   const { run } = useAction(async (sort) => {
-    queryClient.setQueryData(key, sort);
+    // In this order, or a sync could read the old sort back in between.
     await device.setPreference(name, sort);
+    queryClient.setQueryData(key, sort);
   });
   return [data, run];
 }
