@@ -14,11 +14,18 @@ const PHONE = {
   timezoneId: 'Europe/London',
 };
 
+/** Runs in a page. The reader's 19 MB cost more than most tests do, so they never arrive. */
+function holdReaderBack() {
+  const { fetch } = window;
+  window.fetch = (url, options) =>
+    String(url).startsWith('/reader/') ? new Promise(() => {}) : fetch(url, options);
+}
+
 /**
  * Starts the real server and Chromium for one test file. Gives `{server, browser, open}`, filled in
- * before the first test. `chromiumArgs` may be an async function.
+ * before the first test. `chromiumArgs`, which may be async, gives it a camera and so the reader.
  */
-export function useApp({ chromiumArgs = () => [] } = {}) {
+export function useApp({ chromiumArgs } = {}) {
   const app = {
     /**
      * A phone of its own, closed when test `t` ends, which fails if the page threw. With an
@@ -35,6 +42,7 @@ export function useApp({ chromiumArgs = () => [] } = {}) {
         ...options,
       });
       context.setDefaultTimeout(45_000);
+      if (!chromiumArgs) await context.addInitScript(holdReaderBack);
       const errors = [];
       context.on('weberror', (event) => errors.push(event.error().stack));
       t.after(async () => {
@@ -50,7 +58,7 @@ export function useApp({ chromiumArgs = () => [] } = {}) {
   if (chromiumSkip) return app;
   before(async () => {
     app.server = await startTestServer({ webFolder: WEB_FOLDER });
-    app.browser = await launchChromium(await chromiumArgs());
+    app.browser = await launchChromium(await chromiumArgs?.());
   });
   after(async () => {
     await app.browser?.close();

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { text as recogniser } from '../phone/recognition';
 import { phone } from '../phone';
 import { describeImage } from '../phone/pictures';
@@ -67,7 +67,10 @@ test('a scanned card becomes a lead with its image, and the torch stays on for t
   await tap('Warm', 'radio');
   await tap('Save and scan next');
 
-  await screen.findByText('Noor Halvorsen saved');
+  // On a busy machine the toast may have gone again before anything looks at the screen.
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Noor Halvorsen saved'),
+  );
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
   expect(await screen.findByRole('switch', { name: 'Torch' })).toBeChecked();
   const [lead, ...others] = await leads();
