@@ -1,6 +1,6 @@
 import { NO_ACCESS_MESSAGE } from '@lead-capture/core';
 import { AppState } from 'react-native';
-import { showToast } from '../design-system';
+import { hideToast, showToast } from '../design-system';
 import { announceKnownVisitors, readInBackground } from '../features/capture';
 import { reportUnfinished } from '../features/sync';
 import * as cacheKey from '../hooks/cacheKeys';
@@ -29,7 +29,11 @@ const REACTIONS = {
       type: 'error',
     }),
   noAccess: () => showToast(NO_ACCESS_MESSAGE, { type: 'error' }),
-  signedOut: expireSession,
+  signedOut(reason) {
+    // The last toast may name a record, which nobody may read now.
+    hideToast();
+    expireSession(reason);
+  },
   damaged: ({ error }) => useDeviceStore.setState({ error }),
 };
 
