@@ -4,7 +4,10 @@ import { fillIn } from './editing.js';
 
 async function discard(problem, { device, ledger }) {
   const listed = Object.values(await device.outbox.list()).flat();
-  const dependents = listed.filter(({ subjects }) => subjects?.includes(problem.payload?.id));
+  // A conversion creates the contact, and work on that goes with it.
+  const { id, contact_id } = problem.payload ?? {};
+  const created = problem.op === 'insert' ? id : (contact_id ?? id);
+  const dependents = listed.filter(({ subjects }) => subjects?.includes(created));
   const items = [problem, ...(problem.dependents > 0 ? dependents : [])];
   ledger.givenUp(items.map(typedIn));
   await device.outbox.discard(problem.id);
