@@ -1,10 +1,14 @@
 import { IDENTITY_FIELDS, pick } from '@lead-capture/core';
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import * as cacheKey from '../../hooks/cacheKeys';
 import { useDevice, useDeviceQuery } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useToday';
+
+// The list's reads go through every record. While another screen covers it they wait, or each save
+// at the stand would queue behind them.
 
 const joinPages = ({ pages }) => ({ ...pages[0], rows: pages.flatMap((page) => page.rows) });
 
@@ -21,7 +25,7 @@ export function usePeoplePages(filters) {
     getNextPageParam: ({ nextOffset }) => nextOffset,
     select: joinPages,
     placeholderData: keepPreviousData,
-    enabled: filters.sort !== undefined,
+    enabled: useIsFocused() && filters.sort !== undefined,
   });
 
   // A sync interrupts a page that is being read, so the wish for it stands until it is here.
@@ -55,12 +59,14 @@ export function useNextUp(filters) {
   return useDeviceQuery(
     cacheKey.nextUp(others, useToday()),
     (device) => device.people.nextUp(others),
-    { placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData, enabled: useIsFocused() },
   ).data;
 }
 
 export const useTagsOf = (kind) =>
-  useDeviceQuery(cacheKey.tagsOf(kind), (device) => device.people.tags([kind])).data ?? [];
+  useDeviceQuery(cacheKey.tagsOf(kind), (device) => device.people.tags([kind]), {
+    enabled: useIsFocused(),
+  }).data ?? [];
 
 export const useTimeline = (person) =>
   useDeviceQuery(cacheKey.timeline(person.id), (device) => device.people.history(person));
