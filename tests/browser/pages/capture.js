@@ -13,7 +13,7 @@ export const heading = (page, name) => page.getByRole('heading', { name, exact: 
 export const duplicateSheet = (page) => sheet(page, /^(Possible duplicate|You know)/);
 
 /** Runs in a page. The fake camera shows one file until it is closed, so a canvas takes over. */
-async function showToOpenCamera(base64) {
+async function showToOpenCamera([base64, frameMs]) {
   const video = document.querySelector('video');
   if (!video?.srcObject) return;
   const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
@@ -23,7 +23,7 @@ async function showToOpenCamera(base64) {
   const stream = canvas.captureStream();
   const draw = () => canvas.getContext('2d').drawImage(picture, 0, 0);
   clearInterval(window.drawing);
-  window.drawing = setInterval(draw, 200);
+  window.drawing = setInterval(draw, frameMs);
 
   const wasPlaying = !video.paused;
   video.srcObject.getTracks().forEach((track) => track.stop());
@@ -32,11 +32,11 @@ async function showToOpenCamera(base64) {
   if (wasPlaying) await video.play();
 }
 
-export async function showCard(camera, browser, lines, options) {
+export async function showCard(camera, browser, lines, { frameMs = 200, ...options } = {}) {
   const jpeg = await renderCard(browser, lines, { frame: UPRIGHT_PHONE, ...options });
   await camera.show(jpeg);
   for (const page of browser.contexts().flatMap((context) => context.pages())) {
-    await page.evaluate(showToOpenCamera, jpeg.toString('base64'));
+    await page.evaluate(showToOpenCamera, [jpeg.toString('base64'), frameMs]);
   }
 }
 
