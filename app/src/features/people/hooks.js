@@ -64,9 +64,7 @@ export function useNextUp(filters) {
 }
 
 export const useTagsOf = (kind) =>
-  useDeviceQuery(cacheKey.tagsOf(kind), (device) => device.people.tags([kind]), {
-    enabled: useIsFocused(),
-  }).data ?? [];
+  useDeviceQuery(cacheKey.tagsOf(kind), (device) => device.people.tags([kind])).data ?? [];
 
 export const useTimeline = (person) =>
   useDeviceQuery(cacheKey.timeline(person.id), (device) => device.people.history(person));
