@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { claimStorage, STORAGE_SETTINGS } from './storage';
+import { claimStorage } from './storage';
 
 // A commit must outlast a flat battery. EXTRA also flushes the journal's removal, and iOS reaches
 // the disk only with fullfsync. Temporary tables stay in memory: the browser has few files to lend.
@@ -12,7 +12,7 @@ async function connect(name) {
 
 export async function openDatabase(name) {
   const database = await connect(name);
-  await database.execAsync(STORAGE_SETTINGS + SETTINGS).catch(async (error) => {
+  await database.execAsync(SETTINGS).catch(async (error) => {
     await database.closeAsync();
     throw error;
   });

@@ -7,9 +7,6 @@ const OTHER_TAB = 'Lead Capture is already open in another tab. Close that tab, 
 const INSECURE =
   'This browser stores records only on a secure address. Open the app with https://.';
 
-// A browser has no shared memory, so SQLite keeps a write-ahead log only for a sole connection.
-export const STORAGE_SETTINGS = 'PRAGMA locking_mode = EXCLUSIVE;';
-
 let claim = null;
 
 /** Resolves to a function that gives the lock up. Closing the page does so too. */

@@ -4,7 +4,7 @@ import { upgrade } from './upgrade.js';
 
 // The file shrinks as rows are deleted. A new file must be told so before its first write.
 // Large pages suit rows of a kilobyte, and the cache holds the list index of 100,000 people. With a
-// write-ahead log a commit is one flush instead of four.
+// write-ahead log a commit is one flush instead of four. The browser has none, and keeps its journal.
 export const SETTINGS = `PRAGMA page_size = 16384; PRAGMA auto_vacuum = FULL; PRAGMA cache_size = -32000;
   PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 16000000`;
 
