@@ -47,15 +47,17 @@ export const chromiumSkip = skipUnless(
   'Chromium was not found; install it or Google Chrome, or set CHROMIUM_PATH',
 );
 
-export async function launchChromium(extraArgs = []) {
+export const chromiumOptions = (extraArgs = []) => ({
+  executablePath,
+  args: [
+    '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES}`,
+    ...NO_BACKGROUND_NETWORK,
+    ...extraArgs,
+  ],
+});
+
+export async function launchChromium(extraArgs) {
   const { chromium } = await import('playwright-core');
-  return chromium.launch({
-    executablePath,
-    args: [
-      '--disable-gpu',
-      `--disable-features=${DISABLED_FEATURES}`,
-      ...NO_BACKGROUND_NETWORK,
-      ...extraArgs,
-    ],
-  });
+  return chromium.launch(chromiumOptions(extraArgs));
 }

@@ -12,23 +12,27 @@ export const field = (page, name) => screen(page).getByRole('textbox', { name, e
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const duplicateSheet = (page) => sheet(page, /^(Possible duplicate|You know)/);
 
-/** Runs in a page. The fake camera shows one file until it is closed, so a canvas takes over. */
+/** Runs in a page. The fake camera shows one file until it is closed, so another track takes over. */
 async function showToOpenCamera([base64, frameMs]) {
   const video = document.querySelector('video');
   if (!video?.srcObject) return;
   const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
   const picture = await createImageBitmap(new Blob([bytes]));
-  const { width, height } = picture;
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const stream = canvas.captureStream();
-  const draw = () => canvas.getContext('2d').drawImage(picture, 0, 0);
-  clearInterval(window.drawing);
-  window.drawing = setInterval(draw, frameMs);
+  const still = new window.VideoFrame(picture, { timestamp: 0 });
+  const track = new window.MediaStreamTrackGenerator({ kind: 'video' });
+  const writer = track.writable.getWriter();
+  // The frames share their pixels, so that they cost the page as little as a real camera's.
+  const send = () =>
+    writer
+      .write(new window.VideoFrame(still, { timestamp: 1000 * performance.now() }))
+      .catch(() => {});
+  clearInterval(window.sending);
+  window.sending = setInterval(send, frameMs);
 
   const wasPlaying = !video.paused;
   video.srcObject.getTracks().forEach((track) => track.stop());
-  video.srcObject = stream;
-  draw();
+  video.srcObject = new MediaStream([track]);
+  send();
   if (wasPlaying) await video.play();
 }
 
