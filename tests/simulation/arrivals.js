@@ -20,16 +20,19 @@ export function createArrivals() {
   return {
     hasArrived: (itemId) => arrived.has(itemId),
 
-    noteApplied(item, { member }, isLate) {
+    /** What a phone knew to have arrived when it made a request. */
+    knownNow: () => new Set(acknowledged),
+
+    noteApplied(item, { phone, known }) {
       const { id, other_id, merge_into_id } = item.payload;
       if (other_id || merge_into_id)
         [id, other_id, merge_into_id].forEach((one) => mergedIds.add(one));
       if (applied.has(item.id)) return;
       applied.add(item.id);
-      // If a restore lost it before its phone had heard, its second arrival is as good as a first.
-      if (acknowledged.has(item.id) && !isLate) return;
+      // After a restore, a copy that was sent before its phone had heard is as good as a first.
+      if (known.has(item.id)) return;
       arrived.delete(item.id);
-      arrived.set(item.id, { ...item, memberId: member.id });
+      arrived.set(item.id, { ...item, memberId: phone.member.id });
     },
 
     async noteAcknowledged({ disk }) {

@@ -4,12 +4,12 @@ import { subjectsOf } from '@lead-capture/core';
 import { isPull, isPush, pushedItems } from '../support/wire.js';
 import { numbersIn, typedIn } from './ledger.js';
 
-function noteResults(world, reply, { phone, isLate }) {
+function noteResults(world, reply, exchange) {
   const items = pushedItems(reply.config);
   return JSON.parse(reply.data).results.map(({ status }, index) => {
     const { table, op, payload } = items[index];
-    if (isLate && status === 200) world.appliedLate.add(payload.id);
-    if (status === 200) world.arrivals.noteApplied(items[index], phone, isLate);
+    if (exchange.isLate && status === 200) world.appliedLate.add(payload.id);
+    if (status === 200) world.arrivals.noteApplied(items[index], exchange);
     world.count(`item answered ${status}`);
     const ids = subjectsOf(items[index]).map((id) => id.slice(0, 8));
     const values = [...numbersIn(typedIn(items[index]))].map((number) => `#${number}`);

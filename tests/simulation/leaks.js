@@ -1,6 +1,7 @@
 // Follows who could ever see which record, and checks each reply and each write against that.
 import assert from 'node:assert/strict';
 import { fromColumns, reshapePage } from '@lead-capture/core';
+import { prepared } from '../../server/src/db/queries/prepared.js';
 import { runSql } from '../support/serverRows.js';
 import { isPull, isPush, pushedItems } from '../support/wire.js';
 import { numbersIn } from './ledger.js';
@@ -79,7 +80,7 @@ export function watchForLeaks({ server, team, ledger }) {
   let rows;
 
   async function readRows() {
-    [rows] = await runSql(server, ROWS, [team.organisation.id]);
+    [rows] = await runSql(server, prepared(ROWS), [team.organisation.id]);
     for (const [memberId, seen] of everSeen) {
       for (const { id } of visibleTo(memberId, rows)) seen.add(id);
     }

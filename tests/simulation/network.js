@@ -5,8 +5,8 @@ import { foreignPage, serverFailure, timedOut, unreachable } from '../support/wi
 const REQUEST_FAULTS = { drop: 2, repeat: 2, delay: 2, fail: 1, signInPage: 2 };
 const REPLY_FAULTS = { drop: 4, fail: 1, cutShort: 1 };
 
-/** `deliver(config, {phone, isLate})` takes a request to the server and gives its reply. */
-export function createNetwork({ random, deliver, note }) {
+/** `deliver(config, {phone, known, isLate})` takes a request to the server and gives its reply. */
+export function createNetwork({ random, arrivals, deliver, note }) {
   const inFlight = new Set();
 
   function end(exchange, outcome) {
@@ -60,7 +60,8 @@ export function createNetwork({ random, deliver, note }) {
   return {
     adapterFor: (phone) => (config) =>
       new Promise((resolve, reject) => {
-        const exchange = { phone, config, resolve, reject, reply: null, isLate: false };
+        const known = arrivals.knownNow();
+        const exchange = { phone, config, known, resolve, reject, reply: null, isLate: false };
         config.signal.addEventListener('abort', () => abandon(exchange));
         inFlight.add(exchange);
       }),

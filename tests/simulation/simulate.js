@@ -88,7 +88,8 @@ async function step(world) {
   }
   await settle();
   if (world.bugs.length > 0) throw world.bugs[0];
-  for (const each of world.phones) {
+  for (const each of world.phones.filter(({ isChanged }) => isChanged)) {
+    each.isChanged = false;
     await world.arrivals.noteAcknowledged(each);
     await checkUnsentCapturesShow(each, world);
   }
@@ -104,12 +105,15 @@ async function workAndCheck(world, steps) {
 }
 
 async function editAllProblems(world, phones) {
+  let hasEdited = false;
   for (const phone of phones) {
     for (const problem of (await phone.device.outbox.list()).problems.filter(({ form }) => form)) {
+      hasEdited = true;
       world.note(phone.name, 'editProblem');
       await run(world, phone, (scene) => revise(problem, scene));
     }
   }
+  if (!hasEdited) return;
   await heal(world);
   await checkNothingLostOrDoubled(world);
 }

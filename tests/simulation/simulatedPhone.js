@@ -17,6 +17,8 @@ export class SimulatedPhone {
   /** Undo functions of the toasts that are showing. */
   undos = [];
   disk = openSqlite();
+  /** Set by each statement that may write, so that an unchanged store need not be checked again. */
+  isChanged = false;
   #statementsLeft = Infinity;
   #life = { isOver: true };
 
@@ -28,6 +30,7 @@ export class SimulatedPhone {
     const guarded = (method) => async (text, params) => {
       if (!life.isOver && this.#statementsLeft-- === 0) this.kill();
       if (life.isOver) return never();
+      this.isChanged ||= !text.startsWith('SELECT');
       return this.disk[method](text, params).catch((error) => {
         this.world.bugs.push(error);
         throw error;

@@ -1,4 +1,6 @@
 // The parts of an axios adapter that stands between a phone and the real server.
+import { once } from 'node:events';
+import http from 'node:http';
 import { gunzipSync } from 'node:zlib';
 import { HEADERS } from '@lead-capture/core';
 
@@ -8,17 +10,16 @@ export async function forward(config) {
   for (const [name, value] of Object.entries(config.params ?? {})) {
     if (value != null) url.searchParams.set(name, value);
   }
-  const response = await fetch(url, {
-    method: config.method.toUpperCase(),
-    headers: { ...config.headers, 'Accept-Encoding': 'identity' },
-    body: config.data,
-  });
-  const isBinary = config.responseType === 'arraybuffer';
+  const headers = Object.fromEntries(Object.entries(config.headers).filter(([, value]) => value));
+  const request = http.request(url, { method: config.method, headers });
+  request.end(config.data && Buffer.from(config.data));
+  const [response] = await once(request, 'response');
+  const body = Buffer.concat(await response.toArray());
   return {
     config,
-    status: response.status,
-    headers: Object.fromEntries(response.headers),
-    data: await (isBinary ? response.arrayBuffer() : response.text()),
+    status: response.statusCode,
+    headers: response.headers,
+    data: config.responseType === 'arraybuffer' ? new Uint8Array(body).buffer : body.toString(),
   };
 }
 
