@@ -4,6 +4,7 @@ import { claimStorage } from './storage';
 // A commit must outlast a flat battery. EXTRA also flushes the journal's removal, and iOS reaches
 // the disk only with fullfsync. Temporary tables stay in memory: the browser has few files to lend.
 const SETTINGS = 'PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA temp_store = MEMORY;';
+const MOST_STATEMENTS = 200;
 
 async function connect(name) {
   await claimStorage();
@@ -17,21 +18,31 @@ export async function openDatabase(name) {
     throw error;
   });
 
-  // Finalising a failed statement fails too, and in a browser runAsync then loses the first reason.
-  async function execute(sql, params, read) {
-    const statement = await database.prepareAsync(sql);
+  // Each call to SQLite is a trip to another thread, so a statement is prepared once.
+  const statements = new Map();
+
+  async function forgetStatements() {
+    // Finalising a failed statement reports its failure again.
+    for (const statement of statements.values()) await statement.finalizeAsync().catch(() => {});
+    statements.clear();
+  }
+
+  async function all(sql, params = []) {
+    if (statements.size > MOST_STATEMENTS) await forgetStatements();
+    if (!statements.has(sql)) statements.set(sql, await database.prepareAsync(sql));
     try {
-      return await read(await statement.executeAsync(params));
-    } finally {
-      await statement.finalizeAsync().catch(() => {});
+      return await (await statements.get(sql).executeAsync(params)).getAllAsync();
+    } catch (error) {
+      await forgetStatements();
+      throw error;
     }
   }
 
   return {
     exec: (sql) => database.execAsync(sql),
-    run: (sql, params = []) => execute(sql, params, (result) => result),
-    all: (sql, params = []) => execute(sql, params, (result) => result.getAllAsync()),
-    close: () => database.closeAsync(),
+    run: all,
+    all,
+    close: () => forgetStatements().then(() => database.closeAsync()),
   };
 }
 

@@ -23,9 +23,9 @@ export async function openDatabaseAsync(name) {
       const statement = connection().prepare(sql);
       return {
         async executeAsync(params) {
-          statement.bind(params.map(toBound));
-          if (!statement.reader) return { ...statement.run(), getAllAsync: async () => [] };
-          const rows = Array.from(statement.all(), (row) => ({ ...row }));
+          const bound = params.map(toBound);
+          if (!statement.reader) return { ...statement.run(bound), getAllAsync: async () => [] };
+          const rows = Array.from(statement.all(bound), (row) => ({ ...row }));
           return { getAllAsync: async () => rows };
         },
         async finalizeAsync() {},

@@ -1,9 +1,9 @@
 // Separates print from whatever it is printed on: light or dark card, gradient, shadow or table.
 
 // The background is sampled on a grid of about this many points along the longer side.
-const GRID_POINTS = 320;
+const GRID_POINTS = 100;
 // Grid points each way. The window must be wide enough that no letter fills half of it.
-const WINDOW_RADIUS = 14;
+const WINDOW_RADIUS = 5;
 // Grey levels from the background: where a mark ends, and what it must reach somewhere.
 const MARK_EDGE = 22;
 const MARK_PEAK = 45;

@@ -1,27 +1,22 @@
-import { attempt } from '@lead-capture/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { GlyphButton, Notice, OptionSheet, Screen, Stack } from '../../../design-system';
 import { useEventOf, useEvents, useTeam } from '../../../hooks/device';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { formatCount } from '../../../utils/format';
 import { resolverFor } from '../../../utils/resolver';
-import { DuplicateSheet } from '../../duplicates';
 import { isWorthKeeping } from '../drafts';
 import { formOf, readForm } from '../formValues';
 import { KIND_OPTIONS } from '../kinds';
 import { useDiscard } from '../useDiscard';
-import { announceDraft, useKeptDraft } from '../useKeptDraft';
-import { useSaveRecord } from '../useSaveRecord';
-import { useSaveWhenRead } from '../useSaveWhenRead';
+import { useKeptDraft } from '../useKeptDraft';
 import { useScan } from '../useScan';
 import { useWaysOut } from '../useWaysOut';
+import { FormFooter } from './FormFooter';
 import { LeadFields } from './LeadFields';
 import { NotesFields } from './NotesFields';
 import { OtherPhotos } from './OtherPhotos';
 import { PersonFields } from './PersonFields';
 import { QuickChoices } from './QuickChoices';
-import { SaveBar, StackBar } from './SaveBar';
 import { ScannedCard } from './ScannedCard';
 import { SpareLines } from './SpareLines';
 
@@ -45,42 +40,18 @@ export function RecordForm({ draft, queue, isDuplicate }) {
   const [kind, eventId] = useWatch({ control, name: ['kind', 'event_id'] });
   const event = useEventOf()(eventId);
   const isTouched = useWatch({ control, compute: (values) => isWorthKeeping(draft, values) });
-  const isIncomplete = useWatch({
-    control,
-    compute: (values) => Boolean(isScan && attempt(() => read(values)).refusal),
-  });
 
   const keptDraft = useKeptDraft(draft, form);
   const scan = useScan(draft, form);
   const ways = useWaysOut(draft, form, queue);
-  const guard = useLeaveGuard(Boolean(outboxItem) && isTouched, { title: 'Discard your changes?' });
-  const saving = useSaveRecord({ ...draft, kind }, form, keptDraft);
-  const { save, isHeld, isTooEarly } = useSaveWhenRead(saving.save, form, scan.isReading);
   const discard = useDiscard((remove) => keptDraft.finish(remove).then(ways.moveOn));
   const [isChoosingKind, setChoosingKind] = useState(false);
 
-  function finishLater() {
-    announceDraft();
-    ways.moveOn();
-  }
-
-  const { errors } = form.formState;
-  const isStuck = errors.first_name || errors.email || errors.phone || isIncomplete;
-  const busy = saving.busy || isHeld || isTooEarly;
-  const footer = queue ? (
-    <StackBar
-      busy={busy}
-      hasNext={queue.length > 0}
-      onSave={() => save(ways.moveOn)}
-      onSkip={ways.moveOn}
-    />
-  ) : (
-    <SaveBar
-      isScan={isScan}
-      busy={busy}
-      onSave={() => save(outboxItem ? guard.leave : ways.toRecord)}
-      onScanNext={isFresh ? () => save(ways.toCamera) : undefined}
-      onFinishLater={isHeld || (isTouched && isStuck && !scan.isReading) ? finishLater : undefined}
+  const footer = (
+    <FormFooter
+      draft={{ ...draft, kind }}
+      isReading={scan.isReading}
+      {...{ form, read, keptDraft, ways, queue, isFresh, isTouched }}
     />
   );
   const kindMenu = {
@@ -123,9 +94,7 @@ export function RecordForm({ draft, queue, isDuplicate }) {
         onSelect={(chosen) => form.setValue('kind', chosen)}
         onClose={() => setChoosingKind(false)}
       />
-      <DuplicateSheet {...saving.sheet} />
       {discard.question}
-      {guard.question}
     </Screen>
   );
 }
