@@ -89,6 +89,17 @@ test('damage inside the outbox loses only that page, and the rebuild says so', a
   assert.ok(names.length >= 25 && names.length < 30, `${names.length} were saved`);
 });
 
+test('with its first page gone a file gives nothing up, and the rebuild says so', async (t) => {
+  const { organiser } = await setUp(t);
+  const before = await openOnFile(t, organiser.account);
+  await before.people.create(lead('Ada'));
+  await sync(before);
+  const damaged = await damage(before, 'meta', () => ({ pageno: 1 }));
+  const phone = await rebuilt(t, before.account, damaged);
+  await sync(phone);
+  assert.deepEqual([phone.isWhole, await phone.names()], [false, ['Ada']]);
+});
+
 test('a full phone says so, saves nothing by halves, and goes on when there is room', async (t) => {
   const { organiser: phone, stored } = await setUp(t);
   await phone.disk.exec('PRAGMA max_page_count = 1');

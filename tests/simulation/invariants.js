@@ -41,8 +41,6 @@ export async function checkNothingLostOrDoubled(world) {
   const unsent = [...inMore, ...ledger.discarded];
   const inserts = (items, id) =>
     items.some(({ op, payload }) => op === 'insert' && payload?.id === id);
-  const forgotten = await world.arrivals.forgottenBy(phones);
-  ledger.givenUp(forgotten.map(typedIn));
   const refused = inMore.filter(({ state }) => state !== 'queued');
 
   function checkOnce(what, id, copies, { mayBeLost = false } = {}) {
@@ -77,7 +75,7 @@ export async function checkNothingLostOrDoubled(world) {
     const copies = rows.follow_ups.filter(
       (one) => one.id === id || (one.outcome === outcome && !one.copied_from),
     );
-    checkOnce(outcome, id, copies, { mayBeLost: inserts(forgotten, id) });
+    checkOnce(outcome, id, copies);
   }
   checkValuesRemain(world, rows, inMore);
   world.arrivals.checkLatestStands(rows, ledger.discarded);

@@ -36,7 +36,7 @@ function asLead(rows, person, contactId, context) {
     ...person,
     status: person.status ?? 'new',
     assignee_id: assigneeId,
-    event_id: standingEventId(rows, person.event_id, context),
+    event_id: standingEventId(rows, person.event_id),
     contact_id: contact?.kind === 'contact' ? contact.id : null,
   };
   return withDealCurrency(rows, lead, context);

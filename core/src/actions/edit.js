@@ -27,7 +27,7 @@ function withLeadRules(rows, lead, values, context) {
     edited.former_assignee_id = null;
   }
   if (edited.event_id !== lead.event_id) {
-    edited.event_id = standingEventId(rows, edited.event_id, context);
+    edited.event_id = standingEventId(rows, edited.event_id);
   }
   // An amount stays in the currency that it was entered in, unless it is new along with its event.
   const isNewDeal =

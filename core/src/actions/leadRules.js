@@ -28,8 +28,6 @@ export function withDealCurrency(rows, lead, { organisation }) {
   return deal_currency === lead.deal_currency ? lead : { ...lead, deal_currency };
 }
 
-/** `eventId`, unless that event has gone. After a restore, it may be yet to come back. */
-export function standingEventId(rows, eventId, { firstAppliedAt }) {
-  const isAwaited = firstAppliedAt && !rows.events.has(eventId);
-  return isAwaited || rows.liveEvent(eventId) ? eventId : null;
-}
+/** `eventId`, unless that event was deleted. An unknown one may be yet to arrive, or to come back. */
+export const standingEventId = (rows, eventId) =>
+  rows.events.get(eventId)?.deleted_at ? null : eventId;

@@ -1,4 +1,5 @@
 // The times that put work in order when it arrives late, or again after a restored backup.
+import { hash } from '../hash.js';
 import * as field from '../schemas/fields.js';
 
 const itemTimes = {
@@ -9,6 +10,18 @@ const itemTimes = {
 // These stand or fall together.
 const GROUPS = { deal_value_cents: 'status', deal_currency: 'status', end_date: 'start_date' };
 export const groupOf = (name) => GROUPS[name] ?? name;
+
+// A list's values are timed one by one, under a key that does not give a removed one away.
+export const valueKey = (name, value) => `${name}:${hash(JSON.stringify(value))}`;
+const MOST_VALUE_TIMES = 100;
+
+function withoutOldestValues(times) {
+  const latestFirst = Object.keys(times)
+    .filter((key) => key.includes(':'))
+    .sort((a, b) => Date.parse(times[b]) - Date.parse(times[a]));
+  for (const key of latestFirst.slice(MOST_VALUE_TIMES)) delete times[key];
+  return times;
+}
 
 /**
  * A device's clock may run ahead, and nothing can have happened later than now. Items that must
@@ -49,5 +62,5 @@ export function timed(record, names, { now, madeAt, firstAppliedAt }) {
     const time = ['next_follow_up', 'next_date'].includes(key) ? madeAt : (firstAppliedAt ?? now);
     if (!wasSetAfter(record, key, time)) field_times[key] = time;
   }
-  return { field_times };
+  return { field_times: withoutOldestValues(field_times) };
 }

@@ -2,6 +2,7 @@ import { planMerge } from '../duplicates/mergePlan.js';
 import { madeWhole, stepBetween, withoutStep } from '../duplicates/mergeSteps.js';
 import { LIMITS } from '../limits.js';
 import { brokenRule, noAccess } from '../refusal.js';
+import { standingEventId } from './leadRules.js';
 import { isUndoable, mergeRecordOf, mergesInto, withDetail } from './mergeRecords.js';
 import { readId, withSeenRecords } from './payload.js';
 import { changesIdentity, revise } from './revise.js';
@@ -67,7 +68,7 @@ function withLiveReferences(rows, kept, record, merge) {
   return {
     ...record,
     status: wasContacted ? 'contacted' : record.status,
-    event_id: rows.liveEvent(record.event_id) ? record.event_id : null,
+    event_id: standingEventId(rows, record.event_id),
   };
 }
 

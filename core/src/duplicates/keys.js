@@ -1,17 +1,9 @@
 // The keys under which phone and server index a person. Two people whom the check would pair share
 // one, so it only ever compares a few. Changing them needs a migration on both sides.
+import { hash } from '../hash.js';
 import { stemOf } from './companies.js';
 import { printedShape } from './misreadings.js';
 import { tailOf } from './profile.js';
-
-/** FNV-1a. Integers index faster than text, and a collision only costs a comparison. */
-function hash(text) {
-  let value = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) {
-    value = Math.imul(value ^ text.charCodeAt(at), 0x01000193);
-  }
-  return value | 0;
-}
 
 export function keysOf({ person, name, company, address, addresses, dialled }) {
   if (person.deleted_at) return [];
@@ -26,6 +18,7 @@ export function keysOf({ person, name, company, address, addresses, dialled }) {
     ...addresses.map(({ isShared, shape, localShape }) => `@${isShared ? shape : localShape}`),
     ...places.flatMap((place) => (place ? name.handles.map((handle) => `${place} ${handle}`) : [])),
   ];
+  // Integers index faster than text, and a collision only costs a comparison.
   return [...new Set(keys.map(hash))];
 }
 

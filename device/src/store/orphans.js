@@ -1,22 +1,29 @@
-// Cards and sent items whose record has left the phone, and which must go too.
+// Cards and sent items whose record has left the phone.
+import { mapValues, pick } from '@lead-capture/core';
 import { getMeta, setMeta } from './meta.js';
+import { setPayload } from './outbox.js';
 
 const MAY_HAVE_ORPHANS = 'hasLeftovers';
+const NAMELESS = 'A record that has left this phone';
 
 const IMAGES_OF_ABSENT = `DELETE FROM images WHERE state IN ('sent', 'cached')
   AND NOT EXISTS (SELECT 1 FROM people WHERE id = holder_id)`;
 
-// What was sent about a record captured on this phone stays, for a restored server may lack it.
-const IS_OF_ABSENT = `state = 'settled' AND table_name <> 'events'
-  AND NOT EXISTS (
-    SELECT 1 FROM outbox_subjects mine WHERE mine.position = outbox.position AND (
-      EXISTS (SELECT 1 FROM people WHERE id = mine.record_id)
-      OR EXISTS (
-        SELECT 1 FROM outbox_subjects other JOIN outbox capture USING (position)
-        WHERE other.record_id = mine.record_id AND capture.table_name = 'people' AND capture.op = 'insert')))`;
+// The items themselves stay, for a restored server may lack them.
+const UNNAME_ITEMS_OF_ABSENT = `UPDATE outbox SET label = '${NAMELESS}'
+  WHERE state = 'settled' AND table_name <> 'events' AND label <> '${NAMELESS}' AND NOT EXISTS (
+    SELECT 1 FROM outbox_subjects JOIN people ON people.id = record_id WHERE position = outbox.position)
+  RETURNING id, op, payload`;
 
-// These stay too, or a restore would bring a deleted record back. They hold only its id.
-const IS_DELETION_OR_UNDO = "(table_name = 'people' AND op IN ('delete', 'restore'))";
+const without = (values, others) => values.filter((value) => !others.includes(value));
+
+/** The same edit, without the values that its author only saw. */
+function ownPartOf({ changes, base = {}, ...rest }) {
+  const lists = Object.keys(changes).filter((name) => Array.isArray(base[name]));
+  const removed = mapValues(pick(base, lists), (seen, name) => without(seen, changes[name]));
+  const added = mapValues(pick(changes, lists), (typed, name) => without(typed, base[name]));
+  return { ...rest, changes: { ...changes, ...added }, base: { ...removed, status: base.status } };
+}
 
 export const noteOrphans = (tx) => setMeta(tx, MAY_HAVE_ORPHANS, true);
 
@@ -24,9 +31,8 @@ export const noteOrphans = (tx) => setMeta(tx, MAY_HAVE_ORPHANS, true);
 export async function removeOrphans(tx) {
   if (!(await getMeta(tx, MAY_HAVE_ORPHANS))) return;
   await tx.run(IMAGES_OF_ABSENT);
-  await tx.run(`DELETE FROM outbox WHERE NOT ${IS_DELETION_OR_UNDO} AND ${IS_OF_ABSENT}`);
-  await tx.run(
-    `UPDATE outbox SET label = 'A deleted record' WHERE ${IS_DELETION_OR_UNDO} AND ${IS_OF_ABSENT}`,
-  );
+  for (const { id, op, payload } of await tx.all(UNNAME_ITEMS_OF_ABSENT)) {
+    if (op === 'update') await setPayload(tx, id, ownPartOf(JSON.parse(payload)));
+  }
   await setMeta(tx, MAY_HAVE_ORPHANS, false);
 }

@@ -67,30 +67,15 @@ export async function createdIds(tx, states) {
   return new Map(rows.map(({ id, created }) => [id, created]));
 }
 
-/** The server drops a reference to an event that it lacks, so these must not overtake theirs. */
-async function idsAwaitingEvent(tx, unsent) {
-  const eventIds = unsent
-    .filter(({ table, op, state }) => table === 'events' && op === 'insert' && state === 'failed')
-    .flatMap(({ subjects }) => subjects);
-  if (eventIds.length === 0) return new Set();
-  const rows = await tx.all(
-    `SELECT id FROM outbox WHERE state = 'queued'
-       AND coalesce(json_extract(payload, '$.event_id'), json_extract(payload, '$.changes.event_id')) IN ${LIST}`,
-    [list(eventIds)],
-  );
-  return new Set(idsOf(rows));
-}
-
 /** Splits the unsent items into those that may go now and those behind a problem of their record. */
 export async function sendable(tx) {
   const unsent = await listItemHeads(tx, UNSENT);
-  const awaitingEvent = await idsAwaitingEvent(tx, unsent);
   const createdByRefused = await createdIds(tx, "('refused')");
   const blocked = new Set();
   const ready = [];
   const held = [];
   for (const item of unsent) {
-    const isBehind = awaitingEvent.has(item.id) || item.subjects.some((id) => blocked.has(id));
+    const isBehind = item.subjects.some((id) => blocked.has(id));
     if (item.state === 'queued' && !isBehind) {
       ready.push(item);
       continue;

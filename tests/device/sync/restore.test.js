@@ -79,3 +79,69 @@ test('work that is sent again before its record or its event follows them', asyn
   assert.equal((await organiser.people.get(own.id)).event_id, event.id);
   assert.deepEqual(await sam.problems(), []);
 });
+
+test('an unsent capture keeps an event that is yet to come back', async (t) => {
+  const { organiser, sam, restore } = await backUpOneLead(t);
+  const event = await organiser.events.create({ ...FAIR, currency: 'SEK' });
+  await sync(organiser, sam);
+  const won = { event_id: event.id, status: 'won', deal_value_cents: 900 };
+  const { id } = await sam.people.create(lead('Tomo', won));
+  await restore();
+  await sync(sam, organiser);
+
+  const { event_id, deal_currency } = await organiser.people.get(id);
+  assert.deepEqual([event_id, deal_currency], [event.id, 'SEK']);
+});
+
+test('additions to a list and removals from it end as they first did', async (t) => {
+  const { organiser, sam, id, server, orgId, stored } = await backUpOneLead(t);
+  await sam.edit(id, { tags: ['Buyer'] });
+  await sync(sam);
+  const restore = await backUpOrganisation(server, orgId);
+  await sam.edit(id, { tags: ['Press', 'Hall 4'], other_phones: [NUMBERS[1]] });
+  await sync(sam, organiser);
+  await organiser.edit(id, { tags: ['Hall 4', 'Buyer'], other_phones: [] });
+  await sync(organiser);
+  await restore();
+  await sync(organiser, sam);
+
+  const [{ tags, other_phones, field_times }] = await stored('people');
+  assert.deepEqual([tags.sort(), other_phones], [['Buyer', 'Hall 4'], []]);
+  assert.doesNotMatch(JSON.stringify(field_times), /Press|2079460002/);
+});
+
+/** Since the backup, Sam has worked on the organiser's lead, which has then left his phone. */
+async function workOnLeadThatLeaves(t) {
+  const { organiser, sam, server, orgId, stored } = await setUp(t, { sam: {} });
+  const values = { assignee_id: sam.id, tags: ['Buyer', 'Press'] };
+  const { id } = await organiser.people.create(lead('Ilka', values));
+  await sync(organiser, sam);
+  const restore = await backUpOrganisation(server, orgId);
+  await sam.edit(id, { job_title: 'Head of Sales', tags: ['Buyer', 'Hall 4'] });
+  await sam.people.logFollowUp(id, { type: 'call', outcome: 'Wants a demo' });
+  await sync(sam, organiser);
+  await organiser.edit(id, { assignee_id: null });
+  await sync(organiser, sam);
+  await restore();
+  return { organiser, sam, stored };
+}
+
+test('what was typed for a colleague’s record comes back after it has left the phone', async (t) => {
+  const { organiser, sam, stored } = await workOnLeadThatLeaves(t);
+  await sync(sam, organiser, sam);
+
+  const [{ job_title, tags }] = await stored('people');
+  assert.deepEqual([job_title, tags], ['Head of Sales', ['Buyer', 'Hall 4']]);
+  assert.equal((await stored('follow_ups'))[0].outcome, 'Wants a demo');
+  assert.deepEqual([await sam.names(), await sam.problems()], [[], []]);
+});
+
+test('it stands in More if the record has been taken away again by then', async (t) => {
+  const { organiser, sam } = await workOnLeadThatLeaves(t);
+  await sync(organiser, sam);
+
+  assert.deepEqual(
+    (await sam.problems()).map(({ payload }) => payload.changes ?? payload.outcome),
+    [{ job_title: 'Head of Sales', tags: ['Hall 4'] }, 'Wants a demo'],
+  );
+});

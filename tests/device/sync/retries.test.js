@@ -176,7 +176,7 @@ test('an item that the server always fails on holds up no other', async (t) => {
   assert.deepEqual(await phone.counts(), { pending: 0, failed: 1 });
 });
 
-test('a lead does not overtake its event when that has failed', async (t) => {
+test('a lead that overtakes its failed event keeps it', async (t) => {
   const { organiser: phone, stored } = await setUp(t);
   const event = await phone.events.create(FAIR);
   await useUpAttempts(phone);
