@@ -89,6 +89,20 @@ test('a save that is still on its way shows the banner only after a while', { sk
   await banner(page, '1 pending').waitFor();
 });
 
+test('a phone with the wrong date says so, until it is put right', { skip }, async (t) => {
+  const { organiser } = await createTeam(app.server);
+  const page = await app.open(t, organiser);
+  await waitForHome(page);
+  await page.clock.setSystemTime(Date.now() + 2 * 24 * 3_600_000);
+  await page.reload();
+  await banner(page, 'Check the date on this phone').click();
+  await assertAccessible(page);
+
+  await page.clock.setSystemTime(Date.now());
+  await press(page, 'Sync now');
+  await text(page, 'Up to date').waitFor();
+});
+
 test('after 8 tries an item is failed, with Retry and Discard in More', { skip }, async (t) => {
   const { organiser } = await createTeam(app.server);
   const page = await app.open(t, organiser);
