@@ -2,10 +2,7 @@
 import { withSessionDevice } from '../stores/deviceStore';
 import { restoreSession, useSession } from '../stores/sessionStore';
 
-export async function hasWaitingWork(device) {
-  const { pending, failed } = await device.sync.status();
-  return pending + failed > 0;
-}
+export const hasWaitingWork = async (device) => (await device.sync.status()).unsent > 0;
 
 /** The system's periodic task. It runs only when there is a network, and maybe with no screen. */
 export async function sendWaitingWork() {

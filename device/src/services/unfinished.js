@@ -7,8 +7,8 @@ const NOTHING = { drafts: 0, unsent: 0 };
 /** Work that exists only on this phone. Team shows how much there is, so that it is not forgotten. */
 export function unfinished({ store, api, sync, newId }) {
   async function count() {
-    const { pending, failed } = await sync.status();
-    return { drafts: (await store.read(draftIds)).length, unsent: pending + failed };
+    const { unsent } = await sync.status();
+    return { drafts: (await store.read(draftIds)).length, unsent };
   }
 
   async function report() {

@@ -17,7 +17,7 @@ export async function keepOnlyUnsent(tx) {
   await removeOrphans(tx);
   await forgetReports(tx);
   await setMeta(tx, 'cursor', null);
-  const { pending, failed } = await countUnsent(tx);
+  const { unsent } = await countUnsent(tx);
   const followUps = (await getUnsavedFollowUp(tx)) ? 1 : 0;
-  return pending + failed + (await draftIds(tx)).length + followUps;
+  return unsent + (await draftIds(tx)).length + followUps;
 }

@@ -3,14 +3,14 @@ import { AWAITS_RECORD } from './images.js';
 import { PROBLEMS, UNSENT } from './outbox.js';
 import { idsOf } from './sql.js';
 
-/** A card that waits for its own record is part of that one pending capture. */
+/** `unsent` is `pending` and `failed` together. A card that waits for its record is part of that capture. */
 export async function countUnsent(tx) {
   const [counts] = await tx.all(`SELECT
     (SELECT count(*) FROM outbox WHERE state = 'queued')
       + (SELECT count(*) FROM images WHERE state = 'queued' AND NOT ${AWAITS_RECORD}) AS pending,
     (SELECT count(*) FROM outbox WHERE state IN ${PROBLEMS})
       + (SELECT count(*) FROM images WHERE state IN ${PROBLEMS}) AS failed`);
-  return counts;
+  return { ...counts, unsent: counts.pending + counts.failed };
 }
 
 /** The ids of captures that no pull has brought back yet. */

@@ -138,9 +138,9 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
     },
 
     /**
-     * `{pending, failed, online, signedOut, syncing, received, lastSyncedAt, clockOffset}`, and while
-     * a step fails `{failedStep, lastError, nextTryAt}`. `received` counts records during a pull of
-     * several pages.
+     * `{pending, failed, unsent, online, signedOut, syncing, received, lastSyncedAt, clockOffset}`,
+     * and while a step fails `{failedStep, lastError, nextTryAt}`. `received` counts records during
+     * a pull of several pages.
      */
     status: () =>
       store.read(async (tx) => ({

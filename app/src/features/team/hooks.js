@@ -7,10 +7,11 @@ import { formatAgo, formatUnfinished } from '../../utils/format';
 const ASK_AGAIN_MS = 20_000;
 
 /** What only the server knows of the team: `{members, invite_code}`, with each member's last sync. */
-export const useServerTeam = () =>
+export const useServerTeam = (options) =>
   useDeviceQuery(cacheKey.teamOnServer(), ({ api }) => api.team(), {
     subscribed: useIsFocused(),
     refetchInterval: ASK_AGAIN_MS,
+    ...options,
   });
 
 /**
@@ -18,8 +19,10 @@ export const useServerTeam = () =>
  * `unfinished` work. Neither is there while the server has not answered.
  */
 export function useSyncNews() {
-  // Reading all of the query renders again at each answer, so that "just now" ages.
-  const { data } = { ...useServerTeam() };
+  // An answer that changes nothing renders too, so that "just now" ages.
+  const { data } = useServerTeam({
+    notifyOnChangeProps: ['data', 'dataUpdatedAt', 'errorUpdatedAt'],
+  });
   return (id) => {
     const member = data?.members.find((one) => one.id === id);
     if (!member) return {};

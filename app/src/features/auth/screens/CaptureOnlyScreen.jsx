@@ -6,8 +6,7 @@ import { formatCount } from '../../../utils/format';
 
 /** Home after the session has ended. */
 export function CaptureOnlyScreen({ navigation }) {
-  const status = useSyncStatus();
-  const unsent = status ? status.pending + status.failed : 0;
+  const unsent = useSyncStatus()?.unsent;
   const footer = (
     <>
       <Button variant="secondary" label="Sign in" onPress={() => setCapturingOffline(false)} />

@@ -9,11 +9,11 @@ const ALL_WELL = { tone: 'success', icon: 'cloud-check-outline', title: 'Up to d
 
 async function syncAndReport(device) {
   await device.sync.now();
-  const { online, failedStep, lastError, failed, pending } = await device.sync.status();
+  const { online, failedStep, lastError, unsent } = await device.sync.status();
   if (!online) throw new Error('You are offline. Sync starts by itself when you are back.');
   // Cards are only now being tried again, and the card above will say how that went.
   if (lastError && failedStep !== 'upload') throw new Error(lastError);
-  if (failed + pending === 0) showToast('Everything is synced');
+  if (unsent === 0) showToast('Everything is synced');
 }
 
 export function SyncStatusCard({ onPress }) {
