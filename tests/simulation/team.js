@@ -1,6 +1,6 @@
-// Accounts and sessions are written straight to the database: hashing passwords would take longer
-// than the rest of a run.
+// The team and its sessions are written straight to the database, which is far quicker than the API.
 import { createHash, randomUUID } from 'node:crypto';
+import { fieldNames } from '@lead-capture/core';
 import { createServerApi } from '@lead-capture/device';
 import { runSql } from '../support/serverRows.js';
 
@@ -37,12 +37,18 @@ async function createAccount(server, name) {
     "INSERT INTO accounts (id, email, display_name, password_hash) VALUES ($1, $2, $3, '')",
     [id, `${id}@team.example`, name],
   );
-  return createServerApi({ serverUrl: server.url, token: await openSession(server, id) });
+  return id;
 }
+
+const JOIN = `WITH account AS (UPDATE accounts SET org_id = $2 WHERE id = $1 RETURNING *)
+  INSERT INTO members (id, org_id, display_name, email, role, manager_id)
+  SELECT id, org_id, display_name, email, $3, $4 FROM account
+  RETURNING ${fieldNames('members').join()}`;
 
 /** Gives `{organisation, members, organiserApi}`, with the members by name. */
 export async function createSimulatedTeam(server) {
-  const organiserApi = await createAccount(server, 'olga');
+  const token = await openSession(server, await createAccount(server, 'olga'));
+  const organiserApi = createServerApi({ serverUrl: server.url, token });
   const { organisation, member } = await organiserApi.createOrganisation({
     name: 'Sample Ltd',
     country: 'GB',
@@ -50,10 +56,8 @@ export async function createSimulatedTeam(server) {
   });
   const members = { olga: member };
   for (const [name, { role, manager }] of Object.entries(ROSTER)) {
-    const api = await createAccount(server, name);
-    const joined = await api.joinOrganisation({ invite_code: organisation.invite_code });
-    const changes = { role, manager_id: members[manager]?.id };
-    members[name] = (await organiserApi.changeMember(joined.member.id, changes)).member;
+    const id = await createAccount(server, name);
+    [members[name]] = await runSql(server, JOIN, [id, organisation.id, role, members[manager]?.id]);
   }
   return { organisation, members, organiserApi };
 }
