@@ -93,6 +93,7 @@ test('what was done to the kept record since stays on it', () => {
   );
   assert.deepEqual(valuesOf(office.get(other)), valuesOf(other));
   assert.deepEqual(office.get(other).distinct_from, [kept.id]);
+  assert.deepEqual(office.entries('notes'), []);
 });
 
 test('late work that was meant for the merged record goes back with it', () => {
@@ -107,6 +108,20 @@ test('late work that was meant for the merged record goes back with it', () => {
   assert.deepEqual(
     [job_title, status, deal_value_cents, office.outcomes(other)],
     ['Owner', 'won', 500, ['Late']],
+  );
+});
+
+test('notes that an undo takes off one record and cannot give to the other go to the timeline', () => {
+  const office = openMergingOffice();
+  const [kept, other] = [office.lead({ notes: 'Demo' }), office.lead({ notes: 'Budget' })];
+  office.merge(kept, other);
+  office.rows.hiddenIds.add(kept.id);
+  office.run('people', 'update', { id: other.id, changes: { notes: 'May' }, base: { notes: '' } });
+  office.rows.hiddenIds.clear();
+  office.unmerge(kept, other);
+  assert.deepEqual(
+    [office.get(kept).notes, office.get(other).notes, office.entries('notes')],
+    ['Demo', 'May', [{ notes: 'Budget' }]],
   );
 });
 
