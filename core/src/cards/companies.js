@@ -48,7 +48,7 @@ function scoreOf({ parts, text }, phrases, clues) {
   const smallWords = words.filter((word) => isLowerCase(word.text) && !is(word, 'connector'));
   return weigh([
     [0.6, true],
-    [6, hasLegalForm],
+    [hasOwnName ? 6 : 3, hasLegalForm],
     [2.5, isOrganisation],
     [1, namesTrade && !isOrganisation],
     [5, brand],
@@ -62,7 +62,7 @@ function scoreOf({ parts, text }, phrases, clues) {
     [-2.5, !isBrand && !hasLegalForm && isDescription(parts, phrases)],
     [-7, first.isAddress],
     [-4, !isBrand && !hasLegalForm && isSlogan(text, words)],
-    [-3, !isOrganisation && namesRole(first)],
+    [-3, !is(lastOf(words), 'organisation') && !/ of /i.test(text) && namesRole(first)],
     [-4, !saysWhatItIs && !namesTrade && words.length > 1 && namesRole(last.below)],
     [-3, !saysWhatItIs && first.line.text.includes('|') && count(words, 'label') > 0],
     [

@@ -69,7 +69,7 @@ function startsLegalName(parts, next, brands) {
 }
 
 /** Whether a company name that has come as far as `parts` runs on into `next`. */
-function continues(parts, next, { brands }) {
+function continues(parts, next, { brands, mailboxBrands }) {
   if (cannotContinue(parts, next)) return false;
   const last = lastOf(parts);
   const words = wordsIn(parts);
@@ -87,8 +87,9 @@ function continues(parts, next, { brands }) {
   const isBeside = last.after === next;
   if (!isBeside && !isTight(last, next)) return false;
 
-  const brandApart = Math.max(brandMatch(words, brands), brandMatch(next.words, brands));
-  if (joined.length < 6 && brandMatch(joined, brands) > brandApart + 0.05) return true;
+  const spells = (some) => brandMatch(some, [...brands, ...mailboxBrands]);
+  if (joined.length < 6 && spells(joined) > Math.max(spells(words), spells(next.words)) + 0.05)
+    return true;
   // A line that is the whole brand needs no more than a word or two of description.
   const isWordy = next.words.length > 2;
   const isTagline =
@@ -99,7 +100,7 @@ function continues(parts, next, { brands }) {
   if (isTagline) return false;
   const namesTrade =
     next.words.length < 5 && 2 * next.words.filter(isGeneric).length >= next.words.length;
-  if (namesTrade && ratio > sizeRatioNeeded(words, last)) return true;
+  if (namesTrade && !isBeside && ratio > sizeRatioNeeded(words, last)) return true;
   const isDisplayType = Math.min(last.line.size, next.line.size) > DISPLAY_SIZE;
   return (isDisplayType || isBeside) && ratio > 0.6 && joined.length < 6;
 }

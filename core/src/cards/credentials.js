@@ -22,7 +22,7 @@ export function stripHonorifics(text) {
 /** Whether a text opens with a degree, as in "M.Tech., Ph.D". */
 export function opensWithDegree(text) {
   const [first, second = ''] = text.split(/[ ,(/]+/);
-  return isDegree(first) || (/^.\.$/.test(first) && isDegree(first + second));
+  return isDegree(first) || (/^..?\.$/.test(first) && isDegree(first + second));
 }
 
 export const isDegree = (text) => DEGREE_KEYS.has(squash(text));

@@ -15,6 +15,7 @@ const MISREAD_ENDINGS = [
   [/^([^.]+)\.om$/i, '$1.com'],
   [/^(gmail)\.c[a-z]?$/i, '$1.com'],
   [/\.c0\./gi, '.co.'],
+  [/\.(co|ne|or|ac|ad|go)\.?[ij]p\b/gi, '.$1.jp'],
   [/\.0rg/gi, '.org'],
   [/\.([pn])[I1i]\b/g, '.$1l'],
   [/([a-z0-9])(?: ?[.,:;] ?| )(com|org|net|edu|gov|co(?= ?[.,] ?[a-z]{2}\b))\b/gi, '$1.$2'],
@@ -46,14 +47,19 @@ export function ownerLabels(address) {
 
 export const isMailHost = (address) => MAIL_HOSTS.has(lastOf(ownerLabels(address)));
 
-/** A host whose ending is cut short or misread, as one of the card's other `hosts` or `countries` has it. */
+/** A host whose ending is cut short, misread or without its dot, as the card's other `hosts` or `countries` have it. */
 export function withWholeEnding(host, hosts, countries) {
   if (isWhole(host)) return host;
   const endings = ['com', ...countries.map((country) => country.toLowerCase())];
-  const guesses = endings.map((ending) => `${host.replace(/\.[a-z]*$/, '')}.${ending}`);
-  const candidates = [...hosts, ...guesses];
+  const stem = host.replace(/\.[a-z]*$/, '');
+  const guesses = endings.flatMap((ending) => [
+    host.replace(new RegExp(`(?<=[a-z]{2})${ending}$`), `.${ending}`),
+    `${stem}.${ending}`,
+  ]);
+  const candidates = [...hosts, ...guesses].filter(isWhole);
   return (
-    candidates.find((each) => each.startsWith(host)) ??
+    candidates.find((each) => each.replace(/\./g, '') === host.replace(/\./g, '')) ??
+    candidates.find((each) => host.includes('.') && each.startsWith(host)) ??
     candidates.find((each) => isOneEditApart(each, host)) ??
     host
   );

@@ -35,7 +35,7 @@ export function rankEmails(emails, name = '', countries) {
     ]);
   return ranked(emails, scoreOf).map((email) => ({
     ...email,
-    text: withoutIcon(email, name).replace(/(?<=@).+\..+/, (host) =>
+    text: withoutIcon(email, name).replace(/(?<=@).+/, (host) =>
       withWholeEnding(host, [], countries),
     ),
   }));

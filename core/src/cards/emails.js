@@ -65,7 +65,8 @@ function cutEmails(text) {
   const found = readMailbox(text.slice(0, at));
   const { domain, rest } = readDomain(text.slice(at + 1).replace(/^[ @.]+/, ''));
   // Without an ending it may be a social handle, or "Lunch @ noon".
-  const isSetAsOne = domain.length > 3 && text[at - 1] !== ' ' && text[at + 1] !== ' ';
+  const isJoined = text[at - 1] !== ' ' || /[._]/.test(found?.mailbox ?? '');
+  const isSetAsOne = domain.length > 3 && isJoined && text[at + 1] !== ' ';
   const isAddress =
     found && domain && (/\.[a-z]{2}/i.test(domain) || found.isLabelled || isSetAsOne);
   const next = cutEmails(isAddress ? rest : text.slice(at + 1).replace(/^[\w.]*/, ''));

@@ -1,8 +1,6 @@
-import { EAST_ASIAN, isInitials, isParticle } from './personName.js';
+import { EAST_ASIAN, GENERATION, isInitials, isParticle } from './personName.js';
 import { fold, isCapitals, isLowerCase } from './text.js';
 import { isKnownAs } from './words.js';
-
-const GENERATION = /^(?:[JS]r\.?|II+|IV)$/i;
 
 /** In a Vietnamese name, which starts with the surname, "Van" is a middle name. */
 const isSurnameFirst = ([first]) =>

@@ -1,11 +1,11 @@
 import { isAddress } from './addresses.js';
-import { isGeneric } from './companyLines.js';
 import { opensWithDegree, stripHonorifics } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
 import { NOT_NAME_TAGS, scoreOfWording } from './nameWording.js';
 import { isTight, sizeRatio } from './neighbours.js';
 import { readName } from './personName.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
+import { headsShopName, isInList, readsAsShop } from './shops.js';
 import { blur, clamp, isCapitals, lastOf, squash } from './text.js';
 import { namesFunction, namesRole } from './titles.js';
 import { count, is } from './words.js';
@@ -13,30 +13,17 @@ import { count, is } from './words.js';
 const listsDegrees = (phrase) => phrase && !phrase.isAddress && opensWithDegree(phrase.text);
 const listsHonorifics = (phrase) => phrase && stripHonorifics(`${phrase.text} `).trim() === '';
 
-/** How surely the line under a would-be name, such as "Jewellers", makes it a shop's. */
-function headsShopName(phrase) {
-  const { below } = phrase;
-  if (!below || phrase.line.size < 1.3 || !isTight(phrase, below) || namesRole(below)) return 0;
-  const isDescriptor = below.words.every((word) => isGeneric(word) || is(word, 'everyday'));
-  if (below.words.length > 2 || !isDescriptor) return 0;
-  return weigh([
-    [1, is(lastOf(below.words), 'organisation')],
-    [0.5, is(lastOf(below.words), 'trade')],
-  ]);
-}
-
-/** Whether it stands within a list of goods or services. */
-function isInList(first, last) {
-  const isItem = (phrase) =>
-    phrase && !phrase.isAddress && !namesRole(phrase) && sizeRatio(first, phrase) > 0.8;
-  return (
-    (isItem(first.above) && isItem(last.below)) ||
-    (isItem(first.above) && first.above.text.includes(','))
-  );
-}
+/** Whether anything in the name itself is a person's. */
+const soundsPersonal = ({ text, words, hasHonorific, hasDegree }) =>
+  hasHonorific ||
+  hasDegree ||
+  text.includes('.') ||
+  is(words[0], 'given', 'surname') ||
+  is(lastOf(words), 'surname');
 
 /** What the rest of the card says of it. */
-function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues) {
+function scoreOfSetting(name, all, clues) {
+  const { phrases, text, words, tokens, hasDegree } = name;
   const [first, last] = [phrases[0], lastOf(phrases)];
   const others = all.filter((phrase) => !phrases.includes(phrase));
   const { size, index } = first.line;
@@ -53,7 +40,7 @@ function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues)
     namesRole(first.above) || namesRole(first.before) || namesFunction(last.below);
   const mayOwnDomain =
     mailbox > 0.7 ||
-    is(words[0], 'given') ||
+    soundsPersonal(name) ||
     ((titleFollows || namesRole(first.before)) && tokens.length > 1);
   const key = squash(text);
   const isInLongerName = others.some(
@@ -65,14 +52,26 @@ function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues)
     isLargest && brand === 0 && !isInLongerName && words.every(({ tags }) => tags.length === 0);
   const inAddress =
     hasDegree && !/\d{4}/.test(first.text) ? isAddress(text, words) : first.isAddress;
-  const makesBrand = (other) => clues.brands.includes(blur(key + squash(other.text)));
+  const spellsBrand = (text) => [...clues.brands, ...clues.mailboxBrands].includes(blur(text));
+  // A person's whole name may start the firm's, as in "Ann Lee Photography".
+  const isHalfOfBrand =
+    !titleFollows &&
+    others.some(
+      (other) =>
+        (tokens.length === 1 && spellsBrand(key + squash(other.text))) ||
+        (!soundsPersonal(name) && spellsBrand(squash(other.text) + key)),
+    );
   return weigh([
     [tokens.length > 1 ? 6 : 4.5, mailbox],
     [mayOwnDomain ? -1 : -3.5, brand],
-    [-4, tokens.length === 1 && !titleFollows && others.some(makesBrand)],
+    [-5, isHalfOfBrand],
     [-2.5, isInLongerName],
     [-3, tokens.length > 2 && endsInLogo],
     [-2, isInList(first, last)],
+    [
+      -4,
+      (isLargest || size > 1.5) && mailbox < 0.4 && !soundsPersonal(name) && readsAsShop(others),
+    ],
     [titleFollows ? 3 : 1.5, titleFollows || titleIsNear],
     [2.5, listsDegrees(last.below) || listsDegrees(last.after) || listsHonorifics(first.above)],
     [1.5, clamp(size - 1, -0.4, 0.6)],
@@ -95,13 +94,18 @@ function scoreOfSetting({ phrases, text, words, tokens, hasDegree }, all, clues)
   ]);
 }
 
+const isGivenOnly = ({ words }) => words.every((word) => is(word, 'given') && !is(word, 'surname'));
+
 /** A first name and a surname that were set, or read, as two lines. */
 function pairsOf(phrase) {
   const isPlain = (part, maxWords) =>
     part.words.length <= maxWords && count(part.words, ...NOT_NAME_TAGS) === 0;
   if (!isPlain(phrase, 2)) return [];
   return [phrase.after, phrase.below]
-    .filter((next) => next && next.line !== phrase.line && isPlain(next, 1))
+    .filter(
+      (next) =>
+        next && next.line !== phrase.line && isPlain(next, sizeRatio(phrase, next) > 0.85 ? 2 : 1),
+    )
     .filter(
       (next) =>
         !(next.line.text.includes('|') && phrase.line.text.includes('|') && next.line.size < 1.2),
@@ -122,7 +126,8 @@ export function rankNames(phrases, clues) {
     });
   return ranked(candidates, (name) => {
     const [first, second] = name.phrases;
-    const costOfPairing = weigh([[first.words.length > 1 ? 3.5 : 1, Boolean(second)]]);
+    const mayStandAlone = second && !isGivenOnly(first);
+    const costOfPairing = weigh([[first.words.length > 1 ? 3.5 : 1, mayStandAlone]]);
     return scoreOfWording(name) + scoreOfSetting(name, phrases, clues) - costOfPairing;
   });
 }

@@ -7,6 +7,7 @@ const NAME_TOKEN = new RegExp(
 );
 const NICKNAME = / ["“(][^"”()]+["”)](?= [A-Za-z])/;
 export const EAST_ASIAN = /^[\u3040-\u9fff\uac00-\ud7af]+$/;
+export const GENERATION = /^(?:[JS]r\.?|II+|IV)$/i;
 const MAX_TOKENS = 6;
 
 export const isInitials = (token) => /^(?:[^. ]{1,2}\.)+[^. ]?$|^[^. ]$/.test(token);
@@ -86,7 +87,8 @@ export function readName(printed, emails) {
   const wasGlued = !spaced.includes(' ');
   const tokens = (wasGlued ? unglue(spaced, emails) : spaced).split(' ').filter(Boolean);
   const isWellFormed =
-    tokens.length <= MAX_TOKENS && tokens.every((token) => NAME_TOKEN.test(token));
+    tokens.filter((token) => !isParticle(token)).length <= MAX_TOKENS &&
+    tokens.every((token) => NAME_TOKEN.test(token));
   if (
     !isWellFormed ||
     (tokens.every(isInitials) && !EAST_ASIAN.test(tokens.join(''))) ||
@@ -97,7 +99,10 @@ export function readName(printed, emails) {
     tokens,
     text: tokens.join(' '),
     words: wordsOf(
-      tokens.filter((token) => !isInitials(token) || /^m[dD]\.$/i.test(token)).join(' '),
+      tokens
+        .filter((token, index) => index < 2 || !GENERATION.test(token))
+        .filter((token) => !isInitials(token) || /^m[dD]\.$/i.test(token))
+        .join(' '),
     ),
     surnames: inverted?.surnames,
     hasHonorific: bare !== text || stripHonorifics(cleaned) !== cleaned,

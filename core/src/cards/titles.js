@@ -1,3 +1,4 @@
+import { isDegree } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
 import { distance } from './layout.js';
 import { isTight, sizeRatio } from './neighbours.js';
@@ -26,10 +27,13 @@ export function namesRole(phrase) {
       !(index === 1 && words.length === 2 && is(words[0], 'given')) &&
       !(word.key === 'head' && /^(?:office|quarter)/.test(words[index + 1]?.key)),
   );
-  return (
-    roles.length > 0 &&
-    (!phrase.isAddress || (words.indexOf(roles[0]) < 2 && count(words, 'street', 'landmark') === 0))
-  );
+  // A street may be named after a president.
+  const leadsAddress = () =>
+    count(words, 'street', 'landmark') === 0 &&
+    words
+      .slice(0, words.indexOf(roles[0]))
+      .every((word) => is(word, ...BUSINESS_TAGS) || isDegree(word.text));
+  return roles.length > 0 && (!phrase.isAddress || leadsAddress());
 }
 
 /** Whether a phrase such as "Sales & Marketing" can stand for a title. */

@@ -11,21 +11,21 @@ charge check cheese chicken child children chinese chocolate circle circuit city
 clean clear climate clock cloth club clutch coast coat cocktail code coin cold color colour comfort
 complete computational concept cookie cool copper copy core corner cost cotton counter county
 course cover craft cream crew crown crystal cup curry curtain custom cut cyber cycle daily day
-december deck deep delight deluxe desert desk dessert detail diamond diesel diet dinner direct dish
-disk dog doll door dragon drain dress drill drink drive drop drug dry duct dynamic eagle ear earth
-east eastern easy eat eco economy edge egg element elite emea emergency empire engine english equal
-essential europe european evening exam excel exhaust extra face facebook fair fan february federal
-feed fence festival fiber fibre field filter fine finish fire first fish fit fix flag flash fleet
-flex flight flow fly foam focus foot force forest form forward frame french fresh fri friend front
-fruit fuel full fun fusion galaxy game garden gate gear gem genuine german gift girl glow gold
-golden good gourmet government govt graduate grain grand grass great green grid grow growth guard
-guest guide guitar gutter hand happy harbor harbour hat head heart heat heaven heavy heritage high
-hire holiday honey horizon horse hot hour house hub ice idea ideal image impact indian indoor
+december deck deep delight deluxe desert desk dessert detail diamond diesel diet dinner direct
+dish disk dog doll door dragon drain dress drill drink drive drop drug dry duct dynamic eagle ear
+earth east eastern easy eat eco economy edge egg element elite emea emergency empire engine english
+equal essential europe european evening exam excel exhaust extra face facebook fair fan february
+federal feed fence festival fiber fibre field filter fine finish fire first fish fit fix flag flash
+fleet flex flight flow fly foam focus foot force forest form forward frame french fresh fri friend
+front fruit fuel full fun fusion galaxy game garden gate gear gem genuine german gift girl glow
+gold golden good gourmet government govt graduate grain grand grass great green grid grow growth
+guard guest guide guitar gutter hand happy harbor harbour hat head heart heat heaven heavy heritage
+high hire holiday honey horizon horse hot hour house hub ice idea ideal image impact indian indoor
 infinity ink inner innovative insight instagram instant integrated intelligent iron island italian
 italiana item jai january japanese jet job juice july junk key kid label ladies lady lake lamp land
 laptop large lawn leaf lemon lesson level liberty lift light lime line link linkedin lion liquid
 list little live load loan local lock lodge logic logo loop lotus low lucky lunch luxury machine
-magic mail main map march mark master match matrix meal meat mediterranean mega men menu mesh
+magic mail main map march mark master match matrix meal meals meat mediterranean mega men menu mesh
 method metro mexican mexicana micro milk mind mini mint mirror mix mobile model modern mon money
 month monthly moon morning motion mount mountain move movie multi muscle name natural nature net
 new next night noodle north northern northwest note nova november nut oak oasis object ocean

@@ -83,8 +83,9 @@ const CLOSING = [
 
 /** The words that legal forms are made of. */
 export const LEGAL_WORDS = `
-ag co corp gmbh inc incorporated kg limited llc llp ltd ltda plc private pte pty pvt republic spolka
-lda unipessoal eireli limitada tnhh mtv cp jsc joint stock san tic sti ug`;
+ag akcyjna co corp cp cywilna eireli gmbh inc incorporated jawna joint jsc kg komandytowa lda
+limitada limited llc llp ltd ltda mtv plc private pte pty pvt republic san spolka sti stock tic
+tnhh ug unipessoal`;
 
 const LEGAL_FORM = new RegExp(
   `(?:^|[^a-z0-9])(?:${UNMISTAKABLE.join('|')})(?![a-z0-9])\\.?|` +

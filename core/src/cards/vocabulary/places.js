@@ -1,9 +1,11 @@
 /** Words that mark an address even without a number. */
 export const STREETS = `
 adjacent apartment apartments apt apts ave avenue bazaar bazar behind beside bhavan bldg blvd
-boulevard chowk colony complex dist distt enclave expressway flat floor flr freeway highway hwy
-lane layout mandal marg nagar near opp opposite parkway pkwy plot pobox rd residency road sadan
-street suite taluk towers vihar`;
+boulevard business_center business_centre business_park chowk colony complex dist distt enclave
+expressway flat floor flr freeway highway hwy industrial_estate industrial_park lane layout mandal
+marg nagar near office_park opp opposite parkway pkwy plot pobox rd residency road sadan
+science_park shopping_center shopping_centre street suite taluk technology_park towers trade_center
+trade_centre vihar`;
 
 /** Words that mark an address beside a number or a comma. */
 export const LANDMARKS = `

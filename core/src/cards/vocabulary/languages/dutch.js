@@ -4,12 +4,14 @@ export const dutch = {
   words: {
     place: 'den_haag eindhoven gent groningen',
     role: `
-      adviseur advocaat bedrijfsleider beheerder eigenaar hoofd inkoper leider makelaar medewerker
-      ontwikkelaar oprichter verkoper vertegenwoordiger voorzitter`,
+      adviseur advocaat bedrijfsleider beheerder directeur eigenaar hoofd inkoper leider makelaar
+      medewerker ontwikkelaar oprichter verkoper vertegenwoordiger voorzitter`,
     function: 'inkoop verkoop',
     unit: 'afdeling',
-    organisation: 'groep hogeschool stichting universiteit universitet',
-    trade: 'bouw techniek',
+    organisation: `
+      bakkerij bedrijf groep hogeschool kapsalon praktijk stichting universiteit universitet
+      winkel`,
+    trade: 'advies bouw installatie onderhoud techniek',
     street: 'laan postbus straat',
     given: `
       bas bram daan femke gert hendrik henk jeroen joost kees maarten marieke piet pieter ruud

@@ -62,17 +62,20 @@ export const german = {
       abteilung bereich fachbereich fakultät geschäftsbereich geschäftsstelle lehrstuhl
       niederlassung`,
     organisation: `
-      agentur akademie apotheke architekten autohaus bäckerei betrieb brüder büro druckerei fabrik
-      gärtnerei gebrüder gesellschaft gruppe handelskammer hochschule ingenieurbüro ingenieure
-      innung institut kanzlei klinik klinikum landratsamt messe metzgerei praxis rechtsanwälte
-      schreinerei sparkasse spedition stadtwerke steuerberatung stiftung tischlerei universität
-      verband verein verlag volksbank werk werke zentrum`,
+      agentur akademie apotheke architekten autohaus bäckerei backstube betrieb brauerei brüder
+      buchhandlung büro druckerei fabrik fahrschule gärtnerei gasthaus gasthof gaststätte gebrüder
+      gesellschaft gruppe handelskammer hochschule ingenieurbüro ingenieure innung institut
+      kanzlei klinik klinikum konditorei landratsamt manufaktur messe metzgerei pension praxis
+      rechtsanwälte schlosserei schreinerei sparkasse spedition stadtwerke steuerberatung stiftung
+      tischlerei universität verband verein verlag volksbank weingut werk werke werkstatt
+      wirtshaus zentrum zimmerei`,
     trade: `
-      anlagenbau automatisierung bau bedachungen elektro elektronik elektrotechnik fahrzeuge
-      gartenbau geräte getränke handel haustechnik heizung immobilien kälte kunststoff küchen
-      lösungen maschinen maschinenbau medien metallbau möbel oberflächen reinigung reisen sanitär
-      stahl systeme technik türen verpackung versicherung versicherungen wärme werbung werkzeuge
-      zahnmedizin`,
+      anlagenbau automatisierung bau bedachungen blumen dekoration elektro elektronik
+      elektrotechnik fahrzeuge fenster fliesen floristik friseur gartenbau geräte getränke handel
+      haustechnik heizung immobilien kälte kosmetik küchen kunststoff lackierung lösungen
+      maschinen maschinenbau medien metallbau möbel mode montage oberflächen physiotherapie
+      reinigung reisen reparatur reparaturen sanitär schmuck stahl systeme technik türen
+      verpackung versicherung versicherungen wärme wartung werbung werkzeuge zahnmedizin`,
     street: 'allee gasse platz postfach str straße strasse',
     landmark: 'damm gebäude gewerbegebiet industriegebiet ufer',
     connector: 'für',
@@ -81,6 +84,8 @@ export const german = {
       düsseldorf erfurt erlangen freiburg göttingen graz heidelberg innsbruck karlsruhe kassel
       kiel köln linz lübeck magdeburg mainz mannheim münchen münster nürnberg osnabrück österreich
       potsdam regensburg saarbrücken salzburg tübingen ulm wiesbaden wuppertal würzburg zürich`,
-    patter: 'alles ihr ihre mit seit sie unsere wir',
+    patter: `
+      alles freitag ihr ihre mit montag öffnungszeiten samstag seit sie sprechzeiten termine
+      unsere vereinbarung wir`,
   },
 };

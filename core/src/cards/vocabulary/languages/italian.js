@@ -3,22 +3,29 @@ export const italian = {
   spellings: [],
   words: {
     given: `
-      alessandra alessandro alessia angelo carlo chiara claudio daniele davide emanuele enrico
-      fabio federica federico filippo francesca francesco giacomo gianluca giorgio giovanni giulia
-      giuseppe lorenzo luca luigi marco massimo matteo maurizio michela niccolò nicolò paola paolo
-      pietro riccardo salvatore simone stefano valentina vincenzo`,
+      alberto alessandra alessandro alessia andrea angelo antonella carlo chiara claudio cristiano
+      daniele davide domenico elisa emanuele enrico enzo fabio fabrizio federica federico filippo
+      francesca francesco franco gabriele giacomo gianluca gianni giorgio giovanni giulia giuseppe
+      ilaria lorenzo luca luigi marco massimo matteo maurizio mauro michela michele niccolò nicolò
+      paola paolo pietro raffaele riccardo roberta salvatore silvano simone stefano tiziano
+      tommaso valentina vincenzo vittorio`,
     surname: `
       bianchi colombo conti esposito ferrari gallo greco marino ricci romano rossi russo`,
-    function: 'acquisti estero produzione qualità vendite',
+    function: 'acquisti commerciale estero produzione qualità tecnico vendite',
     organisation: `
-      agenzia azienda banca gruppo istituto officina politecnico ristorante società trattoria
-      università`,
+      agenzia agriturismo albergo azienda banca cantine farmacia fratelli gelateria gruppo
+      industrie istituto officina officine panificio pasticceria politecnico ristorante società
+      trattoria università`,
     place: 'bergamo bologna brescia firenze genova napoli padova verona',
     role: `
       addetto agente amministratore architetto avvocato commercialista consulente direttore
-      direttrice fondatore geometra ingegnere progettista responsabile titolare`,
+      direttrice fondatore geometra impiegato ingegnere presidente progettista responsabile socio
+      titolare`,
     unit: 'dipartimento divisione',
-    trade: 'costruzioni impianti servizi sistemi',
+    trade: `
+      abbigliamento arredamenti assicurazioni costruzioni edilizia immobiliare impianti macchine
+      meccanica meccaniche mobili servizi sistemi trasporti`,
     street: 'corso piazza viale',
+    patter: 'aperto chiuso orario',
   },
 };

@@ -52,10 +52,10 @@ export const polish = {
     unit: 'dział katedra oddział wydział',
     organisation: `
       agencja akademia apteka biuro centrum drukarnia fabryka firma fundacja gabinet grupa hurt
-      hurtownia instytut izba kancelaria klinika komis księgarnia lecznica ośrodek pensjonat
-      politechnika poradnia pracownia pralnia przedsiębiorstwo przychodnia restauracja sklep
-      spółdzielnia spółka stowarzyszenie szkoła towarzystwo uniwersytet urząd warsztat wydawnictwo
-      wyższa zakład zakłady`,
+      hurtownia instytut izba kancelaria karczma klinika komis księgarnia lecznica ośrodek
+      pensjonat pizzeria politechnika poradnia pracownia pralnia przedsiębiorstwo przychodnia
+      restauracja sklep spółdzielnia spółka stowarzyszenie szkoła towarzystwo uniwersytet urząd
+      warsztat wydawnictwo wyższa zakład zakłady`,
     trade: `
       adwokacka brokerskie budowlana budowlane budowlany budownictwo cukiernia części doradztwo
       elektryczne finanse fotografia fryzjerski fryzjerskie geodezja geodezyjne handlowe handlowo
@@ -77,7 +77,7 @@ export const polish = {
       sopot sosnowiec szczecin toruń wałbrzych warsaw warszawa wrocław wrocławska wrocławski
       zielona_góra`,
     patter: `
-      czynne dla godziny najlepsze nasz oferujemy otwarcia profesjonalnie rejestracja szybko tanio
-      twoj twoja twoje zapraszamy`,
+      czynne dla dowóz godziny gratis najlepsze nasz oferujemy otwarcia profesjonalnie rejestracja
+      szybko tanio twoj twoja twoje zapraszamy`,
   },
 };

@@ -8,20 +8,22 @@ export const portuguese = {
   ],
   words: {
     given: `
-      adriana adriano afonso alberto alex alexandre aline amanda ana anabela anderson andreia
-      andré armando artur augusto álvaro ângela ângelo beatriz bernardo bruna caio camila carla
-      carlos carolina catarina cátia célia césar cláudia cláudio cleber cristiane cristiano
-      cristina daniel daniela denise débora diogo duarte edson eduardo elaine eliane elisabete
-      emerson everton fabiana fabiano fabrício fábio fátima felipe fernanda fernando filipa filipe
-      flávia flávio francisco gabriel gilberto gilson gonçalo guilherme gustavo helder helena
-      henrique hélio hugo inês isabel jefferson joana joaquim joão jorge josé juliana juliano
-      júlio larissa leandro leonardo letícia luana luciana luciano luiz luísa lúcia lúcio manuel
-      manuela marcelo marcos margarida mariana marília mateus matheus maurício mauro márcia márcio
-      mário miguel mônica murilo nelson nuno osvaldo otávio patrícia paula paulo pedro priscila
-      rafael raquel reinaldo renan renata renato ricardo roberto robson rodrigo rogério ronaldo
-      rosana rosângela rui sandra sebastião sérgio simone sílvia sílvio sónia susana tatiane tânia
-      teresa thiago tiago tomás valéria valter vanessa vasco vânia vera vinícius vitor vitória
-      viviane wagner wellington wilson`,
+      ademir adilson adriana adriano afonso alberto alessandra alex alexandre aline álvaro amanda
+      ana anabela anderson andré andreia ângela ângelo armando artur augusto beatriz bernardo
+      bruna caio camila carla carlos carolina catarina cátia célia césar cláudia cláudio cleber
+      cleiton cristiane cristiano cristina daniel daniela débora denise diogo duarte edilson edson
+      eduardo elaine eliane elisabete emerson evandro everton fabiana fabiano fábio fabrício
+      fátima felipe fernanda fernando filipa filipe flávia flávio francisco gabriel geraldo
+      gilberto gilson gisele gonçalo graça guilherme gustavo heitor helder helena hélio henrique
+      hugo inês isabel ivo jair jefferson joana joão joaquim jorge josé josué juliana juliano
+      júlio larissa leandro leonardo letícia luana lúcia luciana luciano lúcio luísa luiz
+      manuel manuela marcelo márcia márcio marcos margarida mariana marília mário marisa mateus
+      matheus maurício mauro miguel moacir mônica murilo nelson nilson nuno odair osvaldo otávio
+      patrícia paula paulo pedro priscila rafael raquel reinaldo renan renata renato ricardo
+      roberto robson rodrigo rogério ronaldo rosa rosana rosângela rui rute sandra sebastião
+      sérgio sílvia sílvio simone sónia sueli susana tânia tatiane teresa thaís thiago tiago tomás
+      valdir valéria valter vanderlei vanessa vânia vasco vera vinícius vitor vitória viviane
+      wagner wellington wilson`,
     surname: `
       abreu albuquerque almeida alves amaral amorim andrade antunes araújo assunção azevedo
       barbosa barros batista borges braga brandão brito camargo campos cardoso carneiro carvalho
@@ -36,15 +38,15 @@ export const portuguese = {
       arquiteto assessor assessora assistente auxiliar cabeleireira cabeleireiro chefe cirurgiã
       cirurgião cofundador comprador compradora consultor consultora contabilista contador
       contadora coordenador coordenadora corretor corretora dentista desenvolvedor
-      designer_gráfico direcção direção diretor diretora docente eletricista encarregado
+      designer_gráfico direção direcção diretor diretora docente eletricista encarregado
       enfermeira engenheira engenheiro especialista estagiário esteticista executiva executivo
-      farmacêutica farmacêutico fisioterapeuta fotógrafo fundador fundadora gerente gerência
+      farmacêutica farmacêutico fisioterapeuta fotógrafo fundador fundadora gerência gerente
       gestor gestora instrutor investigador investigadora jornalista líder mecânico mediador
       médica médico motorista nutricionista orçamentista pedreiro pesquisador presidente
       professora programador projetista promotor promotora proprietária proprietário psicóloga
-      representante responsável secretária solicitador solicitadora sócia sócio sócio_gerente
-      superintendente supervisora taxista terapeuta técnica técnico vendedor vendedora veterinária
-      veterinário`,
+      representante responsável secretária sócia sócio sócio_gerente solicitador solicitadora
+      superintendente supervisora taxista técnica técnica_superior técnico técnico_superior
+      terapeuta vendedor vendedora veterinária veterinário`,
     rank: 'autorizado executivo geral nacional pleno',
     function: `
       administração administrativa administrativo área atendimento clientes comercial compras
@@ -54,29 +56,35 @@ export const portuguese = {
       suprimentos vendas`,
     unit: 'departamento divisão faculdade filial sede setor unidade',
     organisation: `
-      advogados agência associação associados ateliê barbearia carpintaria câmara churrascaria
-      clínica colégio comércio companhia construtora consultoria consultório cooperativa
-      distribuidora editora empresa escola escritório farmácia fábrica filhos fundação gráfica
-      grupo imobiliária indústria indústrias irmãos laboratório lanchonete livraria loja
-      marcenaria mercado metalúrgica município oficina óptica ótica padaria papelaria pastelaria
-      pizzaria politécnico pousada prefeitura restaurante salão serralharia sindicato sociedade
-      soluções supermercado transportadora universidade`,
+      academia açougue adega advogados agência armazém associação associados ateliê barbearia
+      borracharia cafetaria câmara cantinho carpintaria cervejaria churrascaria clínica colégio
+      comércio companhia confeitaria construtora consultoria consultório cooperativa distribuidora
+      drogaria editora empresa escola escritório espaço fábrica farmácia filhos floricultura
+      florista fundação funilaria gabinete gráfica grupo hamburgueria imobiliária indústria
+      indústrias instituto irmãos joalharia laboratório lanchonete lavandaria lavanderia livraria
+      loja marcenaria marisqueira mercado mercearia metalúrgica município oficina óptica ótica
+      ourivesaria padaria papelaria pastelaria pizzaria politécnico pousada prefeitura quinta
+      restaurante salão sapataria serralharia serralheria sindicato sociedade soluções sorveteria
+      supermercado talho tasca transportadora universidade vidraçaria`,
     trade: `
-      advocacia alimentos arquitectura arquitetura auto_peças automação automóveis beleza brindes
-      calçados climatização componentes comunicações confecções construção construções
-      contabilidade decoração decorações digitais electrónica eletrônica eléctrica elétrica
-      embalagens energia engenheiros equipamentos estética eventos ferramentas imobiliário imóveis
-      industriais informática instalações limpeza madeiras manutenções materiais máquinas mecânica
-      mediação moldes móveis odontologia peças plásticos publicidade química refrigeração
-      representações saúde seguros serviços sistemas tecnologia tecnologias têxtil tintas
-      transportes turismo usinagem veículos viagens vidros`,
+      acessórios advocacia alimentos arquitectura arquitetura assistência auto_peças automação
+      automóveis bebidas beleza bolos brindes calçados climatização componentes comunicações
+      confecções conserto consertos construção construções contabilidade cosméticos cozinha
+      decoração decorações digitais doces eléctrica electrónica elétrica eletrônica embalagens
+      energia engenheiros equipamentos estética estofados eventos ferramentas festas fotografia
+      imobiliário imóveis industriais informática instalações lanches limpeza madeiras manutenções
+      máquinas materiais mecânica mediação moda moldes móveis odontologia ortodontia peças pintura
+      plásticos pneus presentes publicidade química reformas refrigeração reparação reparações
+      representações roupas salgados saúde seguros serviços sistemas tecnologia tecnologias têxtil
+      tintas transportes turismo usinagem veículos viagens vidros`,
     patter: `
-      aceitamos aqui atendemos chamada desde domingo encomendas entrega fazemos grátis horário
-      mais melhor nossa nosso orçamento orçamentos para sábado segunda sempre seu sexta sua tudo
-      venha você`,
+      aberto aceitamos aqui atendemos chamada desde disk domingo encerra encomendas entrega
+      entregas fazemos feira grátis horário mais melhor nossa nosso orçamento orçamentos para
+      promoção sábado segunda sempre seu sexta sua tudo venha você`,
     street: `
-      alameda apartado avenida bairro caixa_postal cep distrito_industrial estrada
-      parque_industrial praça praceta rodovia rua travessa zona_industrial`,
+      alameda apartado avenida bairro caixa_postal centro_comercial centro_empresarial cep
+      distrito_industrial estrada parque_industrial praça praceta rodovia rua travessa
+      zona_industrial`,
     landmark: `
       andar bloco centro conj conjunto dto edifício esq jardim largo lote piso quadra rod sala
       vila`,

@@ -6,13 +6,16 @@ export const spanish = {
   ],
   words: {
     given: `
-      adrián agustín alberto alejandra alejandro álvaro ana andrés ángel ángela antonio beatriz
-      belén carlos carmen césar cristina cristóbal diego eduardo elena enrique fabián felipe félix
-      fernando francisco gabriela germán gonzalo guillermo gustavo héctor hernán hugo ignacio inés
-      iván javier jesús joaquín jordi jorge josé juan julián julio lucía luis manuel marcelo
-      marcos maría mario marta martín matías mercedes miguel mónica montserrat nicolás nuria óscar
-      pablo pedro pilar rafael ramón raúl ricardo roberto rocío rodrigo rosa rubén santiago
-      sebastián sergio silvia sofía tomás verónica víctor`,
+      adrián agustín alba alberto alejandra alejandro alfonso alicia álvaro amparo ana andrés
+      ángel ángela ángeles antonio araceli beatriz belén blanca carlos carmen césar concepción
+      cristina cristóbal diego dolores eduardo elena enrique esteban eva fabián felipe félix
+      fermín fernando francisco gabriela gerardo germán gonzalo guillermo gustavo héctor hernán
+      hugo ignacio iker iñaki inés inmaculada isabel iván jaime javier jesús joaquín jordi jorge
+      josé josep juan julián julio leticia lourdes lucía luis manuel marcelo marcos maría mario
+      marisol marta martín matías mauricio mercedes miguel mónica montserrat nicolás nieves noelia
+      nuria óscar pablo paco patricio pedro pepe pilar rafael ramón raquel raúl ricardo roberto
+      rocío rodrigo rosa rosario rubén salvador santiago sebastián sergio silvia sofía susana
+      tomás verónica vicente víctor xavier yolanda`,
     surname: `
       aguilar álvarez benítez castillo castro costa cruz delgado díaz domínguez fernández flores
       gálvez garcía giménez gómez gonzález gutiérrez guzmán hernández herrera ibáñez jiménez león
@@ -20,27 +23,40 @@ export const spanish = {
       ordóñez ortega ortiz peña pérez ramírez reyes ríos rivera rodríguez romero ruiz sáez sánchez
       santos serrano silva suárez torres vargas vásquez vázquez velázquez`,
     role: `
-      abogada abogado administrador analista arquitecto asesor asesora asistente comprador
-      consejero consultor consultora contador coordinador coordinadora delegada directora
-      diseñador diseñadora dueño ejecutiva ejecutivo encargado especialista fundador fundadora
-      gerente gestor ingeniera ingeniero jefa jefe médico profesor propietaria propietario
-      representante secretaria socia socio técnica técnico vendedor`,
+      abogada abogado administrador administrativa administrativo agente analista apoderado
+      arquitecto asesor asesora asistente auxiliar catedrático comprador consejero consultor
+      consultora contador coordinador coordinadora delegada directora diseñador diseñadora dueño
+      ejecutiva ejecutivo encargado enfermera especialista fisioterapeuta fotógrafa fotógrafo
+      fundador fundadora gerente gestor gestora ingeniera ingeniero investigador jefa jefe médico
+      odontóloga odontólogo presidente procurador profesor profesora propietaria propietario
+      psicóloga psicólogo representante responsable secretaria socia socio subdirector supervisora
+      técnica técnico vendedor vendedora veterinario`,
     function: `
-      área atención calidad comercial compañía compras cuentas desarrollo dirección diseño
-      finanzas gestión humanos logística mercadeo negocio negocios operaciones producto proyectos
-      recursos ventas`,
+      administración área atención calidad comercial compañía compras comunicación cuentas
+      desarrollo dirección diseño exportación finanzas gestión humanos logística mantenimiento
+      mercadeo negocio negocios operaciones producción producto proyectos recursos ventas`,
     organisation: `
-      agencia asesores asociación banco clínica consultores empresa fundación grupo hermanos
-      instituto talleres universidad`,
+      abogados academia agencia asador asesores asesoría asociación autoescuela ayuntamiento banco
+      bodega bodegas bufete cafetería carnicería carpintería cervecería clínica colegio
+      comercializadora constructora consultores cooperativa despacho distribuciones distribuidora
+      empresa escuela estudio fábrica farmacia ferretería floristería fundación gestoría grupo
+      hermanos hostal imprenta inmobiliaria instituto joyería laboratorios librería mesón
+      panadería papelería pastelería peluquería restaurante taberna taller talleres taquería
+      tienda universidad`,
     trade: `
-      alimentos construcciones eléctrica electrónica energía industrias informática ingeniería
-      maquinaria metálicas plásticos química seguros servicios sistemas soluciones tecnología
-      tecnologías transportes`,
-    street: 'avda avenida calle carretera colonia paseo polígono',
-    landmark: 'edificio nave oficina piso planta',
+      alimentación alimentos belleza climatización comidas construcciones eléctrica electricidad
+      electrónica energía estética fontanería industrias informática ingeniería instalaciones
+      limpieza maquinaria metálicas moda montajes muebles pinturas plásticos publicidad química
+      raciones reformas reparación reparaciones seguros servicios sistemas soluciones suministros
+      tecnología tecnologías transportes viajes`,
+    street: 'apartado avda avenida calle carretera colonia ctra paseo polígono',
+    landmark: 'edificio nave oficina parcela piso planta',
     place: `
       bilbao bogotá buenos_aires españa guadalajara málaga méxico monterrey perú sevilla valencia
       zaragoza`,
-    patter: 'desde nuestro',
+    patter: `
+      abierto cita desde domicilio horario lunes nuestra nuestro presupuesto reservas viernes`,
+    rank: 'adjunta general',
+    unit: 'delegación departamento dpto facultad',
   },
 };

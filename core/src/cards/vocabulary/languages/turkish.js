@@ -31,10 +31,10 @@ export const turkish = {
       sarı şen şener şimşek sönmez taş tekin toprak tunç turan türk uçar ünlü uysal uzun yalçın
       yaman yazıcı yıldırım yıldız yılmaz yücel`,
     role: `
-      amiri asistanı avukat başkan başkanı danışman danışmanı direktör direktörü eczacı görevlisi
-      koordinatör koordinatörü kurucu lideri mimar müdür müdürü mühendis mühendisi müşavir
-      operatörü ortağı ortak öğretim_üyesi sahibi sorumlusu şef şefi teknikeri teknisyeni
-      temsilcisi uzman uzmanı üyesi yardımcısı yetkilisi yönetici yöneticisi yönetmeni`,
+      amiri asistanı avukat başkan başkanı danışman danışmanı direktör direktörü diş_hekimi eczacı
+      görevlisi hekimi koordinatör koordinatörü kurucu lideri mimar müdür müdürü mühendis
+      mühendisi müşavir öğretim_üyesi operatörü ortağı ortak sahibi şef şefi sorumlusu teknikeri
+      teknisyeni temsilcisi üyesi uzman uzmanı yardımcısı yetkilisi yönetici yöneticisi yönetmeni`,
     rank: 'bölge genel kıdemli mali teknik ülke yüksek',
     function: `
       bakım dış fabrika finans geliştirme güvence hizmetleri ihracat ilişkileri insan iş işletme
@@ -43,18 +43,23 @@ export const turkish = {
       yurtiçi`,
     unit: 'bölümü fakültesi müdürlüğü şubesi',
     organisation: `
-      bankası belediyesi birliği bürosu derneği enstitüsü grubu hastanesi merkezi odası şirketi
+      atölyesi bankası belediyesi birliği bürosu derneği eczanesi enstitüsü grubu hastanesi
+      kliniği kuaför lokantası mağazası merkezi odası oteli pastanesi restoran salonu şirketi
       üniversitesi vakfı`,
     trade: `
-      ambalaj bilişim danışmanlık döküm eczanesi elektrik emlak endüstri endüstriyel enerji gıda
-      hukuk hırdavat inşaat kalıp kauçuk kimya kuyumculuk makina makine matbaa mimarlık mobilya
-      nakliyat oto otomotiv parça petrol plastik reklam sağlık sanayi sanayii sigorta sistemleri
-      şti tarım teknoloji teknolojileri tekstil ticaret turizm ürünleri yapı yazılım yedek`,
+      aksesuar ambalaj bilişim çiçekçilik çözümleri danışmanlık dekorasyon döküm eczanesi elektrik
+      elektronik emlak endüstri endüstriyel enerji gayrimenkul gıda giyim güzellik hırdavat hukuk
+      inşaat kalıp kauçuk kebap kimya kırtasiye kuyumculuk makina makine matbaa mermer mimarlık
+      mobilya nakliyat oto otomotiv parça petrol plastik reklam sağlık sanayi sanayii sigorta
+      sistemleri şti tamir tarım teknoloji teknolojileri tekstil temizlik tesisat ticaret turizm
+      ürünleri yapı yazılım yedek`,
     street: `
-      blv bulvarı cad caddesi cd mah mahallesi mh organize_sanayi osb sitesi sk sok sokağı sokak`,
+      blv bulvarı cad caddesi cd iş_hanı iş_merkezi mah mahallesi mh organize_sanayi osb sitesi sk
+      sok sokağı sokak`,
     landmark: 'blok daire kat yolu',
     place: `
       adana antalya denizli eskişehir gaziantep gebze kadıköy kayseri kocaeli konya manisa mersin
       sakarya şişli türkiye tuzla ümraniye`,
+    patter: 'hizmetinizde servisimiz',
   },
 };
