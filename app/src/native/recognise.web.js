@@ -20,10 +20,12 @@ async function readLines(workers, uri, areas) {
 /** The photo's lines as `{text, area, confidence, confidences}`, whichever way the card lies. */
 export async function recognise(photo) {
   const workers = await startReader();
+  // The others decode the photo while the first looks for its lines.
+  workers.slice(1).forEach((ask) => ask('openPhoto', photo.uri).catch(() => {}));
   return readCard({
     width: photo.width,
     height: photo.height,
-    thumbnail: await thumbnailOf(photo, THUMBNAIL_SIDE),
+    thumbnail: thumbnailOf(photo, THUMBNAIL_SIDE),
     findLines: (view, scale) => workers[0]('findLines', photo.uri, view, scale),
     readLines: (areas) => readLines(workers, photo.uri, areas),
   });

@@ -57,8 +57,8 @@ async function start(forget) {
     Math.ceil(navigator.deviceMemory ?? MAX_WORKERS),
   );
   const workers = hireWorkers(count, forget);
-  await Promise.all(workers.map((ask) => ask('start', files)));
-  await workers[0]('openDetector');
+  const [first, ...others] = workers.map((ask) => ask('start', files));
+  await Promise.all([first.then(() => workers[0]('openDetector')), ...others]);
   return workers;
 }
 

@@ -32,6 +32,9 @@ const JOBS = {
   async openDetector() {
     detector = await openDetector(self.ort, files);
   },
+  async openPhoto(uri) {
+    await pixelsOf(uri);
+  },
   findLines: async (uri, view, scale) => findLines(detector, await pixelsOf(uri), view, scale),
   readLine: async (uri, area) => readLine(recogniser, await pixelsOf(uri), area),
   async readCodes(uri) {

@@ -1,8 +1,8 @@
 // The detector does best on level, upright print of a certain size. So a glimpse of the whole photo
-// finds the card, and a closer look at that finds its lines.
+// finds the card and its turn, and a closer look at the upright card finds its lines.
 import { areaAround, commonAngle, cornersOf, median, turnBetween, wholeOf } from './areas.js';
 import { cardArea } from './cardArea.js';
-import { withSecondReadings } from './secondReading.js';
+import { joinPieces } from './pieces.js';
 import { spell } from './spell.js';
 
 // The photo's long side in pixels, and its turn. Small or sideways print needs the later ones.
@@ -22,7 +22,10 @@ const MOST_PIXELS = 480_000;
 const ASKEW = 0.15;
 const TOO_SMALL = 1.3;
 const MAX_LINES = 60;
-const CONFIDENT = 0.92;
+// Lines are tried both ways up, this many line heights of each, until one way leads by so much confidence.
+const TRIED_LENGTH = 5;
+const MOST_TRIED = 8;
+const CLEAR_LEAD = 0.3;
 const LEGIBLE = 0.5;
 
 const upsideDown = (area) => ({ ...area, angle: area.angle + Math.PI });
@@ -45,24 +48,23 @@ async function glimpse(photo) {
   return best;
 }
 
-async function confidenceIn(photo, areas) {
-  const lines = await photo.readLines(
-    areas.map((area) => ({ ...area, w: Math.min(area.w, 6 * area.h) })),
-  );
-  return lines.reduce((sum, line) => sum + line.confidence, 0) / lines.length;
-}
-
-/** Reads the middle of the longest lines, and again turned over unless they are clear. */
+/** Reads the middle of the longest lines as they lie and turned over, two at a time. */
 async function rightWayUp(photo, areas) {
-  const longest = [...areas].sort((a, b) => b.w - a.w).slice(0, 3);
-  const asFound = await confidenceIn(photo, longest);
-  const isUpright =
-    asFound >= CONFIDENT || asFound >= (await confidenceIn(photo, longest.map(upsideDown)));
-  return isUpright ? areas : areas.map(upsideDown);
+  const middles = [...areas]
+    .sort((a, b) => b.w - a.w)
+    .slice(0, MOST_TRIED)
+    .map((area) => ({ ...area, w: Math.min(area.w, TRIED_LENGTH * area.h) }));
+  let lead = 0;
+  while (middles.length > 0 && Math.abs(lead) < CLEAR_LEAD) {
+    const bothWays = middles.splice(0, 2).flatMap((area) => [area, upsideDown(area)]);
+    const lines = await photo.readLines(bothWays);
+    lead += lines.reduce((sum, { confidence }, at) => sum + (at % 2 ? -confidence : confidence), 0);
+  }
+  return lead >= 0 ? areas : areas.map(upsideDown);
 }
 
-function planLook(photo, areas) {
-  const view = cardArea(photo, areas, photo.thumbnail);
+async function planLook(photo, areas) {
+  const view = cardArea(photo, areas, await photo.thumbnail);
   const [least, most] = [FEWEST_PIXELS, MOST_PIXELS].map((count) =>
     Math.sqrt(count / (view.w * view.h)),
   );
@@ -71,29 +73,29 @@ function planLook(photo, areas) {
 }
 
 async function look(photo, { view, scale }) {
-  return (await photo.findLines(view, scale)).map(alignedWith(view.angle));
+  return joinPieces((await photo.findLines(view, scale)).map(alignedWith(view.angle)));
 }
 
 async function locateLines(photo) {
   const glimpsed = await glimpse(photo);
   if (glimpsed.length === 0) return [];
   const nearlyLevel = eitherWayUp(commonAngle(glimpsed, eitherWayUp), 0);
-  const first = planLook(photo, glimpsed.map(alignedWith(nearlyLevel)));
-  const seen = await look(photo, first);
-  if (seen.length === 0) return [];
+  const upright = await rightWayUp(photo, glimpsed.map(alignedWith(nearlyLevel)));
+  const first = await planLook(photo, upright);
+  const areas = await look(photo, first);
+  if (areas.length === 0) return [];
 
-  const areas = await rightWayUp(photo, seen);
-  const second = planLook(photo, areas);
+  const second = await planLook(photo, areas);
   const isAskew = Math.abs(turnBetween(second.view.angle, first.view.angle)) > ASKEW;
-  return isAskew || second.scale > TOO_SMALL * first.scale ? look(photo, second) : areas;
+  if (isAskew) return rightWayUp(photo, await look(photo, second));
+  return second.scale > TOO_SMALL * first.scale ? look(photo, second) : areas;
 }
 
 /**
  * The lines of a photo as `{text, area, confidence, confidences}`, whichever way the card lies.
- * `photo` has its size, a `thumbnail`, and the models' `findLines(view, scale)` and `readLines(areas)`.
+ * `photo` has its size, a promised `thumbnail`, and the models' `findLines(view, scale)` and `readLines(areas)`.
  */
 export async function readCard(photo) {
   const lines = await photo.readLines((await locateLines(photo)).slice(0, MAX_LINES));
-  const legible = lines.filter((line) => line.confidence >= LEGIBLE);
-  return spell(await withSecondReadings(photo, legible)).filter((line) => line.text);
+  return spell(lines.filter((line) => line.confidence >= LEGIBLE)).filter((line) => line.text);
 }

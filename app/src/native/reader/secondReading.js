@@ -4,6 +4,9 @@ const STRETCH = 1.5;
 const ADDRESS = /@|www/;
 const THIN = /^[ilIjft._-]$/;
 const DISPUTED = 0.3;
+// A blurred "@" comes out as "e", "g" or nothing, but seldom with less of a chance than this.
+const FAINT_AT_SIGN = 0.02;
+const WHOLE_ADDRESS = /\w{3} ?@ ?[\w-]{2,}\.[a-z]{2}/i;
 
 const plain = (letter) => letter?.text.toLowerCase().replace('0', 'o');
 const isAlike = (one, other) => plain(one) === plain(other);
@@ -16,7 +19,7 @@ function follow(letters, wide) {
   for (const [index, letter] of letters.entries()) {
     const isExtra = !isAlike(letter, wide[at]) && THIN.test(wide[at]?.text);
     if (isExtra && isAlike(letter, wide[at + 1]))
-      followed.push({ ...wide[at++], afterSpace: false });
+      followed.push({ ...wide[at++], step: letter.step, afterSpace: false });
     if (!isAlike(letter, wide[at++])) {
       const disputed = { ...letter, chance: Math.min(letter.chance, DISPUTED) };
       return [...followed, disputed, ...letters.slice(index + 1)];
@@ -34,12 +37,24 @@ export function reconcile(letters, wide) {
   return [...before.reverse(), ...follow(letters.slice(here), wide.slice(there))];
 }
 
-/** Reads the lines that hold an e-mail address or a website once more. */
-export async function withSecondReadings(photo, lines) {
-  const addresses = lines.filter(({ letters }) => anchorOf(letters) >= 0);
-  const wide = await photo.readLines(addresses.map(({ area }) => ({ ...area, stretch: STRETCH })));
-  return lines.map((line) => {
-    const second = wide[addresses.indexOf(line)];
-    return second ? { ...line, letters: reconcile(line.letters, second.letters) } : line;
-  });
+/** The `letters` with an "@" where the reading has a faint one, if that makes an address of them. */
+export function withFaintAtSign(letters, { chances, alphabet, steps }) {
+  if (anchorOf(letters) >= 0) return letters;
+  const column = alphabet.indexOf('@');
+  const traces = Array.from(
+    { length: steps },
+    (_, step) => chances[step * alphabet.length + column],
+  );
+  const chance = Math.max(...traces);
+  const step = traces.indexOf(chance);
+  const mended = [
+    ...letters.filter((letter) => letter.step < step),
+    { text: '@', chance, step, afterSpace: false },
+    ...letters.filter((letter) => letter.step > step),
+  ];
+  const text = mended.map((letter) => (letter.afterSpace ? ' ' : '') + letter.text).join('');
+  return chance > FAINT_AT_SIGN && WHOLE_ADDRESS.test(text) ? mended : letters;
 }
+
+export const holdsAddress = (letters) => anchorOf(letters) >= 0;
+export const widened = (area) => ({ ...area, stretch: STRETCH });
