@@ -2,7 +2,7 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { ROOT } from './processes.js';
-import { buildWebApp, install } from './setup.js';
+import { buildWebApp, compileSqlite, install } from './setup.js';
 
 const PROGRAMS = {
   start: { file: 'bin/lead-capture-crm.js', web: true },
@@ -15,7 +15,7 @@ const [name, ...args] = process.argv.slice(2);
 const { file, flags = [], web, dev } = PROGRAMS[name];
 
 await install({ dev });
-if (web) await buildWebApp();
+await Promise.all([dev && compileSqlite(), web && buildWebApp()]);
 
 // The program runs in this process, so signals reach it and its exit code is the command's.
 const program = path.join(ROOT, file);

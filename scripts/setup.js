@@ -6,6 +6,10 @@ import { ROOT, fail, runNode, runNpm } from './processes.js';
 // Progress goes to stderr, which leaves stdout to the command itself (`npm pack --json`, say).
 const stdio = ['ignore', process.stderr, process.stderr];
 const PROGRESS_EVERY_MS = 10_000;
+const SQLITE_ADDON = path.join(
+  ROOT,
+  'node_modules/better-sqlite3/build/Release/better_sqlite3.node',
+);
 
 function readPackages(lockfile) {
   const file = path.join(ROOT, lockfile);
@@ -27,7 +31,15 @@ export function planInstall({ locked, installed, dev }) {
   return ['install', '--no-save', withDev ? '--include=dev' : '--omit=dev'];
 }
 
-/** Installs what is missing. Without `dev`, nothing needs a compiler. */
+async function runInstaller(command) {
+  // The npm that started this script hands its own flags down through the environment.
+  const ownFlags = ['--global=false', '--dry-run=false', '--no-audit', '--no-fund'];
+  const env = { npm_package_resolved: undefined };
+  const code = await runNpm([...command, ...ownFlags, `--prefix=${ROOT}`], { stdio, env });
+  if (code !== 0) fail('The install failed. Fix the error above, then run this again.', code);
+}
+
+/** Installs what is missing. With `dev`, `compileSqlite` must follow. */
 export async function install({ dev = false } = {}) {
   const command = planInstall({
     locked: readPackages('package-lock.json'),
@@ -42,12 +54,18 @@ export async function install({ dev = false } = {}) {
     () => console.error(`Still installing (${Math.round((Date.now() - started) / 1000)} s)`),
     PROGRESS_EVERY_MS,
   );
-  // The npm that started this script hands its own flags down through the environment.
-  const ownFlags = ['--global=false', '--dry-run=false', '--no-audit', '--no-fund'];
-  const env = { npm_package_resolved: undefined };
-  const code = await runNpm([...command, ...ownFlags, `--prefix=${ROOT}`], { stdio, env });
+  await runInstaller(
+    dev && !fs.existsSync(SQLITE_ADDON) ? [...command, '--ignore-scripts'] : command,
+  );
   clearInterval(progress);
-  if (code !== 0) fail('The install failed. Fix the error above, then run this again.', code);
+}
+
+/**
+ * Runs the packages' scripts that `install` left out. SQLite takes one core a minute where its
+ * binary cannot be downloaded, so it has a step of its own, which other work can overlap.
+ */
+export async function compileSqlite() {
+  if (!fs.existsSync(SQLITE_ADDON)) await runInstaller(['rebuild']);
 }
 
 export async function buildWebApp() {

@@ -6,6 +6,10 @@ import { ROOT, runNode, runNpm } from './processes.js';
 
 const FILE_TIMEOUT_MS = 20 * 60_000;
 
+// A test's process lives for seconds. Optimising PGlite's WebAssembly as eagerly as V8 does would
+// double the cost of its start, and the other cores have tests of their own to run.
+const SHORT_LIVED = ['--wasm-tiering-budget=500000000', '--single-threaded-gc'];
+
 /** Runs a test program that writes a JSON report. A crash counts as a failure, report or not. */
 async function collect(run, toTally = (report) => report) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'lead-capture-report-'));
@@ -35,6 +39,7 @@ export function runTestFile(file, env) {
   return collect((reportFile, stdio) =>
     runNode(
       [
+        ...SHORT_LIVED,
         '--test',
         `--test-timeout=${FILE_TIMEOUT_MS}`,
         '--test-reporter=spec',
@@ -48,11 +53,11 @@ export function runTestFile(file, env) {
   );
 }
 
-export function runJest(platform) {
+export function runJest(platform, env) {
   const flags = ['--runInBand', `--selectProjects=${platform}`, '--json'];
   return collect(
     (reportFile, stdio) =>
-      runNpm(['test', '-w', 'app', '--', ...flags, `--outputFile=${reportFile}`], { stdio }),
+      runNpm(['test', '-w', 'app', '--', ...flags, `--outputFile=${reportFile}`], { env, stdio }),
     (report) => ({
       passed: report.numPassedTests,
       failed: report.numFailedTests + report.numRuntimeErrorTestSuites,

@@ -1,21 +1,25 @@
 // Usage: npm test [-- <suite>...]. `server` names both of the server's suites.
 import os from 'node:os';
 import { fail } from './processes.js';
-import { buildWebApp, install } from './setup.js';
+import { buildWebApp, compileSqlite, install } from './setup.js';
 import { findTestFiles, runJest, runTestFile } from './test-runners.js';
 
-const CORES = Math.min(os.availableParallelism(), 8);
+// More files than cores, since tests also wait.
+const AT_ONCE = Math.ceil(1.5 * Math.min(os.availableParallelism(), 8));
+
+const PREPARATIONS = { sqlite: compileSqlite, web: buildWebApp };
 
 // All files share one queue, so that no core waits for a suite's last file. The slow come first.
+// With a `cluster`, servers run on PostgreSQL where it is installed, which starts faster.
 const SUITES = [
-  { name: 'app', platforms: ['android', 'ios'] },
-  { name: 'simulation', folder: 'tests/simulation', cluster: true },
-  { name: 'browser', folder: 'tests/browser', browser: true, web: true },
-  { name: 'operations', folder: 'tests/operations', cluster: true },
-  { name: 'tooling', folder: 'scripts/test', web: true },
-  { name: 'server:embedded', folder: 'tests/server', engine: 'embedded' },
-  { name: 'server:postgres', folder: 'tests/server', engine: 'postgres', cluster: true },
-  { name: 'device', folder: 'tests/device' },
+  { name: 'app', platforms: ['android', 'ios'], cluster: true, needs: ['sqlite'] },
+  { name: 'simulation', folder: 'tests/simulation', cluster: true, needs: ['sqlite'] },
+  { name: 'browser', folder: 'tests/browser', cluster: true, needs: ['sqlite', 'web'] },
+  { name: 'tooling', folder: 'scripts/test', needs: ['sqlite', 'web'] },
+  { name: 'operations', folder: 'tests/operations', cluster: true, needs: ['sqlite'] },
+  { name: 'server:embedded', folder: 'tests/server' },
+  { name: 'server:postgres', folder: 'tests/server', cluster: true },
+  { name: 'device', folder: 'tests/device', cluster: true, needs: ['sqlite'] },
   { name: 'core', folder: 'core/test' },
 ];
 
@@ -32,27 +36,21 @@ const skipping = (reason) => [
   { title: reason, run: () => ({ passed: 0, failed: 0, skips: [reason], output: '' }) },
 ];
 
-/** A suite's jobs, each `{title, run}`. `webBuilt` is the promise of the browser app. */
-async function jobsOf({ folder, engine, cluster, browser, web, platforms }, webBuilt) {
-  if (platforms) return platforms.map((title) => ({ title, run: () => runJest(title) }));
-
-  const env = engine ? { TEST_ENGINE: engine } : {};
+/** A suite's jobs, each `{title, run}`. */
+async function jobsOf({ name, folder, cluster, platforms }) {
+  let env = { TEST_ENGINE: 'embedded' };
   if (cluster) {
     const { postgresSkip, postgresClusterUrl } = await import('../tests/support/postgres.js');
-    if (!postgresSkip) env.TEST_DATABASE_URL = await postgresClusterUrl();
-    else if (engine === 'postgres') return skipping(postgresSkip);
+    if (!postgresSkip)
+      env = { TEST_ENGINE: 'postgres', TEST_DATABASE_URL: await postgresClusterUrl() };
+    else if (name === 'server:postgres') return skipping(postgresSkip);
   }
-  if (browser) {
+  if (name === 'browser') {
     const { chromiumSkip } = await import('../tests/support/chromium.js');
     if (chromiumSkip) return skipping(chromiumSkip);
   }
-  return findTestFiles(folder).map((file) => ({
-    title: file,
-    async run() {
-      if (web) await webBuilt;
-      return runTestFile(file, env);
-    },
-  }));
+  if (platforms) return platforms.map((title) => ({ title, run: () => runJest(title, env) }));
+  return findTestFiles(folder).map((file) => ({ title: file, run: () => runTestFile(file, env) }));
 }
 
 function counts(results) {
@@ -70,21 +68,29 @@ function summarise(name, results) {
 const suites = chooseSuites(process.argv.slice(2));
 await install({ dev: true });
 
-const webBuilt = suites.some(({ web }) => web) && buildWebApp();
+const needed = new Set(suites.flatMap(({ needs = [] }) => needs));
+const preparing = new Map(
+  [...needed].map((need) => [need, PREPARATIONS[need]().then(() => preparing.delete(need))]),
+);
+const isReady = ({ suite }) => !suite.needs?.some((need) => preparing.has(need));
+
 const queue = [];
-for (const suite of suites) {
-  queue.push(...(await jobsOf(suite, webBuilt)).map((job) => ({ ...job, suite })));
-}
+for (const suite of suites) queue.push(...(await jobsOf(suite)).map((job) => ({ ...job, suite })));
 
 const results = [];
 async function work() {
-  for (let job; (job = queue.shift());) {
+  while (queue.length > 0) {
+    if (!queue.some(isReady)) {
+      await Promise.race(preparing.values());
+      continue;
+    }
+    const [job] = queue.splice(queue.findIndex(isReady), 1);
     const result = { ...job, ...(await job.run()) };
     console.log(`\n=== ${job.suite.name}: ${job.title} ===\n${result.output}`);
     results.push(result);
   }
 }
-await Promise.all([webBuilt, ...Array.from({ length: CORES }, work)]);
+await Promise.all(Array.from({ length: AT_ONCE }, work));
 
 const resultsOf = (suite) => results.filter((result) => result.suite === suite);
 const summary = suites.map((suite) => summarise(suite.name, resultsOf(suite)));

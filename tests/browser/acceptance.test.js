@@ -53,12 +53,14 @@ const BEN = { 'First name': 'Ben', Phone: '020 7946 0002' };
 const CLEO = { 'First name': 'Cleo', Phone: '020 7946 0003' };
 
 const camera = useCamera();
-const app = useApp({ chromiumArgs: camera.chromiumArgs });
+const app = useApp();
+// The scans and the story run on the database that a team gets by default.
+const booth = useApp({ chromiumArgs: camera.chromiumArgs, engine: 'embedded' });
 
 /** A new team, and the phone of the member called `name`. */
-async function signedIn(t, name, options) {
-  const team = await createTeam(app.server, ROSTER);
-  return { team, page: await app.open(t, team[name], options) };
+async function signedIn(t, name, { server, open } = app, options) {
+  const team = await createTeam(server, ROSTER);
+  return { team, page: await open(t, team[name], options) };
 }
 
 describe('acceptance', { skip }, () => {
@@ -85,8 +87,8 @@ describe('acceptance', { skip }, () => {
   });
 
   test('3. a denied camera is explained, and Manual entry opens an empty form', async (t) => {
-    await camera.hold(app.browser, CARD);
-    const { page } = await signedIn(t, 'sam');
+    await camera.hold(booth.browser, CARD);
+    const { page } = await signedIn(t, 'sam', booth);
     await startCapture(page, 'Scan card');
     await heading(page, 'The camera is not allowed').waitFor();
     await button(page, 'Open Settings').waitFor();
@@ -99,8 +101,8 @@ describe('acceptance', { skip }, () => {
   });
 
   test('4. a scan fills and highlights name, e-mail and phone, and keeps the card', async (t) => {
-    await camera.hold(app.browser, CARD);
-    const { page } = await signedIn(t, 'sam', WITH_CAMERA);
+    await camera.hold(booth.browser, CARD);
+    const { page } = await signedIn(t, 'sam', booth, WITH_CAMERA);
     await startCapture(page, 'Scan card');
     await takePhoto(page);
 
@@ -221,7 +223,7 @@ describe('acceptance', { skip }, () => {
   });
 
   test('a card scanned offline by a new colleague reaches the organiser’s open list', async (t) => {
-    const organiser = await app.open(t);
+    const organiser = await booth.open(t);
     await signUp(organiser, 'Olga Organiser', 'olga@team.example');
     await createOrganisation(organiser, 'Sample Ltd');
     await openTeam(organiser);
@@ -229,14 +231,14 @@ describe('acceptance', { skip }, () => {
     await press(organiser, 'Back');
     await openTab(organiser, 'Leads');
 
-    const colleague = await app.open(t, null, { ...WITH_CAMERA, serviceWorkers: 'allow' });
+    const colleague = await booth.open(t, null, { ...WITH_CAMERA, serviceWorkers: 'allow' });
     await signUp(colleague, 'Sam Staff', 'sam@team.example');
     await joinOrganisation(colleague, code);
     await openTab(colleague, 'More');
     await colleague.getByText('Scanning works offline').waitFor();
     await colleague.context().setOffline(true);
 
-    await camera.hold(app.browser, CARD);
+    await camera.hold(booth.browser, CARD);
     await startCapture(colleague, 'Scan card');
     await takePhoto(colleague);
     assert.deepEqual(await readForm(colleague, CARD_FIELDS), ON_THE_CARD);

@@ -49,7 +49,9 @@ export async function newStorage(t, engine, options) {
 /** Gives `{child, output, ended}`. */
 export function launch(args, env) {
   // None of the developer's own settings, which could name real data.
-  const child = spawn(process.execPath, [COMMAND, ...args], { env: { PORT: '0', ...env } });
+  const child = spawn(process.execPath, [...process.execArgv, COMMAND, ...args], {
+    env: { PORT: '0', ...env },
+  });
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output)) child[name].on('data', (text) => (output[name] += text));
   const ended = once(child, 'close').then(([code]) => ({ code, ...output }));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { after, before } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { chromiumSkip, launchChromium } from './chromium.js';
+import { chromiumSkip, launchChromium, launchLightChromium } from './chromium.js';
 import { startTestServer } from './server.js';
 
 const WEB_FOLDER =
@@ -21,11 +21,19 @@ function holdReaderBack() {
     String(url).startsWith('/reader/') ? new Promise(() => {}) : fetch(url, options);
 }
 
+/** Runs in a page. Offline, Chromium would keep a core busy with a frame that it cannot send. */
+function loseFramesOffline() {
+  const { send } = WebSocket.prototype;
+  WebSocket.prototype.send = function (frame) {
+    if (navigator.onLine) send.call(this, frame);
+  };
+}
+
 /**
  * Starts the real server and Chromium for one test file. Gives `{server, browser, open}`, filled in
  * before the first test. `chromiumArgs`, which may be async, gives it a camera and so the reader.
  */
-export function useApp({ chromiumArgs } = {}) {
+export function useApp({ chromiumArgs, engine } = {}) {
   const app = {
     /**
      * A phone of its own, closed when test `t` ends, which fails if the page threw. With an
@@ -42,6 +50,7 @@ export function useApp({ chromiumArgs } = {}) {
         ...options,
       });
       context.setDefaultTimeout(45_000);
+      await context.addInitScript(loseFramesOffline);
       if (!chromiumArgs) await context.addInitScript(holdReaderBack);
       const errors = [];
       context.on('weberror', (event) => errors.push(event.error().stack));
@@ -57,8 +66,10 @@ export function useApp({ chromiumArgs } = {}) {
 
   if (chromiumSkip) return app;
   before(async () => {
-    app.server = await startTestServer({ webFolder: WEB_FOLDER });
-    app.browser = await launchChromium(await chromiumArgs?.());
+    app.server = await startTestServer({ engine, webFolder: WEB_FOLDER });
+    app.browser = await (chromiumArgs
+      ? launchChromium(await chromiumArgs())
+      : launchLightChromium());
   });
   after(async () => {
     await app.browser?.close();

@@ -10,6 +10,8 @@ const NAMES = [
   'Google Chrome',
 ];
 
+const SHELL_NAMES = ['chromium-headless-shell', 'chrome-headless-shell'];
+
 const USUAL_FOLDERS = [
   '/usr/bin',
   '/snap/bin',
@@ -40,7 +42,17 @@ const DISABLED_FEATURES = [
   'PaintHolding,DestroyProfileOnBrowserClose,AvoidUnnecessaryBeforeUnloadCheckSync',
 ];
 
+// A test's page lives for seconds, so optimising its code costs more than it saves.
+const SHORT_LIVED_PAGES = [
+  '--no-maglev',
+  '--no-turbofan',
+  '--wasm-tiering-budget=1000000000',
+  '--min-semi-space-size=64',
+  '--single-threaded-gc',
+];
+
 const executablePath = process.env.CHROMIUM_PATH || findProgram(NAMES, USUAL_FOLDERS);
+const shellPath = process.env.CHROMIUM_PATH || findProgram(SHELL_NAMES) || executablePath;
 
 export const chromiumSkip = skipUnless(
   executablePath,
@@ -57,7 +69,13 @@ export const chromiumOptions = (extraArgs = []) => ({
   ],
 });
 
-export async function launchChromium(extraArgs) {
-  const { chromium } = await import('playwright-core');
-  return chromium.launch(chromiumOptions(extraArgs));
-}
+const launch = async (options) => (await import('playwright-core')).chromium.launch(options);
+
+export const launchChromium = (extraArgs) => launch(chromiumOptions(extraArgs));
+
+/** A Chromium at half the cost. It may have no camera, and would read cards slowly. */
+export const launchLightChromium = () =>
+  launch({
+    ...chromiumOptions([`--js-flags=${SHORT_LIVED_PAGES.join(' ')}`]),
+    executablePath: shellPath,
+  });
