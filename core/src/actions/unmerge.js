@@ -6,6 +6,7 @@ import { standingEventId } from './leadRules.js';
 import { isUndoable, mergeRecordOf, mergesInto, withDetail } from './mergeRecords.js';
 import { readId, withSeenRecords } from './payload.js';
 import { changesIdentity, revise } from './revise.js';
+import { strandedEntries } from './stranded.js';
 import { pipelineEntries, replacedEntries, timelineEntry } from './timeline.js';
 
 const picturesOn = ({ detail }) => detail?.card_image_path ?? detail?.values?.card_image_path ?? [];
@@ -80,13 +81,6 @@ const stillDisplaced = (shown, { detail: { take, other } }, record) =>
     ),
   );
 
-/** The paragraphs of `kept` that none of `records` holds, as when late work overwrote them. */
-const strandedNotes = (kept, records) =>
-  kept.notes
-    .split('\n\n')
-    .filter((paragraph) => !records.some(({ notes }) => notes.includes(paragraph)))
-    .join('\n\n');
-
 function undo(rows, kept, other, merge, context) {
   const { entry_id, lead_ids, was_flagged } = merge.detail;
   const { record, entries: remade } = withoutMerge(rows, kept, merge, context);
@@ -111,12 +105,7 @@ function undo(rows, kept, other, merge, context) {
       // Phones are never told to drop this entry, so it becomes the one that tells of the undo.
       { ...timelineEntry(kept, 'unmerge', { name, kind }, context), id: merge.id },
       ...pipelineEntries(kept, separate, context),
-      ...replacedEntries(
-        { ...kept, notes: strandedNotes(kept, [separate, other]) },
-        separate,
-        other,
-        context,
-      ),
+      ...strandedEntries(kept, [separate, other], context),
       // A late edit may have overwritten what the merge displaced from the other record.
       ...replacedEntries(
         { ...other, ...shown?.detail.values },

@@ -69,6 +69,8 @@ test('merges that are undone, in any order, give back every record with its foll
       assert.deepEqual(valuesOf(office.get(person)), valuesOf(person));
       assert.deepEqual(office.outcomes(person), [`Call ${at}`]);
     });
+    assert.deepEqual(office.entries('notes'), []);
+    assert.ok(office.entries('replaced').every(({ values }) => !values.tags));
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
@@ -123,6 +125,17 @@ test('notes that an undo takes off one record and cannot give to the other go to
     [office.get(kept).notes, office.get(other).notes, office.entries('notes')],
     ['Demo', 'May', [{ notes: 'Budget' }]],
   );
+});
+
+test('so does a late tag from further down a chain, when another merge is undone', () => {
+  const office = openMergingOffice();
+  const [kept, undone, middle, last] = Array.from({ length: 4 }, () => office.lead());
+  office.merge(kept, undone);
+  office.merge(middle, last);
+  office.merge(kept, middle);
+  office.edit(last, { tags: ['late'] });
+  office.unmerge(kept, undone);
+  assert.deepEqual(office.entries('replaced'), [{ values: { tags: ['late'] } }]);
 });
 
 test('an undo leaves the kept record reachable, and a win with its value', () => {
