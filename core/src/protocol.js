@@ -1,3 +1,4 @@
+import { mapValues } from './objects.js';
 import { Refusal } from './refusal.js';
 
 /** The version of sync that this release speaks. It rises with each release that adds to it. */
@@ -41,13 +42,7 @@ export function checkProtocol(named = FIRST_PROTOCOL) {
   throw new Refusal(426, 'app_too_old', 'This app is too old for the server. Update the app.');
 }
 
-/** Rows as one list of values a field. Like values then stand together, which gzip likes. */
-export const toColumns = (rows) =>
-  Object.fromEntries(
-    Object.keys(rows[0] ?? {}).map((name) => [name, rows.map((row) => row[name])]),
-  );
-
-export function fromColumns(columns) {
+function toRows(columns) {
   const entries = Object.entries(columns);
   return (columns.id ?? []).map((_, index) => {
     const row = {};
@@ -56,8 +51,5 @@ export function fromColumns(columns) {
   });
 }
 
-/** A page of the feed with each table's changes passed through `reshape`. */
-export function reshapePage(page, reshape) {
-  const tables = Object.entries(page.changes).map(([table, rows]) => [table, reshape(rows)]);
-  return { ...page, changes: Object.fromEntries(tables) };
-}
+/** The feed has one list of values a field, so like values stand together, which gzip likes. */
+export const withRows = (page) => ({ ...page, changes: mapValues(page.changes, toRows) });

@@ -1,6 +1,6 @@
 // Follows who could ever see which record, and checks each reply and each write against that.
 import assert from 'node:assert/strict';
-import { fromColumns, reshapePage } from '@lead-capture/core';
+import { withRows } from '@lead-capture/core';
 import { prepared } from '../../server/src/db/queries/prepared.js';
 import { runSql } from '../support/serverRows.js';
 import { isPull, isPush, pushedItems } from '../support/wire.js';
@@ -35,9 +35,7 @@ function peopleIn({ config, data }, images) {
   if (config.url === '/people/deleted') return JSON.parse(data).people.map(({ id }) => id);
   if (!isPull(config) && !isPush(config)) return [];
   const answer = JSON.parse(data);
-  const { results = [], page } = isPush(config)
-    ? answer
-    : { page: reshapePage(answer, fromColumns) };
+  const { results = [], page } = isPush(config) ? answer : { page: withRows(answer) };
   const { people = [], follow_ups = [], timeline_entries = [] } = page?.changes ?? {};
   return [
     ...people.map(({ id }) => id),

@@ -1,11 +1,4 @@
-import {
-  fromColumns,
-  HEADERS,
-  isObject,
-  PROTOCOL,
-  PUSH_TYPES,
-  reshapePage,
-} from '@lead-capture/core';
+import { HEADERS, isObject, PROTOCOL, PUSH_TYPES, withRows } from '@lead-capture/core';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { NetworkError } from './errors.js';
 import { gzip } from './gzip.js';
@@ -53,7 +46,7 @@ export function createServerApi(connection) {
 
   async function pull({ since, limit }, revisions) {
     const options = { params: { since, limit, shape: 'columns' }, headers: syncHeaders(revisions) };
-    return reshapePage(withRevision(await request({ url: '/sync', ...options })), fromColumns);
+    return withRows(withRevision(await request({ url: '/sync', ...options })));
   }
 
   async function uploadImage(personId, base64, revisions, side) {

@@ -1,4 +1,4 @@
-import { HEADERS, reshapePage, toColumns } from '@lead-capture/core';
+import { HEADERS, withRows } from '@lead-capture/core';
 import { noteSync } from '../db/queries/accounts.js';
 import { findReceipts } from '../db/queries/receipts.js';
 import { storeImage } from '../services/images.js';
@@ -39,15 +39,16 @@ export function syncController(db, makeRoom) {
         return pushItems(session, items);
       }
       const results = await forDevice(db.write, req, res, work);
+      const page = since && (await readPage(req, res, { since, limit: ROWS_WITH_A_PUSH }));
       res.json({
         results: brief ? results.map((result) => briefResult(result, req.syncProtocol)) : results,
-        page: since ? await readPage(req, res, { since, limit: ROWS_WITH_A_PUSH }) : undefined,
+        page: page ? withRows(page) : undefined,
       });
     },
 
     async pull(req, res) {
       const page = await readPage(req, res, req.query);
-      res.json(req.query.shape === 'columns' ? reshapePage(page, toColumns) : page);
+      res.json(req.query.shape === 'columns' ? page : withRows(page));
     },
 
     async receipts({ token, query }, res) {

@@ -23,7 +23,7 @@ function readLimit(limit = PAGE_SIZE.usual) {
 
 const unlessEmpty = (list) => (list.length > 0 ? list : undefined);
 
-/** One page of changes. */
+/** One page, with each table's changes as columns. */
 export async function pullChanges(session, query, protocol) {
   const limit = readLimit(query.limit);
   const cursor = query.since ? await readCursor(session, String(query.since), protocol) : null;
@@ -39,7 +39,7 @@ export async function pullChanges(session, query, protocol) {
   const removedFrom = (...feeds) => [
     ...new Set(feeds.flatMap((feed) => page[feed]?.removed ?? [])),
   ];
-  const history = (page.departures?.records ?? []).map(({ id }) => id);
+  const history = page.departures?.columns.id ?? [];
 
   return {
     cursor: writeCursor(session, { base: more ? from.base : head, positions }, protocol),
@@ -53,7 +53,7 @@ export async function pullChanges(session, query, protocol) {
     },
     merged: unlessEmpty(await findMerged(session, removedFrom('people'))),
     changes: Object.fromEntries(
-      Object.keys(TABLES).map((table) => [table, page[table]?.records ?? []]),
+      Object.keys(TABLES).map((table) => [table, page[table]?.columns ?? {}]),
     ),
   };
 }

@@ -5,13 +5,14 @@ export const UNSYNCED_COLUMNS = ['seq', 'scope_version', 'last_synced_at', 'unfi
 
 export const columnList = (table) => fieldNames(table).join(', ');
 
-/** For rows that PostgreSQL turns into JSON itself: instants get JavaScript's spelling. */
-export const jsonColumnList = (table) =>
-  fieldNames(table)
-    .map((name) =>
-      name.endsWith('_at') ? `to_char(${name}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${name}` : name,
-    )
-    .join(', ');
+/** By field, its SQL for JSON that PostgreSQL writes itself: instants get JavaScript's spelling. */
+export const jsonValues = (table) =>
+  Object.fromEntries(
+    fieldNames(table).map((name) => [
+      name,
+      name.endsWith('_at') ? `to_char(${name}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : name,
+    ]),
+  );
 
 export const NEXT_SEQ = "seq = nextval('change_seq')";
 

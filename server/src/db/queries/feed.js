@@ -1,13 +1,13 @@
 // One page of the change feed.
 import { HISTORY_TABLES, PAGED_TABLES, TABLES } from '@lead-capture/core';
-import { jsonColumnList, THROUGH_ORG } from './columns.js';
+import { jsonValues, THROUGH_ORG } from './columns.js';
 import { prepared } from './prepared.js';
 
 /** These page by themselves, each from its own position. The small tables come whole. */
 export const PAGED_FEEDS = [...PAGED_TABLES, 'departures'];
 
 // Room for 2,000 ordinary leads with their history. A page of long ones ends at the slice that passes it.
-const PAGE_CHARACTERS = 3_000_000;
+const PAGE_CHARACTERS = 2_000_000;
 const SLICE_ROWS = 250;
 const PAST_THE_END = Number.MAX_SAFE_INTEGER;
 
@@ -28,7 +28,7 @@ const isOutOfSight = (table) =>
 // Its records are the follow-ups and entries that an undone merge took out of sight, or to a record
 // that has been deleted since.
 const DEPARTURES = {
-  record: 'history_id AS id',
+  values: { id: 'history_id' },
   live: ['seq > $2', 'history_id IS NOT NULL', ...HISTORY_TABLES.map(isOutOfSight)].join(' AND '),
   removedId: 'person_id',
   removed: OUT_OF_SIGHT,
@@ -40,16 +40,19 @@ const hidden = (param) => `(SELECT ${param}::bigint)`;
 
 function feed(
   table,
-  { record = jsonColumnList(table), live = 'true', removedId = 'id', removed = 'false' },
+  { values = jsonValues(table), live = 'true', removedId = 'id', removed = 'false' },
 ) {
   const position = PAGED_FEEDS.indexOf(table);
   const [since, limit] = position < 0 ? ['$4'] : [`$${5 + position}`, '$3'];
+  // A list for each field takes half the time of an object for each row.
+  const columns = Object.entries(values).map(
+    ([name, value]) => `json_agg(${value}) FILTER (WHERE is_live) AS ${name}`,
+  );
   return `
     SELECT '${table}' AS feed, count(*) AS count, max(seq) AS last_seq,
-      json_agg((SELECT record FROM (SELECT ${record}) record))
-        FILTER (WHERE ${live})::text AS records,
+      (SELECT to_json(lists)::text FROM (SELECT ${columns}) lists WHERE id IS NOT NULL) AS columns,
       array_agg(${removedId}) FILTER (WHERE seq > $2 AND ${removed}) AS removed
-    FROM (SELECT * FROM ${table} WHERE ${THROUGH_ORG} AND seq > ${hidden(since)}
+    FROM (SELECT *, ${live} AS is_live FROM ${table} WHERE ${THROUGH_ORG} AND seq > ${hidden(since)}
       ORDER BY seq LIMIT ${limit ? hidden(limit) : 'ALL'}) page`;
 }
 
@@ -72,7 +75,7 @@ const [SLICE, SLICE_FOR_VERSION_1] = [{}, FOR_VERSION_1].map(sliceWith);
 
 /**
  * Reads up to `limit` rows of each feed, and stops early once the page is large. Gives by feed
- * `{records, removed, last_seq, isCut}`.
+ * `{columns, removed, last_seq, isCut}`.
  */
 export async function readPage(session, from, { limit, protocol }) {
   const query = prepared(protocol === 1 ? SLICE_FOR_VERSION_1 : SLICE);
@@ -83,11 +86,13 @@ export async function readPage(session, from, { limit, protocol }) {
     const wanted = Math.min(left, SLICE_ROWS);
     const params = [session.organisation.id, from.base, wanted, head, ...positions];
     for (const slice of await session.own(query, params)) {
-      const feed = (page[slice.feed] ??= { records: [], removed: [] });
-      if (slice.records) feed.records.push(...JSON.parse(slice.records));
+      const feed = (page[slice.feed] ??= { columns: {}, removed: [] });
+      for (const [name, values] of Object.entries(JSON.parse(slice.columns) ?? {})) {
+        (feed.columns[name] ??= []).push(...values);
+      }
       if (slice.removed) feed.removed = feed.removed.concat(slice.removed);
       Object.assign(feed, { last_seq: slice.last_seq, isCut: slice.count === wanted });
-      characters += slice.records?.length ?? 0;
+      characters += slice.columns?.length ?? 0;
     }
     head = PAST_THE_END;
     positions = PAGED_FEEDS.map((name) => (page[name].isCut ? page[name].last_seq : PAST_THE_END));
