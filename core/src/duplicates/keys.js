@@ -2,7 +2,6 @@
 // one, so it only ever compares a few. Changing them needs a migration on both sides.
 import { hash } from '../hash.js';
 import { stemOf } from './companies.js';
-import { printedShape } from './misreadings.js';
 import { tailOf } from './profile.js';
 
 export function keysOf({ person, name, company, address, addresses, dialled }) {
@@ -10,7 +9,7 @@ export function keysOf({ person, name, company, address, addresses, dialled }) {
   // Thousands may share a mail host, a company or "info", so those count only beside a name.
   const places = [
     company.length > 0 && stemOf(company.join('')),
-    address && stemOf(printedShape(address.domain)),
+    address && stemOf(address.domainShape),
     address?.isShared && `${address.localShape}@`,
   ];
   const keys = [

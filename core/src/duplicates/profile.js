@@ -17,8 +17,10 @@ export const mailboxOf = (address) => punycode.toASCII(deliverableForm(address).
 function readAddress(address) {
   const text = mailboxOf(address);
   const [local, domain = ''] = text.split('@');
-  const [shape, localShape] = [printedShape(text), printedShape(local)];
-  return { text, local, domain, shape, localShape, isShared: SHARED_SHAPES.has(localShape) };
+  const shape = printedShape(text);
+  const [localShape, domainShape = ''] = shape.split('@');
+  const isShared = SHARED_SHAPES.has(localShape);
+  return { text, local, domain, shape, localShape, domainShape, isShared };
 }
 
 /** `person` is a stored record, or values as typed. */

@@ -9,22 +9,30 @@ export const idsOf = (rows) => rows.map(({ id }) => id);
 
 export const docsOf = (rows) => rows.map(({ doc }) => JSON.parse(doc));
 
+function statementFor(into, rows) {
+  const columns = Object.keys(rows[0]);
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  const params = [];
+  for (const row of rows) for (const column of columns) params.push(row[column] ?? null);
+  return [`${into} (${columns.join()}) VALUES ${rows.map(() => placeholders).join()}`, params];
+}
+
 /**
  * Inserts objects that share their keys, many to a statement: each call to SQLite is costly.
- * `toRow` makes them a statement's worth at a time, so that a large page is not held twice.
+ * `toRow` makes the next statement's rows while SQLite, on its own thread, stores the last ones.
  */
 export async function insertRows(tx, into, values, toRow = (row) => row) {
+  let storing;
   for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
-    const rows = values.slice(start, start + ROWS_PER_STATEMENT).map(toRow);
-    const columns = Object.keys(rows[0]);
-    const placeholders = `(${columns.map(() => '?').join()})`;
-    const params = [];
-    for (const row of rows) for (const column of columns) params.push(row[column] ?? null);
-    await tx.run(
-      `${into} (${columns.join()}) VALUES ${rows.map(() => placeholders).join()}`,
-      params,
-    );
+    let statement;
+    try {
+      statement = statementFor(into, values.slice(start, start + ROWS_PER_STATEMENT).map(toRow));
+    } finally {
+      await storing;
+    }
+    storing = tx.run(...statement);
   }
+  await storing;
 }
 
 /** Joins pieces of SQL, each `[text, ...params]`, into one. */
