@@ -9,6 +9,7 @@ import { events } from './services/events.js';
 import { outboxReview } from './services/outboxReview.js';
 import { peopleActions } from './services/peopleActions.js';
 import { peopleQueries } from './services/peopleQueries.js';
+import { countingIds } from './services/perform.js';
 import { reports } from './services/reports.js';
 import { unfinished } from './services/unfinished.js';
 import { unsavedFollowUp } from './services/unsavedFollowUp.js';
@@ -60,7 +61,7 @@ export async function createDevice({
     sync.soon();
     return result;
   }
-  const parts = { ...base, commit, sync };
+  const parts = { ...base, commit, sync, newItemId: countingIds(newId()) };
 
   const device = {
     people: { ...peopleQueries(parts), ...peopleActions(parts) },

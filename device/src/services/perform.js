@@ -3,13 +3,19 @@ import { takeActionTime } from '../store/actionTime.js';
 import { addItem } from '../store/outbox.js';
 import { overlayItem } from '../store/overlay.js';
 
+/** Gives `newItemId()`. Ids that count up from one random start compress well, and index together. */
+export function countingIds(start) {
+  let count = 0;
+  return () => `${start}.${count++}`;
+}
+
 /**
  * Runs one action on the store and queues it, inside the caller's transaction. Gives the record
  * that it worked on, as it now stands.
  */
-export async function perform(tx, { clock, newId }, action) {
+export async function perform(tx, { clock, newId, newItemId }, action) {
   const created_at = (await takeActionTime(tx, clock)).toISOString();
-  const item = { ...action, id: newId(), created_at };
+  const item = { ...action, id: newItemId(), created_at };
   const named = subjectsOf(item);
   const rows = await overlayItem(tx, item, named, newId);
 

@@ -1,3 +1,4 @@
+import zlib from 'node:zlib';
 import compression from 'compression';
 import { Router } from 'express';
 import { accountsController } from '../controllers/accounts.js';
@@ -13,6 +14,12 @@ import { largeBodies } from '../middleware/largeBodies.js';
 import { createRoom } from '../services/room.js';
 import { createThrottle } from '../services/throttle.js';
 
+// With these, either format gives each of a page's columns its own codes.
+const COMPRESSION = {
+  memLevel: 6,
+  brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } },
+};
+
 export function apiRoutes(db, settings) {
   const throttle = createThrottle(db, settings);
   const accounts = accountsController(db, throttle);
@@ -22,9 +29,8 @@ export function apiRoutes(db, settings) {
   const reports = reportsController(db);
   const withLargeBody = largeBodies(db);
 
-  // gzip's smaller memory makes shorter blocks, so that each of a page's columns gets its own codes.
   return Router()
-    .use(['/sync', '/members', '/people'], compression({ memLevel: 6 }))
+    .use(['/sync', '/members', '/people'], compression(COMPRESSION))
     .get('/health', healthController(db, settings.log))
 
     .post('/auth/signup', formBody, accounts.signUp)
