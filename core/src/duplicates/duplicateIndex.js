@@ -1,5 +1,5 @@
 import { likenesses } from './findDuplicates.js';
-import { keysOf } from './keys.js';
+import { keysOf, MOST_PER_KEY, termsOf } from './keys.js';
 import { profileOf } from './profile.js';
 
 /** Answers "may anyone here be this person?" for many people, without comparing every pair. */
@@ -19,20 +19,23 @@ export function createDuplicateIndex(country) {
   function add(person) {
     const { profile, keys } = entryOf(person);
     added.set(person.id, profile);
-    for (const key of keys) {
+    for (const key of [...keys, ...termsOf(profile)]) {
       if (holders.has(key)) holders.get(key).push(profile);
       else holders.set(key, [profile]);
     }
   }
 
-  function* sharingKeys(keys) {
-    for (const key of keys) yield* holders.get(key) ?? [];
+  function* worthComparing({ profile, keys }) {
+    const isCrowded = keys.some((key) => holders.get(key)?.length > MOST_PER_KEY);
+    for (const key of isCrowded ? [...termsOf(profile), ...keys] : keys) {
+      yield* holders.get(key)?.slice(0, MOST_PER_KEY) ?? [];
+    }
   }
 
   function hasDuplicate(person) {
-    const { profile, keys } = entryOf(person);
+    const entry = entryOf(person);
     const seen = person.distinct_from.flatMap((id) => added.get(id) ?? []);
-    return !likenesses(profile, sharingKeys(keys), seen).next().done;
+    return !likenesses(entry.profile, worthComparing(entry), seen).next().done;
   }
 
   return { add, hasDuplicate, keysOf: (person) => entryOf(person).keys };

@@ -2,7 +2,7 @@ export { withLateWork } from '../actions/lateWork.js';
 export { isUndoable } from '../actions/mergeRecords.js';
 export { createDuplicateIndex } from './duplicateIndex.js';
 export { CROWD, findDuplicates } from './findDuplicates.js';
-export { keysOf, termsOf } from './keys.js';
+export { keysOf, MOST_PER_KEY, termsOf } from './keys.js';
 export { PAIRING_FIELDS } from './knownPairs.js';
 export { adviseMerge } from './mergeAdvice.js';
 export { byCapture, cardUpdates } from './mergePlan.js';

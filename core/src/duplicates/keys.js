@@ -21,7 +21,10 @@ export function keysOf({ person, name, company, address, addresses, dialled }) {
   return [...new Set(keys.map(hash))];
 }
 
-/** Where very many share a key, those who share most of these with a person are compared first. */
+// A switchboard number can be on thousands of records, and nobody reads that many.
+export const MOST_PER_KEY = 50;
+
+/** Where more than that share a key, those who share these with a person are compared first. */
 export const termsOf = ({ name, addresses }) => [
   ...name.shapes,
   ...addresses.map(({ text }) => text),

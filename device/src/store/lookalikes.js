@@ -1,8 +1,6 @@
-import { keysOf, profileOf, termsOf } from '@lead-capture/core';
+import { keysOf, MOST_PER_KEY, profileOf, termsOf } from '@lead-capture/core';
 import { docsOf, list, LIST } from './sql.js';
 
-// A switchboard number can be on thousands of records, and nobody reads that many.
-const MOST_PER_KEY = 50;
 const MOST_TERMS = 8;
 
 const spaced = (term) => ` ${term} `;
