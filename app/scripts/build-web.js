@@ -2,6 +2,7 @@
 const { createHash } = require('node:crypto');
 const fs = require('node:fs');
 const path = require('node:path');
+const { SERVICE_WORKER, pathsIn, publish, readManifest } = require('./publish');
 const { addReaderFiles } = require('./reader-files');
 const { APP_DIR, failLoudly, integrityOf, listFiles, runExpo, withScratchDir } = require('./tools');
 
@@ -20,11 +21,6 @@ const INPUTS = [
   '../package-lock.json',
 ].map((input) => path.join(APP_DIR, input));
 
-const MANIFEST = 'build.json';
-const SERVICE_WORKER = 'service-worker.js';
-// Published last and in this order, so that nothing served names a file that is not there yet.
-const ENTRY_FILES = ['index.html', SERVICE_WORKER, MANIFEST];
-
 function hashInputs() {
   const hash = createHash('sha256');
   for (const input of INPUTS.filter((candidate) => fs.existsSync(candidate))) {
@@ -33,13 +29,6 @@ function hashInputs() {
   }
   return hash.digest('hex').slice(0, 16);
 }
-
-function readManifest(dir) {
-  const file = path.join(dir, MANIFEST);
-  return fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : {};
-}
-
-const pathsIn = (dir) => listFiles(dir).map((name) => `/${name}`);
 
 /** Tells the service worker what to store: all that is in `dir` but itself and the reader. */
 function addServiceWorkerList(dir, id, readerPaths) {
@@ -54,29 +43,6 @@ function addServiceWorkerList(dir, id, readerPaths) {
     worker,
     `const BUILD = ${JSON.stringify({ id, files })};\n${fs.readFileSync(worker, 'utf8')}`,
   );
-}
-
-/**
- * Replaces the build file by file: a server may be reading `outDir`, and it may hold other files.
- * The last build's own files stay until the next, since a browser may be halfway through them.
- */
-function publish(builtDir, outDir, id) {
-  const files = pathsIn(builtDir);
-  const last = readManifest(outDir);
-  const outdated = (list = []) => list.filter((file) => !files.includes(file));
-  fs.writeFileSync(
-    path.join(builtDir, MANIFEST),
-    JSON.stringify({ id, files, kept: outdated(last.files) }),
-  );
-  const assets = listFiles(builtDir).filter((name) => !ENTRY_FILES.includes(name));
-
-  for (const name of [...assets, ...ENTRY_FILES]) {
-    const target = path.join(outDir, name);
-    const partial = `${target}.${process.pid}`;
-    fs.cpSync(path.join(builtDir, name), partial);
-    fs.renameSync(partial, target);
-  }
-  for (const file of outdated(last.kept)) fs.rmSync(path.join(outDir, file), { force: true });
 }
 
 /** Builds the app for the browser, unless `outDir` already holds the build of these sources. */
