@@ -2,13 +2,16 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { ROOT, runNode, runNpm } from './processes.js';
+import { ROOT, runNode } from './processes.js';
 
 const FILE_TIMEOUT_MS = 20 * 60_000;
 
 // A test's process lives for seconds. Optimising PGlite's WebAssembly as eagerly as V8 does would
 // double the cost of its start, and the other cores have tests of their own to run.
 const SHORT_LIVED = ['--wasm-tiering-budget=500000000', '--single-threaded-gc'];
+// Babel and React make so much garbage that Jest spends a sixth of its time on it otherwise.
+const ROOMY_HEAP = ['--min-semi-space-size=64', '--max-semi-space-size=64', '--single-threaded-gc'];
+const JEST = 'node_modules/jest/bin/jest.js';
 
 /** Runs a test program that writes a JSON report. A crash counts as a failure, report or not. */
 async function collect(run, toTally = (report) => report) {
@@ -54,10 +57,15 @@ export function runTestFile(file, env) {
 }
 
 export function runJest(platform, env) {
-  const flags = ['--runInBand', `--selectProjects=${platform}`, '--json'];
+  const flags = [
+    '--config=app/jest.config.js',
+    `--selectProjects=${platform}`,
+    '--runInBand',
+    '--json',
+  ];
   return collect(
     (reportFile, stdio) =>
-      runNpm(['test', '-w', 'app', '--', ...flags, `--outputFile=${reportFile}`], { env, stdio }),
+      runNode([...ROOMY_HEAP, JEST, ...flags, `--outputFile=${reportFile}`], { env, stdio }),
     (report) => ({
       passed: report.numPassedTests,
       failed: report.numFailedTests + report.numRuntimeErrorTestSuites,
