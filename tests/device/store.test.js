@@ -100,6 +100,19 @@ test('with its first page gone a file gives nothing up, and the rebuild says so'
   assert.deepEqual([phone.isWhole, await phone.names()], [false, ['Ada']]);
 });
 
+test('a phone that is killed in the background needs nothing from its log', async (t) => {
+  const { organiser } = await setUp(t);
+  const phone = await openOnFile(t, organiser.account);
+  const { id } = await phone.people.create(lead('Noor'));
+  await phone.sync.setForeground(false);
+
+  const withoutLog = `${phone.file}.copy`;
+  fs.copyFileSync(phone.file, withoutLog);
+  const next = await openRig(t, organiser.account, { disk: openSqlite(withoutLog) });
+  assert.equal((await next.people.get(id))?.first_name, 'Noor');
+  assert.equal((await next.sync.status()).pending, 1);
+});
+
 test('a full phone says so, saves nothing by halves, and goes on when there is room', async (t) => {
   const { organiser: phone, stored } = await setUp(t);
   await phone.disk.exec('PRAGMA max_page_count = 1');

@@ -42,5 +42,9 @@ export async function openStore(sql, { onDamage } = {}) {
   // SQLite answers from another thread. A timer would not do: Android stops them in the background.
   const pause = () => read(() => sql.all('SELECT 1'));
 
-  return { read, write, pause, close: () => read(() => sql.close()) };
+  // After a kill SQLite reads its log again, and stops without a word at a damaged frame. If this
+  // fails, as on a full phone, the log stays as it is.
+  const emptyLog = () => read(() => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => {});
+
+  return { read, write, pause, emptyLog, close: () => read(() => sql.close()) };
 }

@@ -128,7 +128,7 @@ export function createScheduler(parts, { openSocket, isSignedIn }) {
     setForeground(foreground) {
       isForeground = foreground;
       update({});
-      return foreground ? now() : undefined;
+      return foreground ? now() : store.emptyLog();
     },
 
     noteSignedOut({ removed, deleted }) {
