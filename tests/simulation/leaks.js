@@ -104,7 +104,8 @@ export function watchForLeaks({ server, team, ledger }) {
     }
   }
 
-  function mayRead(memberId, { recordId, memberId: authorId }) {
+  function mayRead(memberId, { recordId, memberId: authorId, corrects }) {
+    if (corrects && mayRead(memberId, corrects)) return true;
     const holders = new Set([recordId]);
     for (const id of holders) {
       for (const [from, to] of allowedPassages) if (from === id) holders.add(to);

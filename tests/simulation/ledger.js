@@ -12,7 +12,7 @@ export function numbersIn(data) {
 export const typedIn = ({ payload }) => payload?.changes ?? payload;
 
 export function createLedger() {
-  /** By number: `{value, recordId, memberId, isSaved, mayBeGone}`. */
+  /** By number: `{value, recordId, memberId, isSaved, mayBeGone, corrects}`. */
   const typed = new Map();
   const entriesIn = (data) => [...numbersIn(data)].map((number) => typed.get(number));
 
@@ -34,6 +34,9 @@ export function createLedger() {
       text: (kind) => type((number) => `${kind} #${number}.`, recordId, member.id),
       amount: () => type((number) => FIRST_AMOUNT + number, recordId, member.id),
     }),
+
+    /** A correction goes wherever its follow-up does, as when a merge is undone. */
+    corrected: (earlier, value) => (entriesIn(value)[0].corrects = entriesIn(earlier)[0]),
 
     /** Once the app has said so. */
     saved: (data) => entriesIn(data).forEach((entry) => (entry.isSaved = true)),

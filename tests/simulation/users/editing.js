@@ -58,6 +58,7 @@ async function correctFollowUp(record, { phone, device, random, ledger }) {
     return;
   }
   const outcome = ledger.typingFor(before.person_id, phone.member).text('Outcome');
+  ledger.corrected(before.outcome, outcome);
   await device.people.correctFollowUp(before, { outcome, next_date: random.pick([null, ...DAYS]) });
   ledger.saved(outcome);
 }
