@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { LIMITS, normalisePhone, readScan } from '@lead-capture/core';
 import { serveAdaptersPage } from '../support/adaptersPage.js';
-import { createFakeCamera, renderCard } from '../support/cardImages.js';
+import { createFakeCamera, photograph, renderCard, toRows } from '../support/cardImages.js';
 import { inventedCards } from '../support/cards/invented.js';
 import { openScanner, scanPicture } from '../support/cards/scanner.js';
 import { mark, percent } from '../support/cards/score.js';
@@ -91,6 +91,15 @@ describe('recognition in the browser', { skip: chromiumSkip }, () => {
     const boxOf = (text) => result.lines.find((line) => line.text === text).box;
     assert(boxOf(left[0]).x + boxOf(left[0]).w < boxOf(rightColumn[0]).x);
   });
+
+  for (const turn of [90, -90]) {
+    test(`a line at ${turn} degrees to the others is read`, async () => {
+      const html = `<div style="font: 30px/50px sans-serif; padding: 150px 50px">${toRows(NOOR)}
+        <p style="position: absolute; left: 600px; top: 250px; rotate: ${turn}deg">www.brightkeel.example</p></div>`;
+      const result = await scanPicture(page, await photograph(browser, html, {}));
+      assert.equal(readScan(result).fields.website, 'www.brightkeel.example');
+    });
+  }
 
   for (const qrCharset of ['utf8', 'latin1']) {
     test(`a contact code in ${qrCharset} is read beside the print`, async () => {

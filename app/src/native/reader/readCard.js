@@ -91,11 +91,21 @@ async function locateLines(photo) {
   return second.scale > TOO_SMALL * first.scale ? look(photo, second) : areas;
 }
 
+/** Lines that run up or down the card have a right way up of their own. */
+async function withCrosswiseUpright(photo, areas) {
+  if (areas.length === 0) return [];
+  const across = commonAngle(areas) + Math.PI / 2;
+  const isCrosswise = (area) => Math.abs(eitherWayUp(area.angle, across)) < ASKEW;
+  const crosswise = await rightWayUp(photo, areas.filter(isCrosswise).map(alignedWith(across)));
+  return [...areas.filter((area) => !isCrosswise(area)), ...crosswise];
+}
+
 /**
  * The lines of a photo as `{text, area, confidence, confidences}`, whichever way the card lies.
  * `photo` has its size, a promised `thumbnail`, and the models' `findLines(view, scale)` and `readLines(areas)`.
  */
 export async function readCard(photo) {
-  const lines = await photo.readLines((await locateLines(photo)).slice(0, MAX_LINES));
+  const areas = await withCrosswiseUpright(photo, await locateLines(photo));
+  const lines = await photo.readLines(areas.slice(0, MAX_LINES));
   return spell(lines.filter((line) => line.confidence >= LEGIBLE)).filter((line) => line.text);
 }
