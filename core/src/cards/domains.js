@@ -15,14 +15,17 @@ const MISREAD_ENDINGS = [
   [/^([^.]+)\.om$/i, '$1.com'],
   [/^(gmail)\.c[a-z]?$/i, '$1.com'],
   [/\.c0\./gi, '.co.'],
-  [/\.(co|ne|or|ac|ad|go)\.?[ij]p\b/gi, '.$1.jp'],
+  [/(?<=\.(?:co|ne|or|ac|ad|go)\.?)ip\b/gi, 'jp'],
+  [/\.i0\b/g, '.io'],
   [/\.0rg/gi, '.org'],
   [/\.([pn])[I1i]\b/g, '.$1l'],
   [/([a-z0-9])(?: ?[.,:;] ?| )(com|org|net|edu|gov|co(?= ?[.,] ?[a-z]{2}\b))\b/gi, '$1.$2'],
   [
-    /(\.(?:com?|org|net|edu|gov|ac)) ?[.,] ?(in|uk|pl|au|jp|za|nz|br|tr|sg|cn|vn|mx|ar|pt|my|hk|tw)\b(?![.@])/gi,
+    /(\.(?:com?|org?|net?|edu|gov?|ac|ad))(?: ?[.,] ?| (?=..$)|)(in|uk|pl|au|jp|za|nz|br|tr|sg|cn|vn|mx|ar|pt|my|hk|tw)\b(?![.@])/gi,
     '$1.$2',
   ],
+  // These countries give firms no domain directly under their ending.
+  [/([a-z0-9]{2})(com\.(?:br|ar))\b/gi, '$1.$2'],
   [/(\.(?:co|ac)) (in|uk|jp|za|nz)\b/gi, '$1.$2'],
 ];
 
@@ -51,7 +54,7 @@ export const isMailHost = (address) => MAIL_HOSTS.has(lastOf(ownerLabels(address
 export function withWholeEnding(host, hosts, countries) {
   if (isWhole(host)) return host;
   const endings = ['com', ...countries.map((country) => country.toLowerCase())];
-  const stem = host.replace(/\.[a-z]*$/, '');
+  const stem = host.replace(/\.[a-z0-9]*$/, '');
   const guesses = endings.flatMap((ending) => [
     host.replace(new RegExp(`(?<=[a-z]{2})${ending}$`), `.${ending}`),
     `${stem}.${ending}`,
@@ -59,7 +62,9 @@ export function withWholeEnding(host, hosts, countries) {
   const candidates = [...hosts, ...guesses].filter(isWhole);
   return (
     candidates.find((each) => each.replace(/\./g, '') === host.replace(/\./g, '')) ??
-    candidates.find((each) => host.includes('.') && each.startsWith(host)) ??
+    candidates.find(
+      (each) => (host.includes('.') || hosts.includes(each)) && each.startsWith(host),
+    ) ??
     candidates.find((each) => isOneEditApart(each, host)) ??
     host
   );

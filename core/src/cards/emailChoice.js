@@ -1,4 +1,4 @@
-import { withWholeEnding } from './domains.js';
+import { hostOf, withWholeEnding } from './domains.js';
 import { ranked, weigh } from './evidence.js';
 import { mailboxMatch } from './resemblance.js';
 import { blur, fold, squash } from './text.js';
@@ -25,7 +25,7 @@ function withoutIcon({ text, lines }, name) {
 }
 
 /** The addresses with the person's own first. */
-export function rankEmails(emails, name = '', countries) {
+export function rankEmails(emails, name = '', sites, countries) {
   const scoreOf = ({ text: email }) =>
     weigh([
       [4, true],
@@ -36,7 +36,7 @@ export function rankEmails(emails, name = '', countries) {
   return ranked(emails, scoreOf).map((email) => ({
     ...email,
     text: withoutIcon(email, name).replace(/(?<=@).+/, (host) =>
-      withWholeEnding(host, [], countries),
+      withWholeEnding(host, sites.map(hostOf), countries),
     ),
   }));
 }

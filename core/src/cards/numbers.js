@@ -16,9 +16,10 @@ const asDigits = (letters) => letters.replace(/[A-Za-z]/g, (letter) => DIGIT_FOR
 
 export const isInternational = (number) => INTERNATIONAL.test(number);
 
-/** Reads letters among digits as the digits that they resemble. */
+/** Reads letters among digits as the digits that they resemble, and ornaments as dots. */
 export const mendDigits = (text) =>
   text
+    .replace(/\b\d{3} ?[•|] ?\d{3} ?[•|] ?\d{4}\b/g, (number) => number.replace(/[•|]/g, '·'))
     .replace(/(?<![\d*])\*(?=[1-9]\d?\d? ?\d)/g, '+')
     .replace(/(?<=\(\d{1,4})[jJ\]}](?= ?\d)/g, ')')
     .replace(/(?<![A-Za-z])[\dOo]*\d[\dOo]*(?![A-Za-z:])/g, asDigits)

@@ -42,11 +42,11 @@ function numbersOnLine(line, lines) {
 
 /** What speaks against a number without a label. */
 function doubtAbout({ text, before, after }) {
-  const isShort = digitsOf(text).length < 10;
+  const { length } = digitsOf(text);
   const isInAddress = count(wordsOf(`${before} ${after}`), 'street', 'landmark', 'place') > 0;
   return weigh([
     [4, OTHER_NUMBERS.some((shape) => shape.test(text))],
-    [2, isShort && (isInAddress || /\/.*[/-]|-.*\//.test(text))],
+    [2, (length < 9 && isInAddress) || (length < 10 && /\/.*[/-]|-.*\//.test(text))],
     [3, /^\d{3}-\d{4}$/.test(text) && /〒|, ?$|\bjapan\b/i.test(before + after)],
     [1, /[a-z]{3}/i.test(before)],
     [3, /[A-Z]{2}$/.test(before) || /^[A-Z]\d/.test(after)],

@@ -42,7 +42,7 @@ export function readPrint(rawLines, country) {
   const withAccents = accentsFor({ lines, phrases, countries, addresses });
   const { identity, name, unused } = chooseIdentity(phrases, clues);
 
-  const [email, ...otherEmails] = rankEmails(emails, name?.text, countries);
+  const [email, ...otherEmails] = rankEmails(emails, name?.text, sites, countries);
   const [phone, ...otherPhones] = rankPhones(phones, name?.phrases[0].line, { countries, country });
   const [website] = rankWebsites(websites, mailAddresses, countries);
   const spelt = mapValues(identity, (value) => ({ ...value, text: withAccents(value.text) }));

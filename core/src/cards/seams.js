@@ -1,7 +1,7 @@
 import { isInitials, readName } from './personName.js';
 import { describe, saysNothing, startsWithConnector } from './phrases.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
-import { mendLookalikes } from './spelling/lookalikes.js';
+import { mendLookalikes, mendSpaces } from './spelling/lookalikes.js';
 import { fold, isCapitals, isLowerCase, trimMarks } from './text.js';
 import { endOfLegalForm } from './vocabulary/legalForms.js';
 import { BUSINESS_TAGS, count, is, wordsOf } from './words.js';
@@ -104,7 +104,7 @@ const isLogoWord = ({ text }, line) =>
 /** Cuts what is left of the lines into phrases, each of which can be one field. */
 export function phrasesOf(lines, clues) {
   const phrases = lines.flatMap((line) =>
-    mendLookalikes(line.text)
+    mendSpaces(mendLookalikes(line.text))
       .split(/[|•·]|(?<=[a-z]) I (?=[a-z])/, MAX_PARTS_OF_LINE)
       .flatMap((part) => splitAtSeams(part.trim(), clues))
       .map(describe)

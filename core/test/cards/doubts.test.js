@@ -84,6 +84,16 @@ describe('with confidences', () => {
     ]);
   });
 
+  test('a short word is not confirmed by the same misreading elsewhere', () => {
+    const lines = unsureOf('mwv', { company: 'MWV Ltd', email: 'mwv@gmail.com' });
+    assert.deepEqual(doubted({ lines }), ['email']);
+  });
+
+  test('a faint i in an address gives way to a clear l in the name', () => {
+    const lines = unsureOf('ivorsen', { email: 'noor.haivorsen@brightkeel.com' });
+    assert.equal(readScan({ lines }).fields.email, CARD.email);
+  });
+
   test('of two spellings, the surer one is taken', () => {
     const { fields } = readScan({ lines: unsureOf('z', { name: '1.4x Noor Halvorzen' }) });
     assert.equal(fields.last_name, 'Halvorsen');

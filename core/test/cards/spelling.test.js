@@ -27,6 +27,12 @@ readsEach('look-alikes', [
   ['Ann McIntyre ¦ Buyer', 'name', 'Ann McIntyre'],
 ]);
 
+readsEach('spaces', [
+  ['TORVANE TECHNO LOGY LTD', 'company', 'TORVANE TECHNOLOGY LTD'],
+  ['Ann Verlin ¦ Verkställande direkt or', 'job_title', 'Verkställande direktör'],
+  ['Torvane Soft Ware Ltd', 'company', 'Torvane Soft Ware Ltd'],
+]);
+
 readsEach('fields that check each other', [
   ['Nordwerk GmbH ¦ ann@nordwerk.de ¦ www.nhordwerk.de', 'website', 'www.nordwerk.de'],
   ['Nordwerk GmbH ¦ ann@nhordwerk.de ¦ www.nordwerk.de', 'email', 'ann@nordwerk.de'],

@@ -31,6 +31,12 @@ readsEach('email', [
   ['ann@gmail com', 'ann@gmail.com'],
   ['E a.verlin @torvane-grouppl\n+48 77 555 01 74', 'a.verlin@torvane-group.pl'],
   ['ann@mail.torvanecom', 'ann@mail.torvane.com'],
+  ['ann@torvane.comtr', 'ann@torvane.com.tr'],
+  ['ann@torvane.com tr', 'ann@torvane.com.tr'],
+  ['ann@torvanecom.br', 'ann@torvane.com.br'],
+  ['ann@torvane.i0', 'ann@torvane.io'],
+  ['ann@torv\nwww.torvane.com', 'ann@torvane.com'],
+  ['contato ann@torvane.pt', 'ann@torvane.pt'],
   ['ann@torvane.cojp', 'ann@torvane.co.jp'],
   ['ann@torvane.co.ip', 'ann@torvane.co.jp'],
   ['ann@g mail.com', 'ann@gmail.com'],
@@ -59,6 +65,9 @@ readsEach('email', [
 ]);
 
 readsEach('phone', [
+  ['650 • 555 • 0121', '650 555 0121'],
+  ['Suite 200 | 650 555 0122', '650 555 0122'],
+  ['28013 Madrid 915 550 137', '915 550 137'],
   ['Tel.: +49 (0)30 / 23125 456', '+49 (0)30 / 23125 456'],
   ['030 / 23125456', '030 / 23125456'],
   ['Fax 020 7946 0101\nTel 020 7946 0102', '020 7946 0102'],

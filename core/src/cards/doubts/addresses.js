@@ -1,4 +1,5 @@
 import { isEmail, wouldBounce } from '../../schemas/email.js';
+import { confidenceIn } from '../confidence.js';
 import { hostOf, isMailHost, isWhole, ownerLabels } from '../domains.js';
 import { brandMatch, brandsIn } from '../resemblance.js';
 import { blur, lastOf, squash } from '../text.js';
@@ -6,6 +7,7 @@ import { wordsOf } from '../words.js';
 import { isConfirmed, isForAnotherName } from './confirmation.js';
 import { nearlyMatchesDomain, nearlyMatchesName } from './expected.js';
 
+const CERTAIN = 0.9;
 // A digit among letters, or a letter among digits, that has a look-alike.
 const MIXED_UP = /^[015][a-z]{3}|[a-z][01][a-z]|\d[lo](?![a-z])/;
 const BROKEN_MAILBOX = /[_-]$|^.$/;
@@ -49,8 +51,11 @@ export function doubtAboutEmail(email, card, values) {
   if (nearlyMatchesDomain(text, values))
     return 'The rest of the card spells the part after the @ differently.';
   // Without the engine's word for it, an address needs the rest of the card's.
-  if (email.lines[0].source.confidences) return undefined;
-  if (nearlyMatchesName(text, values)) return 'A letter before the @ may be missing or wrong.';
+  const { confidences } = email.lines[0].source;
+  const isCertain = confidences && confidenceIn(mailbox, email.lines) > CERTAIN;
+  if (!isCertain && nearlyMatchesName(text, values))
+    return 'A letter before the @ may be missing or wrong.';
+  if (confidences) return undefined;
   if (!isBorneOut(text, values, card))
     return 'Nothing else on the card confirms the part after the @.';
   const isStrange = isForAnotherName(text, values) && !isMailHost(text);

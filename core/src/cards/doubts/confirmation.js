@@ -9,7 +9,7 @@ const PART = new RegExp(`[${LETTER}]+|\\d+`, 'g');
 
 /** Whether a word is one that a misreading would hardly give: known, or printed twice. */
 export const isConfirmed = (key, { cardText }) =>
-  (key.length > 2 && cardText.split(key).length > 2) ||
+  (key.length > 3 && cardText.split(key).length > 2) ||
   (key.length > 4 && tagsByWord.has(key)) ||
   MAIL_HOSTS.has(key) ||
   SHARED_MAILBOXES.has(key) ||

@@ -1,7 +1,8 @@
 import { LETTER, blur, fold, isCapitals } from '../text.js';
-import { tagsByWord } from '../vocabulary/index.js';
+import { TERMS, tagsByWord } from '../vocabulary/index.js';
 
 const TOKEN = new RegExp(`[${LETTER}0-9]+`, 'g');
+const WORD_BEFORE_WORD = new RegExp(`([${LETTER}]+) (?=([${LETTER}]+))`, 'g');
 // A word this long is not another word with an i for an l, as "Mall" is beside "Mail".
 const UNMISTAKABLE_LENGTH = 8;
 const LEGAL_FORMS = [
@@ -55,6 +56,17 @@ function mendWord(word) {
   if (letters < 2 || word.length < 3 || hasNumber || tagsByWord.has(fold(word))) return word;
   return byVocabulary(word) ?? (letters > 3 ? byShape(word) : word);
 }
+
+/** Closes a space that was read within a long word of the vocabulary. */
+export const mendSpaces = (text) =>
+  text.replace(WORD_BEFORE_WORD, (spaced, first, second) => {
+    const isKnown = (word) => word.length > 2 && tagsByWord.has(fold(word));
+    const whole = first + second;
+    const isTerm = TERMS.has(fold(`${first}_${second}`));
+    const isOneWord = whole.length >= UNMISTAKABLE_LENGTH && isKnown(whole) && !isTerm;
+    const isSetAsOne = isCapitals(whole) || !isCapitals(second[0]);
+    return isOneWord && isSetAsOne && !(isKnown(first) && isKnown(second)) ? first : spaced;
+  });
 
 /** Mends the 0 and O, and the 1, l and I, that only the word around them tells apart. */
 export const mendLookalikes = (text) =>

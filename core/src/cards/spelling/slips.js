@@ -7,6 +7,7 @@ import { confidenceIn } from '../confidence.js';
 const SHORTEST_FOR_ANY_SLIP = 5;
 
 const SURE = 0.97;
+const UNSURE = 0.8;
 
 const undoubled = (key) => key.replace(/(.)\1/g, '$1');
 
@@ -39,13 +40,14 @@ function support({ key, lines, mayBeLogo }, rival, cardText) {
   const dots = (word) => word.replace(/[^i]/g, '').length;
   const times = (word) => cardText.split(word).length - 1;
   const readings = times(key) - (rival.key.includes(key) ? times(rival.key) : 0);
+  const confidence = confidenceIn(key, lines) ?? 1;
   return weigh([
     [2, Math.min(3, readings)],
     // Names have near spellings, such as Stefan and Stephan, so a known one proves little.
     [isLookalike ? 2.5 : 0.8, tagsByWord.has(key)],
     [-4, isLookalike && /\d/.test(key)],
     // Recognition loses the dot of an i, or one of a pair of letters, more often than it adds one.
-    [1.2, isLookalike && dots(key) > dots(rival.key)],
+    [confidence > UNSURE ? 1.2 : 0, isLookalike && dots(key) > dots(rival.key)],
     // In capitals an I is no l.
     [
       4,
@@ -55,7 +57,7 @@ function support({ key, lines, mayBeLogo }, rival, cardText) {
     ],
     [1.2, key.length > rival.key.length && undoubled(key) === undoubled(rival.key)],
     [-1.2, mayBeLogo && lines.some((line) => line.size > 1.6)],
-    [3, confidenceIn(key, lines) ?? 1],
+    [3, confidence],
   ]);
 }
 

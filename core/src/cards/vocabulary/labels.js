@@ -53,7 +53,7 @@ export const LETTER_LABELS = {
 /** Words that only announce a value. */
 export const LABEL_WORDS = `
 tel tele telephone telefon telefono tlf ph phone phones fon fax telefax faks mob mobile mobil cell
-cellular handy gsm kom whatsapp direct office off res home work main toll free contact call no nos nr
+cellular handy gsm kom whatsapp direct office off res home work main toll free contact contacto contato kontakt call no nos nr
 number telemovel tlm telf fone cel celular cep gsm sdt dt hotline komorka eposta adres adresse morada endereco
 ext email mail id web website site url internet homepage http https www visit us address add
 skype`;
