@@ -10,7 +10,9 @@ export async function forward(config) {
   for (const [name, value] of Object.entries(config.params ?? {})) {
     if (value != null) url.searchParams.set(name, value);
   }
-  const headers = Object.fromEntries(Object.entries(config.headers).filter(([, value]) => value));
+  const headers = Object.fromEntries(
+    Object.entries(config.headers).filter(([, value]) => value || value === 0),
+  );
   const request = http.request(url, { method: config.method, headers });
   request.end(config.data && Buffer.from(config.data));
   const [response] = await once(request, 'response');
