@@ -1,24 +1,19 @@
 import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import {
   Camera,
   CommonResolutions,
   useCameraDevice,
   useCameraPermission,
-  useFrameOutput,
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
-import { useTextRecognition } from 'react-native-vision-camera-ocr-plus';
-import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 import { useInForeground } from './useInForeground';
 import { useTellChanges } from './useTellChanges';
+import { useTextWatcher } from './useTextWatcher';
 
 // Just above the stored size: more pixels would only slow the shutter and the compression.
 const PHOTO = { containerFormat: 'jpeg', targetResolution: CommonResolutions.FHD_4_3 };
-// The plugin reads every 12th frame, off the camera's thread, and repeats its answer in between.
-const LIVE_READING = { language: 'latin', frameSkipThreshold: 12 };
-const MIN_CHARACTERS_IN_VIEW = 8;
 
 // Android reports a torch command that a newer one overtook as an error, though the camera runs on.
 const wasOvertaken = (error) => error.message.includes('OperationCanceledException');
@@ -47,38 +42,6 @@ export function useCameraAccess() {
   return { status: hasCamera ? 'denied' : 'asking', openSettings };
 }
 
-/** A camera output that watches for text, and whether it sees any. */
-function useTextWatcher() {
-  const { scanText } = useTextRecognition(LIVE_READING);
-  const [inView, setInView] = useState(false);
-
-  const onFrame = useMemo(() => {
-    const reported = createSynchronizable(false);
-    return (frame) => {
-      'worklet';
-      try {
-        // Frames have no native buffer before Android 9, and the plugin needs one.
-        if (!frame.hasNativeBuffer) return;
-        const now = scanText(frame).resultText.length >= MIN_CHARACTERS_IN_VIEW;
-        if (now === reported.getDirty()) return;
-        reported.setBlocking(now);
-        scheduleOnRN(setInView, now);
-      } finally {
-        frame.dispose();
-      }
-    };
-  }, [scanText]);
-
-  const output = useFrameOutput({
-    // On Android the plugin copies the buffer as RGBA.
-    pixelFormat: Platform.OS === 'android' ? 'rgb' : 'yuv',
-    onFrame,
-    // Dropping frames is how this output keeps up; the default is a warning for each.
-    onFrameDropped: () => {},
-  });
-  return { output, inView };
-}
-
 /**
  * Follows the session, which starts and stops some time after it is told to. `state` is 'starting',
  * 'ready' or 'interrupted', and `props` are the Camera's.
@@ -103,10 +66,7 @@ function useSession(wanted) {
   return { state: wanted && phase === 'running' ? 'ready' : 'starting', props };
 }
 
-/**
- * Mount one, and pause it with `active`: each mount leaks a worklet runtime with its thread, and on
- * Android a second camera unbinds the first.
- */
+/** Mount one, and pause it with `active`: on Android a second camera unbinds the first. */
 export function CardCamera({
   ref,
   style,

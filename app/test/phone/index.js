@@ -5,6 +5,8 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 
 export const phone = {
   events: new EventEmitter().setMaxListeners(50),
+  // What the camera library has leaked since the process began.
+  workletRuntimes: 0,
 
   reset() {
     this.events.removeAllListeners();
@@ -17,8 +19,8 @@ export const phone = {
       allowsCamera: true,
       cameras: [{ id: 'back', position: 'back', hasTorch: true }],
       torchOn: false,
-      // What the camera library leaks, and the native exceptions that would have ended the app.
-      workletRuntimes: 0,
+      cameraMounts: 0,
+      // The native exceptions that would have ended the app.
       crashes: [],
       recognitionFails: false,
       // What the camera sees: `lines` of text, largest first, the text of QR `codes`, and how far

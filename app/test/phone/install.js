@@ -8,6 +8,7 @@ jest.mock('expo-image-manipulator', () => require('./pictures').imageManipulator
 jest.mock('expo-file-system', () => require('./pictures').fileSystem);
 jest.mock('react-native-nitro-image', () => require('./pictures').nitroImage);
 jest.mock('react-native-vision-camera', () => require('./visionCamera'));
+jest.mock('react-native-vision-camera-worklets', () => require('./visionCamera').worklets);
 jest.mock('react-native-vision-camera-ocr-plus', () => require('./recognition').text);
 jest.mock('react-native-vision-camera-barcode-scanner', () => require('./recognition').codes);
 jest.mock('react-native-worklets', () => require('./worklets'));

@@ -1,16 +1,25 @@
 // react-native-vision-camera 5, as far as the app uses it.
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState, Platform, View } from 'react-native';
 import { useTellChanges } from '../../src/native/useTellChanges';
 import { phone } from '.';
 
-export const CommonResolutions = { FHD_4_3: { width: 1440, height: 1920 } };
+export const CommonResolutions = {
+  FHD_4_3: { width: 1440, height: 1920 },
+  HD_16_9: { width: 720, height: 1280 },
+};
 
 export const VisionCamera = {
   get cameraPermissionStatus() {
     return phone.cameraPermission;
   },
   createDeviceFactory: async () => ({ cameraDevices: phone.cameras }),
+  createFrameOutput({ pixelFormat }) {
+    if (Platform.OS === 'android' && pixelFormat !== 'rgb') {
+      throw new Error('The text plugin reads only RGB frames on Android');
+    }
+    return { running: false };
+  },
 };
 
 export function useCameraPermission() {
@@ -50,22 +59,15 @@ export function usePhotoOutput() {
   }).current;
 }
 
-export function useFrameOutput({ onFrame, pixelFormat }) {
-  if (Platform.OS === 'android' && pixelFormat !== 'rgb') {
-    throw new Error('The text plugin reads only RGB frames on Android');
-  }
-  // The library makes a worklet runtime and a thread for each output, and never frees them.
-  const output = useMemo(() => {
-    phone.workletRuntimes += 1;
-    return { running: false };
-  }, []);
-  useEffect(() => {
-    const deliver = (frame) => output.running && onFrame(frame);
-    phone.events.on('frame', deliver);
-    return () => phone.events.off('frame', deliver);
-  }, [output, onFrame]);
-  return output;
-}
+/** react-native-vision-camera-worklets, which never frees a runtime. */
+export const worklets = {
+  provider: {
+    createRuntimeForThread() {
+      phone.workletRuntimes += 1;
+      return { setOnFrameCallback: (output, onFrame) => (output.onFrame = onFrame) };
+    },
+  },
+};
 
 const SESSION_STEP_MS = 20;
 
@@ -109,10 +111,13 @@ export function Camera(props) {
     const unbindAll = () => Platform.OS === 'android' && phone.events.emit('unbindAll');
     const listeners = Object.entries({
       unbindAll: session.unbind,
+      frame: (frame) =>
+        latest.current.outputs.forEach((output) => output.running && output.onFrame?.(frame)),
       cameraInterrupted: session.interrupt,
       cameraStopped: () => session.setRunning(false),
       cameraError: (error) => latest.current.onError(error),
     });
+    phone.cameraMounts += 1;
     unbindAll();
     listeners.forEach((listener) => phone.events.on(...listener));
     return () => {

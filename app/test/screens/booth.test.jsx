@@ -61,7 +61,21 @@ test(`one camera serves ${DAY} cards, and a retake from Drafts`, async () => {
   await screen.findByText(/No details could be read/);
 
   expect(emailsOf(await leads())).toEqual(emailsOf([late, ...queue]));
-  expect(phone.workletRuntimes).toBe(1);
+  expect(phone.cameraMounts).toBe(1);
+});
+
+test('each return to the camera sees text, on the one worklet runtime', async () => {
+  await startApp();
+  await tap('Capture', 'tab');
+  phone.showCard(visitor(0).lines);
+  for (let visit = 0; visit < 2; visit++) {
+    await tap('Scan card');
+    await screen.findByText('Fit the card or badge in the frame');
+    act(() => void phone.deliverFrame());
+    expect(screen.getByText('Text in view. Take the photo.')).toBeOnTheScreen();
+    await tap('Back');
+  }
+  expect([phone.cameraMounts, phone.workletRuntimes]).toEqual([2, 1]);
 });
 
 test('a stack of 30 takes 34 taps', async () => {
