@@ -57,8 +57,10 @@ async function start(forget) {
     Math.ceil(navigator.deviceMemory ?? MAX_WORKERS),
   );
   const workers = hireWorkers(count, forget);
-  const [first, ...others] = workers.map((ask) => ask('start', files));
-  await Promise.all([first.then(() => workers[0]('openDetector')), ...others]);
+  const [first, ...others] = workers;
+  // Workers share the runtime's compiled code, so the others start quicker once the first has run it.
+  await first('start', files);
+  await Promise.all([first('openDetector'), ...others.map((ask) => ask('start', files))]);
   return workers;
 }
 
