@@ -14,7 +14,7 @@ const LEADING_FORM = /^(?:cong ?ty|cty)\b/;
 export const wordsIn = (parts) => parts.flatMap((part) => part.words);
 const keysIn = (parts) => wordsIn(parts).map(({ key }) => key);
 export const isGeneric = (word) => is(word, ...BUSINESS_TAGS, 'connector', 'legal');
-export const isList = (text) => text.split(',').length > 2;
+export const isList = (text) => text.split(/,| - /).length > 2;
 
 /** Whether a phrase, such as "Systems Polska Sp. z o.o.", has no name of its own. */
 const isDescriptor = ({ words, hasLegalForm }) =>

@@ -4,7 +4,7 @@ import { isKnownAs } from './words.js';
 
 const DEGREE_KEYS = setOf(DEGREES);
 const NEEDS_NO_DOT = setOf(SPOKEN_HONORIFICS);
-const LEADING_WORD = /^\(?([a-zżçğö]+)(?:\.\)?[ -]*|\)?[ -]+)/i;
+const LEADING_WORD = /^\(?([a-zżçğöş]+)(?:\.\)?[ -]*|\)?[ -]+)/i;
 const COMPOUND_HONORIFIC =
   /^(?:(?:(?:Eng|Arq)\.?[oa]?\.?|Lic\.|Av\.|Sra\.) (?=\D+ \D+$)|i\. ?[AV]\. |ppa\. |[Dd]ipl\W{1,2}[A-Za-zäöü-]+\W+|Dott\.ssa |\(FH\) ?|CA\.? |Ar\. ?|Name ?: ?|mgr ?inz\W*|n\. ?(?=med|wet)|med |h\. ?c\. ?|r\. ?pr\. ?)/;
 const SHAPE_OF_DEGREE = /^(?:[A-Z][a-z]?\.){2}|^[BM]\. ?[A-Z][a-z]+|^[A-Z]{3,7}\W*$/;

@@ -1,12 +1,20 @@
 import { weigh } from './evidence.js';
 import { isInitials } from './personName.js';
-import { isLowerCase } from './text.js';
+import { isLowerCase, lastOf } from './text.js';
 import { BUSINESS_TAGS, count, is } from './words.js';
 
 export const NOT_NAME_TAGS = [...BUSINESS_TAGS, 'patter', 'connector', 'street', 'label'];
 
 const BLESSING =
   /^(?:om|jai) (?:sri|shree|sai|mata|ganesh|hanuman)|\bnama?ha?$|^(?:sri|shree) (?:rama?|ganesh)$/i;
+
+/** Whether anything in the name itself is a person's. */
+export const soundsPersonal = ({ text, words, hasHonorific, hasDegree }) =>
+  hasHonorific ||
+  hasDegree ||
+  text.includes('.') ||
+  (is(words[0], 'given', 'surname') && !is(words[0], 'particle')) ||
+  is(lastOf(words), 'surname');
 
 /** How the name itself reads. */
 export function scoreOfWording({

@@ -1,25 +1,17 @@
 import { isAddress } from './addresses.js';
 import { opensWithDegree, stripHonorifics } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
-import { NOT_NAME_TAGS, scoreOfWording } from './nameWording.js';
+import { NOT_NAME_TAGS, scoreOfWording, soundsPersonal } from './nameWording.js';
 import { isTight, sizeRatio } from './neighbours.js';
 import { readName } from './personName.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
-import { headsShopName, isInList, readsAsShop } from './shops.js';
-import { blur, clamp, isCapitals, lastOf, squash } from './text.js';
+import { headsShopName, isHalfOfBrand, isInList, readsAsShop } from './shops.js';
+import { clamp, isCapitals, lastOf, squash } from './text.js';
 import { namesFunction, namesRole } from './titles.js';
 import { count, is } from './words.js';
 
 const listsDegrees = (phrase) => phrase && !phrase.isAddress && opensWithDegree(phrase.text);
 const listsHonorifics = (phrase) => phrase && stripHonorifics(`${phrase.text} `).trim() === '';
-
-/** Whether anything in the name itself is a person's. */
-const soundsPersonal = ({ text, words, hasHonorific, hasDegree }) =>
-  hasHonorific ||
-  hasDegree ||
-  text.includes('.') ||
-  is(words[0], 'given', 'surname') ||
-  is(lastOf(words), 'surname');
 
 /** What the rest of the card says of it. */
 function scoreOfSetting(name, all, clues) {
@@ -52,26 +44,19 @@ function scoreOfSetting(name, all, clues) {
     isLargest && brand === 0 && !isInLongerName && words.every(({ tags }) => tags.length === 0);
   const inAddress =
     hasDegree && !/\d{4}/.test(first.text) ? isAddress(text, words) : first.isAddress;
-  const spellsBrand = (text) => [...clues.brands, ...clues.mailboxBrands].includes(blur(text));
-  // A person's whole name may start the firm's, as in "Ann Lee Photography".
-  const isHalfOfBrand =
-    !titleFollows &&
-    others.some(
-      (other) =>
-        (tokens.length === 1 && spellsBrand(key + squash(other.text))) ||
-        (!soundsPersonal(name) && spellsBrand(squash(other.text) + key)),
-    );
+  const isShopSign =
+    (isLargest || size > 1.5) &&
+    mailbox < 0.4 &&
+    !soundsPersonal(name) &&
+    readsAsShop(others, clues);
   return weigh([
     [tokens.length > 1 ? 6 : 4.5, mailbox],
     [mayOwnDomain ? -1 : -3.5, brand],
-    [-5, isHalfOfBrand],
+    [-5, !titleFollows && isHalfOfBrand(name, others, clues)],
     [-2.5, isInLongerName],
     [-3, tokens.length > 2 && endsInLogo],
     [-2, isInList(first, last)],
-    [
-      -4,
-      (isLargest || size > 1.5) && mailbox < 0.4 && !soundsPersonal(name) && readsAsShop(others),
-    ],
+    [-4, isShopSign],
     [titleFollows ? 3 : 1.5, titleFollows || titleIsNear],
     [2.5, listsDegrees(last.below) || listsDegrees(last.after) || listsHonorifics(first.above)],
     [1.5, clamp(size - 1, -0.4, 0.6)],

@@ -2,9 +2,9 @@ import { isInitials, readName } from './personName.js';
 import { describe, saysNothing, startsWithConnector } from './phrases.js';
 import { brandMatch, mailboxMatch } from './resemblance.js';
 import { mendLookalikes, mendSpaces } from './spelling/lookalikes.js';
-import { fold, isCapitals, isLowerCase, trimMarks } from './text.js';
+import { fold, isCapitals, isLowerCase, squash, trimMarks } from './text.js';
 import { endOfLegalForm } from './vocabulary/legalForms.js';
-import { BUSINESS_TAGS, count, is, wordsOf } from './words.js';
+import { BUSINESS_TAGS, count, is, isKnownAs, wordsOf } from './words.js';
 
 // Phrases are weighed against each other, so their number bounds the work.
 const MAX_PHRASES = 100;
@@ -21,8 +21,10 @@ function looksPersonal(text, clues, isExpected) {
   if (!name || name.hasNote || name.tokens.length < 2) return false;
   const others = name.words.filter((word) => !is(word, 'given', 'surname', 'particle'));
   if (count(others, ...BUSINESS_TAGS, 'connector') > 0) return false;
-  if (name.hasHonorific || name.tokens.some((token) => isInitials(token) && token.includes('.')))
-    return true;
+  // "Sr." and "Dy." start a title.
+  const isDottedInitials = (token) =>
+    isInitials(token) && token.includes('.') && !isKnownAs(squash(token), 'rank');
+  if (name.hasHonorific || name.tokens.some(isDottedInitials)) return true;
   if (count(name.words, 'given', 'surname') > 0 || mailboxMatch(name.text, clues.emails) > 0.5)
     return true;
   const isUnknown = (word) =>

@@ -1,8 +1,10 @@
 // A shop's name can pass for a person's. These are the signs that tell them apart.
 import { isGeneric, isList } from './companyLines.js';
 import { weigh } from './evidence.js';
+import { soundsPersonal } from './nameWording.js';
 import { isTight, sizeRatio } from './neighbours.js';
-import { lastOf } from './text.js';
+import { brandMatch } from './resemblance.js';
+import { blur, lastOf, squash } from './text.js';
 import { namesRole } from './titles.js';
 import { is } from './words.js';
 
@@ -29,17 +31,30 @@ export function isInList(first, last) {
   );
 }
 
+/** Whether it spells the domain or the mailbox together with another phrase, as half a logo does. */
+export function isHalfOfBrand(name, others, { brands, mailboxBrands }) {
+  const spells = (first, second) =>
+    [...brands, ...mailboxBrands].includes(blur(squash(first.text + second.text)));
+  // A person's whole name may start the firm's, as in "Ann Lee Photography".
+  return others.some(
+    (other) =>
+      (name.tokens.length === 1 && spells(name, other)) ||
+      (!soundsPersonal(name) && spells(other, name)),
+  );
+}
+
 const tellsOfWares = ({ text, words, isSlogan }) =>
   isSlogan || isList(text) || 2 * words.filter(isCommon).length > words.length;
 
 /**
- * Whether the `others` on a card read as a shop's: they name no job or legal firm, and tell of wares
+ * Whether the `others` on a card read as a shop's: they name no job and no firm, and tell of wares
  * or say more than a company's name would.
  */
-export function readsAsShop(others) {
+export function readsAsShop(others, { brands }) {
   const prose = others.filter(({ isAddress, text }) => !isAddress && /[A-Za-z]{3}/.test(text));
-  const isStaffed = prose.some(
-    (phrase) => phrase.hasLegalForm || (namesRole(phrase) && !phrase.isSlogan),
-  );
-  return !isStaffed && (prose.length > 2 || prose.some(tellsOfWares));
+  const namesJobOrFirm = (phrase) =>
+    (namesRole(phrase) && !phrase.isSlogan) ||
+    phrase.hasLegalForm ||
+    brandMatch(phrase.words, brands) > 0.85;
+  return !prose.some(namesJobOrFirm) && (prose.length > 2 || prose.some(tellsOfWares));
 }

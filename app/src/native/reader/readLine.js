@@ -60,9 +60,10 @@ export function decode(reading) {
 export async function readLine(recogniser, pixels, area) {
   const reading = await recogniser.recognise(drawLine(pixels, area));
   const first = withFaintAtSign(decode(reading), reading);
-  const checked = holdsAddress(first)
-    ? reconcile(first, decode(await recogniser.recognise(drawLine(pixels, widened(area)))))
-    : first;
+  const checked =
+    holdsAddress(first) && !area.isTrial
+      ? reconcile(first, decode(await recogniser.recognise(drawLine(pixels, widened(area)))))
+      : first;
   const letters = checked.map((letter) => ({
     ...letter,
     accents: judge(recogniser.accents, inputsAt(reading, letter.step)).chances,

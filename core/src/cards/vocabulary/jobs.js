@@ -53,13 +53,13 @@ export const FUNCTIONS = `
 account accounts acquisition admin administration affairs analytics application applications
 assurance brand business care channel claims client commercial commodity communication
 communications community compliance content contracts control corporate creative customer data
-delivery design development engineering experience export facilities facility finance financial hr
-human import information innovation it legal logistics maintenance management manufacturing
-marketing materials mktg network office operation operations outreach partnerships people planning
-plant policy pr process procurement product production program programme project projects public
-purchase purchasing quality recruitment relations relationship research resources retail risk
-safety sale sales service sourcing strategic strategy success supplier supply support talent tech
-technical technology test training ui ux`;
+delivery design development engineering experience export facilities facility finance financial
+fundraising hr human import information innovation it legal logistics maintenance management
+manufacturing marketing materials mktg network office operation operations outreach partnerships
+people planning plant policy pr process procurement product production program programme project
+projects public purchase purchasing quality recruitment relations relationship research resources
+retail risk safety sale sales service sourcing strategic strategy success supplier supply support
+sustainability talent tech technical technology test training ui ux`;
 
 /** Words that make a line a part of an organisation, which is neither title nor company. */
 export const UNITS = `

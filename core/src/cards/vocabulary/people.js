@@ -120,7 +120,7 @@ export const SURNAME_SHAPE =
 
 /** Forms of address and academic titles that stand before a name. */
 export const HONORIFICS = `
-bc doc dt ecz judr mudr ogr op pgs phdr rndr ths uzm yrd
+ars bc cllr cpl det doc dt ecz enf gor judr mudr ogr op pgs phdr profa psik rndr sgt ths uzm yrd
 adv arch capt col dame dhr dipl dott dottssa dr dra drs er fr frau hab herr ing inz ir lek mag med
 mevr mgr miss mlle mme mr mrs ms nat phil prof rer rev sig sir smt stom univ adw brig cdr dent gen
 habil hon jur ldr lt maj oec pol shri sqn techn vet wet wg`;

@@ -36,8 +36,8 @@ export const french = {
     organisation: `
       agence atelier auberge banque bijouterie bistrot boucherie boulangerie cabinet chambre
       charcuterie clinique compagnie crêperie domaine école entreprise épicerie établissements
-      groupe hôpital imprimerie laboratoire laboratoires librairie mairie maison menuiserie
-      pharmacie société traiteur université`,
+      fédération groupe hôpital imprimerie laboratoire laboratoires librairie mairie maison
+      menuiserie ministère pharmacie société traiteur université`,
     trade: `
       assurances bâtiment beauté carrosserie charpente chauffage coiffure conseil créations
       dépannage électricité électronique énergie équipements fleurs immobilier industrie

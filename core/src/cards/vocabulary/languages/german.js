@@ -40,14 +40,15 @@ export const german = {
       anwalt apotheker architekt architektin arzt ärztin assistent assistentin beauftragter
       berater beraterin betreuer betreuerin betriebswirt bevollmächtigter direktor direktorin
       disponent doktorand dozent eigentümer einkäufer einkäuferin entwickler fachanwalt facharzt
-      fachärztin fachwirt fotograf geschaftsfuehrer geschäftsführende geschäftsführer
-      geschäftsführerin geschäftsführung geschäftsleitung gesellschafter gründer gründerin
-      gutachter heilpraktiker ingenieur ingenieurin inh inhaber inhaberin kauffrau kaufmann
-      konstrukteur koordinator leiter leiterin leitung makler managerin meister mitarbeiter
-      mitarbeiterin mitgründer notar oberärztin planer präsident präsidentin prokurist prokuristin
-      rechtsanwalt rechtsanwältin redakteur referent referentin repräsentant sachbearbeiter
-      sachbearbeiterin sachverständiger sekretärin spezialist techniker therapeutin tierärztin
-      trainerin verkäufer verkäuferin vertreter vorsitzende vorsitzender vorstand
+      fachärztin fachfrau fachkraft fachmann fachwirt fotograf geschaftsfuehrer geschäftsführende
+      geschäftsführer geschäftsführerin geschäftsführung geschäftsleitung gesellschafter gestalter
+      gründer gründerin gutachter heilpraktiker informatiker ingenieur ingenieurin inh inhaber
+      inhaberin kauffrau kaufmann konstrukteur koordinator leiter leiterin leitung makler
+      managerin meister mitarbeiter mitarbeiterin mitgründer monteur notar oberärztin
+      physiotherapeut planer planerin präsident präsidentin prokurist prokuristin rechtsanwalt
+      rechtsanwältin redakteur referent referentin repräsentant sachbearbeiter sachbearbeiterin
+      sachverständiger sekretärin spezialist spezialistin techniker therapeutin tierärztin
+      trainerin verkäufer verkäuferin vermittler vertreter vorsitzende vorsitzender vorstand
       wirtschaftsprüfer zahnarzt zahnärztin`,
     rank: `
       geschäftsführender kaufmännische kaufmännischer leitende leitender selbständiger
@@ -65,10 +66,10 @@ export const german = {
       agentur akademie apotheke architekten autohaus bäckerei backstube betrieb brauerei brüder
       buchhandlung büro druckerei fabrik fahrschule gärtnerei gasthaus gasthof gaststätte gebrüder
       gesellschaft gruppe handelskammer hochschule ingenieurbüro ingenieure innung institut
-      kanzlei klinik klinikum konditorei landratsamt manufaktur messe metzgerei pension praxis
-      rechtsanwälte schlosserei schreinerei sparkasse spedition stadtwerke steuerberatung stiftung
-      tischlerei universität verband verein verlag volksbank weingut werk werke werkstatt
-      wirtshaus zentrum zimmerei`,
+      kanzlei klinik klinikum konditorei landratsamt manufaktur messe metzgerei ministerium
+      pension praxis rechtsanwälte schlosserei schreinerei sparkasse spedition stadtwerke
+      steuerberatung stiftung tischlerei universität verband verein verlag volksbank weingut werk
+      werke werkstatt wirtshaus zentrum zimmerei`,
     trade: `
       anlagenbau automatisierung bau bedachungen blumen dekoration elektro elektronik
       elektrotechnik fahrzeuge fenster fliesen floristik friseur gartenbau geräte getränke handel

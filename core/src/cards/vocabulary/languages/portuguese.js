@@ -34,20 +34,24 @@ export const portuguese = {
       pacheco paixão pereira pinheiro pinto pires ramos reis rezende ribeiro rocha rodrigues sá
       sampaio simões siqueira soares sousa souza tavares teixeira vasconcelos vaz viana vieira`,
     role: `
-      administradora advogada advogado analista angariador arquitecta arquitecto arquiteta
-      arquiteto assessor assessora assistente auxiliar cabeleireira cabeleireiro chefe cirurgiã
-      cirurgião cofundador comprador compradora consultor consultora contabilista contador
-      contadora coordenador coordenadora corretor corretora dentista desenvolvedor
-      designer_gráfico direção direcção diretor diretora docente eletricista encarregado
-      enfermeira engenheira engenheiro especialista estagiário esteticista executiva executivo
-      farmacêutica farmacêutico fisioterapeuta fotógrafo fundador fundadora gerência gerente
-      gestor gestora instrutor investigador investigadora jornalista líder mecânico mediador
-      médica médico motorista nutricionista orçamentista pedreiro pesquisador presidente
-      professora programador projetista promotor promotora proprietária proprietário psicóloga
-      representante responsável secretária sócia sócio sócio_gerente solicitador solicitadora
-      superintendente supervisora taxista técnica técnica_superior técnico técnico_superior
-      terapeuta vendedor vendedora veterinária veterinário`,
-    rank: 'autorizado executivo geral nacional pleno',
+      administradora advogada advogado agrônomo agrónomo analista angariador arquitecta arquitecto
+      arquiteta arquiteto assessor assessora assistente auditor auditora auxiliar bibliotecária
+      bióloga biólogo cabeleireira cabeleireiro chefe cirurgiã cirurgião cofundador comprador
+      compradora conselheiro consultor consultora contabilista contador contadora coordenador
+      coordenadora corretor corretora delegada delegado dentista desenvolvedor designer_gráfico
+      despachante direção direcção diretor diretora docente educadora eletricista empresária
+      empresário encarregado enfermeira engenheira engenheiro especialista estagiária estagiário
+      esteticista executiva executivo farmacêutica farmacêutico fisioterapeuta fonoaudióloga
+      fotógrafa fotógrafo fundador fundadora gerência gerente gestor gestora guia instrutor
+      investigador investigadora jornalista líder manicure maquiadora massagista massoterapeuta
+      mecânico mediador médica médico motorista notária nutricionista operador orçamentista
+      pedagoga pedreiro perito pesquisador pesquisadora pintor presidente professora programador
+      projetista promotor promotora proprietária proprietário psicanalista psicóloga psicólogo
+      recepcionista reitor representante responsável secretária secretário sócia sócio
+      sócio_gerente solicitador solicitadora superintendente supervisora taxista técnica
+      técnica_superior técnico técnico_superior terapeuta tradutor tradutora vendedor vendedora
+      vereador vereadora veterinária veterinário`,
+    rank: 'adjunta associada autorizado auxiliar executivo geral nacional pleno',
     function: `
       administração administrativa administrativo área atendimento clientes comercial compras
       comunicação contas desenvolvimento engenharia exportação financeira financeiro gestão
@@ -56,16 +60,17 @@ export const portuguese = {
       suprimentos vendas`,
     unit: 'departamento divisão faculdade filial sede setor unidade',
     organisation: `
-      academia açougue adega advogados agência armazém associação associados ateliê barbearia
-      borracharia cafetaria câmara cantinho carpintaria cervejaria churrascaria clínica colégio
-      comércio companhia confeitaria construtora consultoria consultório cooperativa distribuidora
-      drogaria editora empresa escola escritório espaço fábrica farmácia filhos floricultura
-      florista fundação funilaria gabinete gráfica grupo hamburgueria imobiliária indústria
-      indústrias instituto irmãos joalharia laboratório lanchonete lavandaria lavanderia livraria
-      loja marcenaria marisqueira mercado mercearia metalúrgica município oficina óptica ótica
-      ourivesaria padaria papelaria pastelaria pizzaria politécnico pousada prefeitura quinta
-      restaurante salão sapataria serralharia serralheria sindicato sociedade soluções sorveteria
-      supermercado talho tasca transportadora universidade vidraçaria`,
+      academia açougue adega advogados agência armazém associação associados ateliê banco
+      barbearia borracharia cafetaria câmara cantinho carpintaria cervejaria churrascaria clínica
+      colégio comércio companhia confeitaria conselho construtora consultoria consultório
+      cooperativa distribuidora drogaria editora empresa escola escritório espaço fábrica farmácia
+      federação filhos floricultura florista fundação funilaria gabinete governo gráfica grupo
+      hamburgueria imobiliária indústria indústrias instituto irmãos joalharia laboratório
+      lanchonete lavandaria lavanderia livraria loja marcenaria marisqueira mercado mercearia
+      metalúrgica ministério município oficina óptica ótica ourivesaria padaria papelaria
+      pastelaria pizzaria politécnico pousada prefeitura quinta restaurante salão sapataria
+      serralharia serralheria sindicato sociedade soluções sorveteria supermercado talho tasca
+      transportadora universidade vidraçaria`,
     trade: `
       acessórios advocacia alimentos arquitectura arquitetura assistência auto_peças automação
       automóveis bebidas beleza bolos brindes calçados climatização componentes comunicações

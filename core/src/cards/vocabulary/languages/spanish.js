@@ -39,10 +39,10 @@ export const spanish = {
       abogados academia agencia asador asesores asesoría asociación autoescuela ayuntamiento banco
       bodega bodegas bufete cafetería carnicería carpintería cervecería clínica colegio
       comercializadora constructora consultores cooperativa despacho distribuciones distribuidora
-      empresa escuela estudio fábrica farmacia ferretería floristería fundación gestoría grupo
-      hermanos hostal imprenta inmobiliaria instituto joyería laboratorios librería mesón
-      panadería papelería pastelería peluquería restaurante taberna taller talleres taquería
-      tienda universidad`,
+      empresa escuela estudio fábrica farmacia federación ferretería floristería fundación
+      gestoría gobierno grupo hermanos hostal imprenta inmobiliaria instituto joyería laboratorios
+      librería mesón ministerio panadería papelería pastelería peluquería restaurante taberna
+      taller talleres taquería tienda universidad`,
     trade: `
       alimentación alimentos belleza climatización comidas construcciones eléctrica electricidad
       electrónica energía estética fontanería industrias informática ingeniería instalaciones

@@ -31,11 +31,13 @@ export const turkish = {
       sarı şen şener şimşek sönmez taş tekin toprak tunç turan türk uçar ünlü uysal uzun yalçın
       yaman yazıcı yıldırım yıldız yılmaz yücel`,
     role: `
-      amiri asistanı avukat başkan başkanı danışman danışmanı direktör direktörü diş_hekimi eczacı
-      görevlisi hekimi koordinatör koordinatörü kurucu lideri mimar müdür müdürü mühendis
-      mühendisi müşavir öğretim_üyesi operatörü ortağı ortak sahibi şef şefi sorumlusu teknikeri
-      teknisyeni temsilcisi üyesi uzman uzmanı yardımcısı yetkilisi yönetici yöneticisi yönetmeni`,
-    rank: 'bölge genel kıdemli mali teknik ülke yüksek',
+      amir amiri analisti asistanı avukat başkan başkanı danışman danışmanı denetçi direktör
+      direktörü diş_hekimi diyetisyen doktoru eczacı eğitmen geliştirici görevlisi hekimi
+      koordinatör koordinatörü kurucu lideri mimar mimarı müdür müdürü müh mühendis mühendisi
+      müşavir öğretim_üyesi öğretmeni operatörü ortağı ortak psikolog sahibi şef şefi sekreteri
+      sorumlusu tasarımcı teknikeri teknisyeni temsilcisi usta üyesi uzman uzmanı veteriner
+      yardımcısı yetkilisi yönetici yöneticisi yönetmeni`,
+    rank: 'bölge genel kıdemli mali teknik ülke yük yüksek',
     function: `
       bakım dış fabrika finans geliştirme güvence hizmetleri ihracat ilişkileri insan iş işletme
       ithalat kalite kaynakları kurulu kurumsal lojistik muhasebe mühendislik müşteri operasyon
@@ -43,9 +45,9 @@ export const turkish = {
       yurtiçi`,
     unit: 'bölümü fakültesi müdürlüğü şubesi',
     organisation: `
-      atölyesi bankası belediyesi birliği bürosu derneği eczanesi enstitüsü grubu hastanesi
-      kliniği kuaför lokantası mağazası merkezi odası oteli pastanesi restoran salonu şirketi
-      üniversitesi vakfı`,
+      atölyesi bakanlığı bankası başkanlığı belediyesi birliği bürosu derneği eczanesi enstitüsü
+      grubu hastanesi kliniği koleji kuaför kurumu lokantası mağazası merkezi odası okulu oteli
+      pastanesi restoran salonu şirketi üniversitesi vakfı`,
     trade: `
       aksesuar ambalaj bilişim çiçekçilik çözümleri danışmanlık dekorasyon döküm eczanesi elektrik
       elektronik emlak endüstri endüstriyel enerji gayrimenkul gıda giyim güzellik hırdavat hukuk
