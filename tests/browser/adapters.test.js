@@ -5,7 +5,7 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { integrityOf } from '../../app/scripts/tools.js';
 import { serveAdaptersPage } from '../support/adaptersPage.js';
-import { chromiumSkip, launchChromium } from '../support/chromium.js';
+import { chromiumSkip, launchLightChromium } from '../support/chromium.js';
 
 function open(page, name = 'a.db') {
   return page.evaluate(async (file) => {
@@ -21,7 +21,7 @@ describe('adapters in the browser', { skip: chromiumSkip }, () => {
   let browser;
 
   before(async () => {
-    [site, browser] = await Promise.all([serveAdaptersPage(), launchChromium()]);
+    [site, browser] = await Promise.all([serveAdaptersPage(), launchLightChromium()]);
   });
 
   after(() => Promise.all([browser?.close(), site?.close()]));

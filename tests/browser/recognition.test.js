@@ -7,7 +7,7 @@ import { createFakeCamera, photograph, renderCard, toRows } from '../support/car
 import { inventedCards } from '../support/cards/invented.js';
 import { openScanner, scanPicture } from '../support/cards/scanner.js';
 import { mark, percent } from '../support/cards/score.js';
-import { chromiumSkip, launchChromium } from '../support/chromium.js';
+import { chromiumSkip, launchForScanning } from '../support/chromium.js';
 
 const NOOR = ['Noor Halvorsen', 'Brightkeel Ltd', 'noor@brightkeel.example', '+44 20 7946 0555'];
 const NOOR_FIELDS = {
@@ -45,7 +45,7 @@ describe('recognition in the browser', { skip: chromiumSkip }, () => {
   let page;
 
   before(async () => {
-    [site, browser] = await Promise.all([serveAdaptersPage(), launchChromium()]);
+    [site, browser] = await Promise.all([serveAdaptersPage(), launchForScanning()]);
     page = await openScanner(browser, site.url);
   });
 
@@ -148,7 +148,7 @@ describe('recognition in the browser', { skip: chromiumSkip }, () => {
 
   test('a refused camera is asked for again from Settings, and a bare table shows no text', async (t) => {
     const camera = await createFakeCamera(await renderCard(browser, []));
-    const cameraBrowser = await launchChromium(camera.args);
+    const cameraBrowser = await launchForScanning(camera.args);
     t.after(() => Promise.all([cameraBrowser.close(), camera.remove()]));
     const visitor = await cameraBrowser.newPage();
     const press = (name) => visitor.getByRole('button', { name }).click();

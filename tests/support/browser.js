@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { after, before } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { chromiumSkip, launchChromium, launchLightChromium } from './chromium.js';
+import { chromiumSkip, launchForScanning, launchLightChromium } from './chromium.js';
 import { startTestServer } from './server.js';
 
 const WEB_FOLDER =
@@ -68,7 +68,7 @@ export function useApp({ chromiumArgs, engine } = {}) {
   before(async () => {
     app.server = await startTestServer({ engine, webFolder: WEB_FOLDER });
     app.browser = await (chromiumArgs
-      ? launchChromium(await chromiumArgs())
+      ? launchForScanning(await chromiumArgs())
       : launchLightChromium());
   });
   after(async () => {

@@ -78,6 +78,9 @@ function withExif(jpeg, orientation) {
   return Buffer.concat([jpeg.subarray(0, 2), header, tiff, jpeg.subarray(2)]);
 }
 
+// A new page costs more than a picture, so each browser takes them in one, one at a time.
+const studios = new WeakMap();
+
 /**
  * A JPEG of a card on a table.
  *
@@ -90,14 +93,12 @@ export async function photograph(browser, cardHtml, options) {
   const { frame = { width: 1600, height: 1200 }, quality = 90, exifOrientation } = options;
   const storedTurn = STORED_TURN[exifOrientation ?? 1];
   const viewport = storedTurn % 180 ? { width: frame.height, height: frame.width } : frame;
-  const page = await browser.newPage({ viewport });
-  try {
-    await page.setContent(sceneHtml(cardHtml, { ...options, frame }, storedTurn));
-    const jpeg = await page.screenshot({ type: 'jpeg', quality });
-    return exifOrientation ? withExif(jpeg, exifOrientation) : jpeg;
-  } finally {
-    await page.close();
-  }
+  if (!studios.has(browser)) studios.set(browser, await browser.newPage());
+  const page = studios.get(browser);
+  await page.setViewportSize(viewport);
+  await page.setContent(sceneHtml(cardHtml, { ...options, frame }, storedTurn));
+  const jpeg = await page.screenshot({ type: 'jpeg', quality });
+  return exifOrientation ? withExif(jpeg, exifOrientation) : jpeg;
 }
 
 /** A photograph of `lines`, the first printed largest, with a `font`, `rightColumn` or `qr` text. */

@@ -42,14 +42,9 @@ const DISABLED_FEATURES = [
   'PaintHolding,DestroyProfileOnBrowserClose,AvoidUnnecessaryBeforeUnloadCheckSync',
 ];
 
-// A test's page lives for seconds, so optimising its code costs more than it saves.
-const SHORT_LIVED_PAGES = [
-  '--no-maglev',
-  '--no-turbofan',
-  '--wasm-tiering-budget=1000000000',
-  '--min-semi-space-size=64',
-  '--single-threaded-gc',
-];
+// A test's page lives for seconds, so only its hottest code is worth optimising.
+const SHORT_LIVED =
+  '--js-flags=--wasm-tiering-budget=300000000 --min-semi-space-size=64 --single-threaded-gc';
 
 const executablePath = process.env.CHROMIUM_PATH || findProgram(NAMES, USUAL_FOLDERS);
 const shellPath = process.env.CHROMIUM_PATH || findProgram(SHELL_NAMES) || executablePath;
@@ -73,9 +68,12 @@ const launch = async (options) => (await import('playwright-core')).chromium.lau
 
 export const launchChromium = (extraArgs) => launch(chromiumOptions(extraArgs));
 
+/** For tests of the reader. Benchmarks take `launchChromium`, which runs code as users' does. */
+export const launchForScanning = (extraArgs = []) => launchChromium([SHORT_LIVED, ...extraArgs]);
+
 /** A Chromium at half the cost. It may have no camera, and would read cards slowly. */
 export const launchLightChromium = () =>
   launch({
-    ...chromiumOptions([`--js-flags=${SHORT_LIVED_PAGES.join(' ')}`]),
+    ...chromiumOptions([`${SHORT_LIVED} --no-maglev --no-turbofan`]),
     executablePath: shellPath,
   });
