@@ -1,4 +1,5 @@
 import { groupCompanyLines, isGeneric, isList, wordsIn } from './companyLines.js';
+import { illegibility } from './confidence.js';
 import { opensWithDegree, stripDegrees } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
 import { isSlogan, joined } from './phrases.js';
@@ -60,6 +61,7 @@ function scoreOf({ parts, text }, phrases, clues) {
     [-0.01, first.line.index],
     [-2.5, !hasOwnName],
     [-2.5, !isBrand && !hasLegalForm && isDescription(parts, phrases)],
+    [-4, illegibility(first.line)],
     [-7, first.isAddress],
     [-4, !isBrand && !hasLegalForm && isSlogan(text, words)],
     [-3, !is(lastOf(words), 'organisation') && !/ of /i.test(text) && namesRole(first)],

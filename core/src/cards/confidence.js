@@ -1,4 +1,11 @@
-import { blur, fold, squash } from './text.js';
+import { blur, clamp, fold, squash } from './text.js';
+
+const CLEAR = 0.9;
+const GARBLED = 0.6;
+
+/** From 0 for a line that was read clearly to 1 for one that is probably an ornament or a logo. */
+export const illegibility = ({ source: { confidence } }) =>
+  Number.isFinite(confidence) ? clamp((CLEAR - confidence) / (CLEAR - GARBLED), 0, 1) : 0;
 
 const sameLengthBlur = (key) => [...key].map(blur).join('');
 

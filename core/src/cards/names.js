@@ -1,4 +1,5 @@
 import { isAddress } from './addresses.js';
+import { illegibility } from './confidence.js';
 import { opensWithDegree, stripHonorifics } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
 import { NOT_NAME_TAGS, scoreOfWording, soundsPersonal } from './nameWording.js';
@@ -72,6 +73,7 @@ function scoreOfSetting(name, all, clues) {
     [0.5, index < 2 && !first.above && !isLargest && size < 1.5],
     [-0.01, index],
     [-5, mailbox < 0.7 || brand < 0.5 ? headsShopName(last) : 0],
+    [-4, illegibility(first.line)],
     [-6, inAddress],
     [-6, last.hasLegalForm],
     [-2, last.runsOn && (last.below?.isAddress || first.above?.isAddress)],

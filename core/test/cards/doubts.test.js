@@ -99,6 +99,16 @@ describe('with confidences', () => {
     assert.equal(fields.last_name, 'Halvorsen');
   });
 
+  test('a garbled logo gives way to a name that was read clearly', () => {
+    const lines = linesOf('2.5x XRVNE\n\n1.2x Torvane\n\n1.4x Noor Halvorsen\nBuyer').map(
+      (line) => ({
+        ...line,
+        confidence: line.text === 'XRVNE' ? 0.6 : 0.98,
+      }),
+    );
+    assert.equal(readScan({ lines }).fields.company, 'Torvane');
+  });
+
   test('a confidence for the whole line is enough', () => {
     const lines = cardWith().map((line) => ({
       ...line,
