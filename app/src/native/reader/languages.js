@@ -1,26 +1,29 @@
-// For each language: `signs` of its countries in a card's numbers and addresses, and its accented
-// letters, by roughly how many of a thousand letters they are.
+// For each language: `signs` of its countries in a card's numbers, domains and postal address, and its
+// accented letters, by roughly how many of a thousand letters they are.
 export const LANGUAGES = {
-  german: { signs: /\+ ?4[139]|\.(de|at|ch)\b/, rates: { ü: 8, ä: 6, ö: 5, ß: 3, é: 1 } },
+  german: {
+    signs: /\+ ?4[139]|\.(de|at|ch)\b|gmbh|str\. ?\d|stra..?e \d/,
+    rates: { ü: 8, ä: 6, ö: 5, ß: 3, é: 1 },
+  },
   french: {
-    signs: /\+ ?3[23]|\.(fr|be)\b/,
+    signs: /\+ ?3[23]|\.(fr|be)\b|\b(rue|cedex|siret)\b/,
     rates: { é: 25, è: 5, ç: 2, à: 1, â: 1, ê: 1, ë: 1, î: 1, ï: 1, ô: 1, û: 1, ù: 1, œ: 1 },
   },
   spanish: {
-    signs: /\+ ?(34|5[12467])|\.(es|mx|ar|cl)\b/,
+    signs: /\+ ?(34|5[12467])|\.(es|mx|ar|cl)\b|\b(calle|avda|movil)\b/,
     rates: { ó: 8, í: 7, á: 6, é: 6, ñ: 4, ú: 2, ü: 1 },
   },
   portuguese: {
-    signs: /\+ ?(351|55)|\.(pt|br)\b/,
+    signs: /\+ ?(351|55)|\.(pt|br)\b|\b(rua|(tele)?fone|lt?da|tlm)\b|\(\d\d\) ?9?\d{4}-\d{4}/,
     rates: { ã: 8, ç: 6, é: 5, á: 5, í: 3, ó: 3, ê: 2, õ: 2, â: 1, ô: 1, ú: 1, à: 1 },
   },
   italian: { signs: /\+ ?39|\.it\b/, rates: { à: 3, è: 2, ò: 1, ù: 1, ì: 1, é: 1 } },
   polish: {
-    signs: /\+ ?48|\.pl\b/,
+    signs: /\+ ?48|\.pl\b|\bul\.|\b\d\d-\d{3} [a-z]/,
     rates: { ł: 20, ę: 8, ą: 8, ó: 8, ż: 8, ś: 7, ń: 5, ć: 3, ź: 1 },
   },
   turkish: {
-    signs: /\+ ?90|\.tr\b/,
+    signs: /\+ ?90|\.tr\b|\b(mah|cad|sok|sti)\./,
     rates: { ı: 40, ü: 20, ş: 18, ç: 12, ğ: 10, İ: 10, ö: 8, â: 1 },
   },
   czech: {
