@@ -23,6 +23,10 @@ const SUITES = [
   { name: 'core', folder: 'core/test' },
 ];
 
+// These take a minute or more, so they must not start late.
+const LONG =
+  /android|ios$|simulation|acceptance|capture-s|recognition|first-visit|backup\.|commands/;
+
 function chooseSuites(names) {
   const answersTo = (suite, name) => suite.name === name || suite.name.startsWith(`${name}:`);
   const unknown = names.find((name) => !SUITES.some((suite) => answersTo(suite, name)));
@@ -76,6 +80,7 @@ const isReady = ({ suite }) => !suite.needs?.some((need) => preparing.has(need))
 
 const queue = [];
 for (const suite of suites) queue.push(...(await jobsOf(suite)).map((job) => ({ ...job, suite })));
+queue.sort((a, b) => LONG.test(b.title) - LONG.test(a.title));
 
 const results = [];
 async function work() {

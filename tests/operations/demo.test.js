@@ -13,7 +13,7 @@ const DEMO = fileURLToPath(new URL('../../demo/index.js', import.meta.url));
 
 /** Starts the demo, and signs in with what it printed. Gives `{accounts, stop}`. */
 async function startDemo(t, env) {
-  const demo = spawn(process.execPath, [DEMO], {
+  const demo = spawn(process.execPath, [...process.execArgv, DEMO], {
     env: { ...process.env, PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import { after, before } from 'node:test';
 import { fileURLToPath } from 'node:url';
@@ -7,6 +8,7 @@ import { startTestServer } from './server.js';
 
 const WEB_FOLDER =
   process.env.TEST_WEB_FOLDER ?? fileURLToPath(new URL('../../app/dist', import.meta.url));
+const AXE = fs.readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
@@ -46,6 +48,8 @@ export function useApp({ chromiumArgs, engine } = {}) {
       const context = await app.browser.newContext({
         ...PHONE,
         serviceWorkers: 'block',
+        // Compressing the app for each new phone would cost more than its server does otherwise.
+        extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
         storageState: { cookies: [], origins: [{ origin: app.server.url, localStorage }] },
         ...options,
       });
@@ -85,10 +89,13 @@ export async function assertAccessible(page) {
       (surface) => getComputedStyle(surface).opacity === '1',
     ),
   );
-  await page.evaluate(createRequire(import.meta.url)('axe-core').source);
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   const violations = await page.evaluate(async () => {
     await Promise.allSettled(document.getAnimations().map((animation) => animation.finished));
-    const results = await window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] });
+    const results = await window.axe.run({
+      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+      resultTypes: ['violations'],
+    });
     return results.violations.map(
       ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html).join('\n')}`,
     );
