@@ -71,7 +71,7 @@ export const launchChromium = (extraArgs) => launch(chromiumOptions(extraArgs));
 /** For tests of the reader. Benchmarks take `launchChromium`, which runs code as users' does. */
 export const launchForScanning = (extraArgs = []) => launchChromium([SHORT_LIVED, ...extraArgs]);
 
-/** A Chromium at half the cost. It may have no camera, and would read cards slowly. */
+/** A cheaper Chromium. It may have no camera, and would read cards slowly. */
 export const launchLightChromium = () =>
   launch({
     ...chromiumOptions([`${SHORT_LIVED} --no-maglev --no-turbofan`]),
