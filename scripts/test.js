@@ -4,8 +4,7 @@ import { fail } from './processes.js';
 import { buildWebApp, compileSqlite, install } from './setup.js';
 import { findTestFiles, runJest, runTestFile } from './test-runners.js';
 
-// More files than cores, since tests also wait.
-const AT_ONCE = Math.ceil(1.5 * Math.min(os.availableParallelism(), 8));
+const CORES = Math.min(os.availableParallelism(), 8);
 
 const PREPARATIONS = { sqlite: compileSqlite, web: buildWebApp };
 
@@ -95,7 +94,12 @@ async function work() {
     results.push(result);
   }
 }
-await Promise.all(Array.from({ length: AT_ONCE }, work));
+const workers = (count) => Promise.all(Array.from({ length: count }, work));
+// Tests also wait, so more of them run than there are cores, once that holds up no preparation.
+await Promise.all([
+  workers(CORES),
+  Promise.all(preparing.values()).then(() => workers(Math.ceil(CORES / 2))),
+]);
 
 const resultsOf = (suite) => results.filter((result) => result.suite === suite);
 const summary = suites.map((suite) => summarise(suite.name, resultsOf(suite)));
