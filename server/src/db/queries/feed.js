@@ -7,7 +7,7 @@ import { prepared } from './prepared.js';
 export const PAGED_FEEDS = [...PAGED_TABLES, 'departures'];
 
 // Room for 2,000 ordinary leads with their history. A page of long ones ends at the slice that passes it.
-const PAGE_CHARACTERS = 2_000_000;
+const PAGE_CHARACTERS = 3_000_000;
 const SLICE_ROWS = 250;
 const PAST_THE_END = Number.MAX_SAFE_INTEGER;
 
