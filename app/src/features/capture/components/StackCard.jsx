@@ -13,6 +13,7 @@ import {
 } from '../../../design-system';
 import { PERSON_LABELS } from '../../../utils/labels';
 import { draftTitle, gapIn } from '../drafts';
+import { DiscardButton } from './DiscardButton';
 import { DraftPicture } from './DraftPicture';
 
 // With less room than this, the fields go under the picture.
@@ -74,12 +75,7 @@ export function StackCard({ card, onOpen, onDiscard }) {
           label={`Open ${title}`}
           onPress={onOpen}
         />
-        <GlyphButton
-          variant="plain"
-          icon="trash-can-outline"
-          label={`Discard ${title}`}
-          onPress={onDiscard}
-        />
+        <DiscardButton draft={draft} onPress={onDiscard} />
       </Row>
     </Card>
   );

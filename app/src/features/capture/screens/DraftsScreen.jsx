@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Card, GlyphButton, MenuRow, QueryView, Row, Screen } from '../../../design-system';
+import { Card, MenuRow, QueryView, Row, Screen, space } from '../../../design-system';
 import * as ROUTE from '../../../navigation/routeNames';
 import { formatAgo, formatCount } from '../../../utils/format';
+import { DiscardButton } from '../components/DiscardButton';
 import { draftTitle } from '../drafts';
 import { captionOf, useDrafts } from '../hooks';
 import { useDiscard } from '../useDiscard';
@@ -16,24 +17,19 @@ const EMPTY = {
 const isStacked = (draft) => draft.isStacked;
 
 function DraftRow({ draft, onOpen, onDiscard }) {
-  const title = draftTitle(draft);
   const state = draft.editOf && 'Unsaved changes';
   return (
-    <Row>
+    <Row gap="xxs" style={styles.row}>
       <View style={styles.grow}>
         <MenuRow
           icon={draft.isScan ? 'line-scan' : 'pencil-outline'}
-          title={title}
+          title={draftTitle(draft)}
           subtitle={captionOf(draft.kind, state, formatAgo(draft.updated_at))}
+          trailing={false}
           onPress={onOpen}
         />
       </View>
-      <GlyphButton
-        variant="plain"
-        icon="trash-can-outline"
-        label={`Discard ${title}`}
-        onPress={onDiscard}
-      />
+      <DiscardButton draft={draft} onPress={onDiscard} />
     </Row>
   );
 }
@@ -77,4 +73,4 @@ export function DraftsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const styles = StyleSheet.create({ row: { marginRight: -space.md }, grow: { flex: 1 } });
