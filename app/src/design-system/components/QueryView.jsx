@@ -22,8 +22,12 @@ export function EmptyView({ icon = 'tray', tone, title, message, action, childre
           </Text>
         ) : null}
       </Stack>
-      {action ? <Button {...action} /> : null}
-      {children}
+      {action || children ? (
+        <Stack gap="sm" style={styles.actions}>
+          {action ? <Button {...action} /> : null}
+          {children}
+        </Stack>
+      ) : null}
     </ScrollArea>
   );
 }
@@ -75,6 +79,7 @@ const styles = StyleSheet.create({
     padding: space.xxl,
   },
   words: { width: '100%', maxWidth: size.content / 2 },
+  actions: { minWidth: size.content / 4, maxWidth: '100%' },
   inset: { paddingHorizontal: space.lg },
   circle: { width: size.target, height: size.target, borderRadius: radius.full },
   lines: { flex: 1 },
