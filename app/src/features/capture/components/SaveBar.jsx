@@ -42,7 +42,7 @@ export function StackBar({ busy, hasNext, onSave, onSkip }) {
       <Button label="Skip" variant="secondary" onPress={onSkip} />
       <Button
         label={hasNext ? 'Save and check next' : 'Save'}
-        busy={busy}
+        disabled={busy}
         style={styles.grow}
         onPress={onSave}
       />
