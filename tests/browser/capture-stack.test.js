@@ -20,7 +20,13 @@ import { cutOffSync } from './pages/sync.js';
 
 const NOOR = ['Noor Halvorsen', 'Brightkeel Ltd', 'noor@brightkeel.example'];
 const TOMAS = ['Tomas Lindqvist', 'Tarnwell Ltd', 'tomas@tarnwell.example'];
-const DIGIT_SHORT = ['Clara Dubois', 'Orla Pumps Ltd', 'Tel +44 20 7946 012'];
+// The address is a colleague's, and the number is a digit short.
+const DOUBTFUL = [
+  'Clara Dubois',
+  'Orla Pumps Ltd',
+  'henrik.olsen@orla.example',
+  'Tel +44 20 7946 012',
+];
 const BADGE = ['Henry Archer', 'Kestrel Marine Ltd'];
 
 const camera = useCamera();
@@ -30,7 +36,7 @@ describe('reading later', { skip: chromiumSkip }, () => {
   test('a stack takes a tap a card, outlasts a restart, and asks only where it must', async (t) => {
     const { page, office, taps } = await atTheStand(t, app, camera, { how: 'Scan a stack' });
     const reconnect = await loseNetwork(page);
-    const pile = [NOOR, DIGIT_SHORT, TOMAS, NOOR, BADGE];
+    const pile = [NOOR, DOUBTFUL, TOMAS, NOOR, BADGE];
     for (const card of pile) {
       await camera.hold(app.browser, card);
       await button(page, 'Take photo').click();
@@ -49,8 +55,11 @@ describe('reading later', { skip: chromiumSkip }, () => {
     await button(page, 'Save 2 ready cards').click();
 
     await text(page, '2 more cards to check').waitFor();
-    await text(page, 'Check 1 field').waitFor();
+    await text(page, 'Check 3 fields').waitFor();
     await page.getByRole('img', { name: 'Phone as printed' }).waitFor();
+    const bar = await button(page, 'Skip').boundingBox();
+    const notes = await field(page, 'Notes').boundingBox();
+    assert.ok(notes.y + 44 < bar.y);
     await assertAccessible(page);
     await fillForm(page, { Phone: '+44 20 7946 0129' });
     await button(page, 'Save and check next').click();
@@ -65,7 +74,7 @@ describe('reading later', { skip: chromiumSkip }, () => {
 
     await reconnect();
     const leads = await office.waitForLeads(3, (lead) => lead.card_image_path);
-    assert.deepEqual(leads.map(({ email, phone }) => email ?? phone).sort(), [
+    assert.deepEqual(leads.map(({ email, phone }) => phone ?? email).sort(), [
       '+44 20 7946 0129',
       NOOR[2],
       TOMAS[2],

@@ -36,5 +36,5 @@ export { SwipeShortcuts } from './components/SwipeShortcuts';
 export { MostTextScale, Text } from './components/Text';
 export { InputField } from './components/InputField';
 export { TimelineItem } from './components/TimelineItem';
-export { hideToast, showToast } from './components/Toast';
+export { hideBriefToast, hideToast, showToast } from './components/Toast';
 export { Touchable } from './components/Touchable';

@@ -78,6 +78,23 @@ test('each return to the camera sees text, on the one worklet runtime', async ()
   expect([phone.cameraMounts, phone.workletRuntimes]).toEqual([2, 1]);
 });
 
+test('a doubtful name is one check, on a form that the last card’s message leaves clear', async () => {
+  await startApp();
+  await tap('Capture', 'tab');
+  await tap('Scan card');
+  await photograph(visitor(0));
+  await screen.findByText('Card read');
+  await tap('Save and scan next');
+  await screen.findByText('Anna Archer saved');
+
+  await photograph({ lines: ['Clara Dubois', 'Orla Pumps Ltd', 'henrik.olsen@orla.example'] });
+  await screen.findByText('Check 3 fields');
+  expect(screen.queryByText('Anna Archer saved')).toBeNull();
+  expect(screen.getAllByText('The e-mail address spells another name.')).toHaveLength(1);
+  await tap('Name is right');
+  await screen.findByText('Check 1 field');
+});
+
 test('a stack of 30 takes 34 taps', async () => {
   const pile = visitors(30);
   await startApp();

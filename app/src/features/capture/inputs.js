@@ -6,7 +6,6 @@ import { useTeam } from '../../hooks/device';
 const WORDS = { autoCapitalize: 'words' };
 const ADDRESS = { autoCapitalize: 'none' };
 
-// In the order of the form, which the keyboard's Next key follows.
 const INPUTS = {
   first_name: WORDS,
   last_name: WORDS,
@@ -21,7 +20,16 @@ const NARROWEST = { first_name: 130, last_name: 130, phone: 160 };
 
 const NO_COUNTRY_CODE = 'Add a country code, like +1';
 
-export const INPUT_NAMES = Object.keys(INPUTS);
+// In the order of the form, which the keyboard's Next key follows.
+export const INPUT_ROWS = [
+  ['first_name', 'last_name'],
+  ['email'],
+  ['phone'],
+  ['company'],
+  ['job_title'],
+  ['website'],
+];
+export const INPUT_NAMES = INPUT_ROWS.flat();
 
 /** Gives the function that makes the props of the field `name` while it holds `text`. */
 export function useInputProps() {

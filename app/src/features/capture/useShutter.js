@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { hideBriefToast } from '../../design-system';
 import * as cacheKey from '../../hooks/cacheKeys';
 import { useDevice } from '../../hooks/device';
 import { useAction } from '../../hooks/useAction';
@@ -29,6 +30,8 @@ export function useShutter(camera, { kind, eventId, errand, isStack }, onKept) {
 
   return useAction(async () => {
     tapFeedback();
+    // The last visitor's "saved" would lie over this one's notes.
+    hideBriefToast();
     const [draft, image] = await Promise.all([
       errand ? { id: errand.draftId } : newDraft(device, { kind, eventId }),
       takeImage(),

@@ -1,13 +1,13 @@
 import { FURTHER, isDoubtful, isOffered, markVisited } from '@lead-capture/device';
-import { Fragment } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FormCellField, space } from '../../../design-system';
+import { FormCellField } from '../../../design-system';
 import { PERSON_LABELS } from '../../../utils/labels';
-import { INPUT_NAMES, useInputProps } from '../inputs';
+import { INPUT_NAMES, INPUT_ROWS, useInputProps } from '../inputs';
 import { asDraft, changeForm } from '../useScan';
-import { FieldChecks } from './FieldChecks';
+import { CELL_GAP, CheckedRow } from './CheckedRow';
 import { FurtherFields } from './FurtherFields';
+import { PhotoOffer } from './PhotoOffer';
 
 /** A scanned value stays highlighted until it has been edited or visited. */
 export function PersonFields({ form, scan, autoFocus }) {
@@ -26,11 +26,12 @@ export function PersonFields({ form, scan, autoFocus }) {
     if (name === 'phone' && errors.email) form.trigger('email');
   }
 
-  function field(name) {
+  function field(name, props) {
     const next = INPUT_NAMES[INPUT_NAMES.indexOf(name) + 1];
-    const hasChecks = name in review.doubts || isOffered(draft, name);
+    const offer = isOffered(draft, name) && review.offers[name].value;
     return (
       <FormCellField
+        key={name}
         control={control}
         name={name}
         label={PERSON_LABELS[name]}
@@ -46,33 +47,39 @@ export function PersonFields({ form, scan, autoFocus }) {
           visit(name);
         }}
         {...inputProps(name, values[name])}
-        {...(hasChecks && { hint: undefined, style: styles.wide })}
+        {...(offer && { hint: undefined, style: styles.wide })}
+        {...props}
       >
-        <FieldChecks form={form} draft={draft} pictures={scan.pictures} name={name} />
+        {offer ? <PhotoOffer form={form} name={name} value={offer} /> : null}
       </FormCellField>
     );
   }
 
+  function row(names) {
+    const [first] = names;
+    // A doubt's reason takes the place of a hint.
+    const quiet = names.some((name) => name in review.doubts) && { hint: undefined };
+    return (
+      <CheckedRow key={first} pictures={scan.pictures} {...{ form, draft, names }}>
+        {names.map((name) => field(name, quiet))}
+        {FURTHER[first] ? (
+          <FurtherFields
+            control={control}
+            name={first}
+            mark={markOf(FURTHER[first])}
+            onBlur={() => visit(FURTHER[first])}
+            {...quiet}
+          />
+        ) : null}
+      </CheckedRow>
+    );
+  }
+
   return (
-    <View role="group" aria-label="Person" style={styles.grid}>
-      {INPUT_NAMES.map((name) => (
-        <Fragment key={name}>
-          {field(name)}
-          {FURTHER[name] ? (
-            <FurtherFields
-              control={control}
-              name={name}
-              mark={markOf(FURTHER[name])}
-              onBlur={() => visit(FURTHER[name])}
-            />
-          ) : null}
-        </Fragment>
-      ))}
+    <View role="group" aria-label="Person" style={styles.rows}>
+      {INPUT_ROWS.map(row)}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs + space.xxs },
-  wide: { flexBasis: '100%' },
-});
+const styles = StyleSheet.create({ rows: { gap: CELL_GAP }, wide: { flexBasis: '100%' } });
