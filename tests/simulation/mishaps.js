@@ -25,7 +25,7 @@ async function dismissMember(world) {
   await world.team.organiserApi.dismissMember(world.removedId);
 }
 
-async function backUpOrRestore(world) {
+export async function backUpOrRestore(world) {
   if (world.removedId) return;
   if (world.restore) return world.restore();
   const restoreRows = await backUpOrganisation(world.server, world.team.organisation.id);

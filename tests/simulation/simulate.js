@@ -34,10 +34,12 @@ function choose(random, table) {
   return [name, table[name][1]];
 }
 
-async function createWorld(server, seed, { send = forward, trace = () => {}, tally = {} }) {
+async function createWorld(server, seed, options) {
+  const { send = forward, actions = USER_ACTIONS, trace = () => {}, tally = {} } = options;
   const random = createRandom(seed);
   const world = {
     ...{ server, random, send, trace, bugs: [], appliedLate: new Set(), ledger: createLedger() },
+    actions,
     arrivals: createArrivals(),
     clock: createFakeClock(),
     team: await createSimulatedTeam(server),
@@ -69,7 +71,7 @@ async function useApp(world, phone) {
   const { random } = world;
   if (!phone.token && isMember(world, phone) && random.chance(0.5)) await phone.signIn();
   if (!phone.device) await phone.start();
-  const [name, act] = choose(random, USER_ACTIONS);
+  const [name, act] = choose(random, world.actions);
   world.note(phone.name, name);
   // Not awaited: it may wait for the network, or die with the phone.
   run(world, phone, act);
@@ -132,8 +134,8 @@ async function play(world) {
 }
 
 /**
- * Throws when an invariant breaks. `send(config, world)` replaces the way to the server, `trace`
- * hears each step, and `tally` counts what happened.
+ * Throws when an invariant breaks. `send(config, world)` replaces the way to the server and
+ * `actions` what users do; `trace` hears each step, and `tally` counts what happened.
  */
 export async function simulate(server, seed, options = {}) {
   const world = await createWorld(server, seed, options);
