@@ -85,10 +85,10 @@ test('a one-time code from an organiser sets a new password', { skip }, async (t
   const phone = await app.open(t);
   await press(phone, 'Forgotten your password?');
   const values = { 'E-mail': sam.email, 'New password': 'a fresh password' };
-  await submit(phone, { ...values, 'One-time code': 'AAAAAAAA' }, 'Set password');
+  await submit(phone, { ...values, 'Password code': 'AAAAAAAA' }, 'Set password');
   await screen(phone).getByText('This code is wrong').waitFor();
   await assertAccessible(phone);
-  await submit(phone, { 'One-time code': code.toLowerCase() }, 'Set password');
+  await submit(phone, { 'Password code': code.toLowerCase() }, 'Set password');
   await waitForHome(phone);
 
   await openTeam(phone);

@@ -12,14 +12,14 @@ export function ResetPasswordScreen() {
     <Screen title="Set a new password">
       <FormCard
         form={form}
-        intro="Ask an organiser for a one-time code. If you are the only organiser, ask whoever runs your server."
+        intro="Ask an organiser for a password code. If you are the only organiser, ask whoever runs your server."
         submitLabel="Set password"
       >
         <EmailField control={control} {...form.thenFocus('code')} />
         <CodeField
           control={control}
           name="code"
-          label="One-time code"
+          label="Password code"
           {...form.thenFocus('password')}
         />
         <NewPasswordField
