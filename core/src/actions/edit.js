@@ -1,5 +1,5 @@
 import { checkMove, isClosed } from '../leads/status.js';
-import { pick } from '../objects.js';
+import { mapValues, pick } from '../objects.js';
 import { brokenRule } from '../refusal.js';
 import { readPerson, withoutLeadFields } from '../schemas/person.js';
 import { checkAssignment, dealCurrency, standingEventId, withDealCurrency } from './leadRules.js';
@@ -50,9 +50,13 @@ function readChanges(payload, named, person, { organisation }) {
   return readPerson(changes, { current, country: organisation.country, names });
 }
 
+/** A list's other values were only seen, perhaps on a record that is not this one's to show. */
+const addedTo = (seen, typed) =>
+  Array.isArray(seen) && Array.isArray(typed) ? typed.filter((one) => !seen.includes(one)) : typed;
+
 /** The entry for those of the `typed` values that are not on `person`. */
-function unappliedEntries(rows, { named, person, typed }, names, context) {
-  const values = pick(typed, names);
+function unappliedEntries(rows, { named, person, typed, seen }, names, context) {
+  const values = mapValues(pick(typed, names), (value, name) => addedTo(seen[name], value));
   const event = rows.liveEvent(named.event_id);
   values.deal_currency = dealCurrency({ ...named, ...typed }, event, context.organisation);
   return declinedEntries(person, values, context);
@@ -64,10 +68,11 @@ export function edit(rows, payload, context) {
   const named = rows.people.get(id);
   const isHidden = !rows.canSee(person.id);
   const typed = readChanges(payload, named, isHidden ? named : person, context);
-  const unapplied = (names) => unappliedEntries(rows, { named, person, typed }, names, context);
+  const seen = seenValues(payload, named);
+  const unapplied = (names) =>
+    unappliedEntries(rows, { named, person, typed, seen }, names, context);
   if (isHidden) return { timeline_entries: unapplied(Object.keys(typed)) };
 
-  const seen = seenValues(payload, named);
   const { values, superseded } = reconcile('people', person, { typed, seen }, context);
   values.distinct_from = withSeenRecords(person, payload);
   if (person.kind === 'lead') checkDealStands(person, values, seen);

@@ -80,3 +80,13 @@ test('work for a hidden kept record only adds to it, and copies nothing out', ()
     ],
   );
 });
+
+test('of a list, a hidden kept record is told only what the edit added', () => {
+  const office = openOffice();
+  const [hidden, own] = [office.lead(), office.lead({}, staff)];
+  office.rows.hiddenIds.add(office.merge(hidden, own).id);
+
+  // The editor's phone showed a tag of another record, from a merge that the server then refused.
+  editFrom(office, own, { tags: ['private'] }, { tags: ['private', 'demo'] });
+  assert.deepEqual(office.entries('declined'), [{ values: { tags: ['demo'] } }]);
+});
