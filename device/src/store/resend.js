@@ -1,6 +1,15 @@
-import { setMeta } from './meta.js';
+import { getMeta, setMeta } from './meta.js';
 import { list, LIST } from './sql.js';
 import { forgetVersionsHeard } from './versions.js';
+
+const LAST_BEFORE_RESTORE = 'lastItemBeforeRestore';
+
+export const LACKING_AFTER_RESTORE =
+  'The server was restored from a backup. This goes again by itself if its record comes back to you.';
+
+/** True for an item, sent or not, that was made for a history which the server has since lost. */
+export const predatesRestore = async (tx, { applied_at, position }) =>
+  Boolean(applied_at) || position <= (await getMeta(tx, LAST_BEFORE_RESTORE));
 
 /**
  * The server was restored from a backup: everything that this phone sent goes again, in order. The
@@ -12,20 +21,23 @@ export async function resendEverything(tx) {
      WHERE state IN ('accepted', 'settled')`,
   );
   await tx.run("UPDATE images SET state = 'queued' WHERE state = 'sent'");
+  const [{ last }] = await tx.all('SELECT max(position) AS last FROM outbox');
+  await setMeta(tx, LAST_BEFORE_RESTORE, last);
   await setMeta(tx, 'cursor', null);
   await setMeta(tx, 'revisions', null);
   await forgetVersionsHeard(tx);
 }
 
 /**
- * An item that was sent again may have come before a colleague's that it needs. When its record
+ * An item from before a restore may have come before a colleague's that it needs. When its record
  * changes it counts as failed, and so goes again by itself.
  */
 export async function resendEarlyItems(tx, changedIds) {
   if (changedIds.length === 0) return;
   await tx.run(
-    `UPDATE outbox SET state = 'failed' WHERE state IN ('refused', 'denied') AND applied_at IS NOT NULL
+    `UPDATE outbox SET state = 'failed' WHERE state IN ('refused', 'denied')
+       AND (applied_at IS NOT NULL OR last_error = ?)
        AND EXISTS (SELECT 1 FROM outbox_subjects WHERE position = outbox.position AND record_id IN ${LIST})`,
-    [list(changedIds)],
+    [LACKING_AFTER_RESTORE, list(changedIds)],
   );
 }

@@ -1,13 +1,12 @@
 // What the server's answer to each item does to the outbox and the store.
 import { addItem, markAccepted, setPayload, setState } from '../store/outbox.js';
 import { rebase } from '../store/overlay.js';
+import { LACKING_AFTER_RESTORE, predatesRestore } from '../store/resend.js';
 import { removeRecords } from '../store/syncedRows.js';
 import { noteVersions } from '../store/versions.js';
 import { splitRefused } from './splitRefused.js';
 
 const STATUS = { applied: 200, noAccess: 403, stale: 409, waiting: 424 };
-const LACKING_AFTER_RESTORE =
-  'The server was restored from a backup. This goes again by itself if its record comes back to you.';
 
 export const isApplied = ({ status }) => status === STATUS.applied;
 export const isDenied = ({ status }) => status === STATUS.noAccess;
@@ -24,8 +23,8 @@ async function setAside(tx, { item, error }, newId) {
   await setState(tx, 'outbox', [refused.id], 'refused', error.message);
 }
 
-function deny(tx, { item, error }) {
-  const reason = item.applied_at ? LACKING_AFTER_RESTORE : error.message;
+async function deny(tx, { item, error }) {
+  const reason = (await predatesRestore(tx, item)) ? LACKING_AFTER_RESTORE : error.message;
   return setState(tx, 'outbox', [item.id], 'denied', reason);
 }
 

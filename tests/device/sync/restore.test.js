@@ -80,6 +80,22 @@ test('work that is sent again before its record or its event follows them', asyn
   assert.deepEqual(await sam.problems(), []);
 });
 
+test('unsent work that arrives before its record is back follows it', async (t) => {
+  const { organiser, sam, restore, stored } = await backUpOneLead(t);
+  const { id } = await sam.people.create(lead('Ilka'));
+  await sync(sam, organiser);
+  await organiser.sync.setOnline(false);
+  await organiser.edit(id, { company: 'Tarn' });
+  await restore();
+
+  await sync(organiser);
+  const [{ last_error }] = (await organiser.outbox.list()).problems;
+  assert.match(last_error, /restored from a backup/);
+  await sync(sam, organiser, organiser);
+  assert.equal((await stored('people')).find((person) => person.id === id).company, 'Tarn');
+  assert.deepEqual((await organiser.outbox.list()).problems, []);
+});
+
 test('an unsent capture keeps an event that is yet to come back', async (t) => {
   const { organiser, sam, restore } = await backUpOneLead(t);
   const event = await organiser.events.create({ ...FAIR, currency: 'SEK' });
