@@ -41,16 +41,18 @@ function toRows(stored, { members }, jsonOf) {
   });
 }
 
-async function saveOverlay(tx, stored, rows, { idsIn, showsHistoryOf = () => true }) {
+/** Of the records in `idsIn(table)`, those that `showsWorkOn` refuses are saved as they were loaded. */
+async function saveOverlay(tx, stored, rows, { idsIn, showsWorkOn = () => true }) {
   for (const table of VERSIONED_TABLES) {
-    const versions = idsIn(table).map((id) => ({
-      doc: rows[table].get(id),
-      confirmed: rows.changedIds[table].has(id) ? confirmedOf(stored[table].get(id)) : null,
-    }));
+    const versionOf = (id) =>
+      rows.changedIds[table].has(id) && showsWorkOn(id)
+        ? { doc: rows[table].get(id), confirmed: confirmedOf(stored[table].get(id)) }
+        : { doc: rows.stored(id, table), confirmed: null };
+    const versions = idsIn(table).map(versionOf);
     await saveVersions(tx, table, versions);
   }
   for (const table of HISTORY_TABLES) {
-    const history = rows.changes(table).filter(({ person_id }) => showsHistoryOf(person_id));
+    const history = rows.changes(table).filter(({ person_id }) => showsWorkOn(person_id));
     const wasStored = (id) => rows.stored(id, table);
     await saveHistory(tx, table, history, { isLocal: true, wasStored });
   }
@@ -94,8 +96,8 @@ function connected(items, ids) {
  */
 export async function rebase(tx, { refreshed = [], released = [] }, newId) {
   const overlaid = await listItemHeads(tx, OVERLAID);
-  const { recordIds, itemIds } = connected(overlaid, [...refreshed, ...released]);
-  released.forEach((id) => recordIds.add(id));
+  const { recordIds: named, itemIds } = connected(overlaid, [...refreshed, ...released]);
+  const recordIds = new Set([...named, ...released]);
   const refusals = new Map();
   if (recordIds.size === 0) return refusals;
 
@@ -113,15 +115,17 @@ export async function rebase(tx, { refreshed = [], released = [] }, newId) {
     refusals.set(item.id, attempt(() => rows.apply(runItem(rows, item, context))).refusal);
   }
 
+  // An item may now reach a record that no item names. Nothing would clear what it left there.
+  const showsWorkOn = (id) => named.has(id);
+  const exists = (table, id) => (showsWorkOn(id) ? rows[table].has(id) : rows.stored(id, table));
   const needsWriting = (table, id) =>
     rows.changedIds[table].has(id) || stored[table].get(id)?.confirmed;
   await saveOverlay(tx, stored, rows, {
-    idsIn: (table) => [...recordIds].filter((id) => rows[table].has(id) && needsWriting(table, id)),
-    // An item may now reach a record that is not its own. Nothing would clear what it left there.
-    showsHistoryOf: (id) => recordIds.has(id),
+    idsIn: (table) => [...recordIds].filter((id) => exists(table, id) && needsWriting(table, id)),
+    showsWorkOn,
   });
   for (const table of VERSIONED_TABLES) {
-    const gone = [...stored[table].keys()].filter((id) => !rows[table].has(id));
+    const gone = [...stored[table].keys()].filter((id) => !exists(table, id));
     if (gone.length === 0) continue;
     await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [list(gone)]);
     await noteOrphans(tx);
