@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { UNSYNCED_COLUMNS } from '../../server/src/db/queries/columns.js';
 import { readTables } from '../support/serverRows.js';
+import { isMember } from './healing.js';
 import { numbersIn, typedIn } from './ledger.js';
 import { visibleTo } from './oracle.js';
 
@@ -41,7 +42,9 @@ export async function checkNothingLostOrDoubled(world) {
   const unsent = [...inMore, ...ledger.discarded];
   const inserts = (items, id) =>
     items.some(({ op, payload }) => op === 'insert' && payload?.id === id);
-  const refused = inMore.filter(({ state }) => state !== 'queued');
+  // A removed member's phone may never get the answer that it lacks.
+  const answered = await itemsInMore(phones.filter((phone) => isMember(world, phone)));
+  const refused = answered.filter(({ state }) => state !== 'queued');
 
   function checkOnce(what, id, copies, { mayBeLost = false } = {}) {
     assert.ok(copies.length <= 1, `${what} is on the server ${copies.length} times`);
