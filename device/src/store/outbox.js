@@ -3,6 +3,7 @@
 //   failed    got no answer 8 times; goes back in the queue when the server answers again
 //   refused   broke a rule; waits for the user, and holds back only work on a record that it creates
 //   denied    its record is out of the user's reach; stays only so that its text can be read
+//   early     as denied, but made before a restore; goes again when its record comes back
 //   accepted  applied by the server; still laid over the store until a pull brings its effect
 //   settled   kept to be sent again if the server is restored from an older backup
 import { idsOf, insertRows, list, LIST } from './sql.js';
@@ -10,7 +11,7 @@ import { idsOf, insertRows, list, LIST } from './sql.js';
 export const MAX_ATTEMPTS = 8;
 export const UNSENT = "('queued', 'failed', 'refused')";
 export const OVERLAID = "('queued', 'failed', 'refused', 'accepted')";
-export const PROBLEMS = "('failed', 'refused', 'denied')";
+export const PROBLEMS = "('failed', 'refused', 'denied', 'early')";
 
 const SUBJECTS =
   '(SELECT group_concat(record_id) FROM outbox_subjects WHERE position = outbox.position)';

@@ -4,9 +4,6 @@ import { forgetVersionsHeard } from './versions.js';
 
 const LAST_BEFORE_RESTORE = 'lastItemBeforeRestore';
 
-export const LACKING_AFTER_RESTORE =
-  'The server was restored from a backup. This goes again by itself if its record comes back to you.';
-
 /** True for an item, sent or not, that was made for a history which the server has since lost. */
 export const predatesRestore = async (tx, { applied_at, position }) =>
   Boolean(applied_at) || position <= (await getMeta(tx, LAST_BEFORE_RESTORE));
@@ -35,9 +32,9 @@ export async function resendEverything(tx) {
 export async function resendEarlyItems(tx, changedIds) {
   if (changedIds.length === 0) return;
   await tx.run(
-    `UPDATE outbox SET state = 'failed' WHERE state IN ('refused', 'denied')
-       AND (applied_at IS NOT NULL OR last_error = ?)
+    `UPDATE outbox SET state = 'failed'
+     WHERE (state = 'early' OR (state = 'refused' AND applied_at IS NOT NULL))
        AND EXISTS (SELECT 1 FROM outbox_subjects WHERE position = outbox.position AND record_id IN ${LIST})`,
-    [LACKING_AFTER_RESTORE, list(changedIds)],
+    [list(changedIds)],
   );
 }

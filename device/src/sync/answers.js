@@ -1,12 +1,15 @@
 // What the server's answer to each item does to the outbox and the store.
 import { addItem, markAccepted, setPayload, setState } from '../store/outbox.js';
 import { rebase } from '../store/overlay.js';
-import { LACKING_AFTER_RESTORE, predatesRestore } from '../store/resend.js';
+import { predatesRestore } from '../store/resend.js';
 import { removeRecords } from '../store/syncedRows.js';
 import { noteVersions } from '../store/versions.js';
 import { splitRefused } from './splitRefused.js';
 
 const STATUS = { applied: 200, noAccess: 403, stale: 409, waiting: 424 };
+
+const LACKING_AFTER_RESTORE =
+  'The server was restored from a backup. This goes again by itself if its record comes back to you.';
 
 export const isApplied = ({ status }) => status === STATUS.applied;
 export const isDenied = ({ status }) => status === STATUS.noAccess;
@@ -24,8 +27,9 @@ async function setAside(tx, { item, error }, newId) {
 }
 
 async function deny(tx, { item, error }) {
-  const reason = (await predatesRestore(tx, item)) ? LACKING_AFTER_RESTORE : error.message;
-  return setState(tx, 'outbox', [item.id], 'denied', reason);
+  return (await predatesRestore(tx, item))
+    ? setState(tx, 'outbox', [item.id], 'early', LACKING_AFTER_RESTORE)
+    : setState(tx, 'outbox', [item.id], 'denied', error.message);
 }
 
 /** Each of `answers` is a result with its `item`. */

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { backUpOrganisation } from '../../support/serverRows.js';
-import { FAIR, lead, sync, useServer } from './rig.js';
+import { FAIR, lead, openRig, sync, useServer } from './rig.js';
 
 const NUMBERS = ['+442079460001', '+442079460002', '+442079460003'];
 
@@ -80,7 +80,8 @@ test('work that is sent again before its record or its event follows them', asyn
   assert.deepEqual(await sam.problems(), []);
 });
 
-test('unsent work that arrives before its record is back follows it', async (t) => {
+/** The organiser's unsent edit has reached the restored server before Sam's lead is back. */
+async function editThatComesEarly(t) {
   const { organiser, sam, restore, stored } = await backUpOneLead(t);
   const { id } = await sam.people.create(lead('Ilka'));
   await sync(sam, organiser);
@@ -89,11 +90,45 @@ test('unsent work that arrives before its record is back follows it', async (t) 
   await restore();
 
   await sync(organiser);
-  const [{ last_error }] = (await organiser.outbox.list()).problems;
+  const company = async () => (await stored('people')).find((person) => person.id === id).company;
+  return { organiser, sam, company };
+}
+
+test('unsent work that arrives before its record is back follows it', async (t) => {
+  const { organiser, sam, company } = await editThatComesEarly(t);
+  const [{ last_error }] = await organiser.problems();
   assert.match(last_error, /restored from a backup/);
+  await organiser.disk.run("UPDATE outbox SET last_error = 'In other words'");
   await sync(sam, organiser, organiser);
-  assert.equal((await stored('people')).find((person) => person.id === id).company, 'Tarn');
-  assert.deepEqual((await organiser.outbox.list()).problems, []);
+  assert.deepEqual([await company(), await organiser.problems()], ['Tarn', []]);
+});
+
+test('so does such work in a version 2 store', async (t) => {
+  const { organiser, sam, company } = await editThatComesEarly(t);
+  const { account, disk } = organiser;
+  await organiser.close();
+  await disk.exec(`PRAGMA user_version = 2; UPDATE outbox SET state = 'denied', last_error =
+    'The server was restored from a backup. This goes again by itself if its record comes back to you.'`);
+
+  const updated = await openRig(t, account, { disk });
+  assert.deepEqual([await updated.names(), (await updated.problems()).length], [['Noor'], 1]);
+  await sync(sam, updated, updated);
+  assert.deepEqual([await company(), await updated.problems()], ['Tarn', []]);
+});
+
+test('work that was denied before a restore waits for its author, though its record is back', async (t) => {
+  const { organiser, sam, id, restore, stored } = await backUpOneLead(t);
+  await sam.edit(id, { company: 'Tarn' });
+  await organiser.people.remove(id);
+  await sync(organiser, sam);
+  await restore();
+  await sync(sam, sam);
+
+  const [{ company }] = await stored('people');
+  assert.deepEqual(
+    [company, await sam.names(), (await sam.problems()).length],
+    [null, ['Noor'], 1],
+  );
 });
 
 test('an unsent capture keeps an event that is yet to come back', async (t) => {
