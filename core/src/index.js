@@ -10,7 +10,7 @@ export { activeEvent } from './leads/activeEvent.js';
 export { canConvert, canRefile } from './leads/conversion.js';
 export * from './leads/status.js';
 export { LIMITS } from './limits.js';
-export { isBlank, mapValues, pick } from './objects.js';
+export { addedTo, isBlank, mapValues, pick } from './objects.js';
 export * from './protocol.js';
 export * from './refusal.js';
 export * from './schemas/account.js';

@@ -1,5 +1,5 @@
 import { checkMove, isClosed } from '../leads/status.js';
-import { mapValues, pick } from '../objects.js';
+import { addedTo, mapValues, pick } from '../objects.js';
 import { brokenRule } from '../refusal.js';
 import { readPerson, withoutLeadFields } from '../schemas/person.js';
 import { checkAssignment, dealCurrency, standingEventId, withDealCurrency } from './leadRules.js';
@@ -51,12 +51,12 @@ function readChanges(payload, named, person, { organisation }) {
 }
 
 /** A list's other values were only seen, perhaps on a record that is not this one's to show. */
-const addedTo = (seen, typed) =>
-  Array.isArray(seen) && Array.isArray(typed) ? typed.filter((one) => !seen.includes(one)) : typed;
+const ownValue = (seen, typed) =>
+  Array.isArray(seen) && Array.isArray(typed) ? addedTo(seen, typed) : typed;
 
 /** The entry for those of the `typed` values that are not on `person`. */
 function unappliedEntries(rows, { named, person, typed, seen }, names, context) {
-  const values = mapValues(pick(typed, names), (value, name) => addedTo(seen[name], value));
+  const values = mapValues(pick(typed, names), (value, name) => ownValue(seen[name], value));
   const event = rows.liveEvent(named.event_id);
   values.deal_currency = dealCurrency({ ...named, ...typed }, event, context.organisation);
   return declinedEntries(person, values, context);

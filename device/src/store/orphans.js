@@ -1,5 +1,5 @@
 // Cards and sent items whose record has left the phone.
-import { mapValues, pick } from '@lead-capture/core';
+import { addedTo, mapValues, pick } from '@lead-capture/core';
 import { getMeta, setMeta } from './meta.js';
 import { setPayload } from './outbox.js';
 
@@ -15,13 +15,11 @@ const UNNAME_ITEMS_OF_ABSENT = `UPDATE outbox SET label = '${NAMELESS}'
     SELECT 1 FROM outbox_subjects JOIN people ON people.id = record_id WHERE position = outbox.position)
   RETURNING id, op, payload`;
 
-const without = (values, others) => values.filter((value) => !others.includes(value));
-
 /** The same edit, without the values that its author only saw. */
 function ownPartOf({ changes, base = {}, ...rest }) {
   const lists = Object.keys(changes).filter((name) => Array.isArray(base[name]));
-  const removed = mapValues(pick(base, lists), (seen, name) => without(seen, changes[name]));
-  const added = mapValues(pick(changes, lists), (typed, name) => without(typed, base[name]));
+  const removed = mapValues(pick(base, lists), (seen, name) => addedTo(changes[name], seen));
+  const added = mapValues(pick(changes, lists), (typed, name) => addedTo(base[name], typed));
   return { ...rest, changes: { ...changes, ...added }, base: { ...removed, status: base.status } };
 }
 
