@@ -8,23 +8,20 @@ const CORES = Math.min(os.availableParallelism(), 8);
 
 const PREPARATIONS = { sqlite: compileSqlite, web: buildWebApp };
 
-// All files share one queue, so that no core waits for a suite's last file. The slow come first.
+// All files share one queue, in this order, so that no core waits for a suite's last file. The
+// suites with the longest files come first, since one that starts late is left to run alone.
 // With a `cluster`, servers run on PostgreSQL where it is installed, which starts faster.
 const SUITES = [
   { name: 'app', platforms: ['android', 'ios'], cluster: true, needs: ['sqlite'] },
   { name: 'simulation', folder: 'tests/simulation', cluster: true, needs: ['sqlite'] },
-  { name: 'browser', folder: 'tests/browser', cluster: true, needs: ['sqlite', 'web'] },
   { name: 'tooling', folder: 'scripts/test', needs: ['sqlite', 'web'] },
   { name: 'operations', folder: 'tests/operations', cluster: true, needs: ['sqlite'] },
+  { name: 'browser', folder: 'tests/browser', cluster: true, needs: ['sqlite', 'web'] },
   { name: 'server:embedded', folder: 'tests/server' },
   { name: 'server:postgres', folder: 'tests/server', cluster: true },
   { name: 'device', folder: 'tests/device', cluster: true, needs: ['sqlite'] },
   { name: 'core', folder: 'core/test' },
 ];
-
-// These take a minute or more, so they must not start late.
-const LONG =
-  /android|ios$|simulation|acceptance|capture-s|recognition|first-visit|backup\.|commands/;
 
 function chooseSuites(names) {
   const answersTo = (suite, name) => suite.name === name || suite.name.startsWith(`${name}:`);
@@ -79,7 +76,6 @@ const isReady = ({ suite }) => !suite.needs?.some((need) => preparing.has(need))
 
 const queue = [];
 for (const suite of suites) queue.push(...(await jobsOf(suite)).map((job) => ({ ...job, suite })));
-queue.sort((a, b) => LONG.test(b.title) - LONG.test(a.title));
 
 const results = [];
 async function work() {
