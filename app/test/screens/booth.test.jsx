@@ -108,6 +108,28 @@ test('a stack of 30 takes 34 taps', async () => {
   expect(emailsOf(await leads())).toEqual(emailsOf(pile));
 });
 
+test('the stack shows what its forms did, without waiting for its duplicate check', async () => {
+  const [ready, saved, changed] = visitors(3);
+  await startApp();
+  await tap('Capture', 'tab');
+  await tap('Scan a stack');
+  await photograph(ready);
+  for (const { lines } of [saved, changed]) await photograph({ lines: lines.slice(0, 2) });
+  await tap('Review');
+  await screen.findByText('1 ready · 2 to check');
+  await tap('Open Ben Archer');
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), saved.email);
+  await tap('Save and check next');
+  await screen.findByDisplayValue('Clara');
+  fireEvent.changeText(screen.getByLabelText('First name'), 'Klara');
+  openedDevice().people.duplicates = () => new Promise(() => {});
+  await tap('Skip');
+
+  await screen.findByText('Klara Archer');
+  expect(screen.queryByText('Ben Archer')).toBeNull();
+  expect(screen.getByText('1 ready · 1 to check')).toBeOnTheScreen();
+});
+
 test('a stack that is killed while it is saved loses and doubles nothing', async () => {
   const pile = visitors(6);
   await startApp();

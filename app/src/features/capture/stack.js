@@ -9,13 +9,20 @@ const TO_CHECK = ['incomplete', 'doubtful', 'duplicate'];
 
 export const needsCheck = ({ state }) => TO_CHECK.includes(state);
 
-/** `clean` holds the cards before this one that will be saved with it. */
-async function judge(device, draft, context, clean) {
+/** What a card shows by itself. An `unchecked` one lacks only its duplicate check. */
+function judgeAlone(draft, context) {
   if (draft.pictures.some(({ reading }) => !reading)) return { state: 'unread' };
   const { value, refusal } = attempt(() => readForm(formOf(draft), context));
   if (refusal) return { state: 'incomplete', missing: Object.keys(refusal.fields) };
   if (fieldsToCheck(draft).length > 0) return { state: 'doubtful' };
-  const values = { ...value, kind: draft.kind };
+  return { state: 'unchecked', values: { ...value, kind: draft.kind } };
+}
+
+/** `clean` holds the cards before this one that will be saved with it. */
+async function judge(device, draft, context, clean) {
+  const alone = judgeAlone(draft, context);
+  if (alone.state !== 'unchecked') return alone;
+  const { values } = alone;
   const earlier = clean.map((card) => ({ ...card.values, id: card.draft.id }));
   if (findDuplicates(values, earlier, context.organisation).length > 0) {
     return { state: 'duplicate', isInStack: true };
@@ -38,6 +45,18 @@ export async function readStack(device) {
     cards.push({ draft, ...(await judge(device, draft, context, clean)) });
   }
   return cards;
+}
+
+/** The `cards` that are still among `drafts`, as they are now. `context` is the team, with `events`. */
+export function withLatestDrafts(cards, drafts, context) {
+  const byId = new Map(drafts.map((stored) => [stored.id, stored]));
+  return cards.flatMap((card) => {
+    const stored = byId.get(card.draft.id);
+    if (!stored) return [];
+    if (stored.updated_at === card.draft.updated_at) return card;
+    const draft = reopened(stored, context);
+    return { draft, ...judgeAlone(draft, context) };
+  });
 }
 
 /**

@@ -26,6 +26,7 @@ function verdictOf({ state, draft, missing, isInStack }) {
   const warning = (label) => ({ tone: 'warning', icon: 'alert', label });
   if (state === 'clean') return { tone: 'success', icon: 'check', label: 'Ready' };
   if (state === 'unread') return { icon: 'timer-sand', label: 'Not read yet' };
+  if (state === 'unchecked') return { icon: 'timer-sand', label: 'Checking…' };
   if (state === 'doubtful') return warning(checkWords(fieldsToCheck(draft)));
   if (state === 'duplicate')
     return warning(isInStack ? 'Matches an earlier card' : 'Possible duplicate');

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Button, QueryView, Screen, showToast } from '../../../design-system';
-import * as cacheKey from '../../../hooks/cacheKeys';
-import { useDevice, useDeviceQuery } from '../../../hooks/device';
+import { useDevice } from '../../../hooks/device';
 import { useAction } from '../../../hooks/useAction';
 import { successFeedback } from '../../../native/haptics';
 import * as ROUTE from '../../../navigation/routeNames';
 import { formatCount } from '../../../utils/format';
 import { StackCard } from '../components/StackCard';
-import { needsCheck, readStack, saveClean } from '../stack';
+import { needsCheck, saveClean } from '../stack';
 import { useDiscard } from '../useDiscard';
+import { useStack } from '../useStack';
 
 const idOf = (card) => card.draft.id;
 const inState = (cards, wanted) => cards.filter(({ state }) => state === wanted);
@@ -25,9 +25,7 @@ const summaryOf = (counts) =>
 export function StackScreen({ navigation }) {
   const device = useDevice();
   const [isSaving, setSaving] = useState(false);
-  // Each save and each typed letter would check the whole stack for duplicates again.
-  const enabled = useIsFocused() && !isSaving;
-  const query = useDeviceQuery(cacheKey.stack(), readStack, { enabled, gcTime: 0 });
+  const query = useStack(useIsFocused() && !isSaving);
   const discard = useDiscard();
   const cards = query.data ?? [];
   const [clean, unread] = [inState(cards, 'clean'), inState(cards, 'unread')];
