@@ -130,6 +130,21 @@ test('the stack shows what its forms did, without waiting for its duplicate chec
   expect(screen.getByText('1 ready · 1 to check')).toBeOnTheScreen();
 });
 
+test('a blank card in a stack says so, and what to do', async () => {
+  await startApp();
+  await tap('Capture', 'tab');
+  await tap('Scan a stack');
+  await photograph({ lines: [] });
+  await tap('Review');
+  await screen.findByText('Nothing read');
+  expect(screen.getByText('Open it to type the details, or retake the photo.')).toBeOnTheScreen();
+
+  await tap('Open Scanned card');
+  fireEvent.changeText(await screen.findByLabelText('Company'), 'Brightkeel Ltd');
+  await tap('Skip');
+  await screen.findByText('No name');
+});
+
 test('a stack that is killed while it is saved loses and doubles nothing', async () => {
   const pile = visitors(6);
   await startApp();

@@ -1,4 +1,4 @@
-import { fullName } from '@lead-capture/core';
+import { fullName, IDENTITY_FIELDS } from '@lead-capture/core';
 import { fieldsToCheck, keptPicture } from '@lead-capture/device';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
@@ -22,7 +22,12 @@ const FIELDS_WIDTH = 150;
 const checkWords = (names) =>
   names.length === 1 ? `Check: ${PERSON_LABELS[names[0]]}` : `Check ${names.length} fields`;
 
-function verdictOf({ state, draft, missing, isInStack }) {
+/** The photo gave no details, and nobody has typed any. */
+const isBlankCard = ({ state, draft: { values, review } }) =>
+  state === 'incomplete' && !IDENTITY_FIELDS.some((name) => values[name] || review.read[name]);
+
+function verdictOf(card) {
+  const { state, draft, missing, isInStack } = card;
   const warning = (label) => ({ tone: 'warning', icon: 'alert', label });
   if (state === 'clean') return { tone: 'success', icon: 'check', label: 'Ready' };
   if (state === 'unread') return { icon: 'timer-sand', label: 'Not read yet' };
@@ -30,6 +35,7 @@ function verdictOf({ state, draft, missing, isInStack }) {
   if (state === 'doubtful') return warning(checkWords(fieldsToCheck(draft)));
   if (state === 'duplicate')
     return warning(isInStack ? 'Matches an earlier card' : 'Possible duplicate');
+  if (isBlankCard(card)) return warning('Nothing read');
   return warning(gapIn(draft.values) ?? checkWords(missing));
 }
 
@@ -43,6 +49,7 @@ export function StackCard({ card, onOpen, onDiscard }) {
     [values.job_title, values.company].filter(Boolean).join(' · '),
     ...[values.email, ...values.other_emails, values.phone, ...values.other_phones],
     values.website,
+    isBlankCard(card) && 'Open it to type the details, or retake the photo.',
   ].filter(Boolean);
 
   return (
