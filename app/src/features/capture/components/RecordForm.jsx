@@ -58,6 +58,23 @@ export function RecordForm({ draft, queue, isDuplicate }) {
     accessibilityHint: 'Switches between lead and contact',
     onPress: () => setChoosingKind(true),
   };
+  const actions = (
+    <>
+      {/* A scan's doubts can push the notes out of view. */}
+      {isScan ? (
+        <GlyphButton
+          icon="note-edit-outline"
+          label="Write notes"
+          onPress={() => form.setFocus('notes')}
+        />
+      ) : null}
+      <GlyphButton
+        icon="trash-can-outline"
+        label={isNew ? 'Discard draft' : 'Discard changes'}
+        onPress={() => discard.ask(draft)}
+      />
+    </>
+  );
   const toGo = queue?.length > 0 && `${formatCount(queue.length, 'more card')} to check`;
 
   return (
@@ -65,15 +82,7 @@ export function RecordForm({ draft, queue, isDuplicate }) {
       title={`${isNew ? 'New' : 'Edit'} ${kind}`}
       subtitle={toGo || (kind === 'lead' ? event?.label : undefined)}
       menu={isFresh ? kindMenu : undefined}
-      actions={
-        isTouched && !outboxItem ? (
-          <GlyphButton
-            icon="trash-can-outline"
-            label={isNew ? 'Discard draft' : 'Discard changes'}
-            onPress={() => discard.ask(draft)}
-          />
-        ) : null
-      }
+      actions={isTouched && !outboxItem ? actions : null}
       footer={footer}
     >
       <Stack gap="sm">
