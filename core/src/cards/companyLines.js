@@ -29,6 +29,7 @@ const couldBePart = (phrase) =>
   !isList(phrase.text) &&
   !/^\(|\d{3}|:/.test(phrase.text);
 
+const areDisplayType = (a, b) => Math.min(a.line.size, b.line.size) > DISPLAY_SIZE;
 const isSetAlike = (a, b) =>
   isCapitals(a.text) === isCapitals(b.text) && isLowerCase(a.text) === isLowerCase(b.text);
 
@@ -64,7 +65,9 @@ function startsLegalName(parts, next, brands) {
     !isTight(above, parts[0]) ||
     above.words.every(({ key }) => keysIn([last, next]).includes(key));
   const isHalf =
-    count(words, 'organisation', 'trade') > 0 || is(next.words[0], 'everyday', ...BUSINESS_TAGS);
+    count(words, 'organisation', 'trade') > 0 ||
+    is(next.words[0], 'everyday', ...BUSINESS_TAGS) ||
+    (areDisplayType(last, next) && isSetAlike(last, next));
   return startsBlock && isHalf;
 }
 
@@ -101,12 +104,20 @@ function continues(parts, next, { brands, mailboxBrands }) {
   const namesTrade =
     next.words.length < 5 && 2 * next.words.filter(isGeneric).length >= next.words.length;
   if (namesTrade && !isBeside && ratio > sizeRatioNeeded(words, last)) return true;
-  const isDisplayType = Math.min(last.line.size, next.line.size) > DISPLAY_SIZE;
-  return (isDisplayType || isBeside) && ratio > 0.6 && joined.length < 6;
+  return (areDisplayType(last, next) || isBeside) && ratio > 0.6 && joined.length < 6;
+}
+
+/** Whether a phrase is the initials of a name that the card also spells out. */
+function isMonogram({ text }, phrases) {
+  const initialsFrom = (phrase) =>
+    keysIn([phrase, phrase.below ?? []].flat())
+      .map((key) => key[0])
+      .join('');
+  return /^[A-Z]{2,3}$/.test(text) && phrases.some((it) => initialsFrom(it).startsWith(fold(text)));
 }
 
 function grow(parts, phrases, clues) {
-  if (parts.length === MAX_LINES) return parts;
+  if (parts.length === MAX_LINES || isMonogram(parts[0], phrases)) return parts;
   const { after, below, line } = lastOf(parts);
   const next = [after, below]
     .filter((phrase) => phrases.includes(phrase) && phrase.line !== line && !parts.includes(phrase))

@@ -1,4 +1,4 @@
-import { hostOf, mendMailHost, readDomain } from './domains.js';
+import { hostOf, isWhole, mendMailHost, readDomain } from './domains.js';
 import { lineAbove, lineBelow } from './layout.js';
 import { fold, isLowerCase, isOneEditApart } from './text.js';
 import { MAIL_HOSTS } from './vocabulary/internet.js';
@@ -87,7 +87,7 @@ function rejoin(lines) {
     const lower = startsLate ? line : lineBelow(line, lines, 1);
     const isFirstHalf = /(?:^|[ :])[a-z][\w.@-]+$/.test(upper?.text ?? '');
     const isSecondHalf = /^(?!www)@?[\w.-]*\.[a-z]{2,7}$|^com$/i.test(lower?.text ?? '');
-    if (!isFirstHalf || !isSecondHalf) continue;
+    if (!isFirstHalf || !isSecondHalf || !isWhole(upper.text + lower.text)) continue;
     Object.assign(upper, { text: upper.text + lower.text, runsOnto: lower });
     lower.text = '';
   }

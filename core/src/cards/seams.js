@@ -39,7 +39,9 @@ function looksCorporate(text, clues) {
   const { words, hasLegalForm } = describe(text);
   if (hasRole(words)) return false;
   if (hasLegalForm) return words.length > 1;
-  const hasOwnName = words.some((word) => !is(word, ...BUSINESS_TAGS, 'connector'));
+  const hasOwnName = words.some(
+    (word) => /\D/.test(word.key) && !is(word, ...BUSINESS_TAGS, 'connector'),
+  );
   return (hasOwnName && count(words, 'organisation') > 0) || brandMatch(words, clues.brands) > 0.85;
 }
 

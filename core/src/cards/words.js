@@ -65,9 +65,9 @@ function unglue(key, partsLeft = 4) {
   return undefined;
 }
 
-/** Splits a compound such as "vertriebsleiter" before the word that gives its meaning. */
+/** Splits a compound such as "vertriebsleiter" or "cofundador" before the word that gives its meaning. */
 function splitCompound(key) {
-  for (let start = 3; start <= key.length - 4; start += 1) {
+  for (let start = key.startsWith('co') ? 2 : 3; start <= key.length - 4; start += 1) {
     const head = key.slice(start);
     const isTelling = head.length > 5 && isKnownAs(head, ...BUSINESS_TAGS);
     if (isTelling || COMPOUND_ENDINGS.includes(head)) return [key.slice(0, start), head];

@@ -50,7 +50,7 @@ const UNMISTAKABLE = [
   'san\\W{1,2}(?:ve )?tic',
   '& ?co',
 ];
-// These are also initials, states or degrees, so they count only at the end of a name.
+// These are also initials, states or degrees, so they count only at the end of a name, or dotted and alone.
 const CLOSING = [
   'ag',
   'kg',
@@ -90,7 +90,7 @@ tnhh ug unipessoal`;
 const LEGAL_FORM = new RegExp(
   `(?:^|[^a-z0-9])(?:${UNMISTAKABLE.join('|')})(?![a-z0-9])\\.?|` +
     `[a-z](?:gmbh|ltd|llc|pvt|(?<!un)limited)(?![a-z])\\.?|` +
-    `[a-z)]{3},? (?:${CLOSING.join('|')})\\.?(?=$|, \\D*\\d)`,
+    `(?:[a-z)]{3},? |^(?=[a-z]\\.))(?:${CLOSING.join('|')})\\.?(?=$|, \\D*\\d)`,
   'g',
 );
 
