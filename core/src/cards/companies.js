@@ -1,4 +1,4 @@
-import { groupCompanyLines, isGeneric, isList, wordsIn } from './companyLines.js';
+import { groupCompanyLines, isGeneric, isList, isMonogram, wordsIn } from './companyLines.js';
 import { illegibility } from './confidence.js';
 import { opensWithDegree, stripDegrees } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
@@ -31,13 +31,13 @@ function isDescription(parts, phrases) {
   return !above.isAddress && above.line.size > 1.25 * line.size && !above.words.every(isGeneric);
 }
 
-function scoreOf({ parts, text }, phrases, clues) {
+function scoreOf({ parts, text, isPersonsMark }, phrases, clues) {
   const words = wordsIn(parts);
   const [first, last] = [parts[0], lastOf(parts)];
   const size = Math.max(...parts.map((part) => part.line.size));
   const letters = squash(text).replace(/\d/g, '').length;
   const brand = brandMatch(words, clues.brands);
-  if (letters < 2 && brand < 1) return 0;
+  if ((letters < 2 || isPersonsMark) && brand < 1) return 0;
 
   const isBrand = brand > 0.85;
   const hasLegalForm = parts.some((part) => part.hasLegalForm);
@@ -102,10 +102,11 @@ function tidy(text) {
 }
 
 /** The company among the phrases that no other field took, as `{text, phrases, score}`. */
-export function findCompany(phrases, clues) {
+export function findCompany(phrases, name, clues) {
   const candidates = groupCompanyLines(phrases, clues).map((parts) => ({
     parts,
     text: withoutLogoMark(joined(parts), clues),
+    isPersonsMark: parts.length === 1 && isMonogram(parts[0], name?.phrases ?? []),
   }));
   const [best] = ranked(candidates, (candidate) => scoreOf(candidate, phrases, clues));
   return best && { text: tidy(best.text), phrases: best.parts, score: best.score };

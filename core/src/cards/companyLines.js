@@ -107,13 +107,15 @@ function continues(parts, next, { brands, mailboxBrands }) {
   return (areDisplayType(last, next) || isBeside) && ratio > 0.6 && joined.length < 6;
 }
 
-/** Whether a phrase is the initials of a name that the card also spells out. */
-function isMonogram({ text }, phrases) {
+/** Whether a text is the initials of a name that starts in one of the `phrases`. */
+export function isMonogram({ text }, phrases) {
   const initialsFrom = (phrase) =>
-    keysIn([phrase, phrase.below ?? []].flat())
-      .map((key) => key[0])
+    wordsIn([phrase, phrase.below ?? []].flat())
+      .filter((word) => !is(word, 'connector'))
+      .map(({ key }) => key[0])
       .join('');
-  return /^[A-Z]{2,3}$/.test(text) && phrases.some((it) => initialsFrom(it).startsWith(fold(text)));
+  const isShort = /^\S{2,3}$/.test(text) && isCapitals(text);
+  return isShort && phrases.some((it) => initialsFrom(it).startsWith(fold(text)));
 }
 
 function grow(parts, phrases, clues) {

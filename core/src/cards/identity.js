@@ -23,7 +23,7 @@ export function chooseIdentity(phrases, clues) {
     const unnamed = except(phrases, name);
     const title = findTitle(unnamed, name, clues);
     const untitled = except(unnamed, title);
-    const company = findCompany(untitled, clues);
+    const company = findCompany(untitled, name, clues);
     const score = (name?.score ?? 0) + 0.2 * (title?.score ?? 0) + 0.6 * (company?.score ?? 0);
     return { name, title, company, unused: except(untitled, company), score };
   });

@@ -74,6 +74,11 @@ function endsTitle(head, tail, lastWord, clues) {
   return MARK.test(head) && looksCorporate(tail, clues);
 }
 
+/** "Hofmeister" ends in a role and is one name, where "LeeManager" has lost a space. */
+const isOneWord = (first, second) =>
+  first.end === second.start &&
+  (isLowerCase(second.text[0]) || isCapitals(first.text + second.text));
+
 /** The two parts of a text that passes from one field to another. */
 function splitOnce(text, clues) {
   const legalEnd = endOfLegalForm(fold(text));
@@ -84,6 +89,7 @@ function splitOnce(text, clues) {
   for (let index = 1; index < words.length; index += 1) {
     const { key, start, end } = words[index];
     const [head, tail] = [text.slice(0, start), text.slice(start)];
+    if (isOneWord(words[index - 1], words[index])) continue;
     const isAfterTitle = hasRole(words.slice(0, index));
     if (isAfterTitle && ['at', 'bei', 'chez'].includes(key) && !/^at.law/i.test(tail)) {
       return [head, text.slice(end)];

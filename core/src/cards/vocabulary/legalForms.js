@@ -13,6 +13,7 @@ const UNMISTAKABLE = [
   'pllc',
   'plc',
   'g?g?mbh',
+  '(?:ges|g)\\. ?m\\. ?b\\. ?h',
   'ohg',
   'gbr',
   's\\.?a\\.?r\\.?l',
