@@ -21,6 +21,7 @@ export const mendDigits = (text) =>
   text
     .replace(/\b\d{3} ?[•|] ?\d{3} ?[•|] ?\d{4}\b/g, (number) => number.replace(/[•|]/g, '·'))
     .replace(/(?<![\d*])\*(?=[1-9]\d?\d? ?\d)/g, '+')
+    .replace(/(?<=\+)[Il|](?=[ (.-]{0,2}\d{3})/g, '1')
     .replace(/(?<=\(\d{1,4})[jJ\]}](?= ?\d)/g, ')')
     .replace(/(?<![A-Za-z])[\dOo]*\d[\dOo]*(?![A-Za-z:])/g, asDigits)
     .replace(/(?<=\d)(?:[Il](?=[ -]?\d)|[OoSB]+(?=\d))/g, asDigits);

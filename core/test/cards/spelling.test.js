@@ -74,6 +74,7 @@ readsEach('accents', [
   ['Helene Verlin ¦ Chargée de clientele ¦ +33 6 55 50 01 74', 'name', 'Hélène Verlin'],
   ['Jörg Kramer ¦ joerg.kramer@ovrin.de', 'name', 'Jörg Kramer'],
   ['Jiří Vask ¦ Ovrinova s.r.o. ¦ jiri@ovrinova.cz', 'company', 'Ovrinova s.r.o.'],
+  ['Linnéa Vask ¦ Inköpare ¦ linnea@ovrin.se', 'name', 'Linnéa Vask'],
   // The language is not clear, or the card is printed without accents.
   ['Jose Muller ¦ Café Manager ¦ jose@ovrin.com', 'name', 'Jose Muller'],
   ['Michal Zielinski ¦ Export Manager ¦ +48 601 555 171', 'name', 'Michal Zielinski'],

@@ -6,13 +6,16 @@ import { strayAccentsFor } from './strayAccents.js';
 
 const TOKEN = new RegExp(`[${LETTER}]+`, 'g');
 
-/** `printed` with the accents of `spelling` where it has none that the language knows. */
+const hasAccent = (letter) => letter > '~';
+
+/** `printed` with the accents of `spelling`. One of its own yields only if the language lacks it. */
 function withAccentsOf(spelling, printed, { alphabet, hasDottedI }) {
   if (spelling.length !== printed.length) return printed;
   const isShouted = isCapitals(printed.replace(/t/g, ''));
   return printed.replace(/./g, (read, index) => {
     const letter = spelling[index];
-    if (/[^ -~]/.test(read) && alphabet.includes(read.toLowerCase()[0])) return read;
+    const mayStay = !hasAccent(letter) || alphabet.includes(read.toLowerCase()[0]);
+    if (hasAccent(read) && mayStay) return read;
     if (letter === 'ß') return isShouted ? read : letter;
     // Ł is read as a small t.
     const isCapital = isShouted || isCapitals(read) || (index === 0 && read + letter === 'tł');

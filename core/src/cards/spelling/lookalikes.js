@@ -5,12 +5,12 @@ const TOKEN = new RegExp(`[${LETTER}0-9]+`, 'g');
 const WORD_BEFORE_WORD = new RegExp(`([${LETTER}]+) (?=([${LETTER}]+))`, 'g');
 // A word this long is not another word with an i for an l, as "Mall" is beside "Mail".
 const UNMISTAKABLE_LENGTH = 8;
-const LEGAL_FORMS = [
+const SHORT_FORMS = [
   [/Ś(?=p\. ?z\b)/, 'S'],
   [/\b(sp\W{0,2})z(\W{0,2})[o0](\W{0,2})[o0](?<=0.*)(?![a-z0-9])/i, '$1z$2o$3o'],
   [/\b([sd]\.[ro0]\.)0/, (_, start) => `${start.replace('0', 'o')}o`],
   [/\b[I1](?=tda?\b)/, 'l'],
-  [/\bl(?=nc\b)/, 'I'],
+  [/\bl(?=n[cg]\b)/, 'I'],
 ];
 
 const knownByBlur = new Map([...tagsByWord.keys()].map((word) => [blur(word), word]));
@@ -47,7 +47,7 @@ function byShape(word) {
     .replace(/0/g, 'o')
     .replace(/(?<=[a-z])1(?=[a-z])/g, 'l')
     .replace(/(?<=[a-z])I(?=[aeiouyl])|(?<=^[A-Z])I(?=[a-z]{2})|(?<=[a-z][aeioul])I$/g, 'l')
-    .replace(/^l(?=[bcdgmnrsvz][a-z])/, 'I');
+    .replace(/^l(?=[bcdgmnñrsvz][a-z])/, 'I');
 }
 
 function mendWord(word) {
@@ -70,4 +70,4 @@ export const mendSpaces = (text) =>
 
 /** Mends the 0 and O, and the 1, l and I, that only the word around them tells apart. */
 export const mendLookalikes = (text) =>
-  LEGAL_FORMS.reduce((mended, fix) => mended.replace(...fix), text).replace(TOKEN, mendWord);
+  SHORT_FORMS.reduce((mended, fix) => mended.replace(...fix), text).replace(TOKEN, mendWord);

@@ -136,7 +136,8 @@ chfc cisa cissp clu cma cpa crs csp dc dch dds dgo dmd dnb do dphil dpm dpt dvm 
 fca fcs frcp frcs gri jd lac lcsw leed llb llm lmft lmt ma mba mbbs mca mch mcom md mds me meng mfa
 mft mie mph mphil mrcp mrics ms msc msw mtech od pe peng pgdm pharmd phd pmp psyd pt rd rn rph
 aicwa amie asla bba bed bpt cae cic cls cmt cpc cpcu crpc dlo dme dnp dpharm fics fie fiv lutcf
-mams med mpharm mpt msn ncarb np pgdca rmt sphr`;
+mams med mpharm mpt msn ncarb np pgdca rmt sphr acma fcca fcim fcips frics mcim mciob mcipd mcips
+miet mimeche`;
 
 /** Lower-case words that begin a surname. */
 export const PARTICLES = `
