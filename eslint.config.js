@@ -111,7 +111,6 @@ export default [
       'tests/support/**',
       'bench/**',
       'app/public/recover.js',
-      'scripts/accents/**',
     ],
     languageOptions: { globals: globals.browser },
   },

@@ -1,5 +1,5 @@
 // Invented cards in varied type, layouts and languages, photographed badly. None of these fonts
-// is among those that the accent network learnt from.
+// is among those that the letter network learnt from.
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import { createRandom } from '../../simulation/random.js';

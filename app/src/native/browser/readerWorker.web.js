@@ -5,8 +5,8 @@ import { readLine } from '../reader/readLine';
 import { loadPixels } from './canvas';
 
 let files;
-let recogniser;
-let detector;
+let recognise;
+let detect;
 let photo = {};
 
 const scriptUrl = (blob) => URL.createObjectURL(new Blob([blob], { type: 'text/javascript' }));
@@ -27,16 +27,16 @@ const JOBS = {
       numThreads: 1,
     });
     prepareZXingModule({ overrides: { wasmBinary: await files.codesWasm.arrayBuffer() } });
-    recogniser = await openRecogniser(self.ort, files);
+    recognise = await openRecogniser(self.ort, files);
   },
   async openDetector() {
-    detector = await openDetector(self.ort, files);
+    detect = await openDetector(self.ort, files);
   },
   async openPhoto(uri) {
     await pixelsOf(uri);
   },
-  findLines: async (uri, view, scale) => findLines(detector, await pixelsOf(uri), view, scale),
-  readLine: async (uri, area) => readLine(recogniser, await pixelsOf(uri), area),
+  findLines: async (uri, view, scale) => findLines(detect, await pixelsOf(uri), view, scale),
+  readLine: async (uri, area) => readLine(recognise, await pixelsOf(uri), area),
   async readCodes(uri) {
     const codes = await readBarcodes(await pixelsOf(uri), {
       formats: ['QRCode'],

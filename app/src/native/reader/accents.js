@@ -1,8 +1,8 @@
-// Weighs what the accent network saw against the card's language, so that a speck is no accent.
-import { ANSWERS } from './accentNet.js';
+// Weighs the forms that a letter may have against the card's language, so that a speck is no accent.
+import { withoutAccent } from './alphabet.js';
 import { LANGUAGES } from './languages.js';
 
-// The network learnt from clean fonts, and is too sure of what it sees on real cards.
+// The network learnt from text with more accents than most cards have.
 const TRUST = 0.5;
 // An accent is common from this many of a thousand letters.
 const COMMON = 5;
@@ -12,29 +12,38 @@ const FOREIGN = 0.01;
 const WITHOUT_SIGNS = 7;
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
+const likeliest = (choices) => choices.reduce((best, it) => (it.odds > best.odds ? it : best));
 
-function weightsOf(rates) {
-  const rateOf = (answer) => rates[answer] ?? rates[answer.toLowerCase()] ?? FOREIGN;
-  return ANSWERS.map((answer) => (answer ? TRUST * Math.min(1, rateOf(answer) / COMMON) : 1));
+/** The letter's forms as `{text, odds}`, in a language with these `rates` of accents. */
+function weighed({ forms }, rates) {
+  const weightOf = (form) =>
+    TRUST * Math.min(1, (rates[form] ?? rates[form.toLowerCase()] ?? FOREIGN) / COMMON);
+  return Object.entries(forms).map(([text, chance]) => ({
+    text,
+    odds: text === withoutAccent(text) ? chance : chance * weightOf(text),
+  }));
 }
 
-const weighed = (letter, weights) => letter.accents.map((chance, at) => chance * weights[at]);
+const totalOf = (choices) => sum(choices.map(({ odds }) => odds));
 
-/** The weights of the language that best explains all the card's `letters` and its `text`. */
+/** The rates of the language that best explains all the card's `letters` and its `text`. */
 export function likeliestLanguage(letters, text) {
   const plain = { signs: /^/, rates: {} };
   const candidates = [plain, ...Object.values(LANGUAGES)].map(({ signs, rates }) => {
-    const weights = weightsOf(rates);
-    const fit = sum(letters.map((letter) => Math.log(sum(weighed(letter, weights)))));
-    return { weights, fit: signs.test(text) ? fit : fit - WITHOUT_SIGNS };
+    const fit = sum(letters.map((letter) => Math.log(totalOf(weighed(letter, rates)))));
+    return { rates, odds: signs.test(text) ? fit : fit - WITHOUT_SIGNS };
   });
-  return candidates.reduce((best, candidate) => (candidate.fit > best.fit ? candidate : best))
-    .weights;
+  return likeliest(candidates).rates;
 }
 
-export function withAccent(letter, weights) {
-  const odds = weighed(letter, weights);
-  const best = Math.max(...odds);
-  const text = ANSWERS[odds.indexOf(best)];
-  return text ? { ...letter, text, chance: best / sum(odds) } : letter;
+export const plainly = (letter) => ({
+  ...letter,
+  text: withoutAccent(likeliest(weighed(letter, {})).text),
+});
+
+export function withAccent(letter, rates) {
+  const choices = weighed(letter, rates);
+  const { text, odds } = likeliest(choices);
+  const share = text === withoutAccent(text) ? 1 : odds / totalOf(choices);
+  return { ...letter, text, chance: letter.chance * share };
 }

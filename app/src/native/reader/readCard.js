@@ -53,7 +53,7 @@ async function rightWayUp(photo, areas) {
   const middles = [...areas]
     .sort((a, b) => b.w - a.w)
     .slice(0, MOST_TRIED)
-    .map((area) => ({ ...area, w: Math.min(area.w, TRIED_LENGTH * area.h), isTrial: true }));
+    .map((area) => ({ ...area, w: Math.min(area.w, TRIED_LENGTH * area.h) }));
   let lead = 0;
   while (middles.length > 0 && Math.abs(lead) < CLEAR_LEAD) {
     const bothWays = middles.splice(0, 2).flatMap((area) => [area, upsideDown(area)]);
