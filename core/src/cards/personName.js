@@ -15,7 +15,9 @@ export const isParticle = (token) => isKnownAs(fold(token), 'particle');
 
 /** Drops a nickname, quotes and stray marks. */
 function clean(text) {
-  return trimMarks(text.replace(NICKNAME, '').replace(/["“”*°^`]|^['‘]|['’]$|^\d | \d$/g, ''));
+  return trimMarks(
+    text.replace(NICKNAME, '').replace(/["“”*°^`]|^['‘]|['’]$|^\d | \d$|\b_|_\b/g, ''),
+  );
 }
 
 /** "K.V.Rao" becomes "K.V. Rao", and "Rao.K" becomes "Rao K". */

@@ -7,7 +7,7 @@ import { unconfirmedParts } from './confirmation.js';
 import { found } from '../text.js';
 
 // A wrong address or number loses the lead, so these are held to more.
-const SURE = { email: 0.8, phone: 0.75 };
+const SURE = { email: 0.95, phone: 0.95 };
 const SURE_ENOUGH = 0.5;
 
 const CHECKS = {

@@ -8,6 +8,7 @@ const UNMISTAKABLE_LENGTH = 8;
 const SHORT_FORMS = [
   [/Ś(?=p\. ?z\b)/, 'S'],
   [/\b(sp\W{0,2})z(\W{0,2})[o0](\W{0,2})[o0](?<=0.*)(?![a-z0-9])/i, '$1z$2o$3o'],
+  [/(?<=p\. ?z ?)[oO]\. ?[oO]\b/, (letters) => letters.toLowerCase()],
   [/\b([sd]\.[ro0]\.)0/, (_, start) => `${start.replace('0', 'o')}o`],
   [/\b[I1](?=tda?\b)/, 'l'],
   [/\bl(?=n[cg]\b)/, 'I'],
@@ -47,7 +48,7 @@ function byShape(word) {
     .replace(/0/g, 'o')
     .replace(/(?<=[a-z])1(?=[a-z])/g, 'l')
     .replace(/(?<=[a-z])I(?=[aeiouyl])|(?<=^[A-Z])I(?=[a-z]{2})|(?<=[a-z][aeioul])I$/g, 'l')
-    .replace(/^l(?=[bcdgmnñrsvz][a-z])/, 'I');
+    .replace(/^l(?=[bcdghmnñrsvz][a-z])/, 'I');
 }
 
 function mendWord(word) {

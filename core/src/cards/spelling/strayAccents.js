@@ -6,7 +6,7 @@ const TOKEN = new RegExp(`[${LETTER}]+`, 'g');
 const ACCENTED = /[À-ÖØ-Þà-öø-ɏ]/g;
 // The confidence that an accent needs, by what speaks against it.
 const IN_KNOWN_WORD = 0.985;
-const FOREIGN = 0.95;
+const FOREIGN = 0.8;
 
 /** An ł that is not there was a t, if that makes a word. */
 const plainKey = (word) => {
