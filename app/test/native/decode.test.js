@@ -51,6 +51,13 @@ test('doubt about case or a space is no doubt about the letter', () => {
   });
 });
 
+test('a letter takes the case of its word, unless it clearly has the other', () => {
+  expect(read(...clearly('Kee'), { l: 0.2, L: 0.8 }).text).toBe('Keel');
+  expect(read(...clearly('KEE'), { l: 0.8, L: 0.2 }).text).toBe('KEEL');
+  expect(read(...clearly('Gmb'), { h: 0.01, H: 0.99 }).text).toBe('GmbH');
+  expect(read(...clearly('Ann-'), { s: 0.3, S: 0.7 }, ...clearly('ue')).text).toBe('Ann-Sue');
+});
+
 test('a line of blanks has no text', () => {
   expect(read({}, {}, {}).text).toBe('');
 });

@@ -1,5 +1,6 @@
 // From the letters of a card's lines to their text.
 import { likeliestLanguage, plainly, withAccent } from './accents.js';
+import { inOneCase } from './letterCase.js';
 
 const PLAIN_WORD = /@|www\.|\.com|\d{3}/i;
 
@@ -7,9 +8,9 @@ function toWords(letters) {
   const words = [];
   for (const letter of letters) {
     if (letter.afterSpace || words.length === 0) words.push([]);
-    words.at(-1).push(plainly(letter));
+    words.at(-1).push(letter);
   }
-  return words;
+  return words.map((word) => inOneCase(word).map(plainly));
 }
 
 const textOf = (letters) => letters.map((letter) => letter.text).join('');
