@@ -1,4 +1,4 @@
-import { groupCompanyLines, isGeneric, isList, isMonogram, wordsIn } from './companyLines.js';
+import { groupCompanyLines, isGeneric, isList, wordsIn } from './companyLines.js';
 import { illegibility } from './confidence.js';
 import { opensWithDegree, stripDegrees } from './credentials.js';
 import { ranked, weigh } from './evidence.js';
@@ -94,6 +94,11 @@ function withoutLogoMark(text, { brands }) {
   return mark && startsBrand(name) && !startsBrand(text) ? name : text;
 }
 
+function monogramsOf({ words }) {
+  const initials = words.map(({ key }) => key[0]);
+  return [initials.join(''), initials.slice(0, 2).join(''), initials[0] + lastOf(initials)];
+}
+
 function tidy(text) {
   const name = text.replace(/^(?:m\/s\.?|company ?:) ?/i, '').replace(/["“”]/g, '');
   const legalEnd = endOfLegalForm(fold(name));
@@ -106,7 +111,7 @@ export function findCompany(phrases, name, clues) {
   const candidates = groupCompanyLines(phrases, clues).map((parts) => ({
     parts,
     text: withoutLogoMark(joined(parts), clues),
-    isPersonsMark: parts.length === 1 && isMonogram(parts[0], name?.phrases ?? []),
+    isPersonsMark: name && monogramsOf(name).includes(fold(joined(parts))),
   }));
   const [best] = ranked(candidates, (candidate) => scoreOf(candidate, phrases, clues));
   return best && { text: tidy(best.text), phrases: best.parts, score: best.score };

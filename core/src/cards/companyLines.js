@@ -107,8 +107,8 @@ function continues(parts, next, { brands, mailboxBrands }) {
   return (areDisplayType(last, next) || isBeside) && ratio > 0.6 && joined.length < 6;
 }
 
-/** Whether a text is the initials of a name that starts in one of the `phrases`. */
-export function isMonogram({ text }, phrases) {
+/** Whether a phrase is the initials of a name that the card also spells out. */
+function isMonogram({ text }, phrases) {
   const initialsFrom = (phrase) =>
     wordsIn([phrase, phrase.below ?? []].flat())
       .filter((word) => !is(word, 'connector'))

@@ -7,8 +7,6 @@ const isSurnameFirst = ([first]) =>
   isKnownAs(fold(first), 'surname') && !isKnownAs(fold(first), 'given');
 
 function properCase(token, index, tokens) {
-  // In most type without serifs the two look the same.
-  if (token === 'AI' && !isCapitals(tokens.join(''))) return 'Al';
   const capitals = [...token].filter(isCapitals).length;
   const isShouted = capitals > token.length / 2 && !/^(?:Mc|Mac|De|Di)[A-Z][a-z]/.test(token);
   if (!isShouted && !isLowerCase(tokens.join(''))) return token;

@@ -1,5 +1,5 @@
 import { isDegree, isSuffix, stripDegrees, stripHonorifics } from './credentials.js';
-import { LETTER, fold, isCapitals, trimMarks } from './text.js';
+import { LETTER, fold, isCapitals, isLowerCase, trimMarks } from './text.js';
 import { is, isKnownAs, wordsOf } from './words.js';
 
 const NAME_TOKEN = new RegExp(
@@ -78,6 +78,13 @@ function withComma(text) {
     : text;
 }
 
+/** Most type without serifs has one shape for I and l, and a name's capitals tell them apart. */
+function withIOrL(token, _, tokens) {
+  const name = tokens.join('');
+  if (isCapitals(name) || isLowerCase(name) || isParticle(token)) return token;
+  return token.replace(/^AI$/, 'Al').replace(/^l(?!['’])/, 'I');
+}
+
 /** Reads a text as a person's name, without honorifics and degrees, if it has the form of one. */
 export function readName(printed, emails) {
   const cleaned = clean(printed);
@@ -87,7 +94,10 @@ export function readName(printed, emails) {
   const { name, hasDegree, note } = stripDegrees(bare);
   const spaced = spaceDots(name).trim();
   const wasGlued = !spaced.includes(' ');
-  const tokens = (wasGlued ? unglue(spaced, emails) : spaced).split(' ').filter(Boolean);
+  const tokens = (wasGlued ? unglue(spaced, emails) : spaced)
+    .split(' ')
+    .filter(Boolean)
+    .map(withIOrL);
   const isWellFormed =
     tokens.filter((token) => !isParticle(token)).length <= MAX_TOKENS &&
     tokens.every((token) => NAME_TOKEN.test(token));

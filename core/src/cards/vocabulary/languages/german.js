@@ -40,16 +40,16 @@ export const german = {
       anwalt apotheker architekt architektin arzt ärztin assistent assistentin beauftragter
       berater beraterin betreuer betreuerin betriebswirt bevollmächtigter direktor direktorin
       disponent doktorand dozent eigentümer einkäufer einkäuferin entwickler fachanwalt facharzt
-      fachärztin fachfrau fachkraft fachmann fachwirt fotograf geschaftsfuehrer geschäftsführende
-      geschäftsführer geschäftsführerin geschäftsführung geschäftsleitung gesellschafter gestalter
-      gründer gründerin gutachter heilpraktiker informatiker ingenieur ingenieurin inh inhaber
-      inhaberin kauffrau kaufmann konstrukteur koordinator leiter leiterin leitung makler
-      managerin meister mitarbeiter mitarbeiterin mitgründer monteur notar oberärztin
-      physiotherapeut planer planerin präsident präsidentin prokurist prokuristin rechtsanwalt
-      rechtsanwältin redakteur referent referentin repräsentant sachbearbeiter sachbearbeiterin
-      sachverständiger sekretärin spezialist spezialistin techniker therapeutin tierärztin
-      trainerin verkäufer verkäuferin vermittler vertreter vorsitzende vorsitzender vorstand
-      wirtschaftsprüfer zahnarzt zahnärztin`,
+      fachärztin fachfrau fachkraft fachmann fachwirt fotograf fotografin geschaftsfuehrer
+      geschäftsführende geschäftsführer geschäftsführerin geschäftsführung geschäftsleitung
+      gesellschafter gestalter gründer gründerin gutachter heilpraktiker informatiker ingenieur
+      ingenieurin inh inhaber inhaberin kauffrau kaufmann konstrukteur koordinator leiter leiterin
+      leitung makler managerin meister mitarbeiter mitarbeiterin mitgründer monteur notar
+      oberärztin physiotherapeut planer planerin präsident präsidentin prokurist prokuristin
+      rechtsanwalt rechtsanwältin redakteur referent referentin repräsentant sachbearbeiter
+      sachbearbeiterin sachverständiger sekretärin spezialist spezialistin techniker therapeutin
+      tierärztin trainerin verkäufer verkäuferin vermittler vertreter vorsitzende vorsitzender
+      vorstand wirtschaftsprüfer zahnarzt zahnärztin`,
     rank: `
       geschäftsführender kaufmännische kaufmännischer leitende leitender selbständiger
       selbstständiger stellv stellvertretender technische technischer wissenschaftliche
