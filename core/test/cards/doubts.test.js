@@ -19,6 +19,7 @@ describe('without a confidence from the engine', () => {
     ['a number that lost a digit', { phone: '+44 20 7946 055' }, ['phone']],
     ['a number with a digit too many', { phone: 'London EC1A 4JQ\n020 7946 05555' }, ['phone']],
     ['a number without its area code', { phone: 'Tel 794 6055' }, ['phone']],
+    ['a short number that a plan allows', { phone: '61-820 Poznań\n355 50 10' }, ['phone']],
     ['a letter among the digits', { phone: '+44 20 7946 0S55' }, ['phone']],
     ['a number that could not be read', { phone: 'Tel +44 20' }, ['phone']],
     ['an address without its ending', { email: 'noor.halvorsen@brightkeel' }, ['email']],
@@ -75,6 +76,12 @@ describe('with confidences', () => {
   test('one faint digit marks its number, and a faint label does not', () => {
     assert.deepEqual(doubted({ lines: unsureOf('9') }), ['phone']);
     assert.deepEqual(doubted({ lines: unsureOf('Tel') }), []);
+  });
+
+  test('the name does not confirm that no dot stands between its parts', () => {
+    const lines = unsureOf('noor', { email: 'noorhalvorsen@brightkeel.com' });
+    assert.deepEqual(doubted({ lines }), ['email']);
+    assert.deepEqual(doubted({ lines: unsureOf('noor') }), []);
   });
 
   test('faint letters count only where the rest of the card does not confirm them', () => {

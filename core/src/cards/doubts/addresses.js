@@ -5,9 +5,9 @@ import { brandMatch, brandsIn } from '../resemblance.js';
 import { blur, lastOf, squash } from '../text.js';
 import { wordsOf } from '../words.js';
 import { isConfirmed, isForAnotherName } from './confirmation.js';
-import { nearlyMatchesDomain, nearlyMatchesName } from './expected.js';
+import { joinsNames, nearlyMatchesDomain, nearlyMatchesName } from './expected.js';
 
-const CERTAIN = 0.9;
+const CERTAIN = 0.95;
 // A digit among letters, or a letter among digits, that has a look-alike.
 const MIXED_UP = /^[015][a-z]{3}|[a-z][01][a-z]|\d[lo](?![a-z])/;
 const BROKEN_MAILBOX = /[_-]$|^.$/;
@@ -55,7 +55,8 @@ export function doubtAboutEmail(email, card, values) {
   const isCertain = confidences && confidenceIn(mailbox, email.lines) > CERTAIN;
   if (!isCertain && nearlyMatchesName(text, values))
     return 'A letter before the @ may be missing or wrong.';
-  if (confidences) return undefined;
+  if (confidences)
+    return !isCertain && joinsNames(mailbox, values) && 'A dot before the @ may be missing.';
   if (!isBorneOut(text, values, card))
     return 'Nothing else on the card confirms the part after the @.';
   const isStrange = isForAnotherName(text, values) && !isMailHost(text);

@@ -39,6 +39,12 @@ export function nearlyMatchesName(email, { first_name, last_name, company }) {
   ]);
 }
 
+/** Whether a mailbox is parts of the name with nothing between them. */
+export function joinsNames(mailbox, { first_name, last_name }) {
+  const names = partsOf(first_name, last_name).slice(-MOST_NAME_PARTS);
+  return !names.includes(mailbox) && arrangements(names, 3).includes(mailbox);
+}
+
 export function nearlyMatchesDomain(email, { company, website }) {
   if (isMailHost(email)) return false;
   if (website && hostOf(website.text) === hostOf(email)) return false;

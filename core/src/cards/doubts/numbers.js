@@ -4,6 +4,8 @@ import { isInternational } from '../numbers.js';
 import { fitsPlan, isMobileIn } from '../phones.js';
 
 const FEWEST_WITH_AREA_CODE = 9;
+// Some plans allow shorter numbers, which cards hardly ever print.
+const FEWEST_IN_USE = 8;
 const LABELLED_DIGITS = /\b(?:tel|phone|ph|mob|mobile|cell?)\b\W{0,4}\d|\+\d\d|\d{7}/i;
 // How whole numbers are grouped, for a card that shows no country. Groups are parted by spaces.
 const USUAL_GROUPINGS = [
@@ -23,6 +25,7 @@ function isWholeWithPlus(text) {
 }
 
 function isValid({ text, kind }, card) {
+  if (digitsOf(text).length < FEWEST_IN_USE) return false;
   const groups = text.match(/\d+/g).join(' ');
   // Firms from everywhere print an American number without its country code.
   if (/^\d{3} \d{3} \d{4}$/.test(groups) && parsePrinted(text, 'US')?.isValid()) return true;
