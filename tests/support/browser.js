@@ -16,7 +16,7 @@ const PHONE = {
   timezoneId: 'Europe/London',
 };
 
-/** Runs in a page. The reader's 19 MB cost more than most tests do, so they never arrive. */
+/** Runs in a page. The reader's 20 MB cost more than most tests do, so they never arrive. */
 function holdReaderBack() {
   const { fetch } = window;
   window.fetch = (url, options) =>
