@@ -1,6 +1,7 @@
 // Weighs the forms that a letter may have against the card's language, so that a speck is no accent.
 import { withoutAccent } from './alphabet.js';
 import { LANGUAGES } from './languages.js';
+import { sum } from './sum.js';
 
 // The network learnt from text with more accents than most cards have.
 const TRUST = 0.5;
@@ -11,7 +12,6 @@ const FOREIGN = 0.01;
 // Logarithms of the odds against a language, on a card that has no sign of it.
 const WITHOUT_SIGNS = 7;
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 const likeliest = (choices) => choices.reduce((best, it) => (it.odds > best.odds ? it : best));
 
 /** The letter's forms as `{text, odds}`, in a language with these `rates` of accents. */

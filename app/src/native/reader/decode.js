@@ -1,6 +1,7 @@
 // The letter network gives, for each frame of 4 pixels along a line, the chance of every character.
 // A character lasts until a blank or another, so many ways through the frames spell one text.
 import { ALPHABET, FRAME_SIZE, HOLD, withoutAccent } from './alphabet.js';
+import { sum } from './sum.js';
 
 const NEGLIGIBLE = 0.002;
 const MOST_SPELLINGS = 16;
@@ -8,7 +9,6 @@ const MOST_SPELLINGS = 16;
 // Case and accents are settled later, so that doubt about them is not doubt about the letter.
 const KEYS = ALPHABET.map((character) => withoutAccent(character).toLowerCase());
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 const chanceOf = ({ ended, lasting }) => ended + lasting;
 
 /** The characters that may be in a frame, as `{form, key, chance}`. */

@@ -1,6 +1,7 @@
 // PP-OCR's detector marks the core of each line of text. This turns its marks into areas.
 import { areaAround, grown, outOfPicture } from './areas.js';
 import { sample } from './sample.js';
+import { sum } from './sum.js';
 
 // The detector takes sides in multiples of this.
 const GRID = 32;
@@ -28,7 +29,7 @@ function* patchesOf(marks, width) {
   }
 }
 
-const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
+const mean = (values) => sum(values) / values.length;
 
 /** The direction in which the points spread most. */
 function longAxis(points) {

@@ -1,3 +1,5 @@
+import { sum } from './sum.js';
+
 // Many letters look alike in both cases, so the rest of the word has a say. "GmbH" needs a clear H.
 const ODD_CASE = 0.02;
 
@@ -8,9 +10,11 @@ const mapForms = ({ forms }, change) => Object.entries(forms).map((entry) => cha
 /** The word's letters, with less chance for forms in another case than most of it has. */
 export function inOneCase(word) {
   const inner = word.filter((letter, at) => at > 0 && isLetter(word[at - 1]) && isLetter(letter));
-  const lead = inner
-    .flatMap((letter) => mapForms(letter, (form, chance) => (isCapital(form) ? chance : -chance)))
-    .reduce((sum, vote) => sum + vote, 0);
+  const lead = sum(
+    inner.flatMap((letter) =>
+      mapForms(letter, (form, chance) => (isCapital(form) ? chance : -chance)),
+    ),
+  );
   const weigh = (form, chance) => [form, isCapital(form) === lead > 0 ? chance : chance * ODD_CASE];
   return word.map((letter) =>
     inner.includes(letter)

@@ -1,6 +1,7 @@
 import { grown } from './areas.js';
 import { decode } from './decode.js';
 import { sample } from './sample.js';
+import { sum } from './sum.js';
 
 export const LINE_HEIGHT = 48;
 // The recogniser takes widths in multiples of this.
@@ -19,6 +20,6 @@ export function drawLine(pixels, area) {
 /** The line's `letters`, and their mean `confidence`. */
 export async function readLine(recognise, pixels, area) {
   const letters = decode(await recognise(drawLine(pixels, area)));
-  const confidence = letters.reduce((sum, { chance }) => sum + chance, 0) / (letters.length || 1);
+  const confidence = sum(letters.map(({ chance }) => chance)) / (letters.length || 1);
   return { letters, confidence, area };
 }
